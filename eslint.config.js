@@ -1,0 +1,41 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+// Each layer may import only from those after it.
+const LAYERS = ['screens', 'src/screens', 'src/containers', 'components', 'stores', 'services'];
+
+const zones = LAYERS.flatMap((layer, depth) =>
+  LAYERS.slice(0, depth).map((above) => ({ target: `./${layer}`, from: `./${above}` })),
+);
+
+const banned = (files, group, ignores = []) => ({
+  files,
+  ignores: ['**/*.test.*', '**/fakes/**', ...ignores],
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'dist-phones', '.expo', 'test-results', 'ios', 'android'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...zones, { target: './components', from: './stores' }] },
+      ],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['**/*.test.*', 'e2e/**', '**/fakes/**', '**/fixtures/**'],
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Playwright's fixtures take a callback named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  banned(['components/**'], ['react-redux', '@react-navigation/*']),
+  banned(['stores/**'], ['react', 'react-native', 'react-redux']),
+  banned(['services/device/**'], ['react', '@/*']),
+  banned(['services/**'], ['react', 'react-native', 'expo*', '@/*', '**/device/*'], ['services/device/**']),
+]);

@@ -1,0 +1,62 @@
+// Writes assets/motors.json from ThrustCurve.org's data. Ids are ThrustCurve's own, so they never change.
+import { readFileSync, writeFileSync } from 'node:fs';
+import type { TCMotor } from '../node_modules/thrustcurve-db/thrustcurve-db';
+import { curveImpulse, GRAVITY } from '../services/flight';
+import type { Motor, ThrustPoint } from '../services/records';
+import { compareText } from '../services/text';
+
+const MAX_IMPULSE_ERROR = 0.2;
+// Anything higher is a hybrid listed without its oxidizer.
+const MAX_SPECIFIC_IMPULSE_S = 300;
+const NUDGE_S = 0.0001;
+
+const nudged = (t: number): number => Number((t + NUDGE_S).toFixed(6));
+
+/** Moves a repeated time on by 0.1 ms, and ends the curve at 0 N. */
+function repairCurve(samples: [number, number][]): ThrustPoint[] {
+  const curve: ThrustPoint[] = [];
+  for (const [t, n] of samples) {
+    const last = curve.at(-1);
+    curve.push({ t: last && t <= last.t ? nudged(last.t) : t, n });
+  }
+  const end = curve.at(-1);
+  return end && end.n !== 0 ? [...curve, { t: nudged(end.t), n: 0 }] : curve;
+}
+
+const toMotor = (motor: TCMotor): Motor => ({
+  id: motor.motorId,
+  source: 'bundled',
+  manufacturer: motor.manufacturerAbbrev,
+  designation: motor.designation,
+  commonName: motor.commonName,
+  impulseClass: motor.impulseClass,
+  diameterMm: motor.diameter,
+  lengthMm: motor.length,
+  totalImpulseNs: motor.totImpulseNs,
+  avgThrustN: motor.avgThrustN,
+  burnTimeS: motor.burnTimeS,
+  propMassG: motor.propWeightG,
+  totalMassG: motor.totalWeightG,
+  delays: motor.delays?.split(',').filter(Boolean) ?? [],
+  availability: motor.availability === 'OOP' ? 'discontinued' : 'regular',
+  curve: repairCurve(motor.samples ?? []),
+});
+
+function isCompleteAndConsistent({ curve, propMassG, totalMassG, totalImpulseNs }: Motor): boolean {
+  const impulse = curveImpulse(curve);
+  return (
+    propMassG > 0 &&
+    propMassG < totalMassG &&
+    Math.abs(impulse / totalImpulseNs - 1) <= MAX_IMPULSE_ERROR &&
+    impulse / ((propMassG / 1000) * GRAVITY) <= MAX_SPECIFIC_IMPULSE_S
+  );
+}
+
+const listed: TCMotor[] = JSON.parse(readFileSync('node_modules/thrustcurve-db/thrustcurve-db.json', 'utf8'));
+const motors = listed
+  .map(toMotor)
+  .filter(isCompleteAndConsistent)
+  .sort((a, b) => a.totalImpulseNs - b.totalImpulseNs || compareText(a.id, b.id));
+
+writeFileSync('assets/motors.json', `[\n${motors.map((motor) => JSON.stringify(motor)).join(',\n')}\n]\n`);
+console.log(`${motors.length} of ${listed.length} motors written to assets/motors.json`);

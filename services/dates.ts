@@ -1,0 +1,25 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import type { Instant, WallTime } from './records';
+
+export const instantNow = (): Instant => new Date().toISOString();
+
+export const toWallTime = (date: Date): WallTime => lightFormat(date, "yyyy-MM-dd'T'HH:mm:ss.SSS");
+
+export const toDate = (time: WallTime | Instant): Date => parseISO(time);
+
+export const dayOf = (time: WallTime): string => time.slice(0, 10);
+
+export const clockOf = (time: WallTime): string => time.slice(11, 16);
+
+export const onDay = (time: WallTime, day: string): WallTime => day + time.slice(10);
+
+export const atClock = (time: WallTime, clock: string): WallTime => `${dayOf(time)}T${clock}:00.000`;
+
+/** EXIF holds the camera's own clock, as `2026:11:14 23:30:00`. An unset clock writes zeros. */
+export function exifWallTime(exifDate: unknown): WallTime | null {
+  const match = /^((?:19|20)\d\d)[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/.exec(String(exifDate));
+  if (!match) return null;
+  const time = `${match[1]}-${match[2]}-${match[3]}T${match[4]}.000`;
+  return Number.isNaN(toDate(time).getTime()) ? null : time;
+}

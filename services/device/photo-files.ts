@@ -1,0 +1,97 @@
+import { copyFile, exists, mkdir, writeFile } from '@dr.pogodin/react-native-fs';
+import { ImageManipulator, SaveFormat, type ImageRef, type SaveOptions } from 'expo-image-manipulator';
+import {
+  fitWithin,
+  isPhotoUri,
+  JPEG_QUALITY,
+  PHOTO_FOLDER,
+  PHOTO_SIDE_PX,
+  THUMBNAIL_SIDE_PX,
+  thumbnailOf,
+  UnreadablePhotoError,
+} from '../build-log/photos';
+import type { PhotoFiles } from './contracts';
+import { documentPath, pathOf, removePath, uriOf } from './files';
+import { hasTransparency, pngOnWhite } from './png-on-white';
+
+const ALPHA_PROBE_PX = 64;
+
+/** The bitmaps and temporary files of one photo, to be let go together. */
+class Darkroom {
+  private readonly bitmaps: { release(): void }[] = [];
+  private readonly temporaryPaths: string[] = [];
+
+  /** Decoding also turns the picture upright. */
+  async decode(uri: string): Promise<ImageRef> {
+    return this.hold(await this.hold(ImageManipulator.manipulate(uri)).renderAsync());
+  }
+
+  async shrink(image: ImageRef, sidePx: number): Promise<ImageRef> {
+    return this.hold(
+      await this.hold(ImageManipulator.manipulate(image)).resize(fitWithin(image, sidePx)).renderAsync(),
+    );
+  }
+
+  /** Encoding from bare pixels leaves every EXIF tag behind. */
+  async encode(image: ImageRef, options: SaveOptions): Promise<{ path: string; base64: string }> {
+    const { uri, base64 } = await image.saveAsync(options);
+    this.temporaryPaths.push(pathOf(uri));
+    return { path: pathOf(uri), base64: base64 ?? '' };
+  }
+
+  async onWhite(image: ImageRef): Promise<ImageRef> {
+    const asPng = { format: SaveFormat.PNG, base64: true };
+    const probe = await this.encode(await this.shrink(image, ALPHA_PROBE_PX), asPng);
+    if (!hasTransparency(probe.base64)) return image;
+    const { path, base64 } = await this.encode(image, asPng);
+    await removePath(path);
+    await writeFile(path, pngOnWhite(base64), 'base64');
+    return this.decode(uriOf(path));
+  }
+
+  async close(): Promise<void> {
+    this.bitmaps.forEach((bitmap) => bitmap.release());
+    await Promise.allSettled(this.temporaryPaths.map(removePath));
+  }
+
+  private hold<T extends { release(): void }>(bitmap: T): T {
+    this.bitmaps.push(bitmap);
+    return bitmap;
+  }
+}
+
+export const photoFiles: PhotoFiles = {
+  async store(sourceUri, photoUri) {
+    const darkroom = new Darkroom();
+    const keep = async (image: ImageRef, name: string): Promise<void> => {
+      const { path } = await darkroom.encode(image, { format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+      await copyFile(path, documentPath(name));
+    };
+    try {
+      const original = await darkroom
+        .decode(sourceUri)
+        .catch(() => Promise.reject(new UnreadablePhotoError()));
+      const shrunk = await darkroom.shrink(original, PHOTO_SIDE_PX);
+      const photo = /\.jpe?g$/i.test(sourceUri) ? shrunk : await darkroom.onWhite(shrunk);
+      await mkdir(documentPath(PHOTO_FOLDER));
+      await keep(photo, photoUri);
+      await keep(await darkroom.shrink(photo, THUMBNAIL_SIDE_PX), thumbnailOf(photoUri));
+      return { width: photo.width, height: photo.height };
+    } catch (error) {
+      await photoFiles.remove(photoUri);
+      throw error;
+    } finally {
+      await darkroom.close();
+    }
+  },
+  async open(name) {
+    const path = documentPath(name);
+    return (await exists(path)) ? { uri: uriOf(path), close: () => undefined } : null;
+  },
+  async remove(photoUri) {
+    if (!isPhotoUri(photoUri)) return;
+    await removePath(documentPath(photoUri));
+    await removePath(documentPath(thumbnailOf(photoUri)));
+  },
+  removeAll: () => removePath(documentPath(PHOTO_FOLDER)),
+};

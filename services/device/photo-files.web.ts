@@ -1,0 +1,56 @@
+import { clear, createStore, delMany, get, setMany } from 'idb-keyval';
+import {
+  fitWithin,
+  JPEG_QUALITY,
+  PHOTO_SIDE_PX,
+  THUMBNAIL_SIDE_PX,
+  thumbnailOf,
+  UnreadablePhotoError,
+} from '../build-log/photos';
+import type { PhotoFiles } from './contracts';
+
+const database = createStore('photos', 'photos');
+
+/** Drawn on white, since a JPEG has no transparency. A canvas carries no EXIF tags. */
+function shrink(image: ImageBitmap | OffscreenCanvas, sidePx: number): OffscreenCanvas {
+  const { width, height } = fitWithin(image, sidePx);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new UnreadablePhotoError();
+  context.fillStyle = '#fff';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, width, height);
+  return canvas;
+}
+
+const toJpeg = (canvas: OffscreenCanvas): Promise<Blob> =>
+  canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+
+export const photoFiles: PhotoFiles = {
+  async store(sourceUri, photoUri) {
+    const original = await fetch(sourceUri)
+      .then(async (response) => createImageBitmap(await response.blob()))
+      .catch(() => Promise.reject(new UnreadablePhotoError()));
+    const photo = shrink(original, PHOTO_SIDE_PX);
+    original.close();
+    // One transaction: both files, or neither.
+    await setMany(
+      [
+        [photoUri, await toJpeg(photo)],
+        [thumbnailOf(photoUri), await toJpeg(shrink(photo, THUMBNAIL_SIDE_PX))],
+      ],
+      database,
+    );
+    return { width: photo.width, height: photo.height };
+  },
+  async open(name) {
+    const blob = await get<Blob>(name, database);
+    if (!blob) return null;
+    const uri = URL.createObjectURL(blob);
+    // An image that has only just begun to load from this address would fail if it went at once.
+    return { uri, close: () => void setTimeout(() => URL.revokeObjectURL(uri), 5000) };
+  },
+  remove: (photoUri) => delMany([photoUri, thumbnailOf(photoUri)], database),
+  removeAll: () => clear(database),
+};

@@ -1,0 +1,3 @@
+export * from './airframe';
+export * from './barrowman';
+export * from './margin';

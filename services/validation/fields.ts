@@ -1,0 +1,76 @@
+import { number, string, type NumberSchema, type StringSchema } from 'yup';
+import { MAX_LENGTH_MM, MAX_MASS_G, MAX_NAME_CHARS, TOLERANCE_MM } from '../limits';
+import type { Format, Quantity } from '../units';
+
+/**
+ * What a number field holds: the stored number until someone types, then their text.
+ * An untouched field therefore never passes through a rounded display.
+ */
+export type Typed = number | string;
+
+/** A form's values, for a record whose numbers are typed. */
+export type FormOf<T> = {
+  [K in keyof T]: number extends T[K] ? Typed : T[K] extends object ? FormOf<T[K]> : T[K];
+};
+
+export interface Range {
+  /** Left out, the value must be more than 0. */
+  min?: number;
+  max: number;
+}
+
+// Below this, squares and ratios of dimensions stop being meaningful numbers.
+const SMALLEST = 0.001;
+
+const isBlank = (typed: unknown): boolean => typeof typed === 'string' && typed.trim() === '';
+
+/** A number in the user's units, cast to stored units; null when left blank. */
+export function optionalMeasure(
+  format: Format,
+  quantity: Quantity,
+  { min, max }: Range,
+): NumberSchema<number | null> {
+  return number()
+    .transform((_, typed: unknown) => {
+      if (typeof typed !== 'string') return typed;
+      const parsed = format.fromField(quantity, typed);
+      if (parsed.ok) return parsed.value;
+      return isBlank(typed) ? null : NaN;
+    })
+    .defined()
+    .nullable()
+    .typeError(({ originalValue }) => {
+      const parsed = format.fromField(quantity, String(originalValue));
+      return parsed.ok ? 'That is not a number.' : parsed.reason;
+    })
+    .test('range', (value, { createError }) => {
+      const refuse = (message: string): ReturnType<typeof createError> => createError({ message });
+      if (value === null) return true;
+      if (value > max + TOLERANCE_MM) return refuse(`At most ${format.show(quantity, max)}.`);
+      if (min !== undefined) return value >= min || refuse(`At least ${format.show(quantity, min, 3)}.`);
+      if (value <= 0) return refuse('Must be more than 0.');
+      return value >= SMALLEST || refuse(`At least ${format.show(quantity, SMALLEST, 6)}.`);
+    });
+}
+
+export const measure = (format: Format, quantity: Quantity, range: Range): NumberSchema<number> =>
+  optionalMeasure(format, quantity, range).nonNullable('Enter a number.');
+
+export const length = (format: Format, min?: number): NumberSchema<number> =>
+  measure(format, 'length', { min, max: MAX_LENGTH_MM });
+
+export const mass = (format: Format): NumberSchema<number> => measure(format, 'mass', { max: MAX_MASS_G });
+
+export const text = (maxChars: number): StringSchema<string> =>
+  string()
+    .defined()
+    .trim()
+    .test('length', (value, { createError }) => {
+      // An emoji is one character to the person counting.
+      const count = [...value].length;
+      return (
+        count <= maxChars || createError({ message: `At most ${maxChars} characters; this has ${count}.` })
+      );
+    });
+
+export const name = (): StringSchema<string> => text(MAX_NAME_CHARS).required('Enter a name.');

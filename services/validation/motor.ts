@@ -1,0 +1,145 @@
+import { array, object, string, ValidationError, type AnyObjectSchema, type NumberSchema } from 'yup';
+import { burnDuration, curveImpulse } from '../flight';
+import { MAX_CURVE_POINTS, MAX_FLIGHT_S, MAX_LENGTH_MM, MAX_NAME_CHARS } from '../limits';
+import { classTopNs, impulseClassOf } from '../motors/specs';
+import { IMPULSE_CLASSES, type Motor, type ThrustPoint } from '../records';
+import { truncate } from '../text';
+import type { Format } from '../units';
+import { length, mass, measure, name, text, type FormOf, type Typed } from './fields';
+
+const MAX_THRUST_N = 100_000;
+const MIN_CURVE_POINTS = 3;
+
+export interface MotorValues extends Pick<
+  Motor,
+  | 'manufacturer'
+  | 'designation'
+  | 'impulseClass'
+  | 'diameterMm'
+  | 'lengthMm'
+  | 'totalImpulseNs'
+  | 'propMassG'
+  | 'totalMassG'
+  | 'curve'
+> {
+  delays: string;
+}
+
+export type MotorForm = FormOf<MotorValues>;
+
+export const blankPoint = (): { t: Typed; n: Typed } => ({ t: '', n: '' });
+
+export const motorForm = (motor?: Motor): MotorForm => ({
+  manufacturer: motor?.manufacturer ?? '',
+  designation:
+    motor?.source === 'bundled'
+      ? truncate(`${motor.designation} copy`, MAX_NAME_CHARS)
+      : (motor?.designation ?? ''),
+  // A few certified motors carry the letter of a neighbouring class.
+  impulseClass: (motor && impulseClassOf(motor.totalImpulseNs)) ?? 'A',
+  diameterMm: motor?.diameterMm ?? '',
+  lengthMm: motor?.lengthMm ?? '',
+  totalImpulseNs: motor?.totalImpulseNs ?? '',
+  propMassG: motor?.propMassG ?? '',
+  totalMassG: motor?.totalMassG ?? '',
+  delays: motor?.delays.join(', ') ?? '',
+  curve: motor?.curve ?? [{ t: 0, n: 0 }, blankPoint(), blankPoint()],
+});
+
+const splitDelays = (delays: string): string[] =>
+  delays
+    .toUpperCase()
+    .split(/[\s,;/-]+/)
+    .filter(Boolean);
+
+export function customMotorOf(id: string, values: MotorValues): Motor {
+  const burnTimeS = burnDuration(values.curve);
+  return {
+    ...values,
+    id,
+    source: 'custom',
+    commonName: values.designation,
+    delays: splitDelays(values.delays),
+    availability: 'regular',
+    burnTimeS,
+    avgThrustN: curveImpulse(values.curve) / burnTimeS,
+  };
+}
+
+function curveConflicts(curve: ThrustPoint[]): [string, string][] {
+  if (curve.length < MIN_CURVE_POINTS)
+    return [['curve', `A curve needs at least ${MIN_CURVE_POINTS} points.`]];
+  if (curve.length > MAX_CURVE_POINTS) return [['curve', `A curve has at most ${MAX_CURVE_POINTS} points.`]];
+  const conflicts = curve.flatMap(({ t }, index): [string, string][] =>
+    index > 0 && t !== null && t <= curve[index - 1].t
+      ? [[`curve[${index}].t`, 'Must be later than the point before.']]
+      : [],
+  );
+  const last = curve.length - 1;
+  if (curve[last].n > 0) conflicts.push([`curve[${last}].n`, 'The last point must be 0 N.']);
+  else if (curve.every(({ n }) => n === 0)) conflicts.push(['curve[1].n', 'The curve has no thrust.']);
+  return conflicts;
+}
+
+function conflictsIn(motor: MotorValues, format: Format): [string, string][] {
+  const conflicts = curveConflicts(motor.curve);
+  if (motor.totalMassG > 0 && motor.propMassG >= motor.totalMassG) {
+    conflicts.push(['propMassG', 'Must be less than the loaded mass.']);
+  }
+  const actualClass = motor.totalImpulseNs > 0 && impulseClassOf(motor.totalImpulseNs);
+  if (actualClass && actualClass !== motor.impulseClass) {
+    conflicts.push([
+      'impulseClass',
+      `${format.show('impulse', motor.totalImpulseNs)} is class ${actualClass}, not ${motor.impulseClass}.`,
+    ]);
+  }
+  return conflicts;
+}
+
+const impulse = (format: Format): NumberSchema<number> =>
+  measure(format, 'impulse', { max: classTopNs('O') });
+
+const point = (format: Format): AnyObjectSchema =>
+  object({
+    t: measure(format, 'time', { min: 0, max: MAX_FLIGHT_S }),
+    n: measure(format, 'thrust', { min: 0, max: MAX_THRUST_N }),
+  });
+
+export const motorSchema = (format: Format): AnyObjectSchema =>
+  object({
+    manufacturer: text(MAX_NAME_CHARS),
+    designation: name(),
+    impulseClass: string().required().oneOf(IMPULSE_CLASSES),
+    diameterMm: measure(format, 'motorDiameter', { max: MAX_LENGTH_MM }),
+    lengthMm: length(format),
+    totalImpulseNs: impulse(format),
+    propMassG: mass(format),
+    totalMassG: mass(format),
+    delays: text(2 * MAX_NAME_CHARS).test(
+      'delays',
+      'List seconds, or P for plugged, as in 3, 5, 7.',
+      (delays) => splitDelays(delays).every((delay) => /^(\d{1,2}(\.\d)?|[PSML])$/.test(delay)),
+    ),
+    curve: array(point(format)).required(),
+  }).test('fits-together', (values, { createError }) => {
+    const errors = conflictsIn(values as MotorValues, format).map(([path, message]) =>
+      createError({ path, message }),
+    );
+    return errors.length === 0 || new ValidationError(errors);
+  });
+
+/** The curve and stated impulse of a form being filled in, once both can be read. */
+export function readableCurve(
+  form: Pick<MotorForm, 'curve' | 'totalImpulseNs'>,
+  format: Format,
+): Pick<Motor, 'curve' | 'totalImpulseNs'> | null {
+  const read = (quantity: 'time' | 'thrust' | 'impulse', typed: Typed): number => {
+    if (typeof typed === 'number') return typed;
+    const parsed = format.fromField(quantity, typed);
+    return parsed.ok ? parsed.value : NaN;
+  };
+  const curve = form.curve.map(({ t, n }) => ({ t: read('time', t), n: read('thrust', n) }));
+  const totalImpulseNs = read('impulse', form.totalImpulseNs);
+  const isWhole = totalImpulseNs > 0 && curve.every(({ t, n }) => t >= 0 && n >= 0);
+  return isWhole && curveConflicts(curve).length === 0 ? { curve, totalImpulseNs } : null;
+}
