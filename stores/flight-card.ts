@@ -1,0 +1,29 @@
+import { instantNow } from '@/services/dates';
+import { printer } from '@/services/device/printer';
+import { cardFileName, flightCardOf, type FlightCard } from '@/services/flight-card/card';
+import { flightCardHtml } from '@/services/flight-card/html';
+import { selectLatestRun } from './checklists/selectors';
+import { selectFlight, selectLoadout } from './rockets/selectors';
+import { changeRocket } from './rockets/thunks';
+import { selectFormat } from './settings/selectors';
+import type { AppThunk } from './store';
+
+/** The card is made at this moment, so its figures and date are never old ones. */
+export const exportFlightCard =
+  (rocketId: string): AppThunk =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const loadout = selectLoadout(state, rocketId);
+    if (!loadout) return;
+    const now = instantNow();
+    const format = selectFormat(state);
+    const card: FlightCard = flightCardOf(
+      loadout,
+      selectFlight(state, rocketId),
+      selectLatestRun(state, rocketId),
+      now,
+      format,
+    );
+    await printer.exportPdf(flightCardHtml(card, format), cardFileName(card.name));
+    dispatch(changeRocket(rocketId, { lastExportAt: now }));
+  };

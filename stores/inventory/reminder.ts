@@ -1,0 +1,46 @@
+import { toWallTime } from '@/services/dates';
+import { reminders } from '@/services/device/reminders';
+import { planReminder } from '@/services/stock';
+import { countOf } from '@/services/text';
+import { reminderPlanned } from '../housekeeping';
+import { reminderAccessChecked } from '../session';
+import { settingsChanged } from '../settings/slice';
+import type { AppThunk } from '../store';
+import { selectLowCount } from './selectors';
+
+const reconcile = (): AppThunk => async (dispatch, getState) => {
+  const access = await reminders.access();
+  const { settings, housekeeping } = getState().records;
+  const lowCount = selectLowCount(getState());
+  const isWanted = settings.remindersOn && lowCount > 0 && access === 'granted';
+  const plan = planReminder(
+    isWanted ? settings.reminderTime : null,
+    housekeeping.reminder,
+    toWallTime(new Date()),
+  );
+  dispatch(reminderPlanned(plan.history));
+  await reminders.replaceSchedule(
+    plan.schedule,
+    `${countOf(lowCount, 'part is', 'parts are')} low. See Inventory.`,
+  );
+  dispatch(reminderAccessChecked(access));
+};
+
+// In turn, or an earlier schedule could land after a later one.
+let lastReconciled: Promise<unknown> = Promise.resolve();
+
+/** Brings the system's schedule into line with the settings and the stock. If it refuses, the banner takes over. */
+export const reconcileReminder = (): AppThunk => async (dispatch) => {
+  lastReconciled = lastReconciled
+    .then(() => dispatch(reconcile()))
+    .catch(() => dispatch(reminderAccessChecked('denied')));
+  await lastReconciled;
+};
+
+export const setRemindersOn =
+  (remindersOn: boolean): AppThunk =>
+  async (dispatch) => {
+    dispatch(settingsChanged({ remindersOn }));
+    if (remindersOn) await reminders.requestAccess().catch(() => undefined);
+    await dispatch(reconcileReminder());
+  };

@@ -1,0 +1,39 @@
+import { onForegroundChange } from '@/services/device/system';
+import { recoverPickedPhotos } from './build-log/photo-import';
+import { removeDiscardedPhotos } from './build-log/photo-removal';
+import { reconcileReminder } from './inventory/reminder';
+import { selectLowCount } from './inventory/selectors';
+import { openRecords, saveNow } from './persistence/thunks';
+import type { AppStore, RootState } from './store';
+
+const isReady = (state: RootState): boolean => state.session.records.status === 'ready';
+
+/** Opens the records, and from then on does what no screen asks for. Returns the way to stop. */
+export function startApp({ dispatch, getState, subscribe }: AppStore): () => void {
+  let seen = getState();
+  const unsubscribe = subscribe(() => {
+    const before = seen;
+    const state = (seen = getState());
+    if (!isReady(state)) return;
+    const justOpened = !isReady(before);
+    if (justOpened) void dispatch(recoverPickedPhotos());
+    if (justOpened || (before.session.saveFailed && !state.session.saveFailed))
+      void dispatch(removeDiscardedPhotos());
+    if (
+      justOpened ||
+      before.records.settings !== state.records.settings ||
+      selectLowCount(before) !== selectLowCount(state)
+    ) {
+      void dispatch(reconcileReminder());
+    }
+  });
+  const stopWatching = onForegroundChange((inForeground) => {
+    // Permission may have changed in the system's settings meanwhile.
+    if (isReady(getState())) void (inForeground ? dispatch(reconcileReminder()) : dispatch(saveNow()));
+  });
+  void dispatch(openRecords());
+  return () => {
+    unsubscribe();
+    stopWatching();
+  };
+}

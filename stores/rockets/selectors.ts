@@ -1,0 +1,49 @@
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { adviseNoseWeight } from '@/services/advice/nose-weight';
+import { simulateFlight, type SimResult } from '@/services/flight';
+import { flightInputOf, loadoutOf, type Loadout } from '@/services/loadout';
+import type { Component, Rocket, WeighIn } from '@/services/records';
+import { compareText } from '@/services/text';
+import { selectMotor } from '../motors/selectors';
+import { NONE } from '../rows';
+import { selectFormat } from '../settings/selectors';
+import type { RootState } from '../store';
+
+export const selectRocket = (state: RootState, rocketId: string): Rocket | undefined =>
+  state.records.rockets[rocketId];
+
+/** Newest first. */
+export const selectRockets = createSelector([(state: RootState) => state.records.rockets], (rockets) =>
+  Object.values(rockets).sort((a, b) => compareText(b.createdAt, a.createdAt)),
+);
+
+export const selectComponents = (state: RootState, rocketId: string): readonly Component[] =>
+  state.records.components[rocketId] ?? NONE;
+
+export const selectWeighIns = (state: RootState, rocketId: string): readonly WeighIn[] =>
+  state.records.weighIns[rocketId] ?? NONE;
+
+const rememberedLoadout = weakMapMemoize(loadoutOf);
+
+export function selectLoadout(state: RootState, rocketId: string): Loadout | undefined {
+  const rocket = selectRocket(state, rocketId);
+  return (
+    rocket &&
+    rememberedLoadout(rocket, selectComponents(state, rocketId), selectMotor(state, rocket.selectedMotorId))
+  );
+}
+
+// Only the open rocket is ever flown, so one remembered flight is enough.
+const rememberedFlight = lruMemoize((loadout: Loadout | undefined): SimResult | null => {
+  const input = loadout && flightInputOf(loadout);
+  return input ? simulateFlight(input) : null;
+});
+
+export const selectFlight = (state: RootState, rocketId: string): SimResult | null =>
+  rememberedFlight(selectLoadout(state, rocketId));
+
+/** In steps of the last digit shown, so that the weight on screen is itself enough. */
+export const selectNoseWeightAdvice = createSelector([selectLoadout, selectFormat], (loadout, format) => {
+  const { size, digits } = format.unit('mass');
+  return loadout ? adviseNoseWeight(loadout, size / 10 ** digits) : null;
+});
