@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CARD_FOOTNOTE, PEN_LINES, type FlightCard } from '@/services/flight-card/card';
+import type { Format } from '@/services/units';
+import { MarginDiagram } from './drawing/diagrams';
+import { Facts } from './figures';
+import { Columns, Section } from './layout';
+import { Notice } from './Notice';
+import { Text } from './Text';
+import { SPACE, themedStyles } from './theme';
+
+/** What the PDF holds, in its order, at a size that a phone can read. */
+export function FlightCardPreview({ card, format }: { card: FlightCard; format: Format }): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <View>
+        <Text variant="note">{`Flight card · ${card.date}`}</Text>
+        <Text variant="title">{card.name}</Text>
+      </View>
+      {card.unstable && (
+        <View style={styles.stamp}>
+          <Text variant="title" color="unstable">
+            UNSTABLE
+          </Text>
+        </View>
+      )}
+      <Columns>
+        {card.headlines.map(({ label, value, detail }) => (
+          <View key={label} accessible>
+            <Text variant="note">{label}</Text>
+            <Text variant="title" testID={label}>
+              {value}
+            </Text>
+            <Text>{detail}</Text>
+          </View>
+        ))}
+      </Columns>
+      <MarginDiagram loadout={card.loadout} format={format} />
+      {card.warnings.map((warning) => (
+        <Notice key={warning} tone="warning" text={warning} />
+      ))}
+      <Columns least={280}>
+        {card.sections.map(({ title, facts }) => (
+          <Section key={title} title={title}>
+            <Facts facts={facts} />
+          </Section>
+        ))}
+      </Columns>
+      <Section title="Checklist">
+        <Text>{card.checklist}</Text>
+      </Section>
+      <Columns>
+        {PEN_LINES.map((line) => (
+          <View key={line} style={styles.penLine}>
+            <Text variant="note">{line}</Text>
+          </View>
+        ))}
+      </Columns>
+      <Text variant="note">{CARD_FOOTNOTE}</Text>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stamp: {
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.m,
+    borderWidth: 3,
+    borderColor: colors.unstable,
+    transform: [{ rotate: '-4deg' }],
+  },
+  penLine: { marginTop: SPACE.l, borderTopWidth: 1, borderColor: colors.outline },
+}));

@@ -1,0 +1,85 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { G } from 'react-native-svg';
+import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { layOutChart, valueAt, type ChartMark, type ChartPoint } from '@/services/diagram/chart';
+import type { Format, Quantity } from '@/services/units';
+import { Fill, Row, Stack, useContentWidth } from '../layout';
+import { Text } from '../Text';
+import { useColors } from '../theme';
+import { GraphPaper } from './GraphPaper';
+import { Shapes } from './Shapes';
+
+const HEIGHT = 196;
+
+interface Props {
+  name: string;
+  quantity: Quantity;
+  /** In stored units, against seconds. */
+  points: readonly ChartPoint[];
+  marks: readonly ChartMark[];
+  format: Format;
+}
+
+// Victory hands its group props that are no attributes of an SVG element.
+const Group = ({ children }: { children?: ReactElement }): ReactElement => <G>{children}</G>;
+
+/** A value against time. Victory draws the line; its axes are left out because they cost several frames. */
+export function Chart({ name, quantity, points, marks, format }: Props): ReactElement {
+  const { accent } = useColors();
+  const width = useContentWidth() - 2;
+  const { size, symbol } = format.unit(quantity);
+  const [touchedS, setTouchedS] = useState<number | null>(null);
+
+  const { layout, summary } = useMemo(() => {
+    const peak = points.reduce((highest, point) => (point.value > highest.value ? point : highest));
+    const events = marks.map((mark) => ` ${mark.name} at ${format.show('time', mark.t)}.`).join('');
+    return {
+      layout: layOutChart(
+        points.map(({ t, value }) => ({ t, value: value / size })),
+        marks,
+        [width, HEIGHT],
+        format.fixed,
+      ),
+      summary: `${name} against time. Peaks at ${format.show(quantity, peak.value)} after ${format.show('time', peak.t)}.${events}`,
+    };
+  }, [name, quantity, points, marks, format, size, width]);
+
+  const cursorS = touchedS !== null && touchedS <= points[points.length - 1].t ? touchedS : null;
+  const follow = (event: GestureResponderEvent): void =>
+    setTouchedS(layout.timeAt(event.nativeEvent.locationX));
+
+  return (
+    <Stack gap="xs" testID={`chart:${name}`}>
+      <Row>
+        <Fill>
+          <Text variant="strong">{`${name} (${symbol})`}</Text>
+        </Fill>
+        <Text variant={cursorS === null ? 'note' : 'strong'} testID="readout">
+          {cursorS === null
+            ? 'Touch to read'
+            : `${format.show('time', cursorS, 2)} · ${format.show(quantity, valueAt(points, cursorS))}`}
+        </Text>
+      </Row>
+      <View onStartShouldSetResponder={() => true} onResponderGrant={follow} onResponderMove={follow}>
+        <GraphPaper width={width} height={HEIGHT} summary={summary} blank>
+          <Shapes shapes={layout.axes} />
+          <VictoryLine
+            standalone={false}
+            groupComponent={<Group />}
+            width={width}
+            height={HEIGHT}
+            padding={layout.padding}
+            domain={layout.domain}
+            data={layout.line}
+            x="t"
+            y="value"
+            style={{ data: { stroke: accent, strokeWidth: 2.2 } }}
+          />
+          <Shapes shapes={layout.marks} />
+          {cursorS !== null && <Shapes shapes={layout.cursorAt(cursorS)} />}
+        </GraphPaper>
+      </View>
+    </Stack>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { capitalize } from '@/services/text';
+import { Tap } from '../buttons';
+import { Text } from '../Text';
+import { RADIUS, SPACE, themedStyles } from '../theme';
+import { Labelled, type FieldFrame } from './Labelled';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+}
+
+export const optionsOf = <T extends string | number>(values: readonly T[]): Option<T>[] =>
+  values.map((value) => ({ value, label: capitalize(String(value)) }));
+
+export interface ChoiceProps<T> extends FieldFrame {
+  options: readonly Option<T>[];
+  value: T;
+  onChange: (value: T) => void;
+  /** One line that scrolls sideways, for filters. */
+  scrolls?: boolean;
+}
+
+export function Choice<T>({ options, value, onChange, scrolls, ...frame }: ChoiceProps<T>): ReactElement {
+  const styles = useStyles();
+  const group = (
+    <View role="radiogroup" aria-label={frame.label} style={[styles.group, !scrolls && styles.wraps]}>
+      {options.map((option) => {
+        const checked = option.value === value;
+        return (
+          <Tap
+            key={String(option.value)}
+            role="radio"
+            aria-checked={checked}
+            onPress={() => onChange(option.value)}
+            style={[styles.option, checked && styles.checked]}
+          >
+            <Text variant="label" color={checked ? 'onAccent' : 'ink'}>
+              {option.label}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+  return (
+    <Labelled {...frame}>
+      {scrolls ? (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled">
+          {group}
+        </ScrollView>
+      ) : (
+        group
+      )}
+    </Labelled>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  group: { flexDirection: 'row', gap: SPACE.xs },
+  wraps: { flexWrap: 'wrap' },
+  option: {
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.sheet,
+  },
+  checked: { backgroundColor: colors.accent, borderColor: colors.accent },
+}));

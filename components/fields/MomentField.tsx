@@ -1,0 +1,42 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { toDate, toWallTime } from '@/services/dates';
+import { Tap } from '../buttons';
+import { Text } from '../Text';
+import { TARGET, useColors } from '../theme';
+import { Labelled, useFieldStyles } from './Labelled';
+import { MOMENT_PARTS, type MomentFieldProps } from './moment';
+
+export function MomentField({ label, mode, value, onChange, format }: MomentFieldProps): ReactElement {
+  const styles = useFieldStyles();
+  const { accent } = useColors();
+  const { read, write } = MOMENT_PARTS[mode];
+  const picker = {
+    mode,
+    value: toDate(value),
+    onValueChange: (_: unknown, picked: Date) => onChange(write(value, read(toWallTime(picked)))),
+  };
+  const shown = format.when(mode === 'date' ? 'date' : 'clock', value);
+  return (
+    <Labelled label={label}>
+      {Platform.OS === 'ios' ? (
+        <DateTimePicker
+          {...picker}
+          aria-label={label}
+          display="compact"
+          accentColor={accent}
+          style={{ alignSelf: 'flex-start', minHeight: TARGET }}
+        />
+      ) : (
+        <Tap
+          aria-label={`${label}: ${shown}`}
+          onPress={() => DateTimePickerAndroid.open(picker)}
+          style={styles.box}
+        >
+          <Text>{shown}</Text>
+        </Tap>
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,53 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { DialogHost } from '@/components/Dialog';
+import { useSurfaces } from '@/components/layout';
+import { FONT_FILES, SchemeContext } from '@/components/theme';
+import { useAppSelector } from '@/src/containers/hooks';
+import { StorageNotices } from '@/src/containers/storage/StorageNotices';
+import { RecoveryScreen } from '@/src/screens/recovery/RecoveryScreen';
+import { startApp } from '@/stores/lifecycle';
+import { createAppStore } from '@/stores/store';
+import { RootStack } from './RootStack';
+import { withCrashScreen } from './withCrashScreen';
+
+function Shell(): ReactElement {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const isReady = useAppSelector((state) => state.session.records.status === 'ready');
+  return (
+    // The bottom edge belongs to the tab bar or the screen, whichever is lowest.
+    <SafeAreaView edges={['top', 'left', 'right']} style={useSurfaces().page} role="main">
+      {(fontsLoaded || fontError) && (
+        <DialogHost>
+          <StorageNotices />
+          {withCrashScreen({ children: isReady ? <RootStack /> : <RecoveryScreen /> })}
+        </DialogHost>
+      )}
+    </SafeAreaView>
+  );
+}
+
+export function App(): ReactElement {
+  const [store] = useState(() => createAppStore());
+  useEffect(() => startApp(store), [store]);
+  return (
+    <Provider store={store}>
+      <SchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <StatusBar style="auto" />
+              <Shell />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </SchemeContext>
+    </Provider>
+  );
+}

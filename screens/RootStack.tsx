@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo, type ReactElement } from 'react';
+import { useColors } from '@/components/theme';
+import { RunScreen } from '@/src/screens/checklists/RunScreen';
+import { RunStartScreen } from '@/src/screens/checklists/RunStartScreen';
+import { StepScreen } from '@/src/screens/checklists/StepScreen';
+import { TemplateNameScreen } from '@/src/screens/checklists/TemplateNameScreen';
+import { TemplateScreen } from '@/src/screens/checklists/TemplateScreen';
+import { PartScreen } from '@/src/screens/inventory/PartScreen';
+import { MotorFormScreen } from '@/src/screens/motors/MotorFormScreen';
+import { MotorScreen } from '@/src/screens/motors/MotorScreen';
+import { ComponentScreen } from '@/src/screens/rockets/ComponentScreen';
+import { LogEntryScreen } from '@/src/screens/rockets/LogEntryScreen';
+import { MotorPickerScreen } from '@/src/screens/rockets/MotorPickerScreen';
+import { NewRocketScreen } from '@/src/screens/rockets/NewRocketScreen';
+import { PhotoScreen } from '@/src/screens/rockets/PhotoScreen';
+import type { RootRoutes } from '@/src/screens/routes';
+import { RocketSections } from './RocketSections';
+import { STACK_OPTIONS } from './stack-options';
+import { Tabs } from './Tabs';
+import { withCrashScreen } from './withCrashScreen';
+
+const Stack = createStackNavigator<RootRoutes>();
+
+/** Screens are given by `getComponent`, so that each one's code first runs when it is opened. */
+export function RootStack(): ReactElement {
+  const { page } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={withCrashScreen}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Rocket" getComponent={() => RocketSections} />
+        <Stack.Screen name="NewRocket" getComponent={() => NewRocketScreen} />
+        <Stack.Screen name="Component" getComponent={() => ComponentScreen} />
+        <Stack.Screen name="MotorPicker" getComponent={() => MotorPickerScreen} />
+        <Stack.Screen name="LogEntry" getComponent={() => LogEntryScreen} />
+        <Stack.Screen name="Photo" getComponent={() => PhotoScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Motor" getComponent={() => MotorScreen} />
+        <Stack.Screen name="MotorForm" getComponent={() => MotorFormScreen} />
+        <Stack.Screen name="Part" getComponent={() => PartScreen} />
+        <Stack.Screen name="Template" getComponent={() => TemplateScreen} />
+        <Stack.Screen name="TemplateName" getComponent={() => TemplateNameScreen} />
+        <Stack.Screen name="Step" getComponent={() => StepScreen} />
+        <Stack.Screen name="RunStart" getComponent={() => RunStartScreen} />
+        <Stack.Screen name="Run" getComponent={() => RunScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/buttons';
+import { FlightCardPreview } from '@/components/FlightCardPreview';
+import { Notice } from '@/components/Notice';
+import { Bar, Page } from '@/components/Screen';
+import { instantNow } from '@/services/dates';
+import { flightCardOf } from '@/services/flight-card/card';
+import { selectLatestRun } from '@/stores/checklists/selectors';
+import { exportFlightCard } from '@/stores/flight-card';
+import { selectFlight } from '@/stores/rockets/selectors';
+import { useAppDispatch, useAppSelector, useFormat, useLoadout } from '../hooks';
+
+export function FlightCardPanel({ rocketId }: { rocketId: string }): ReactElement {
+  const dispatch = useAppDispatch();
+  const format = useFormat();
+  const loadout = useLoadout(rocketId);
+  const flight = useAppSelector((state) => selectFlight(state, rocketId));
+  const latestRun = useAppSelector((state) => selectLatestRun(state, rocketId));
+  const [status, setStatus] = useState<'idle' | 'exporting' | 'failed'>('idle');
+
+  const exportPdf = (): void => {
+    setStatus('exporting');
+    dispatch(exportFlightCard(rocketId)).then(
+      () => setStatus('idle'),
+      () => setStatus('failed'),
+    );
+  };
+
+  return (
+    <>
+      <Page>
+        <FlightCardPreview
+          card={flightCardOf(loadout, flight, latestRun, instantNow(), format)}
+          format={format}
+        />
+      </Page>
+      <Bar edge="bottom">
+        {status === 'failed' && (
+          <Notice
+            tone="danger"
+            title="Could not export"
+            text="Check that there is free storage, then try again."
+          />
+        )}
+        {/* Android throws if a second share opens over the first. */}
+        <Button
+          kind="primary"
+          icon="share"
+          label="Export PDF"
+          disabled={status === 'exporting'}
+          onPress={exportPdf}
+        />
+      </Bar>
+    </>
+  );
+}

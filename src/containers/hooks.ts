@@ -1,0 +1,18 @@
+import { useDispatch, useSelector } from 'react-redux';
+import type { Loadout } from '@/services/loadout';
+import type { Format } from '@/services/units';
+import { selectLoadout } from '@/stores/rockets/selectors';
+import { selectFormat } from '@/stores/settings/selectors';
+import type { AppDispatch, RootState } from '@/stores/store';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+export const useFormat = (): Format => useAppSelector(selectFormat);
+
+/** For the screens of an open rocket, which cannot be deleted while they show. */
+export function useLoadout(rocketId: string): Loadout {
+  const loadout = useAppSelector((state) => selectLoadout(state, rocketId));
+  if (!loadout) throw new Error('This rocket no longer exists.');
+  return loadout;
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Button, IconButton } from '@/components/buttons';
+import { Fill, Row, Sheet } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { motorTitle } from '@/services/motors/specs';
+import { selectMotor } from '@/stores/motors/selectors';
+import { selectRocket } from '@/stores/rockets/selectors';
+import { chooseMotor } from '@/stores/rockets/thunks';
+import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+
+export function LoadedMotor({
+  rocketId,
+  onChoose,
+}: {
+  rocketId: string;
+  onChoose: () => void;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const format = useFormat();
+  const motor = useAppSelector((state) => selectMotor(state, selectRocket(state, rocketId)?.selectedMotorId));
+  return (
+    <Sheet testID="loaded-motor">
+      {motor ? (
+        <Row gap="xs">
+          <Fill>
+            <Text variant="strong">{motorTitle(motor)}</Text>
+            <Text variant="note">{`${format.show('motorDiameter', motor.diameterMm)} · ${format.show('mass', motor.totalMassG)} loaded`}</Text>
+          </Fill>
+          <Button label="Change" spoken="Change motor" onPress={onChoose} />
+          <IconButton
+            icon="close"
+            color="faint"
+            label="Remove motor"
+            onPress={() => dispatch(chooseMotor(rocketId, null))}
+          />
+        </Row>
+      ) : (
+        <>
+          <Text>No motor is loaded. A rocket that is stable empty is often unstable with one.</Text>
+          <Button kind="primary" icon="motor" label="Choose motor" onPress={onChoose} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Facts } from '@/components/figures';
+import { Section } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { centerOfPressure } from '@/services/stability';
+import { useFormat, useLoadout } from '../hooks';
+
+export function Breakdown({ rocketId }: { rocketId: string }): ReactElement {
+  const format = useFormat();
+  const { parts, cpMm, textbookCpMm, corrections } = centerOfPressure(useLoadout(rocketId).rocket);
+  const at = (mm: number): string => format.show('length', mm);
+  const facts = parts.map((part): [string, string] => [
+    part.name,
+    `CNα ${format.fixed(part.cnAlpha, 2)} at ${at(part.cpMm)}`,
+  ]);
+  const isCorrected = corrections.length > 0;
+  return (
+    <Section title="Center of pressure by part">
+      <Facts facts={isCorrected ? [...facts, ['Textbook CP', at(textbookCpMm)]] : facts} />
+      {isCorrected && (
+        <Text variant="note">
+          {`The CP lies ${at(Math.abs(cpMm - textbookCpMm))} ${cpMm < textbookCpMm ? 'ahead of' : 'behind'} the textbook’s, because ${corrections.join(', and ')}.`}
+        </Text>
+      )}
+      <Text variant="note">
+        Positions run from the nose tip. The margin is how many diameters (calibers) the CP lies behind the
+        CG.
+      </Text>
+    </Section>
+  );
+}

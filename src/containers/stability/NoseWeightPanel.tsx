@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/buttons';
+import { Notice } from '@/components/Notice';
+import { apogeeCost } from '@/services/advice/wording';
+import { STABLE_FROM } from '@/services/stability';
+import { selectFlight, selectNoseWeightAdvice } from '@/stores/rockets/selectors';
+import { addAdvisedNoseWeight } from '@/stores/rockets/thunks';
+import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+
+export function NoseWeightPanel({ rocketId }: { rocketId: string }): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const format = useFormat();
+  const advice = useAppSelector((state) => selectNoseWeightAdvice(state, rocketId));
+  const flight = useAppSelector((state) => selectFlight(state, rocketId));
+  if (!advice) return null;
+
+  const goal = `${format.fixed(STABLE_FROM, 1)} caliber`;
+  if (!advice.possible) {
+    return (
+      <Notice
+        tone="info"
+        title="The fins must grow or move aft"
+        text={`No weight that fits inside the nose reaches ${goal}.`}
+      />
+    );
+  }
+  const mass = format.show('mass', advice.weight.massG);
+  const place = `Fix it inside the nose, at most ${format.show('length', advice.weight.cgPositionMm)} from the tip.`;
+  return (
+    <Notice
+      tone="info"
+      title={`${mass} of nose weight reaches ${goal}`}
+      text={`${place} ${apogeeCost(flight, advice.flight, format)}`}
+    >
+      <Button
+        kind="primary"
+        icon="add"
+        label={`Add ${mass} nose weight`}
+        onPress={() => dispatch(addAdvisedNoseWeight(rocketId))}
+      />
+    </Notice>
+  );
+}

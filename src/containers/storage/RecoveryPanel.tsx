@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/buttons';
+import { useConfirm } from '@/components/Dialog';
+import { EmptyState } from '@/components/EmptyState';
+import { openRecords, openSpareCopy, startEmpty } from '@/stores/persistence/thunks';
+import { useAppDispatch, useAppSelector } from '../hooks';
+
+const CAUSES = {
+  failed: {
+    title: 'Your data could not be read',
+    text: 'The device’s storage did not answer. Trying again, or restarting the device, often helps.',
+  },
+  slow: {
+    title: 'Your data is slow to open',
+    text: 'The app is still waiting, and will open by itself if the storage answers.',
+  },
+  damaged: {
+    title: 'Your data is damaged',
+    text: 'What is stored is not in the form that the app wrote, and no whole spare copy was found.',
+  },
+  newer: { title: 'Your data is from a newer version', text: 'Update the app to open it.' },
+};
+
+const START_EMPTY = {
+  title: 'Start empty?',
+  message:
+    'The app will open with no rockets. The unreadable data and all photos stay on this device, set aside, until you delete all data.',
+  confirmLabel: 'Start empty',
+};
+
+export function RecoveryPanel(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const records = useAppSelector((state) => state.session.records);
+
+  switch (records.status) {
+    case 'loading':
+    case 'ready':
+      return null;
+    case 'in-other-tab':
+      return (
+        <EmptyState
+          icon="copy"
+          title="Already open in another tab"
+          text="Two tabs would overwrite each other’s work. Close the other one, and this one opens by itself."
+        />
+      );
+    case 'no-access':
+      return (
+        <EmptyState
+          icon="warning"
+          title="This page cannot store data"
+          text="Open it over https or from localhost, and allow it to keep site data."
+        />
+      );
+    case 'unreadable':
+      return (
+        <EmptyState
+          icon="warning"
+          title={CAUSES[records.cause].title}
+          text={`${CAUSES[records.cause].text} Nothing has been changed.`}
+        >
+          <Button kind="primary" label="Try again" onPress={() => void dispatch(openRecords())} />
+          {records.hasSpare && (
+            <Button label="Open the spare copy" onPress={() => void dispatch(openSpareCopy())} />
+          )}
+          <Button
+            label="Start empty"
+            onPress={() => confirm(START_EMPTY, () => void dispatch(startEmpty()))}
+          />
+        </EmptyState>
+      );
+  }
+}

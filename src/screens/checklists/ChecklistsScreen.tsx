@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/buttons';
+import { Screen } from '@/components/Screen';
+import { ChecklistOverview } from '@/src/containers/checklists/ChecklistOverview';
+import type { ScreenProps } from '../routes';
+
+export function ChecklistsScreen({ navigation }: ScreenProps<'Checklists'>): ReactElement {
+  return (
+    <Screen
+      title="Checklists"
+      action={
+        <Button
+          kind="plain"
+          icon="add"
+          label="New checklist"
+          onPress={() => navigation.navigate('TemplateName', {})}
+        />
+      }
+    >
+      <ChecklistOverview
+        onEdit={(templateId) => navigation.navigate('Template', { templateId })}
+        onStart={(templateId) => navigation.navigate('RunStart', { templateId })}
+        onOpenRun={(runId) => navigation.navigate('Run', { runId })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { DesignEditor } from '@/src/containers/rockets/DesignEditor';
+import { useOpenRocketId, type ScreenProps } from '../routes';
+
+export function DesignScreen({ navigation }: ScreenProps<'Design'>): ReactElement {
+  return <DesignEditor rocketId={useOpenRocketId()} onSaved={() => navigation.replace('Stability')} />;
+}
