@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { capitalize } from '@/services/text';
 import { Tap } from '../buttons';
 import { Text } from '../Text';
-import { RADIUS, SPACE, themedStyles } from '../theme';
+import { RADIUS, SPACE, TARGET, themedStyles } from '../theme';
 import { Labelled, type FieldFrame } from './Labelled';
 
 export interface Option<T> {
@@ -24,6 +24,11 @@ export interface ChoiceProps<T> extends FieldFrame {
 
 export function Choice<T>({ options, value, onChange, scrolls, ...frame }: ChoiceProps<T>): ReactElement {
   const styles = useStyles();
+  const [initial] = useState(value);
+  const strip = useRef<ScrollView>(null);
+  // A remembered choice may lie beyond the edge.
+  const bringIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    strip.current?.scrollTo({ x: Math.max(0, layout.x - 2 * TARGET), animated: false });
   const group = (
     <View role="radiogroup" aria-label={frame.label} style={[styles.group, !scrolls && styles.wraps]}>
       {options.map((option) => {
@@ -33,6 +38,7 @@ export function Choice<T>({ options, value, onChange, scrolls, ...frame }: Choic
             key={String(option.value)}
             role="radio"
             aria-checked={checked}
+            onLayout={scrolls && option.value === initial ? bringIntoView : undefined}
             onPress={() => onChange(option.value)}
             style={[styles.option, checked && styles.checked]}
           >
@@ -47,7 +53,7 @@ export function Choice<T>({ options, value, onChange, scrolls, ...frame }: Choic
   return (
     <Labelled {...frame}>
       {scrolls ? (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled">
+        <ScrollView ref={strip} horizontal keyboardShouldPersistTaps="handled">
           {group}
         </ScrollView>
       ) : (

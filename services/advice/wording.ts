@@ -68,6 +68,7 @@ export function apogeeCost(
       : '';
   if (before.outcome !== 'flies') return `The apogee is then ${apogee}.${slow}`;
   const lossM = before.apogeeM - after.apogeeM;
+  if (Math.abs(lossM) < 1) return `The apogee stays about ${apogee}.${slow}`;
   return `It ${lossM >= 0 ? 'costs' : 'gains'} ${format.show('altitude', Math.abs(lossM))} of apogee, for ${apogee}.${slow}`;
 }
 

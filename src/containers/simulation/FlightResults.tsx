@@ -45,11 +45,13 @@ export function FlightHeadline({
       />
     );
   }
+  const overrideG = loadout.rocket.liftoffMassOverrideG;
+  const override = overrideG === null ? '' : `, at the ${format.show('mass', overrideG)} you entered`;
   const delay = adviseDelay(placed.motor, flight);
   return (
     <>
       <Answer
-        label={`Predicted apogee ${marginBasis(loadout)}`}
+        label={`Predicted apogee ${marginBasis(loadout)}${override}`}
         value={format.show('altitude', flight.apogeeM)}
       />
       <Columns least={88}>
@@ -70,10 +72,13 @@ export function FlightHeadline({
 export function FlightFigures({ rocketId }: { rocketId: string }): ReactElement | null {
   const format = useFormat();
   const flight = useAppSelector((state) => selectFlight(state, rocketId));
-  if (flight?.outcome !== 'flies') return null;
+  const { liftoffMassG } = useLoadout(rocketId);
+  if (flight?.outcome !== 'flies' || liftoffMassG === null) return null;
   return (
     <Facts
       facts={[
+        ['Liftoff mass', format.show('mass', liftoffMassG)],
+        ['Apogee', format.show('altitude', flight.apogeeM)],
         ['Max velocity', format.show('speed', flight.maxVelMs)],
         ['Time to apogee', format.show('time', flight.timeToApogeeS)],
         ['Burnout altitude', format.show('altitude', flight.burnoutAltitudeM)],

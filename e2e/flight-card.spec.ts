@@ -1,0 +1,137 @@
+import { aComponent, aRocket, byId, ESTES_C6, nextId, recordsWith } from '../services/fixtures/records';
+import { expect, test } from './support/test';
+
+async function exportCard(app, rocket, components, slices = {}) {
+  await app.open(
+    recordsWith({
+      rockets: [rocket],
+      components: components.map(([massG, at]) => aComponent(rocket, 'Part', massG, at)),
+      ...slices,
+    }),
+  );
+  await app.byId('rocket-card').click();
+  await app.tab('Flight card');
+  return app.exportCard();
+}
+
+/** Prints on Letter and on A4, checks that each is one page, and gives the text. */
+async function print(context, html) {
+  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const page = await context.newPage();
+  await page.setContent(html);
+  let text = '';
+  for (const format of ['Letter', 'A4']) {
+    const bytes = await page.pdf({ format, path: test.info().outputPath(`${format}.pdf`) });
+    const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
+    expect(pdf.numPages, format).toBe(1);
+    const { items } = await (await pdf.getPage(1)).getTextContent();
+    text = items.map((item: any) => item.str + (item.hasEOL ? ' ' : '')).join('');
+  }
+  await page.close();
+  return text;
+}
+
+test('check 10: one page with the margin and the apogee', async ({ app, context }) => {
+  const { html, fileName } = await exportCard(app, aRocket({ selectedMotorId: ESTES_C6 }), [[75.9, 330]]);
+  expect(fileName).toBe('Check rocket flight card');
+  const text = await print(context, html);
+  // (467.75 − 386.635) / 41.6, and 4.74 N over 0.98 N
+  for (const expected of [
+    '1.95 cal',
+    'Stable, with C6',
+    'at Cd 0.75',
+    'Estes C6',
+    '100 g',
+    '4.8 : 1',
+    'below 15 m/s',
+    'Not run for this rocket',
+    'Membership number',
+  ]) {
+    expect(text).toContain(expected);
+  }
+  expect(text).toMatch(/1(4[5-9]|5[0-5]) m/);
+  expect(text).toContain(await app.byId('Predicted apogee').innerText());
+  expect(text).not.toContain('UNSTABLE');
+
+  await app.tab('Components');
+  await app.weighIn('Part', '24.1');
+  await app.tab('Flight card');
+  await expect(app.text('UNSTABLE')).toBeVisible();
+  expect(await print(context, (await app.exportCard()).html)).toContain('UNSTABLE');
+  await app.press('Back');
+  await expect(app.byId('rocket-card')).toContainText(/Flight card exported \w+ \d+, 20\d\d/);
+});
+
+for (const [state, cgMm] of [
+  ['UNSTABLE', 900],
+  ['Overstable', 20],
+] as const) {
+  test(`the longest names and every warning fit one page: ${state}`, async ({ app, context }) => {
+    const wide = 'W'.repeat(60);
+    const motor = {
+      id: nextId(),
+      source: 'custom',
+      manufacturer: wide,
+      designation: wide,
+      commonName: wide,
+      impulseClass: 'I',
+      diameterMm: 54,
+      lengthMm: 200,
+      totalImpulseNs: 400,
+      avgThrustN: 300,
+      burnTimeS: 2,
+      propMassG: 20,
+      totalMassG: 50,
+      delays: ['1'],
+      availability: 'regular',
+      curve: [
+        { t: 0, n: 0 },
+        { t: 1, n: 600 },
+        { t: 2, n: 0 },
+      ],
+    };
+    const rocket = aRocket({
+      name: wide,
+      selectedMotorId: motor.id,
+      railLength: 100,
+      liftoffMassOverrideG: 600,
+      finSpan: 200,
+      transition: { foreD: 41.6, aftD: 30, length: 40, position: 300 },
+    });
+    const run = {
+      id: nextId(),
+      templateId: '',
+      rocketId: rocket.id,
+      name: wide,
+      steps: [],
+      ticked: [],
+      state: 'abandoned',
+      startedAt: rocket.createdAt,
+      finishedAt: rocket.createdAt,
+    };
+    const { html } = await exportCard(app, rocket, [[400, cgMm]], {
+      motors: byId([motor]),
+      runs: byId([run]),
+    });
+    const text = await print(context, html);
+    for (const warning of [
+      state,
+      'does not fit',
+      'Leaves the rail',
+      'Mach 0.8',
+      'before apogee',
+      'more than 5 %',
+      'Abandoned, Nov 1, 2026',
+    ]) {
+      expect(text).toContain(warning);
+    }
+  });
+}
+
+test('a name stays text, and the card says what is missing', async ({ app, context }) => {
+  const { html, fileName } = await exportCard(app, aRocket({ name: '<b>&"Ø/..' }), []);
+  expect(fileName).toBe('b & Ø flight card');
+  const text = await print(context, html);
+  for (const expected of ['<b>&"Ø/..', 'No motor is chosen', 'No components are entered'])
+    expect(text).toContain(expected);
+});

@@ -1,0 +1,56 @@
+import { aPart, aRocket, recordsWith } from '../services/fixtures/records';
+import { expect, test } from './support/test';
+
+test('check 8: at its minimum a part gets the badge, and the banner counts it', async ({ app }) => {
+  await app.open(
+    recordsWith({ parts: [aPart('Wadding', 'wadding', 0, 1), aPart('Spare nose', 'nose', 0, 0)] }),
+  );
+  await app.tab('Inventory');
+  await app.press('Add part');
+  await app.choose('Category', 'Motors');
+  await app.save({ Name: 'C6-5', Quantity: '2.5', Minimum: '2' });
+  await expect(app.field('Quantity')).toContainText('whole number');
+  await app.save({ Quantity: '3' });
+  await expect(app.text('1 part is low on stock')).toBeVisible();
+  await expect(app.button(/^C6-5/)).not.toContainText('Low stock');
+
+  await app.press(/^C6-5/);
+  await app.save({ Quantity: '2' });
+  await expect(app.button(/^C6-5/)).toContainText('Low stock');
+  await expect(app.text('2 parts are low on stock')).toBeVisible();
+  await app.press('One more: C6-5');
+  await expect(app.text('1 part is low on stock')).toBeVisible();
+});
+
+test('in a browser the reminder is a banner', async ({ app }) => {
+  await app.open(recordsWith({ parts: [aPart('Wadding', 'wadding', 0, 1)] }));
+  await expect(app.text('1 part is low on stock')).toBeHidden();
+  await app.tab('Settings');
+  await app.checkbox(/^Daily reminder/).click();
+  await app.fill({ 'Reminder time': '07:45' });
+  await app.open();
+  await expect(app.text('1 part is low on stock')).toBeVisible();
+  await app.tab('Settings');
+  await expect(app.input('Reminder time')).toHaveValue('07:45');
+});
+
+test('deleting a part only unlinks its components', async ({ app }) => {
+  await app.open(recordsWith({ rockets: [aRocket()], parts: [aPart('BT-60', 'tube', 3, 1)] }));
+  await app.openRocket('Check rocket');
+  await app.tab('Components');
+  await app.press('Add component');
+  await app.choose('Inventory part', 'BT-60');
+  await app.save({ Name: 'Tube', Mass: '20', 'CG position': '350' });
+  await expect(app.text('20 g at 350 mm · BT-60')).toBeVisible();
+
+  await app.press('Back');
+  await app.tab('Inventory');
+  await app.press(/^BT-60/);
+  await app.press('Delete');
+  await app.confirm('Delete');
+  await expect(app.text('No parts yet')).toBeVisible();
+  await app.tab('Rockets');
+  await app.openRocket('Check rocket');
+  await app.tab('Components');
+  await expect(app.text('20 g at 350 mm')).toBeVisible();
+});

@@ -1,0 +1,120 @@
+// Reads and writes the browser's stores from outside the app, by the layout in docs/data.md.
+import type { Page } from '@playwright/test';
+
+/** A page on the app's origin that does not run the app. */
+export async function visitOrigin(page: Page) {
+  await page.route('/blank', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+  );
+  await page.goto('/blank');
+}
+
+/** Runs one request against the `records` or the `photos` database. */
+export const inDatabase = (page: Page, name: string, method: string, ...calls: unknown[][]): Promise<any> =>
+  page.evaluate(
+    async ([name, method, calls]: any) => {
+      const settled = (request) =>
+        new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const opening = indexedDB.open(name);
+      opening.onupgradeneeded = () => opening.result.createObjectStore(name);
+      const database = await settled(opening);
+      const store = database.transaction(name, 'readwrite').objectStore(name);
+      const results = await Promise.all(
+        (calls.length ? calls : [[]]).map((args) => settled(store[method](...args))),
+      );
+      database.close();
+      return results[0] instanceof Blob ? [...new Uint8Array(await results[0].arrayBuffer())] : results[0];
+    },
+    [name, method, calls],
+  );
+
+export const photoNames = (page: Page): Promise<string[]> => inDatabase(page, 'photos', 'getAllKeys');
+
+export const mainStore = (page: Page): Promise<Record<string, string>> =>
+  page.evaluate(() => ({ ...localStorage }));
+
+export async function storedRecords(page: Page) {
+  const stored = await mainStore(page);
+  const indexKey = Object.keys(stored)
+    .filter((key) => key.endsWith('.index'))
+    .sort()
+    .at(-1);
+  const records: any = {};
+  for (const [name, { revision, chunks }] of Object.entries<any>(
+    indexKey ? JSON.parse(stored[indexKey]).pieces : {},
+  )) {
+    const prefix = `records.${indexKey!.split('.')[1]}.${revision}.${name}`;
+    const json = Array.from({ length: chunks }, (_, chunk) => stored[`${prefix}.${chunk}`]).join('');
+    Object.assign((records[name.split('-')[0]] ??= {}), JSON.parse(json));
+  }
+  return records;
+}
+
+export const storedEntries = async (page: Page): Promise<any[]> =>
+  Object.values((await storedRecords(page)).log ?? {}).flat();
+
+export async function seed(page: Page, records) {
+  const pieces = {};
+  for (const [slice, rows] of Object.entries<any>(records)) {
+    for (const [key, row] of Object.entries(rows))
+      (pieces[`${slice}-${key.charCodeAt(0)}`] ??= {})[key] = row;
+  }
+  const index = {
+    format: 1,
+    revision: 1,
+    pieces: Object.fromEntries(Object.keys(pieces).map((name) => [name, { revision: 1, chunks: 1 }])),
+  };
+  const entries = [
+    ...Object.entries(pieces).map(([name, rows]) => [`records.0.1.${name}.0`, JSON.stringify(rows)]),
+    ['records.0.1.index', JSON.stringify(index)],
+  ];
+  await visitOrigin(page);
+  await page.evaluate((all) => all.forEach(([key, value]) => localStorage.setItem(key, value)), entries);
+  await inDatabase(page, 'records', 'put', ...entries.map(([key, value]) => [value, key]));
+  const photoUris = Object.values<any>(records.log)
+    .flat()
+    .flatMap((entry) => entry.photoUri ?? []);
+  if (photoUris.length) await drawPhotos(page, photoUris);
+}
+
+/** Stands in for a camera: rocket parts on a cutting mat, a different view for each. */
+const drawPhotos = (page: Page, photoUris: string[]) =>
+  page.evaluate(async (uris) => {
+    const draw = (view) => {
+      const canvas = new OffscreenCanvas(640, 480);
+      const pen = canvas.getContext('2d')!;
+      pen.fillStyle = ['#2f5d50', '#a47c52', '#39485c'][view % 3];
+      pen.fillRect(0, 0, 640, 480);
+      pen.strokeStyle = 'rgba(255,255,255,.16)';
+      for (let line = -1; line < 640; line += 32) {
+        pen.strokeRect(line, -1, 700, 700);
+        pen.strokeRect(-1, line, 700, 700);
+      }
+      pen.translate(320, 240);
+      pen.rotate(((view * 37) % 80) / 57 - 0.7);
+      pen.scale(0.9 + (view % 4) * 0.45, 0.9 + (view % 4) * 0.45);
+      pen.translate(view % 4 ? [-200, 190][view % 5 === 0 ? 1 : 0] : 0, 0);
+      Object.assign(pen, { shadowColor: 'rgba(0,0,0,.5)', shadowBlur: 18, shadowOffsetY: 10 });
+      const painted = view > 8;
+      const paint = (path, colour) => ((pen.fillStyle = colour), pen.fill(new Path2D(path)));
+      paint('M170 -28L235 -100H275L262 -28ZM170 28L235 100H275L262 28Z', painted ? '#e8622c' : '#e6cf9f');
+      const shade = pen.createLinearGradient(0, -30, 0, 30);
+      (painted ? ['#ddd', '#fff', '#aaa'] : ['#a9824f', '#d2ab73', '#7d5d35']).forEach((colour, at) =>
+        shade.addColorStop(at / 2.2, colour),
+      );
+      paint('M-170 -30H265V30H-170Z', shade);
+      paint('M-170 -30Q-250 -28 -300 0Q-250 28 -170 30Z', painted ? '#e8622c' : '#f2f0ea');
+      return canvas.convertToBlob({ type: 'image/jpeg' });
+    };
+    const blobs = await Promise.all(Array.from({ length: 16 }, (_, view) => draw(view)));
+    const opening = indexedDB.open('photos');
+    opening.onupgradeneeded = () => opening.result.createObjectStore('photos');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const writing = opening.result.transaction('photos', 'readwrite');
+    uris.forEach((uri, at) => {
+      for (const name of [uri, uri.replace('.jpg', '.thumb.jpg')])
+        writing.objectStore('photos').put(blobs[at % 16], name);
+    });
+    await new Promise((resolve) => (writing.oncomplete = resolve));
+    opening.result.close();
+  }, photoUris);

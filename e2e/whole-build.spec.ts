@@ -1,0 +1,83 @@
+// Two builds from an empty app to the flight card, typed as their builders would.
+import { expect, test } from './support/test';
+
+async function logCheckAndExport(app, name) {
+  await app.tab('Build log');
+  await app.press('Note');
+  await app.save({ Note: 'Fins on.' });
+  await app.addPhotos('e2e/fixtures/photos/upright.jpg');
+  await expect(app.byId('entry:photo')).toBeVisible();
+  await app.press('Back');
+  await app.tab('Checklists');
+  await app.press('Run Pre-flight safety');
+  await app.press(name);
+  await expect(app.button('Finish')).toBeVisible();
+  for (const step of await app.page.getByRole('checkbox').all()) await step.click();
+  await app.press('Finish');
+  await app.tab('Rockets');
+  await app.openRocket(name);
+  await app.tab('Flight card');
+  return (await app.exportCard()).html;
+}
+
+test('a beginner builds a small kit in inches', async ({ app }) => {
+  await app.open();
+  await app.tab('Settings');
+  await app.choose('Units', 'Imperial (in, oz)');
+  await app.tab('Rockets');
+  await app.press('New rocket');
+  await app.save({
+    Name: 'Alpha III',
+    'Nose length': '2 3/4',
+    'Body diameter': '.945"',
+    'Body length': '7 7/8',
+    'Root chord': '50 mm',
+    'Tip chord': '1-3/16',
+    'Semi-span': '1 31/32',
+    'Sweep length': '25/32',
+  });
+  // OpenRocket's 223.26 mm
+  expect(Math.abs((await app.numberIn('CP')) - 8.79)).toBeLessThan(0.02);
+  await app.addComponent('Whole rocket', '1.2', '6¼');
+  await app.pickMotor('estes B6-4', 'Estes B6');
+  await expect(app.byId('state')).toHaveText('Stable');
+  await app.tab('Components');
+  await app.weighIn('Whole rocket', '1.3 oz');
+
+  const card = await logCheckAndExport(app, 'Alpha III');
+  for (const expected of ['Stable, with B6', ' ft<', 'ft/s', ' oz<', 'Pre-flight safety: Complete'])
+    expect(card).toContain(expected);
+});
+
+test('a high-power builder enters a 4-inch, 6-fin rocket with a transition', async ({ app }) => {
+  await app.open();
+  await app.press('New rocket');
+  await app.fill({ Name: 'Level 2', 'Nose length': '420', 'Body diameter': '102', 'Body length': '1,400' });
+  await app.checkbox(/^Has a transition/).click();
+  await app.choose('Fin count', '6');
+  await app.save({
+    'Aft diameter': '79',
+    'Transition length': '120',
+    'Transition position': '1750',
+    'Root chord': '220',
+    'Tip chord': '80',
+    'Semi-span': '110',
+    'Sweep length': '160',
+  });
+  await expect(app.field('Transition position')).toContainText('would pass the tail, at 1,820 mm');
+  await app.save({ 'Transition position': '900' });
+  await expect(
+    app.text(/because 6 fins shade each other, and the fins stand on a tube of another diameter/),
+  ).toBeVisible();
+  await app.tab('Components');
+  await app.addComponent('Upper section', '1.6 kg', '620');
+  await app.addComponent('Booster', '1,500', '1480');
+  await app.weighIn('Booster', '1,620');
+  await app.tab('Simulation');
+  await app.pickMotor('cti j330', 'Cesaroni 765J330-16A');
+  await app.fill({ 'Rail length': '2.4', 'Drag coefficient (Cd)': '.6' });
+
+  const card = await logCheckAndExport(app, 'Level 2');
+  for (const expected of ['Stable, with J330', '102 mm to 79 mm', '3,922 g', 'at Cd 0.6', 'Complete'])
+    expect(card).toContain(expected);
+});

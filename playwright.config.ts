@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+import { sync as which } from 'which';
+
+const baseURL = 'http://localhost:4173';
+
+export default defineConfig({
+  forbidOnly: true,
+  fullyParallel: true,
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  webServer: { command: 'npm run -s serve', url: baseURL },
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 15_000,
+    launchOptions: {
+      // With neither, Playwright uses the browser that it downloaded itself.
+      executablePath: process.env.CHROMIUM_PATH ?? which('chromium', { nothrow: true }) ?? undefined,
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: 'e2e', testMatch: '*.bench.ts', workers: 1, timeout: 900_000 },
+    { name: 'screenshots', testDir: 'e2e', testMatch: '*.shots.ts' },
+  ],
+});
