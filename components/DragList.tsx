@@ -41,6 +41,8 @@ export function DragList<T extends { id: string }>({
         scrollableRef={scrollable}
         customHandle
         dragActivationDelay={0}
+        // A touch on the handle is always a drag, however quickly it moves off.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         enableActiveItemSnap={false}
         overDrag="vertical"

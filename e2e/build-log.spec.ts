@@ -196,7 +196,7 @@ test('the viewer steps, zooms, captions, and sets the cover', async ({ app, page
   await app.press('Photo: Three');
   await app.press('Next photo');
   await expect(app.byId('caption')).toContainText('TwoSat, November 14, 2026');
-  await app.drag(app.byId('gallery'), -190, 0);
+  await app.drag(app.byId('gallery'), -260, 0);
   await expect(app.byId('caption')).toContainText('One');
   await app.press('Previous photo');
   await expect(app.text('2 of 3')).toBeVisible();

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { useColors } from '@/components/theme';
 import { RunScreen } from '@/src/screens/checklists/RunScreen';
 import { RunStartScreen } from '@/src/screens/checklists/RunStartScreen';
@@ -20,6 +21,9 @@ import { RocketSections } from './RocketSections';
 import { STACK_OPTIONS } from './stack-options';
 import { Tabs } from './Tabs';
 import { withCrashScreen } from './withCrashScreen';
+
+// A browser needs this, or hidden tabs stay within reach of the keyboard.
+enableScreens();
 
 const Stack = createStackNavigator<RootRoutes>();
 

@@ -22,3 +22,6 @@ export const escapeMarkup = (text: string): string =>
 
 /** The first `length` characters, without splitting an emoji. */
 export const truncate = (text: string, length: number): string => [...text].slice(0, length).join('');
+
+export const shorten = (text: string, length: number): string =>
+  [...text].length > length ? `${truncate(text, length - 1)}…` : text;

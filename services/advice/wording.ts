@@ -6,7 +6,7 @@ import type { Misfit } from '../motors/placement';
 import { conflictingImpulse } from '../motors/specs';
 import type { Motor } from '../records';
 import { roundMargin, type StabilityResult } from '../stability';
-import { capitalize } from '../text';
+import { capitalize, shorten } from '../text';
 import type { Format } from '../units';
 import { adviseDelay, type DelayAdvice } from './delay';
 import type { MotorTrial } from './ranking';
@@ -18,7 +18,7 @@ export const marginLabel = ({ calibers, state }: StabilityResult, format: Format
   `${marginText(calibers, format)} cal ${capitalize(state)}`;
 
 export const marginBasis = ({ placed }: Loadout): string =>
-  placed ? `with ${placed.motor.commonName}` : 'without motor';
+  placed ? `with ${shorten(placed.motor.commonName, 24)}` : 'without motor';
 
 /** A speed just under the limit is rounded down, so that it never reads as the limit itself. */
 export function railExitText(railExitMs: number, format: Format): string {

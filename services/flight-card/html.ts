@@ -5,7 +5,8 @@ import { escapeMarkup as text } from '../text';
 import type { Format } from '../units';
 import { CARD_FOOTNOTE, cardFileName, PEN_LINES, type FlightCard } from './card';
 
-const WIDTH = 520;
+const DIAGRAM_WIDTH = 650;
+const DIAGRAM_HEIGHT = 270;
 const BANDS = { stable: '#2e9e5b', marginal: '#e0a100', unstable: '#d43a2f' };
 
 const INKS: Omit<Record<Ink, string>, 'band'> = {
@@ -21,38 +22,44 @@ const INKS: Omit<Record<Ink, string>, 'band'> = {
 
 // A phone's printer may lay out a CSS pixel as a point, on 612 × 792, and a browser as 1/96 in.
 // Sizing everything by the page's width gives one layout on both, with height to spare.
+// The diagram alone gives way when names are long and warnings many.
 const unit = (size: number): string => `${(size / 6).toFixed(3)}vw`;
 
 const STYLE = `
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0 }
-body { padding: ${unit(30)} ${unit(40)} 0; font: ${unit(10)}/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+body { display: flex; flex-direction: column; height: ${unit(745)}; padding: ${unit(30)} ${unit(40)} 0; font: ${unit(10)}/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+body > * { flex: none }
 header, .row { display: flex; justify-content: space-between; gap: ${unit(20)} }
-header { align-items: center; border-bottom: ${unit(1.5)} solid; padding-bottom: ${unit(6)} }
+header { align-items: center; border-bottom: ${unit(1.5)} solid; padding-bottom: ${unit(9)} }
 h1 { font-size: ${unit(18)}; line-height: 1.15 }
 h2 { font-size: ${unit(9)}; letter-spacing: .06em; text-transform: uppercase; margin: ${unit(8)} 0 ${unit(2)} }
 .row > * { flex: 1; min-width: 0 }
 .figure { font-size: ${unit(26)}; font-weight: 700; line-height: 1.1 }
 .stamp { flex: none; color: #c00; border: ${unit(4)} double; padding: ${unit(2)} ${unit(8)}; font-size: ${unit(20)}; font-weight: 800; transform: rotate(-5deg) }
-svg { display: block; width: 100%; height: auto }
+body > svg { flex: 0 1 auto; min-height: 0; width: 100%; height: auto }
+h1.long { font-size: ${unit(13)} }
 .fact { display: flex; justify-content: space-between; gap: ${unit(8)}; border-top: 1px solid #bbb; padding: ${unit(1.5)} 0 }
 .fact span { flex: none }
 .fact b { text-align: right }
 ul { border: ${unit(1.5)} solid; margin-top: ${unit(8)}; padding: ${unit(4)} ${unit(8)} ${unit(4)} ${unit(18)}; font-size: ${unit(9.5)}; font-weight: 700 }
-.pen { display: grid; grid-template-columns: repeat(3, 1fr); column-gap: ${unit(14)} }
+.pen { display: grid; grid-template-columns: repeat(4, 1fr); column-gap: ${unit(14)} }
 .pen p { margin-top: ${unit(22)}; border-top: 1px solid; font-size: ${unit(8.5)} }
-.pen p:last-child { grid-column: 1 / -1 }
+.pen p:last-child { grid-column: span 2 }
 footer { margin-top: ${unit(8)}; font-size: ${unit(8)}; color: #333 }`;
 
 const each = <T>(items: readonly T[], markupOf: (item: T) => string): string => items.map(markupOf).join('');
 
 export function flightCardHtml(card: FlightCard, format: Format): string {
   const band = BANDS[card.loadout.stability?.state ?? 'stable'];
-  const diagram = toSvg(marginDiagram(card.loadout, format, WIDTH * 1.25, 190), { ...INKS, band });
+  const diagram = toSvg(marginDiagram(card.loadout, format, DIAGRAM_WIDTH, DIAGRAM_HEIGHT), {
+    ...INKS,
+    band,
+  });
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${text(cardFileName(card.name))}</title><style>${STYLE}</style></head><body>
-<header><div><p>Flight card · ${text(card.date)}</p><h1>${text(card.name)}</h1></div>${card.unstable ? '<p class="stamp">UNSTABLE</p>' : ''}</header>
+<header><div><p>Flight card · ${text(card.date)}</p><h1 class="${card.name.length > 30 ? 'long' : ''}">${text(card.name)}</h1></div>${card.unstable ? '<p class="stamp">UNSTABLE</p>' : ''}</header>
 <div class="row">${each(card.headlines, ({ label, value, detail }) => `<div><h2>${text(label)}</h2><p class="figure">${text(value)}</p><p>${text(detail)}</p></div>`)}</div>
 ${diagram}
 <div class="row">${each(card.sections, ({ title, facts }) => `<div><h2>${text(title)}</h2>${each(facts, ([label, value]) => `<p class="fact"><span>${text(label)}</span><b>${text(value)}</b></p>`)}</div>`)}</div>

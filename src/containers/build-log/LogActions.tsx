@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Bar } from '@/components/Screen';
 import { openSystemSettings } from '@/services/device/system';
 import { MAX_PHOTOS_PER_PICK } from '@/services/limits';
-import { truncate } from '@/services/text';
+import { shorten } from '@/services/text';
 import { addPhotos } from '@/stores/build-log/photo-import';
 import { selectDraft } from '@/stores/build-log/selectors';
 import { photoImportChanged, type PhotoImport } from '@/stores/session';
@@ -88,7 +88,7 @@ export function LogActions({
       {draft && (
         <ListRow
           title="Unfinished note"
-          detail={truncate(draft.text.trim().split('\n')[0], 44)}
+          detail={shorten(draft.text.trim().split('\n')[0], 44)}
           onPress={onWriteNote}
         />
       )}
