@@ -81,6 +81,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
+  // Memoizes components, so that an edit redraws only what it changed.
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,

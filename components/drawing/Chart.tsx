@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { G } from 'react-native-svg';
-import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import { layOutChart, valueAt, type ChartMark, type ChartPoint } from '@/services/diagram/chart';
 import type { Format, Quantity } from '@/services/units';
 import { Fill, Row, Stack, useContentWidth } from '../layout';
@@ -21,10 +20,7 @@ interface Props {
   format: Format;
 }
 
-// Victory hands its group props that are no attributes of an SVG element.
-const Group = ({ children }: { children?: ReactElement }): ReactElement => <G>{children}</G>;
-
-/** A value against time. Victory draws the line; its axes are left out because they cost several frames. */
+/** A value against time. Victory draws the curve; its chart and axis components take more than a frame. */
 export function Chart({ name, quantity, points, marks, format }: Props): ReactElement {
   const { accent } = useColors();
   const width = useContentWidth() - 2;
@@ -64,17 +60,11 @@ export function Chart({ name, quantity, points, marks, format }: Props): ReactEl
       <View onStartShouldSetResponder={() => true} onResponderGrant={follow} onResponderMove={follow}>
         <GraphPaper width={width} height={HEIGHT} summary={summary} blank>
           <Shapes shapes={layout.axes} />
-          <VictoryLine
-            standalone={false}
-            groupComponent={<Group />}
-            width={width}
-            height={HEIGHT}
-            padding={layout.padding}
-            domain={layout.domain}
-            data={layout.line}
-            x="t"
-            y="value"
-            style={{ data: { stroke: accent, strokeWidth: 2.2 } }}
+          <Curve
+            data={layout.line.map(({ t, value }) => ({ _x: t, _y: value }))}
+            scale={layout.scale}
+            interpolation="linear"
+            style={{ stroke: accent, strokeWidth: 2.2 }}
           />
           <Shapes shapes={layout.marks} />
           {cursorS !== null && <Shapes shapes={layout.cursorAt(cursorS)} />}

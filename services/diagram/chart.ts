@@ -11,8 +11,8 @@ export interface ChartMark {
 }
 
 export interface ChartLayout {
-  padding: { left: number; right: number; top: number; bottom: number };
-  domain: { x: [number, number]; y: [number, number] };
+  /** From seconds and values to pixels. */
+  scale: { x(t: number): number; y(value: number): number };
   /** Few enough to draw quickly, with every peak and trough kept. */
   line: ChartPoint[];
   axes: Shape[];
@@ -101,8 +101,7 @@ export function layOutChart(
   });
 
   return {
-    padding,
-    domain: { x: [0, lastTime], y: [lowest, highest] },
+    scale: { x: xOf, y: yOf },
     line: thin(points, (lastTime * PIXELS_PER_BUCKET) / plotWidth),
     marks: markShapes,
     axes: [

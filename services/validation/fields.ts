@@ -1,4 +1,4 @@
-import { number, string, type NumberSchema, type StringSchema } from 'yup';
+import { number, string, ValidationError, type NumberSchema, type StringSchema } from 'yup';
 import { MAX_LENGTH_MM, MAX_MASS_G, MAX_NAME_CHARS, TOLERANCE_MM } from '../limits';
 import type { Format, Quantity } from '../units';
 
@@ -74,3 +74,16 @@ export const text = (maxChars: number): StringSchema<string> =>
     });
 
 export const name = (): StringSchema<string> => text(MAX_NAME_CHARS).required('Enter a name.');
+
+/** For a field that stands alone, outside a form. */
+export function checkNumber<Value extends number | null>(
+  schema: NumberSchema<Value>,
+  typed: string,
+): { value: Value } | { problem: string } {
+  try {
+    return { value: schema.validateSync(typed) as Value };
+  } catch (error) {
+    if (ValidationError.isError(error)) return { problem: error.message };
+    throw error;
+  }
+}

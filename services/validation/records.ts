@@ -13,8 +13,6 @@ export const componentSchema = (format: Format): AnyObjectSchema =>
     partId: string().defined().nullable(),
   });
 
-export const weighInSchema = (format: Format): AnyObjectSchema => object({ massG: mass(format) });
-
 const count = (format: Format): NumberSchema<number> =>
   measure(format, 'plain', { min: 0, max: MAX_QUANTITY }).integer('Use a whole number.');
 

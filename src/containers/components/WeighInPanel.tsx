@@ -1,15 +1,13 @@
-import type { ReactElement } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/buttons';
+import { NumberField } from '@/components/fields/NumberField';
 import { Fill, Row, Sheet, Stack } from '@/components/layout';
 import { Text } from '@/components/Text';
 import type { Component } from '@/services/records';
-import { weighInSchema } from '@/services/validation/records';
+import { checkNumber, mass } from '@/services/validation/fields';
 import { selectWeighIns } from '@/stores/rockets/selectors';
 import { weighIn } from '@/stores/rockets/thunks';
-import { FormNumber } from '../forms/fields';
-import { useCheckedForm } from '../forms/Form';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
 
@@ -36,27 +34,33 @@ function History({ component }: { component: Component }): ReactElement | null {
 
 export function WeighInPanel({ component }: { component: Component }): ReactElement {
   const dispatch = useAppDispatch();
-  const form = useCheckedForm<{ massG: number }>(weighInSchema, { massG: '' }, 'onSubmit');
-  useLeaveGuard(useFormState({ control: form.control }).isDirty);
-  const record = form.handleSubmit(({ massG }) => {
-    dispatch(weighIn(component, massG));
-    form.reset();
+  const format = useFormat();
+  const [typed, setTyped] = useState<{ text: string; problem?: string }>({ text: '' });
+  useLeaveGuard(typed.text !== '');
+
+  const record = (): void => {
+    const checked = checkNumber(mass(format), typed.text);
+    if ('problem' in checked) return setTyped({ ...typed, ...checked });
+    dispatch(weighIn(component, checked.value));
+    setTyped({ text: '' });
     Keyboard.dismiss();
-  });
+  };
+
   return (
-    <FormProvider {...form}>
-      <Sheet>
-        <FormNumber
-          name="massG"
-          quantity="mass"
-          label="Measured mass"
-          help="Weigh it without the motor."
-          autoFocus
-          onSubmitEditing={() => void record()}
-        />
-        <Button kind="primary" label="Record weigh-in" onPress={() => void record()} />
-        <History component={component} />
-      </Sheet>
-    </FormProvider>
+    <Sheet>
+      <NumberField
+        quantity="mass"
+        format={format}
+        label="Measured mass"
+        help="Weigh it without the motor."
+        autoFocus
+        value={typed.text}
+        error={typed.problem}
+        onChange={(text) => setTyped({ text })}
+        onSubmitEditing={record}
+      />
+      <Button kind="primary" label="Record weigh-in" onPress={record} />
+      <History component={component} />
+    </Sheet>
   );
 }

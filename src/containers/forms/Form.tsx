@@ -74,6 +74,8 @@ function FormActions<Values>({
   keepsDraft,
   onDone,
 }: Omit<Props<Values>, 'children'>): ReactElement {
+  // react-hook-form changes its errors in place, which memoizing would miss.
+  'use no memo';
   const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
   const confirm = useConfirm();
   const allowLeaving = useLeaveGuard(isDirty && !keepsDraft);

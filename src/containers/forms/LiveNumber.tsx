@@ -1,10 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { ValidationError, type NumberSchema } from 'yup';
+import type { NumberSchema } from 'yup';
 import { NumberField, type NumberFieldProps } from '@/components/fields/NumberField';
+import { checkNumber } from '@/services/validation/fields';
 import { useFormat } from '../hooks';
 
-interface Props<Value> extends Pick<NumberFieldProps, 'label' | 'help' | 'placeholder' | 'quantity'> {
-  schema: NumberSchema<Value & (number | null)>;
+interface Props<Value extends number | null> extends Pick<
+  NumberFieldProps,
+  'label' | 'help' | 'placeholder' | 'quantity'
+> {
+  schema: NumberSchema<Value>;
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -22,14 +26,13 @@ export function LiveNumber<Value extends number | null>({
   const current = typed?.stored === value ? typed : null;
 
   const type = (text: string): void => {
-    try {
-      const stored = schema.validateSync(text) as Value;
-      setTyped({ text, stored });
-      onChange(stored);
-    } catch (error) {
-      if (!ValidationError.isError(error)) throw error;
+    const checked = checkNumber(schema, text);
+    if ('value' in checked) {
+      setTyped({ text, stored: checked.value });
+      onChange(checked.value);
+    } else {
       const inUse = value === null ? '' : ` Still using ${format.show(field.quantity, value)}.`;
-      setTyped({ text, stored: value, problem: error.message + inUse });
+      setTyped({ text, stored: value, problem: checked.problem + inUse });
     }
   };
 

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { useConfirm } from '@/components/Dialog';
 import { session } from '@/services/device/session';
 
@@ -9,7 +9,8 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
   const confirm = useConfirm();
   const mayLeave = useRef(false);
 
-  usePreventRemove(hasChanges, ({ data }) => {
+  // Deferred, because arming it redraws the navigators.
+  usePreventRemove(useDeferredValue(hasChanges), ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (mayLeave.current) return leave();
     confirm(

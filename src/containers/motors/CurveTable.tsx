@@ -65,6 +65,8 @@ const PointRow = memo(function PointRow({
 });
 
 export function CurveTable(): ReactElement {
+  // react-hook-form changes its errors in place, which memoizing would miss.
+  'use no memo';
   const { fields, append, remove } = useFieldArray<MotorForm, 'curve'>({ name: 'curve' });
   const problems = useFormState<MotorForm>({ name: 'curve' }).errors.curve;
   const [wantedPage, setPage] = useState(0);

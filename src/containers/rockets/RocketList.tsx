@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Button } from '@/components/buttons';
 import { useConfirm } from '@/components/Dialog';
@@ -23,7 +23,8 @@ const Card = memo(function Card({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const format = useFormat();
-  const loadout = useAppSelector((state) => selectLoadout(state, rocketId));
+  // Deferred, since this card lies hidden under the screen that is being edited.
+  const loadout = useDeferredValue(useAppSelector((state) => selectLoadout(state, rocketId)));
   const coverUri = useAppSelector((state) => selectCoverUri(state, rocketId));
   if (!loadout) return null;
 

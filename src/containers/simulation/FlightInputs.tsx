@@ -10,6 +10,10 @@ export function FlightInputs({ rocketId }: { rocketId: string }): ReactElement {
   const dispatch = useAppDispatch();
   const format = useFormat();
   const { rocket, placed, total } = useLoadout(rocketId);
+  const motor = placed?.motor;
+  const computed = total
+    ? `Computed: ${format.show('mass', total.massG)} with the motor.`
+    : 'With the motor.';
   return (
     <>
       <Columns>
@@ -29,14 +33,14 @@ export function FlightInputs({ rocketId }: { rocketId: string }): ReactElement {
         />
       </Columns>
       <Text variant="note">{`A Cd of ${format.fixed(0.75, 2)} suits small rockets. Well-finished high-power rockets are nearer ${format.fixed(0.6, 1)}.`}</Text>
-      {placed && (
+      {motor && (
         <LiveNumber
-          key={placed.motor.id}
+          key={motor.id}
           label="Liftoff mass override"
           quantity="mass"
           placeholder="Use the computed mass"
-          help={`${total ? `Computed: ${format.show('mass', total.massG)} with the motor.` : 'With the motor.'} An override changes the flight, not the margin.`}
-          schema={liftoffMassSchema(format, placed.motor)}
+          help={`${computed} An override changes the flight, not the margin.`}
+          schema={liftoffMassSchema(format, motor)}
           value={rocket.liftoffMassOverrideG}
           onChange={(liftoffMassOverrideG) => dispatch(changeRocket(rocketId, { liftoffMassOverrideG }))}
         />

@@ -112,7 +112,7 @@ export function MotorPicker({
         data={trials}
         keyExtractor={({ motor }) => motor.id}
         renderItem={({ item }) => <TrialRow trial={item} format={format} onChoose={choose} />}
-        firstRows={8}
+        firstRows={6}
         header={
           <Text variant="note" testID="ranking-status">
             {isComplete ? status : `Flying ${countOf(candidates.length, 'motor')}…`}

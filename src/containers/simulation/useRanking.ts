@@ -1,38 +1,39 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { rankTrials, tryMotor, type MotorTrial } from '@/services/advice/ranking';
 import type { Loadout } from '@/services/loadout';
 import type { Motor } from '@/services/records';
 
-const SLICE_MS = 16;
+const SLICE_MS = 12;
 
-interface Ranking {
-  trials: MotorTrial[];
-  isComplete: boolean;
+/** The trials so far, and as many more as one slice of time allows. */
+function flySlice(loadout: Loadout, motors: readonly Motor[], flown: MotorTrial[]): MotorTrial[] {
+  const trials = [...flown];
+  const deadline = performance.now() + SLICE_MS;
+  while (trials.length < motors.length && performance.now() < deadline) {
+    trials.push(tryMotor(loadout, motors[trials.length]));
+  }
+  return rankTrials(trials);
 }
 
-/** Flies the motors in short slices, so that the screen stays alive. The first slice shows at once, the rest when all are flown. */
-export function useRanking(loadout: Loadout, motors: readonly Motor[]): Ranking {
-  const [ranking, setRanking] = useState<Ranking & { motors?: readonly Motor[] }>({
-    trials: [],
-    isComplete: false,
-  });
+/** Flies the motors in short slices, so that the screen stays alive. The first shows at once, the rest together. */
+export function useRanking(
+  loadout: Loadout,
+  motors: readonly Motor[],
+): { trials: MotorTrial[]; isComplete: boolean } {
+  const first = useMemo(() => flySlice(loadout, motors, []), [loadout, motors]);
+  const [finished, setFinished] = useState<{ first: MotorTrial[]; all: MotorTrial[] }>();
 
   useEffect(() => {
-    const trials: MotorTrial[] = [];
-    const flySlice = (): void => {
-      const isFirst = trials.length === 0;
-      const deadline = performance.now() + SLICE_MS;
-      while (trials.length < motors.length && performance.now() < deadline)
-        trials.push(tryMotor(loadout, motors[trials.length]));
-      const isComplete = trials.length === motors.length;
-      const show = (): void => setRanking({ motors, trials: rankTrials(trials), isComplete });
-      if (isFirst) show();
-      else if (isComplete) startTransition(show);
-      if (!isComplete) timer = setTimeout(flySlice);
+    if (first.length === motors.length) return;
+    const continueFrom = (flown: MotorTrial[]): void => {
+      const all = flySlice(loadout, motors, flown);
+      if (all.length < motors.length) timer = setTimeout(() => continueFrom(all));
+      else startTransition(() => setFinished({ first, all }));
     };
-    let timer = setTimeout(flySlice);
+    let timer = setTimeout(() => continueFrom(first));
     return () => clearTimeout(timer);
-  }, [loadout, motors]);
+  }, [loadout, motors, first]);
 
-  return { trials: ranking.trials, isComplete: ranking.isComplete && ranking.motors === motors };
+  const trials = finished?.first === first ? finished.all : first;
+  return { trials, isComplete: trials.length === motors.length };
 }
