@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useColors } from '@/components/theme';
 import { RunScreen } from '@/src/screens/checklists/RunScreen';
@@ -23,7 +24,7 @@ import { Tabs } from './Tabs';
 import { withCrashScreen } from './withCrashScreen';
 
 // A browser needs this, or hidden tabs stay within reach of the keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator<RootRoutes>();
 

@@ -11,7 +11,7 @@ import {
   UnreadablePhotoError,
 } from '../build-log/photos';
 import type { PhotoFiles } from './contracts';
-import { documentPath, pathOf, removePath, uriOf } from './files';
+import { cachePath, documentPath, pathOf, removePath, uriOf } from './files';
 import { hasTransparency, pngOnWhite } from './png-on-white';
 
 const ALPHA_PROBE_PX = 64;
@@ -93,5 +93,10 @@ export const photoFiles: PhotoFiles = {
     await removePath(documentPath(photoUri));
     await removePath(documentPath(thumbnailOf(photoUri)));
   },
-  removeAll: () => removePath(documentPath(PHOTO_FOLDER)),
+  async removeAll() {
+    await removePath(documentPath(PHOTO_FOLDER));
+    // An import that was cut short leaves copies in these.
+    await removePath(cachePath('ImagePicker'));
+    await removePath(cachePath('ImageManipulator'));
+  },
 };

@@ -34,7 +34,11 @@ export const photoPicker: PhotoPicker = {
       );
     }
     const { granted } = await requestCameraPermissionsAsync();
-    return granted ? photosOf(await launchCameraAsync(OPTIONS)) : 'denied';
+    if (!granted) return 'denied';
+    // Android 9 and older also ask for storage, and throw if that is refused.
+    return launchCameraAsync(OPTIONS).then(photosOf, (error: { code?: string }) =>
+      error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? 'denied' : Promise.reject(error),
+    );
   },
   async recover() {
     const result = await getPendingResultAsync();

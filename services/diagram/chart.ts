@@ -36,7 +36,7 @@ function thin(points: readonly ChartPoint[], bucketS: number): ChartPoint[] {
   let keptAt = -Infinity;
   return points.filter(({ t, value }, index) => {
     const [before, after] = [points[index - 1], points[index + 1]];
-    const turns = !before || !after || (value - before.value) * (after.value - value) < 0;
+    const turns = !before || !after || Math.sign(value - before.value) !== Math.sign(after.value - value);
     const keeps = turns || after.t - keptAt > bucketS;
     if (keeps) keptAt = t;
     return keeps;

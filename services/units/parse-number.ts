@@ -14,7 +14,7 @@ export function decimalMarkOf(locale: string): string {
 const toAscii = (text: string): string =>
   text
     .replace(/[¼-¾⅐-⅞]/g, ' $&')
-    .normalize('NFKC')
+    .replace(/[¼-¾⅐-⅞\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/\u066b/g, '.')
     .replace(/[\u2212\u2010-\u2014]/g, '-')

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Loadout } from '@/services/loadout';
 import type { Format } from '@/services/units';
@@ -15,4 +16,14 @@ export function useLoadout(rocketId: string): Loadout {
   const loadout = useAppSelector((state) => selectLoadout(state, rocketId));
   if (!loadout) throw new Error('This rocket no longer exists.');
   return loadout;
+}
+
+/** The value, a frame late. For work that should not hold up the frame which shows an edit. */
+export function useAfterPaint<T>(value: T): T {
+  const [painted, setPainted] = useState(value);
+  useEffect(() => {
+    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(() => setPainted(value))));
+    return () => cancelAnimationFrame(frame);
+  }, [value]);
+  return painted;
 }

@@ -4,9 +4,11 @@ import { chunkKeys, indexKey, keysOf, parseKeys, toChunks, type ParsedKey } from
 import type { Survey } from './reading';
 import type { Snapshot } from './snapshot';
 
+const EMPTY_INDEX: Index = { format: FORMAT_VERSION, revision: 0, pieces: {} };
+
 /** Keeps one store up to date. It never overwrites what the committed index names, so a kill costs only the save in hand. */
 export class Replica {
-  private readonly generation: number;
+  private generation: number;
   private committed: Index | null;
   private queue: Promise<unknown> = Promise.resolve();
 
@@ -29,9 +31,12 @@ export class Replica {
   erase(): Promise<void> {
     return this.inTurn(async () => {
       const keys = parseKeys(await this.store.keys());
-      // Whatever a failure leaves behind, the next save must rely on none of it.
+      // An empty generation on top hides the rest at a stroke. A full disk may refuse it, and must still be erasable.
+      this.generation = Math.max(this.generation, ...keys.map((key) => key.generation)) + 1;
+      await this.commit(EMPTY_INDEX).catch(() => undefined);
       this.committed = null;
       await this.remove(keys);
+      await this.store.remove([indexKey(this.generation, 0)]);
     });
   }
 
@@ -44,7 +49,7 @@ export class Replica {
   private async write(snapshot: Snapshot): Promise<void> {
     if (snapshot.revision === (this.committed?.revision ?? 0)) return;
     // An empty index goes first, so that pieces with no index always mean damage.
-    const base = this.committed ?? (await this.commit({ format: FORMAT_VERSION, revision: 0, pieces: {} }));
+    const base = this.committed ?? (await this.commit(EMPTY_INDEX));
 
     const index: Index = { format: FORMAT_VERSION, revision: snapshot.revision, pieces: {} };
     const entries: [string, string][] = [];

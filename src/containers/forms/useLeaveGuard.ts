@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useConfirm } from '@/components/Dialog';
 import { session } from '@/services/device/session';
+import { useAfterPaint } from '../hooks';
 
 /** Asks before a changed form is left. Returns a function that lets the next departure through. */
 export function useLeaveGuard(hasChanges: boolean): () => void {
@@ -9,10 +10,11 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
   const confirm = useConfirm();
   const mayLeave = useRef(false);
 
-  // Deferred, because arming it redraws the navigators.
-  usePreventRemove(useDeferredValue(hasChanges), ({ data }) => {
+  // Disarming redraws the navigators, which can wait until a saved value is on screen.
+  const hadChanges = useAfterPaint(hasChanges);
+  usePreventRemove(hasChanges || hadChanges, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
-    if (mayLeave.current) return leave();
+    if (mayLeave.current || !hasChanges) return leave();
     confirm(
       {
         title: 'Discard changes?',

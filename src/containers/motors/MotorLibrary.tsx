@@ -92,7 +92,8 @@ export function MotorLibrary({ onOpen }: { onOpen: (motorId: string) => void }):
       </Bar>
       <List
         data={found}
-        keyExtractor={({ id }) => id}
+        // By place, so that a search rewrites the rows rather than mounting new ones.
+        keyExtractor={(_, place) => String(place)}
         renderItem={({ item }) => <MotorRow motor={item} onOpen={onOpen} />}
         firstRows={8}
         header={

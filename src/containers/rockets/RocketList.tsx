@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Button } from '@/components/buttons';
 import { useConfirm } from '@/components/Dialog';
@@ -9,7 +9,7 @@ import { Bar, List } from '@/components/Screen';
 import { selectCoverUri } from '@/stores/build-log/selectors';
 import { selectLoadout, selectRockets } from '@/stores/rockets/selectors';
 import { createExample, deleteRocket } from '@/stores/rockets/thunks';
-import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { useAfterPaint, useAppDispatch, useAppSelector, useFormat } from '../hooks';
 
 interface Props {
   onOpen: (rocketId: string) => void;
@@ -23,8 +23,8 @@ const Card = memo(function Card({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const format = useFormat();
-  // Deferred, since this card lies hidden under the screen that is being edited.
-  const loadout = useDeferredValue(useAppSelector((state) => selectLoadout(state, rocketId)));
+  // This card lies hidden under the screen that is being edited.
+  const loadout = useAfterPaint(useAppSelector((state) => selectLoadout(state, rocketId)));
   const coverUri = useAppSelector((state) => selectCoverUri(state, rocketId));
   if (!loadout) return null;
 

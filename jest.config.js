@@ -1,0 +1,47 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+const SHIPPED_AS_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  'victory',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'lucide-react-native',
+  'react-error-boundary',
+];
+
+function phone(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/(services/device|stores|screens)/**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`],
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    setupFilesAfterEnv: ['<rootDir>/services/device/fakes/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'pure',
+      testMatch: ['<rootDir>/services/**/*.test.ts', '<rootDir>/*.test.ts'],
+      testPathIgnorePatterns: ['/services/device/'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,157 @@
+import fc from 'fast-check';
+import { airframes, SEEDED } from '../fixtures/arbitraries';
+import { anAirframe, ESTES_C6 } from '../fixtures/records';
+import { bundledMotor, bundledMotors } from '../motors/library';
+import { createFormat } from '../units';
+import { checkNumber } from './fields';
+import { motorForm, motorSchema } from './motor';
+import { componentSchema } from './records';
+import { designForm, designOf, designSchema, liftoffMassSchema, motorPositionSchema } from './rocket';
+
+const metric = createFormat('metric', 'en-US');
+const imperial = createFormat('imperial', 'en-US');
+const C6 = bundledMotor(ESTES_C6)!;
+
+function errorsOf(schema, values) {
+  try {
+    schema.validateSync(values, { abortEarly: false });
+    return {};
+  } catch (error: any) {
+    return Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
+  }
+}
+
+const design = (changes, format = metric) =>
+  errorsOf(designSchema(format), { ...designForm({ name: 'Check', ...anAirframe() }), ...changes });
+const transition = (changes) => ({
+  hasTransition: true,
+  transition: { foreD: '41.6', aftD: '30', length: '40', position: '300', ...changes },
+});
+const only = (path, message) => ({ [path]: expect.stringMatching(message) });
+
+describe('a design', () => {
+  test.each([
+    { finTip: '0' },
+    { finSweep: '0' },
+    { finSweep: '-10' },
+    { finSweep: '200' },
+    { finTip: '70' },
+    { finPosition: '100' },
+    { name: '🚀'.repeat(60) },
+    transition({ foreD: '42.1' }),
+    transition({ foreD: '30', aftD: '41.6' }),
+    transition({ position: '560' }),
+    transition({ aftD: '41.6' }),
+    { bodyDiameter: '200', ...transition({ foreD: '202' }) },
+  ])('may have %j', (changes) => {
+    expect(design(changes)).toEqual({});
+  });
+
+  test.each([
+    [{ finTip: '71' }, 'finTip', /longer than the root/],
+    [{ finTip: '-1' }, 'finTip', /At least 0/],
+    [{ finSpan: '0' }, 'finSpan', /more than 0/],
+    [{ noseLength: '' }, 'noseLength', /Enter a number/],
+    [{ finRoot: 'abc' }, 'finRoot', /not a number/],
+    [{ bodyLength: '10,001' }, 'bodyLength', /At most 10,000 mm/],
+    [{ finPosition: '531' }, 'finPosition', /pass the tail. At most 530 mm/],
+    [{ finPosition: '99' }, 'finPosition', /nose’s base/],
+    [{ finRoot: '501' }, 'finRoot', /longer than the body/],
+    [{ name: ' ' }, 'name', /Enter a name/],
+    [{ name: 'x'.repeat(61) }, 'name', /At most 60/],
+    [transition({ foreD: '42.2' }), 'transition.foreD', /must match the body/],
+    [transition({ position: '561' }), 'transition.position', /pass the tail/],
+    [transition({ position: '99' }), 'transition.position', /nose’s base/],
+  ])('may not have %j', (changes, path, message) => {
+    expect(design(changes)).toEqual(only(path, message));
+  });
+
+  test('flush in inches is flush, floating point or not', () => {
+    expect(
+      design({ noseLength: '6', bodyLength: '12', finRoot: '2', finTip: '1', finPosition: '16' }, imperial),
+    ).toEqual({});
+  });
+
+  test('an empty fin position is flush with the tail', () => {
+    const stored = { name: 'Check', ...anAirframe() };
+    expect(
+      designOf(designSchema(metric).validateSync({ ...designForm(stored), bodyLength: '600' }), stored)
+        .finPosition,
+    ).toBe(630);
+  });
+
+  test('saved untouched, it is the same to the last bit, in either unit system', () => {
+    const schemas = [metric, imperial].map(designSchema);
+    fc.assert(
+      fc.property(airframes(0.1, 9999), fc.constantFrom(...schemas), (airframe, schema) => {
+        const stored = { name: 'Any', ...airframe };
+        expect(designOf(schema.validateSync(designForm(stored)), stored)).toEqual(stored);
+      }),
+      SEEDED,
+    );
+  });
+});
+
+test('a mass may sit at the tip or behind the tail, and weighs up to 100 kg', () => {
+  const component = (massG, cgPositionMm) =>
+    errorsOf(componentSchema(metric), { name: 'Part', massG, cgPositionMm, partId: null });
+  expect([component('100000', '0'), component('0.1', '900')]).toEqual([{}, {}]);
+  expect(component('0', '-1')).toEqual({ massG: 'Must be more than 0.', cgPositionMm: 'At least 0 mm.' });
+  expect(component('100001', '0')).toEqual({ massG: 'At most 100,000 g.' });
+});
+
+test('a liftoff mass must exceed the motor’s', () => {
+  expect(['', '24.2', '24.1'].map((typed) => checkNumber(liftoffMassSchema(metric, C6), typed))).toEqual([
+    { value: null },
+    { value: 24.2 },
+    only('problem', /motor’s own 24.1 g/),
+  ]);
+});
+
+test.each([
+  ['200', /^$/],
+  ['565', /18 mm motor in a 15 mm airframe/],
+  ['40', /into the nose/],
+  ['640', /behind the tail/],
+])('an 18 mm motor at %s mm, ahead of a 15 mm tail', (typed, problem) => {
+  const airframe = anAirframe({ transition: { foreD: 41.6, aftD: 15, length: 40, position: 500 } });
+  expect((checkNumber(motorPositionSchema(metric, airframe, C6), typed) as any).problem ?? '').toMatch(
+    problem,
+  );
+});
+
+describe('a custom motor', () => {
+  const schema = motorSchema(metric);
+  const motor = (changes) => errorsOf(schema, { ...motorForm(C6), ...changes });
+  const curve = (...points) => ({ curve: points.map(([t, n]) => ({ t: String(t), n: String(n) })) });
+
+  test.each([
+    [curve([0, 0], [1, 0]), 'curve', /at least 3/],
+    [curve([0, 0], [1, 5], [1, 0]), 'curve[2].t', /later/],
+    [curve([0, 0], [1, -5], [2, 0]), 'curve[1].n', /At least 0/],
+    [curve([0, 0], [1, 5], [2, 1]), 'curve[2].n', /must be 0 N/],
+    [curve([0, 0], [1, 0], [2, 0]), 'curve[1].n', /no thrust/],
+    [curve(...Array.from({ length: 1001 }, (_, at) => [at / 100, 0])), 'curve', /at most 1000/],
+    [{ propMassG: '24.1' }, 'propMassG', /less than the loaded/],
+    [{ totalImpulseNs: '10.01' }, 'impulseClass', /class D, not C/],
+    [{ totalImpulseNs: '5' }, 'impulseClass', /class B, not C/],
+    [{ totalImpulseNs: '40961' }, 'totalImpulseNs', /At most 40,960/],
+    [{ delays: '3, soon' }, 'delays', /List seconds/],
+  ])('case %#', (changes, path, message) => {
+    expect(motor(changes)).toEqual(only(path, message));
+  });
+
+  test.each([
+    ['A', '0.59'],
+    ['A', '2.5'],
+    ['B', '2.51'],
+    ['O', '20480.01'],
+    ['O', '40960'],
+  ])('class %s may have %s N·s', (impulseClass, totalImpulseNs) => {
+    expect(motor({ impulseClass, totalImpulseNs })).toEqual({});
+  });
+
+  test('every bundled motor can be saved as one', () => {
+    expect(bundledMotors().filter((each) => !schema.isValidSync(motorForm(each)))).toEqual([]);
+  });
+});

@@ -1,0 +1,37 @@
+import { phone } from '@/services/device/fakes/phone';
+import { launch } from './fakes/launch';
+import { exportFlightCard } from './flight-card';
+import { changeRocket, createExample } from './rockets/thunks';
+import { deleteAllData } from './settings/delete-all';
+
+test('the PDF is named after the rocket, shared, replaced by the next, and deleted with all data', async () => {
+  const store = await launch();
+  const id = store.dispatch(createExample());
+  store.dispatch(changeRocket(id, { name: '../Größe #2: 100%' }));
+  await store.dispatch(exportFlightCard(id));
+  store.dispatch(changeRocket(id, { cd: 0.6 }));
+  await store.dispatch(exportFlightCard(id));
+
+  expect(phone.printed[0]).toMatchObject({
+    margins: { top: 0, right: 0, bottom: 0, left: 0 },
+    textZoom: 100,
+  });
+  expect(phone.shared[1]).toMatchObject({
+    path: phone.path('Caches/flight-cards/Größe 2 100 flight card.pdf'),
+    content: expect.stringContaining('at Cd 0.6'),
+    options: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+  });
+  expect(store.getState().records.rockets[id].lastExportAt).toBe(new Date().toISOString());
+
+  await store.dispatch(deleteAllData());
+  expect([phone.list('Caches/flight-cards'), phone.list('Caches/Print')]).toEqual([[], []]);
+});
+
+test('a failed export leaves no file and no date', async () => {
+  const store = await launch();
+  const id = store.dispatch(createExample());
+  phone.fault = (call, path) =>
+    call === 'moveFile' && path.endsWith('.pdf') && Promise.reject(new Error('ENOSPC'));
+  await expect(store.dispatch(exportFlightCard(id))).rejects.toThrow('ENOSPC');
+  expect([store.getState().records.rockets[id].lastExportAt, phone.list('Caches/Print')]).toEqual([null, []]);
+});
