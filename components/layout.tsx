@@ -39,6 +39,13 @@ export function Columns({ children, least = 130 }: { children: ReactNode; least?
   );
 }
 
+/** Items that keep their own widths and share what is left, wrapping if they must. */
+export const Spread = ({ children }: { children: ReactNode }): ReactElement => (
+  <View style={[LAYOUT.columns, { gap: SPACE.s }]}>
+    {Children.map(children, (child) => child && <View style={{ flexGrow: 1, flexShrink: 1 }}>{child}</View>)}
+  </View>
+);
+
 export function Sheet({ children, gap = 'm', testID }: Props): ReactElement {
   return (
     <View style={[useSurfaces().sheet, { padding: SPACE.m, gap: SPACE[gap] }]} testID={testID}>

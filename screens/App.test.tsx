@@ -60,7 +60,13 @@ test('from a new rocket to an exported card', async () => {
 
   await press('Build log', 'tab');
   await press('Note');
-  await save({ Note: 'Fins on.' });
+  const note = screen.getByLabelText('Note');
+  fireEvent.changeText(note, 'Fins on.');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+  // On a phone the keyboard closes only as the screen slides away.
+  fireEvent(note, 'blur');
+  await pass();
+  expect(screen.queryByText('Unfinished note')).toBeNull();
   expect(screen.getByText('Fins on.')).toBeOnTheScreen();
   phone.camera = 'denied';
   await press('Camera');

@@ -1,6 +1,6 @@
 import { instantNow } from '@/services/dates';
 import { printer } from '@/services/device/printer';
-import { cardFileName, flightCardOf, type FlightCard } from '@/services/flight-card/card';
+import { cardFileName, flightCardOf } from '@/services/flight-card/card';
 import { flightCardHtml } from '@/services/flight-card/html';
 import { selectLatestRun } from './checklists/selectors';
 import { selectFlight, selectLoadout } from './rockets/selectors';
@@ -17,7 +17,7 @@ export const exportFlightCard =
     if (!loadout) return;
     const now = instantNow();
     const format = selectFormat(state);
-    const card: FlightCard = flightCardOf(
+    const card = flightCardOf(
       loadout,
       selectFlight(state, rocketId),
       selectLatestRun(state, rocketId),

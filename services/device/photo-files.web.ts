@@ -34,6 +34,8 @@ export const photoFiles: PhotoFiles = {
       .catch(() => Promise.reject(new UnreadablePhotoError()));
     const photo = shrink(original, PHOTO_SIDE_PX);
     original.close();
+    // Asks the browser not to evict this site's data when the disk runs low.
+    void navigator.storage.persist();
     // One transaction: both files, or neither.
     await setMany(
       [

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/buttons';
-import { Columns } from '@/components/layout';
+import { Columns, Spread } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -92,7 +92,7 @@ export function LogActions({
           onPress={onWriteNote}
         />
       )}
-      <Columns least={84}>
+      <Spread>
         <Button kind="primary" icon="edit" label="Note" onPress={onWriteNote} />
         <Button
           icon="camera"
@@ -106,7 +106,7 @@ export function LogActions({
           disabled={isBusy}
           onPress={() => void dispatch(addPhotos(rocketId, 'library'))}
         />
-      </Columns>
+      </Spread>
     </Bar>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { MarginDiagram } from '@/components/drawing/diagrams';
 import { Figure } from '@/components/figures';
-import { Columns } from '@/components/layout';
+import { Spread } from '@/components/layout';
 import { marginBasis } from '@/services/advice/wording';
 import { useFormat, useLoadout } from '../hooks';
 
@@ -12,11 +12,11 @@ export function MassSummary({ rocketId }: { rocketId: string }): ReactElement | 
   if (!dry || !total) return null;
   return (
     <>
-      <Columns least={88}>
+      <Spread>
         <Figure label="Total mass" value={format.show('mass', dry.massG)} />
         <Figure label="CG, no motor" value={format.show('length', dry.cgPositionMm)} />
         {placed && <Figure label={`Mass ${marginBasis(loadout)}`} value={format.show('mass', total.massG)} />}
-      </Columns>
+      </Spread>
       <MarginDiagram loadout={loadout} format={format} />
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/buttons';
 import { Answer, Facts, Figure } from '@/components/figures';
-import { Columns } from '@/components/layout';
+import { Spread } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { adviseDelay } from '@/services/advice/delay';
 import { delayText, FAILED_FLIGHTS, marginBasis, railExitText } from '@/services/advice/wording';
@@ -54,11 +54,11 @@ export function FlightHeadline({
         label={`Predicted apogee ${marginBasis(loadout)}${override}`}
         value={format.show('altitude', flight.apogeeM)}
       />
-      <Columns least={88}>
+      <Spread>
         <Figure label="Rail-exit speed" value={railExitText(flight.railExitMs, format)} />
         <Figure label="Coast time" value={format.show('time', delay.coastS)} />
         <Figure label="Nearest delay" value={delayText(placed.motor, delay, format)} />
-      </Columns>
+      </Spread>
       {stability?.state === 'unstable' && (
         <Notice
           tone="danger"

@@ -3,7 +3,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/buttons';
 import { MarginDiagram } from '@/components/drawing/diagrams';
 import { Answer, Figure } from '@/components/figures';
-import { Columns } from '@/components/layout';
+import { Spread } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { marginBasis, marginText } from '@/services/advice/wording';
 import { centerOfPressure, widestDiameter } from '@/services/stability';
@@ -39,11 +39,11 @@ export function MarginPanel({
         </Notice>
       )}
       <MarginDiagram loadout={loadout} format={format} />
-      <Columns least={88}>
+      <Spread>
         <Figure label="CG" color="cg" value={stability ? format.show('length', stability.cgMm) : '–'} />
         <Figure label="CP" color="cp" value={format.show('length', centerOfPressure(rocket).cpMm)} />
         <Figure label="Diameter" value={format.show('length', widestDiameter(rocket))} />
-      </Columns>
+      </Spread>
     </>
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Button } from '@/components/buttons';
 import { Notice } from '@/components/Notice';
 import { Bar } from '@/components/Screen';
+import { session } from '@/services/device/session';
 import { saveNow } from '@/stores/persistence/thunks';
 import { restoreNoticeChanged } from '@/stores/session';
 import { useAppDispatch, useAppSelector } from '../hooks';
@@ -10,6 +11,7 @@ export function StorageNotices(): ReactElement | null {
   const dispatch = useAppDispatch();
   const saveFailed = useAppSelector((state) => state.session.saveFailed);
   const restored = useAppSelector((state) => state.session.restoredFromSpare);
+  useEffect(() => (saveFailed ? session.guardUnload() : undefined), [saveFailed]);
   if (!saveFailed && !restored) return null;
   return (
     <Bar edge="top">
