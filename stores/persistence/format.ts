@@ -12,7 +12,7 @@ import type { Records } from '../records';
 export const FORMAT_VERSION = 1;
 
 // These check shapes, not the forms' limits, so that a tightened limit never locks anyone out.
-// valibot is used because yup takes a hundred times longer over thousands of records at start-up.
+// valibot is used because yup is too slow over thousands of records at start-up.
 const text = v.string();
 const number = v.number();
 const maybeText = v.nullable(text);
