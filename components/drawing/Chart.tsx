@@ -5,7 +5,6 @@ import { layOutChart, valueAt, type ChartMark, type ChartPoint } from '@/service
 import type { Format, Quantity } from '@/services/units';
 import { Fill, Row, Stack, useContentWidth } from '../layout';
 import { Text } from '../Text';
-import { useColors } from '../theme';
 import { GraphPaper } from './GraphPaper';
 import { Shapes } from './Shapes';
 
@@ -20,9 +19,13 @@ interface Props {
   format: Format;
 }
 
+// Victory's own path hands a browser props that only a phone knows.
+const Stroke = ({ d = '' }: { d?: string }): ReactElement => (
+  <Shapes shapes={[{ kind: 'path', d, stroke: 'highlight', width: 2.2 }]} />
+);
+
 /** A value against time. Victory draws the curve; its chart and axis components take more than a frame. */
 export function Chart({ name, quantity, points, marks, format }: Props): ReactElement {
-  const { accent } = useColors();
   const width = useContentWidth() - 2;
   const { size, symbol } = format.unit(quantity);
   const [touchedS, setTouchedS] = useState<number | null>(null);
@@ -64,7 +67,7 @@ export function Chart({ name, quantity, points, marks, format }: Props): ReactEl
             data={layout.line.map(({ t, value }) => ({ _x: t, _y: value }))}
             scale={layout.scale}
             interpolation="linear"
-            style={{ stroke: accent, strokeWidth: 2.2 }}
+            pathComponent={<Stroke />}
           />
           <Shapes shapes={layout.marks} />
           {cursorS !== null && <Shapes shapes={layout.cursorAt(cursorS)} />}
