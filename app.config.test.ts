@@ -1,13 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 function introspect(variant?) {
-  const { APP_VARIANT: _, ...inherited } = process.env;
-  const env = {
-    ...inherited,
-    ...(variant && { APP_VARIANT: variant }),
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-  };
+  const env = { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const output = execFileSync(
     process.execPath,
     ['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json'],

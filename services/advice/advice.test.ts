@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { airframes, between, SEEDED } from '../fixtures/arbitraries';
 import { aRocket, ESTES_C6 } from '../fixtures/records';
 import { loadoutOf } from '../loadout';

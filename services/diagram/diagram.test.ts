@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { airframes, masses, SEEDED } from '../fixtures/arbitraries';
 import { aRocket } from '../fixtures/records';
 import { loadoutOf } from '../loadout';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { between, SEEDED } from '../fixtures/arbitraries';
 import references from '../fixtures/flights.json';
 import { aRocket, ESTES_C6 } from '../fixtures/records';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { airframes, masses, SEEDED } from '../fixtures/arbitraries';
 import references from '../fixtures/center-of-pressure.json';
 import { anAirframe } from '../fixtures/records';

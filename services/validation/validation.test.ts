@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { airframes, SEEDED } from '../fixtures/arbitraries';
 import { anAirframe, ESTES_C6 } from '../fixtures/records';
 import { bundledMotor, bundledMotors } from '../motors/library';
