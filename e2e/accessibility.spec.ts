@@ -1,4 +1,4 @@
-import Axe from '@axe-core/playwright';
+import { seriousViolations } from './support/axe';
 import { expect, test } from './support/test';
 import { tour, VIEWS } from './support/tour';
 
@@ -13,11 +13,7 @@ for (const { name, ...view } of VIEWS.filter((each) => ['320-dark', '390-light']
       const found: string[] = [];
       await tour(app, async (screen) => {
         await page.waitForTimeout(300);
-        const { violations } = await new Axe({ page }).setLegacyMode().analyze();
-        for (const { id, impact, nodes } of violations) {
-          if (impact === 'serious' || impact === 'critical')
-            found.push(`${screen}: ${id} at ${nodes[0].html.slice(0, 200)}`);
-        }
+        found.push(...(await seriousViolations(page)).map((violation) => `${screen}: ${violation}`));
         const small = await page
           .locator('button, input, textarea, [role=tab], [role=radio], [role=checkbox]')
           .filter({ visible: true })

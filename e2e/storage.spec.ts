@@ -1,5 +1,6 @@
 import { aFleet } from '../services/fixtures/records';
 import { App } from './support/app';
+import { seriousViolations } from './support/axe';
 import {
   inDatabase,
   mainStore,
@@ -26,6 +27,7 @@ test('corrupt data is left alone, and kept aside on starting empty', async ({ ap
 
   await page.goto('/');
   await expect(app.text('Your data is damaged')).toBeVisible();
+  expect(await seriousViolations(page)).toEqual([]);
   await app.press('Try again');
   await page.waitForTimeout(1000);
   expect(await mainStore(page)).toEqual(damaged);
@@ -78,6 +80,7 @@ test('a full quota says so, loses nothing, and is retried on the next change', a
   });
   await app.press('Try an example');
   await expect(app.text('Could not save')).toBeVisible();
+  expect(await seriousViolations(page)).toEqual([]);
   await expect(app.byId('state')).toHaveText('Stable');
 
   await page.evaluate(() => localStorage.removeItem('filler0'));

@@ -69,7 +69,8 @@ function score({ names, words }: SearchTerms, { whole, code }: QueryWord): numbe
 /** Finds motors as fliers type them. Exact names come first; otherwise the order is kept. */
 export function searchMotors(motors: readonly Motor[], filter: MotorFilter): Motor[] {
   const { query = '', impulseClass, diameterMm, source } = filter;
-  const words = wordsOf(query);
+  // No motor's name is longer, and a pasted page must not stall the search.
+  const words = wordsOf(query.slice(0, 200));
   const byScore: Motor[][] = [[], [], [], []];
   for (const motor of motors) {
     if (impulseClass && motor.impulseClass !== impulseClass) continue;
