@@ -64,6 +64,11 @@ test('check 5: a tip longer than the root blocks saving, until either is mended'
 
   await app.fill({ 'Root chord': '90' });
   await expect(app.field('Tip chord')).not.toContainText('cannot be longer');
+  // The same mistake, mended the same way, a second time.
+  await app.save({ 'Root chord': '70' });
+  await expect(app.field('Tip chord')).toContainText('cannot be longer');
+  await app.fill({ 'Root chord': '90' });
+  await expect(app.field('Tip chord')).not.toContainText('cannot be longer');
   await app.press('Save');
   await expect(app.byId('CP')).toBeVisible();
 });

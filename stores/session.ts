@@ -21,6 +21,8 @@ export interface SessionState {
   restoredFromSpare: boolean;
   saveFailed: boolean;
   undoableEntries: LogEntry[];
+  /** The deletion whose timer ends the undo. */
+  latestDeletion: LogEntry[] | null;
   photoImport: PhotoImport | null;
   reminderAccess: ReminderAccess | null;
 }
@@ -30,6 +32,7 @@ const initialState: SessionState = {
   restoredFromSpare: false,
   saveFailed: false,
   undoableEntries: [],
+  latestDeletion: null,
   photoImport: null,
   reminderAccess: null,
 };
@@ -61,6 +64,7 @@ const slice = createSlice({
     builder
       .addCase(entriesDeleted, (session, { payload }) => {
         session.undoableEntries = [...session.undoableEntries, ...payload];
+        session.latestDeletion = payload;
       })
       .addCase(entriesRestored, (session) => {
         session.undoableEntries = [];

@@ -36,10 +36,9 @@ export const deleteEntries =
   async (dispatch, getState) => {
     if (entries.length === 0) return;
     dispatch(entriesDeleted(entries));
-    const deletion = getState().session.undoableEntries;
+
     await new Promise((resolve) => setTimeout(resolve, UNDO_MS));
-    const undoable = getState().session.undoableEntries;
-    if (undoable !== deletion) return;
+    if (getState().session.latestDeletion !== entries) return;
     dispatch(undoExpired());
     await dispatch(removeDiscardedPhotos());
   };

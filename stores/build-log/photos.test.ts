@@ -6,7 +6,7 @@ import { phone } from '@/services/device/fakes/phone';
 import { photoFiles } from '@/services/device/photo-files';
 import { aRocket, recordsWith } from '@/services/fixtures/records';
 import { install, launch, settle, wait } from '../fakes/launch';
-import { deleteRocket } from '../rockets/thunks';
+import { createExample, deleteRocket } from '../rockets/thunks';
 import { deleteAllData } from '../settings/delete-all';
 import { deleteEntries, UNDO_MS, undoDeletion } from './entries';
 import { addPhotos } from './photo-import';
@@ -129,6 +129,13 @@ describe('deleting', () => {
     }
     await wait(100);
     expect(files()).toEqual([]);
+  });
+
+  test('removes them on time even if another rocket is deleted meanwhile', async () => {
+    void store.dispatch(deleteEntries(entries()));
+    await store.dispatch(deleteRocket(store.dispatch(createExample())));
+    await wait(UNDO_MS);
+    expect([store.getState().session.undoableEntries, files()]).toEqual([[], []]);
   });
 
   test('removes them at the next launch if the app was closed', async () => {

@@ -42,13 +42,14 @@ export function useCheckedForm<Values>(
     let checked: string | undefined;
     const recheck = (): void => {
       const values = form.getValues();
+      const current = JSON.stringify(values);
+      // A check reports back through this same subscription.
+      if (current === checked) return;
+      checked = current;
       const faulty = (Object.keys(values) as Path<Fields>[]).filter(
         (name) => form.getFieldState(name).invalid,
       );
-      // A check reports back through this same subscription.
-      if (faulty.length === 0 || JSON.stringify(values) === checked) return;
-      checked = JSON.stringify(values);
-      void form.trigger(faulty);
+      if (faulty.length > 0) void form.trigger(faulty);
     };
     return form.subscribe({ formState: { values: true }, callback: recheck });
   }, [form]);
