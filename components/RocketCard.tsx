@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { marginBasis, marginText } from '@/services/advice/wording';
+import { spokenMargin } from '@/services/advice/wording';
 import { thumbnailOf } from '@/services/build-log/photos';
 import type { Loadout } from '@/services/loadout';
 import type { Format } from '@/services/units';
 import { StoredPhoto } from './build-log/StoredPhoto';
 import { IconButton } from './buttons';
 import { Silhouette } from './drawing/diagrams';
-import { useContentWidth, useSurfaces } from './layout';
+import { useSheetWidth, useSurfaces } from './layout';
 import { MarginChip } from './MarginChip';
 import { SwipeToDelete } from './SwipeToDelete';
 import { Text } from './Text';
@@ -27,14 +27,15 @@ interface Props {
 export function RocketCard({ loadout, coverUri, format, onOpen, onDelete }: Props): ReactElement {
   const styles = useStyles();
   const { sheet } = useSurfaces();
-  const { rocket, stability } = loadout;
-  const drawingWidth = useContentWidth() - 2 - (coverUri ? COVER_WIDTH + SPACE.m : 0);
-  const margin = stability
-    ? `${marginText(stability.calibers, format)} calibers, ${stability.state} ${marginBasis(loadout)}`
-    : 'no mass yet';
+  const { rocket } = loadout;
+  const drawingWidth = useSheetWidth() - (coverUri ? COVER_WIDTH + SPACE.m : 0);
   return (
     <View style={styles.card} testID="rocket-card">
-      <SwipeToDelete label={`${rocket.name}: ${margin}`} onPress={onOpen} onDelete={onDelete}>
+      <SwipeToDelete
+        label={`${rocket.name}: ${spokenMargin(loadout, format)}`}
+        onPress={onOpen}
+        onDelete={onDelete}
+      >
         <View style={sheet}>
           <View style={styles.words}>
             <Text variant="heading">{rocket.name}</Text>

@@ -72,6 +72,11 @@ export function useContentWidth(): number {
   return Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SPACE.l;
 }
 
+const SHEET_BORDER = 1;
+
+/** The width inside a sheet's border. */
+export const useSheetWidth = (): number => useContentWidth() - 2 * SHEET_BORDER;
+
 export const LAYOUT = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
@@ -85,7 +90,7 @@ export const useSurfaces = themedStyles((colors) => ({
   sheet: {
     backgroundColor: colors.sheet,
     borderColor: colors.rule,
-    borderWidth: 1,
+    borderWidth: SHEET_BORDER,
     borderRadius: RADIUS,
     overflow: 'hidden',
   },

@@ -8,6 +8,11 @@ import type { AppStore, RootState } from './store';
 
 const isReady = (state: RootState): boolean => state.session.records.status === 'ready';
 
+const reminderInputsChanged = (before: RootState, after: RootState): boolean =>
+  before.records.settings.remindersOn !== after.records.settings.remindersOn ||
+  before.records.settings.reminderTime !== after.records.settings.reminderTime ||
+  selectLowCount(before) !== selectLowCount(after);
+
 /** Opens the records, and from then on does what no screen asks for. Returns the way to stop. */
 export function startApp({ dispatch, getState, subscribe }: AppStore): () => void {
   let seen = getState();
@@ -19,11 +24,7 @@ export function startApp({ dispatch, getState, subscribe }: AppStore): () => voi
     if (justOpened) void dispatch(recoverPickedPhotos());
     if (justOpened || (before.session.saveFailed && !state.session.saveFailed))
       void dispatch(removeDiscardedPhotos());
-    if (
-      justOpened ||
-      before.records.settings !== state.records.settings ||
-      selectLowCount(before) !== selectLowCount(state)
-    ) {
+    if (justOpened || reminderInputsChanged(before, state)) {
       void dispatch(reconcileReminder());
     }
   });

@@ -3,7 +3,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import { layOutChart, valueAt, type ChartMark, type ChartPoint } from '@/services/diagram/chart';
 import type { Format, Quantity } from '@/services/units';
-import { Fill, Row, Stack, useContentWidth } from '../layout';
+import { Fill, Row, Stack, useSheetWidth } from '../layout';
 import { Text } from '../Text';
 import { GraphPaper } from './GraphPaper';
 import { Shapes } from './Shapes';
@@ -26,7 +26,7 @@ const Stroke = ({ d = '' }: { d?: string }): ReactElement => (
 
 /** A value against time. Victory draws the curve; its chart and axis components take more than a frame. */
 export function Chart({ name, quantity, points, marks, format }: Props): ReactElement {
-  const width = useContentWidth() - 2;
+  const width = useSheetWidth();
   const { size, symbol } = format.unit(quantity);
   const [touchedS, setTouchedS] = useState<number | null>(null);
 

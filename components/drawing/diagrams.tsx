@@ -1,33 +1,30 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Svg from 'react-native-svg';
-import { marginBasis, marginText } from '@/services/advice/wording';
+import { spokenMargin } from '@/services/advice/wording';
 import { designDrawing, DIMENSION_NAMES, type Dimension } from '@/services/diagram/design-drawing';
 import { marginDiagram } from '@/services/diagram/margin-diagram';
 import type { Loadout } from '@/services/loadout';
 import type { Airframe } from '@/services/records';
 import { overallLength } from '@/services/stability';
 import type { Format } from '@/services/units';
-import { useContentWidth } from '../layout';
+import { useContentWidth, useSheetWidth } from '../layout';
 import { GraphPaper } from './GraphPaper';
 import { Shapes } from './Shapes';
-
-const BORDERS = 2;
 
 function summaryOf(loadout: Loadout, format: Format): string {
   const { rocket, stability } = loadout;
   const view = `Side view of the rocket, ${format.show('length', overallLength(rocket))} long.`;
   if (!stability) return view;
-  return `${view} CG at ${format.show('length', stability.cgMm)} and CP at ${format.show('length', stability.cpMm)} from the nose tip: ${marginText(stability.calibers, format)} calibers, ${stability.state} ${marginBasis(loadout)}.`;
+  return `${view} CG at ${format.show('length', stability.cgMm)} and CP at ${format.show('length', stability.cpMm)} from the nose tip: ${spokenMargin(loadout, format)}.`;
 }
 
 export function MarginDiagram({ loadout, format }: { loadout: Loadout; format: Format }): ReactElement {
-  const contentWidth = useContentWidth();
   const { width, height, shapes } = marginDiagram(
     loadout,
     format,
-    contentWidth - BORDERS,
-    contentWidth > 500 ? 320 : 240,
+    useSheetWidth(),
+    useContentWidth() > 500 ? 320 : 240,
   );
   return (
     <GraphPaper width={width} height={height} summary={summaryOf(loadout, format)}>
@@ -45,7 +42,7 @@ export function DesignDiagram({
 }): ReactElement {
   // Low on a small phone, where it shares the screen with the keyboard.
   const room = Math.round(Math.min(200, useWindowDimensions().height * 0.16));
-  const { width, height, shapes } = designDrawing(airframe, focus, useContentWidth() - BORDERS, room);
+  const { width, height, shapes } = designDrawing(airframe, focus, useSheetWidth(), room);
   const summary = `Drawing of the design${focus ? `, marking the ${DIMENSION_NAMES[focus].toLowerCase()}` : ''}.`;
   return (
     <GraphPaper width={width} height={height} summary={summary}>

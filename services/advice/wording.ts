@@ -20,6 +20,12 @@ export const marginLabel = ({ calibers, state }: StabilityResult, format: Format
 export const marginBasis = ({ placed }: Loadout): string =>
   placed ? `with ${shorten(placed.motor.commonName, 24)}` : 'without motor';
 
+/** For screen readers. */
+export const spokenMargin = (loadout: Loadout, format: Format): string =>
+  loadout.stability
+    ? `${marginText(loadout.stability.calibers, format)} calibers, ${loadout.stability.state} ${marginBasis(loadout)}`
+    : 'no mass yet';
+
 /** A speed just under the limit is rounded down, so that it never reads as the limit itself. */
 export function railExitText(railExitMs: number, format: Format): string {
   const tenth = format.unit('speed').size / 10;

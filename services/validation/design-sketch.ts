@@ -1,7 +1,7 @@
 import { MAX_POSITION_MM } from '../limits';
 import type { Airframe } from '../records';
 import type { Format } from '../units';
-import type { Typed } from './fields';
+import { readTyped, type Typed } from './fields';
 import { flushFinPosition, type DesignForm } from './rocket';
 
 const clamp = (value: number, least: number, most: number): number => Math.min(Math.max(value, least), most);
@@ -9,9 +9,8 @@ const clamp = (value: number, least: number, most: number): number => Math.min(M
 /** Something drawable from a half-filled form: what is missing takes a typical rocket's proportions. */
 export function sketchOf(form: DesignForm, format: Format): Airframe {
   const read = (typed: Typed, typical: number, least = 0.001): number => {
-    const parsed =
-      typeof typed === 'number' ? { ok: true as const, value: typed } : format.fromField('length', typed);
-    return parsed.ok && parsed.value >= least && parsed.value <= MAX_POSITION_MM ? parsed.value : typical;
+    const value = readTyped(format, 'length', typed);
+    return value >= least && value <= MAX_POSITION_MM ? value : typical;
   };
   const bodyDiameter = read(form.bodyDiameter, read(form.noseLength, 90) / 3);
   const noseLength = read(form.noseLength, 3 * bodyDiameter);

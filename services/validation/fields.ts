@@ -1,4 +1,4 @@
-import { number, string, ValidationError, type NumberSchema, type StringSchema } from 'yup';
+import { number, string, ValidationError, type NumberSchema, type StringSchema, type TestConfig } from 'yup';
 import { MAX_LENGTH_MM, MAX_MASS_G, MAX_NAME_CHARS, TOLERANCE_MM } from '../limits';
 import type { Format, Quantity } from '../units';
 
@@ -22,7 +22,12 @@ export interface Range {
 // Below this, squares and ratios of dimensions stop being meaningful numbers.
 const SMALLEST = 0.001;
 
-const isBlank = (typed: unknown): boolean => typeof typed === 'string' && typed.trim() === '';
+/** In stored units, or NaN while it cannot be read. */
+export function readTyped(format: Format, quantity: Quantity, typed: Typed): number {
+  if (typeof typed === 'number') return typed;
+  const parsed = format.fromField(quantity, typed);
+  return parsed.ok ? parsed.value : NaN;
+}
 
 /** A number in the user's units, cast to stored units; null when left blank. */
 export function optionalMeasure(
@@ -33,9 +38,7 @@ export function optionalMeasure(
   return number()
     .transform((_, typed: unknown) => {
       if (typeof typed !== 'string') return typed;
-      const parsed = format.fromField(quantity, typed);
-      if (parsed.ok) return parsed.value;
-      return isBlank(typed) ? null : NaN;
+      return typed.trim() === '' ? null : readTyped(format, quantity, typed);
     })
     .defined()
     .nullable()
@@ -74,6 +77,17 @@ export const text = (maxChars: number): StringSchema<string> =>
     });
 
 export const name = (): StringSchema<string> => text(MAX_NAME_CHARS).required('Enter a name.');
+
+/** A broken rule between fields, and the field that shows it. */
+export type Conflict = [path: string, message: string];
+
+export const noConflicts = <Values>(conflictsIn: (values: Values) => Conflict[]): TestConfig => ({
+  name: 'fits-together',
+  test(values, { createError }) {
+    const errors = conflictsIn(values as Values).map(([path, message]) => createError({ path, message }));
+    return errors.length === 0 || new ValidationError(errors);
+  },
+});
 
 /** For a field that stands alone, outside a form. */
 export function checkNumber<Value extends number | null>(

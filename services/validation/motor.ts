@@ -1,11 +1,22 @@
-import { array, object, string, ValidationError, type AnyObjectSchema, type NumberSchema } from 'yup';
+import { array, object, string, type AnyObjectSchema, type NumberSchema } from 'yup';
 import { burnDuration, curveImpulse } from '../flight';
 import { MAX_CURVE_POINTS, MAX_FLIGHT_S, MAX_LENGTH_MM, MAX_NAME_CHARS } from '../limits';
 import { classTopNs, impulseClassOf } from '../motors/specs';
 import { IMPULSE_CLASSES, type Motor, type ThrustPoint } from '../records';
 import { truncate } from '../text';
 import type { Format } from '../units';
-import { length, mass, measure, name, text, type FormOf, type Typed } from './fields';
+import {
+  length,
+  mass,
+  measure,
+  name,
+  noConflicts,
+  readTyped,
+  text,
+  type Conflict,
+  type FormOf,
+  type Typed,
+} from './fields';
 
 const MAX_THRUST_N = 100_000;
 const MIN_CURVE_POINTS = 3;
@@ -66,11 +77,11 @@ export function customMotorOf(id: string, values: MotorValues): Motor {
   };
 }
 
-function curveConflicts(curve: ThrustPoint[]): [string, string][] {
+function curveConflicts(curve: ThrustPoint[]): Conflict[] {
   if (curve.length < MIN_CURVE_POINTS)
     return [['curve', `A curve needs at least ${MIN_CURVE_POINTS} points.`]];
   if (curve.length > MAX_CURVE_POINTS) return [['curve', `A curve has at most ${MAX_CURVE_POINTS} points.`]];
-  const conflicts = curve.flatMap(({ t }, index): [string, string][] =>
+  const conflicts = curve.flatMap(({ t }, index): Conflict[] =>
     index > 0 && t !== null && t <= curve[index - 1].t
       ? [[`curve[${index}].t`, 'Must be later than the point before.']]
       : [],
@@ -81,7 +92,7 @@ function curveConflicts(curve: ThrustPoint[]): [string, string][] {
   return conflicts;
 }
 
-function conflictsIn(motor: MotorValues, format: Format): [string, string][] {
+function conflictsIn(motor: MotorValues, format: Format): Conflict[] {
   const conflicts = curveConflicts(motor.curve);
   if (motor.totalMassG > 0 && motor.propMassG >= motor.totalMassG) {
     conflicts.push(['propMassG', 'Must be less than the loaded mass.']);
@@ -121,25 +132,18 @@ export const motorSchema = (format: Format): AnyObjectSchema =>
       (delays) => splitDelays(delays).every((delay) => /^(\d{1,2}(\.\d)?|[PSML])$/.test(delay)),
     ),
     curve: array(point(format)).required(),
-  }).test('fits-together', (values, { createError }) => {
-    const errors = conflictsIn(values as MotorValues, format).map(([path, message]) =>
-      createError({ path, message }),
-    );
-    return errors.length === 0 || new ValidationError(errors);
-  });
+  }).test(noConflicts((values: MotorValues) => conflictsIn(values, format)));
 
 /** The curve and stated impulse of a form being filled in, once both can be read. */
 export function readableCurve(
   form: Pick<MotorForm, 'curve' | 'totalImpulseNs'>,
   format: Format,
 ): Pick<Motor, 'curve' | 'totalImpulseNs'> | null {
-  const read = (quantity: 'time' | 'thrust' | 'impulse', typed: Typed): number => {
-    if (typeof typed === 'number') return typed;
-    const parsed = format.fromField(quantity, typed);
-    return parsed.ok ? parsed.value : NaN;
-  };
-  const curve = form.curve.map(({ t, n }) => ({ t: read('time', t), n: read('thrust', n) }));
-  const totalImpulseNs = read('impulse', form.totalImpulseNs);
+  const curve = form.curve.map(({ t, n }) => ({
+    t: readTyped(format, 'time', t),
+    n: readTyped(format, 'thrust', n),
+  }));
+  const totalImpulseNs = readTyped(format, 'impulse', form.totalImpulseNs);
   const isWhole = totalImpulseNs > 0 && curve.every(({ t, n }) => t >= 0 && n >= 0);
   return isWhole && curveConflicts(curve).length === 0 ? { curve, totalImpulseNs } : null;
 }

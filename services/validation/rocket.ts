@@ -1,20 +1,11 @@
-import {
-  boolean,
-  mixed,
-  number,
-  object,
-  string,
-  ValidationError,
-  type AnyObjectSchema,
-  type NumberSchema,
-} from 'yup';
+import { boolean, mixed, number, object, string, type AnyObjectSchema, type NumberSchema } from 'yup';
 import { misfitText } from '../advice/wording';
 import { MAX_LENGTH_MM, MAX_MASS_G, MAX_POSITION_MM, TOLERANCE_MM } from '../limits';
 import { misfitAt } from '../motors/placement';
 import { NOSE_TYPES, type Airframe, type Motor, type Rocket, type Transition } from '../records';
 import { overallLength } from '../stability';
 import type { Format } from '../units';
-import { length, measure, name, optionalMeasure, type FormOf } from './fields';
+import { length, measure, name, noConflicts, optionalMeasure, type Conflict, type FormOf } from './fields';
 
 export const FIN_COUNTS = [3, 4, 5, 6, 7, 8];
 
@@ -69,8 +60,8 @@ export function designOf(
 const matchesBody = (diameter: number, bodyDiameter: number): boolean =>
   Math.abs(diameter - bodyDiameter) <= Math.max(0.5, bodyDiameter / 100) + TOLERANCE_MM;
 
-/** Rules between fields, as [field, message]. A field that is not a number yet breaks none of them. */
-function conflictsIn(values: DesignValues, format: Format): [string, string][] {
+/** Rules between fields. A field that is not a number yet breaks none of them. */
+function conflictsIn(values: DesignValues, format: Format): Conflict[] {
   const known = (value: number | null): number => (value !== null && value > 0 ? value : NaN);
   const noseBase = known(values.noseLength);
   const tail = noseBase + known(values.bodyLength);
@@ -80,7 +71,7 @@ function conflictsIn(values: DesignValues, format: Format): [string, string][] {
   const at = (mm: number): string => format.show('length', mm);
   const onNose = (): string => `Must start at or behind the nose’s base, at ${at(noseBase)}.`;
 
-  const conflicts: [string, string][] = [];
+  const conflicts: Conflict[] = [];
   if (exceeds(values.finTip, root))
     conflicts.push(['finTip', 'The tip chord cannot be longer than the root chord.']);
   if (exceeds(root, known(values.bodyLength)))
@@ -127,12 +118,7 @@ export const designSchema = (format: Format): AnyObjectSchema =>
     finSpan: length(format),
     finSweep: length(format, -MAX_LENGTH_MM),
     finPosition: optionalMeasure(format, 'length', { max: MAX_POSITION_MM }),
-  }).test('fits-together', (values, { createError }) => {
-    const errors = conflictsIn(values as DesignValues, format).map(([path, message]) =>
-      createError({ path, message }),
-    );
-    return errors.length === 0 || new ValidationError(errors);
-  });
+  }).test(noConflicts((values: DesignValues) => conflictsIn(values, format)));
 
 export const cdSchema = (format: Format): NumberSchema<number> => measure(format, 'plain', { max: 5 });
 

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import type { SimResult } from '@/services/flight';
 import type { Loadout } from '@/services/loadout';
 import type { Format } from '@/services/units';
-import { selectLoadout } from '@/stores/rockets/selectors';
+import { selectFlight, selectLoadout } from '@/stores/rockets/selectors';
 import { selectFormat } from '@/stores/settings/selectors';
 import type { AppDispatch, RootState } from '@/stores/store';
 
@@ -17,6 +18,9 @@ export function useLoadout(rocketId: string): Loadout {
   if (!loadout) throw new Error('This rocket no longer exists.');
   return loadout;
 }
+
+export const useFlight = (rocketId: string): SimResult | null =>
+  useAppSelector((state) => selectFlight(state, rocketId));
 
 /** The value, a frame late. For work that should not hold up the frame which shows an edit. */
 export function useAfterPaint<T>(value: T): T {

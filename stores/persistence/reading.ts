@@ -1,7 +1,7 @@
 // Nothing in this file writes.
 import type { KeyValueStore } from '@/services/device/contracts';
 import { isIndex, isNewerIndex, type Index } from './format';
-import { chunkKeys, keysOf, parseKeys } from './keys';
+import { keysOf, parseKeys } from './keys';
 import { joinPieces, type Piece, type Snapshot } from './snapshot';
 
 export type ReadProblem = 'failed' | 'damaged' | 'newer';
@@ -67,7 +67,7 @@ async function load(store: KeyValueStore, generation: number, index: Index): Pro
     const chunks = await readListed(store, keysOf(generation, index));
     const pieces = new Map<string, Piece>();
     for (const [name, piece] of Object.entries(index.pieces)) {
-      const json = chunks.splice(0, chunkKeys(generation, name, piece).length).join('');
+      const json = chunks.splice(0, piece.chunks).join('');
       pieces.set(name, { revision: piece.revision, rows: JSON.parse(json) });
     }
     return joinPieces(index.revision, pieces) ?? 'damaged';

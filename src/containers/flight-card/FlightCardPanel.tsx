@@ -7,14 +7,13 @@ import { instantNow } from '@/services/dates';
 import { flightCardOf } from '@/services/flight-card/card';
 import { selectLatestRun } from '@/stores/checklists/selectors';
 import { exportFlightCard } from '@/stores/flight-card';
-import { selectFlight } from '@/stores/rockets/selectors';
-import { useAppDispatch, useAppSelector, useFormat, useLoadout } from '../hooks';
+import { useAppDispatch, useAppSelector, useFlight, useFormat, useLoadout } from '../hooks';
 
 export function FlightCardPanel({ rocketId }: { rocketId: string }): ReactElement {
   const dispatch = useAppDispatch();
   const format = useFormat();
   const loadout = useLoadout(rocketId);
-  const flight = useAppSelector((state) => selectFlight(state, rocketId));
+  const flight = useFlight(rocketId);
   const latestRun = useAppSelector((state) => selectLatestRun(state, rocketId));
   const [status, setStatus] = useState<'idle' | 'exporting' | 'failed'>('idle');
 

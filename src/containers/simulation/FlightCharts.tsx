@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { Chart } from '@/components/drawing/Chart';
-import { selectFlight } from '@/stores/rockets/selectors';
-import { useAppSelector, useFormat } from '../hooks';
+import { useFlight, useFormat } from '../hooks';
 
 export function FlightCharts({ rocketId }: { rocketId: string }): ReactElement | null {
   const format = useFormat();
-  const flight = useAppSelector((state) => selectFlight(state, rocketId));
+  const flight = useFlight(rocketId);
   if (flight?.outcome !== 'flies') return null;
 
   const { series, burnoutS, timeToApogeeS } = flight;

@@ -5,8 +5,7 @@ import { Spread } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { adviseDelay } from '@/services/advice/delay';
 import { delayText, FAILED_FLIGHTS, marginBasis, railExitText } from '@/services/advice/wording';
-import { selectFlight } from '@/stores/rockets/selectors';
-import { useAppSelector, useFormat, useLoadout } from '../hooks';
+import { useFlight, useFormat, useLoadout } from '../hooks';
 
 /** The apogee and what is needed at the pad, or why there is none. */
 export function FlightHeadline({
@@ -18,7 +17,7 @@ export function FlightHeadline({
 }): ReactElement {
   const format = useFormat();
   const loadout = useLoadout(rocketId);
-  const flight = useAppSelector((state) => selectFlight(state, rocketId));
+  const flight = useFlight(rocketId);
   const { placed, stability } = loadout;
 
   if (!placed)
@@ -71,7 +70,7 @@ export function FlightHeadline({
 
 export function FlightFigures({ rocketId }: { rocketId: string }): ReactElement | null {
   const format = useFormat();
-  const flight = useAppSelector((state) => selectFlight(state, rocketId));
+  const flight = useFlight(rocketId);
   const { liftoffMassG } = useLoadout(rocketId);
   if (flight?.outcome !== 'flies' || liftoffMassG === null) return null;
   return (

@@ -12,7 +12,7 @@ function flySlice(loadout: Loadout, motors: readonly Motor[], flown: MotorTrial[
   while (trials.length < motors.length && performance.now() < deadline) {
     trials.push(tryMotor(loadout, motors[trials.length]));
   }
-  return rankTrials(trials);
+  return trials;
 }
 
 /** Flies the motors in short slices, so that the screen stays alive. The first shows at once, the rest together. */
@@ -20,7 +20,7 @@ export function useRanking(
   loadout: Loadout,
   motors: readonly Motor[],
 ): { trials: MotorTrial[]; isComplete: boolean } {
-  const first = useMemo(() => flySlice(loadout, motors, []), [loadout, motors]);
+  const first = useMemo(() => rankTrials(flySlice(loadout, motors, [])), [loadout, motors]);
   const [finished, setFinished] = useState<{ first: MotorTrial[]; all: MotorTrial[] }>();
 
   useEffect(() => {
@@ -28,7 +28,7 @@ export function useRanking(
     const continueFrom = (flown: MotorTrial[]): void => {
       const all = flySlice(loadout, motors, flown);
       if (all.length < motors.length) timer = setTimeout(() => continueFrom(all));
-      else startTransition(() => setFinished({ first, all }));
+      else startTransition(() => setFinished({ first, all: rankTrials(all) }));
     };
     let timer = setTimeout(() => continueFrom(first));
     return () => clearTimeout(timer);

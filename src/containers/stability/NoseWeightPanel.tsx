@@ -3,15 +3,15 @@ import { Button } from '@/components/buttons';
 import { Notice } from '@/components/Notice';
 import { apogeeCost } from '@/services/advice/wording';
 import { STABLE_FROM } from '@/services/stability';
-import { selectFlight, selectNoseWeightAdvice } from '@/stores/rockets/selectors';
+import { selectNoseWeightAdvice } from '@/stores/rockets/selectors';
 import { addAdvisedNoseWeight } from '@/stores/rockets/thunks';
-import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { useAppDispatch, useAppSelector, useFlight, useFormat } from '../hooks';
 
 export function NoseWeightPanel({ rocketId }: { rocketId: string }): ReactElement | null {
   const dispatch = useAppDispatch();
   const format = useFormat();
   const advice = useAppSelector((state) => selectNoseWeightAdvice(state, rocketId));
-  const flight = useAppSelector((state) => selectFlight(state, rocketId));
+  const flight = useFlight(rocketId);
   if (!advice) return null;
 
   const goal = `${format.fixed(STABLE_FROM, 1)} caliber`;
