@@ -1,4 +1,4 @@
 import { registerRootComponent } from 'expo';
-import { App } from './screens/App';
+import { createApp } from './screens/App';
 
-registerRootComponent(App);
+registerRootComponent(createApp());

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from './buttons';
 import { Icon } from './Icon';
 import { LAYOUT } from './layout';
 import { Text } from './Text';
@@ -11,11 +12,12 @@ interface Props {
   tone: keyof typeof TONES;
   title?: string;
   text?: string;
+  onDismiss?: () => void;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function Notice({ tone, title, text, children }: Props): ReactElement {
+export function Notice({ tone, title, text, onDismiss, children }: Props): ReactElement {
   const color = TONES[tone];
   return (
     <View
@@ -32,6 +34,11 @@ export function Notice({ tone, title, text, children }: Props): ReactElement {
           )}
           {text !== undefined && <Text style={styles.text}>{text}</Text>}
         </View>
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton icon="close" label="Dismiss" color={color} onPress={onDismiss} />
+          </View>
+        )}
       </View>
       {children}
     </View>
@@ -41,5 +48,6 @@ export function Notice({ tone, title, text, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   notice: { padding: SPACE.m, gap: SPACE.s, borderRadius: RADIUS },
   message: { flexDirection: 'row', gap: SPACE.s },
+  dismiss: { margin: -SPACE.m, marginLeft: -SPACE.s },
   text: { fontSize: 15, lineHeight: 21 },
 });

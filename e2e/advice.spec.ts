@@ -1,4 +1,4 @@
-import { aComponent, aRocket, ESTES_C6, recordsWith } from '../services/fixtures/records';
+import { aComponent, aRocket, ESTES_C6, recordsWith } from '../services/fixtures/samples';
 import { expect, test } from './support/test';
 
 async function openRocket(app, changes, massG, cgMm) {

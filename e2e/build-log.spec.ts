@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { load as readExif } from 'exifreader';
-import { aComponent, aLongLog, aNote, aPhoto, aRocket, recordsWith } from '../services/fixtures/records';
+import { aComponent, aLongLog, aNote, aPhoto, aRocket, recordsWith } from '../services/fixtures/samples';
 import { inDatabase, photoNames, storedEntries, storedRecords } from './support/storage';
 import { expect, test } from './support/test';
 import { WORKSHOP } from './support/workshop';

@@ -1,4 +1,4 @@
-import { aRocket, recordsWith } from '../services/fixtures/records';
+import { aRocket, recordsWith } from '../services/fixtures/samples';
 import { expect, test } from './support/test';
 
 async function openChecklists(app, records?) {

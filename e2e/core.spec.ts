@@ -1,4 +1,4 @@
-import { aComponent, aRocket, ESTES_C6, recordsWith } from '../services/fixtures/records';
+import { aComponent, aRocket, ESTES_C6, recordsWith } from '../services/fixtures/samples';
 import { CHECK_ROCKET } from './support/app';
 import { storedRecords } from './support/storage';
 import { expect, test } from './support/test';

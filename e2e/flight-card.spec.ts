@@ -1,4 +1,4 @@
-import { aComponent, aRocket, byId, ESTES_C6, nextId, recordsWith } from '../services/fixtures/records';
+import { aComponent, aRocket, byId, ESTES_C6, nextId, recordsWith } from '../services/fixtures/samples';
 import { expect, test } from './support/test';
 
 async function exportCard(app, rocket, components, slices = {}) {

@@ -1,4 +1,4 @@
-import { aPart, aRocket, recordsWith } from '../services/fixtures/records';
+import { aPart, aRocket, recordsWith } from '../services/fixtures/samples';
 import { expect, test } from './support/test';
 
 test('check 8: at its minimum a part gets the badge, and the banner counts it', async ({ app }) => {

@@ -3,10 +3,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { pickOf } from '@/services/device/fakes/media';
 import { phone } from '@/services/device/fakes/phone';
-import { aFleet } from '@/services/fixtures/records';
+import { aFleet } from '@/services/fixtures/samples';
 import * as flight from '@/services/flight/integrator';
-import { install, wait } from '@/stores/fakes/launch';
-import { App } from './App';
+import { install, launch, wait } from '@/stores/fakes/launch';
+import { createApp } from './App';
 
 // Twice, since what mounts in the first moment starts its own work only afterwards.
 async function pass() {
@@ -26,6 +26,7 @@ async function save(values) {
 }
 
 async function start() {
+  const App = createApp();
   render(<App />);
   await pass();
 }
@@ -138,4 +139,30 @@ test('a screen that throws shows a message and a way back', async () => {
   expect(screen.getByRole('button', { name: 'New rocket' })).toBeOnTheScreen();
   broken.mockRestore();
   logged.mockRestore();
+});
+
+test('mounted again during an import, as Android does on a change of font size, it loses nothing', async () => {
+  await install(aFleet(1, 0));
+  const App = createApp();
+  const first = render(<App />);
+  await pass();
+  await press(/^Rocket 1: /);
+  await press('Build log', 'tab');
+  phone.fault = (call) => call === 'copyFile' && new Promise((resolve) => setTimeout(resolve, 400));
+  phone.nextPick = pickOf('upright.jpg', 'zero-date.jpg', 'panorama.jpg');
+  await press('Photos');
+  first.unmount();
+  render(<App />);
+  await pass();
+  await press('Settings', 'tab');
+  await press(/^Imperial/, 'radio');
+  await pass();
+  screen.unmount();
+
+  const { records } = (await launch()).getState();
+  expect([
+    Object.values(records.log).flat().length,
+    records.settings.units,
+    records.housekeeping.restoredFrom,
+  ]).toEqual([3, 'imperial', null]);
 });

@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -14,6 +14,7 @@ import { StorageNotices } from '@/src/containers/storage/StorageNotices';
 import { RecoveryScreen } from '@/src/screens/recovery/RecoveryScreen';
 import { startApp } from '@/stores/lifecycle';
 import { createAppStore } from '@/stores/store';
+import type { AppStore } from '@/stores/types';
 import { RootStack } from './RootStack';
 import { withCrashScreen } from './withCrashScreen';
 
@@ -33,9 +34,7 @@ function Shell(): ReactElement {
   );
 }
 
-export function App(): ReactElement {
-  const [store] = useState(() => createAppStore());
-  useEffect(() => startApp(store), [store]);
+function App({ store }: { store: AppStore }): ReactElement {
   return (
     <Provider store={store}>
       <SchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
@@ -50,4 +49,13 @@ export function App(): ReactElement {
       </SchemeContext>
     </Provider>
   );
+}
+
+/** The store lives outside React: Android mounts the app again, in the same runtime, when the font size changes. */
+export function createApp(): () => ReactElement {
+  const store = createAppStore();
+  startApp(store);
+  return function Root() {
+    return <App store={store} />;
+  };
 }

@@ -1,211 +1,217 @@
-// The records that the app stores. Lengths are in mm and masses in g; positions run from the nose tip.
+// The records that the app stores. Each schema gives both the type and the check made on saving and reading.
+// They check shapes, not the forms' limits, so that a tightened limit never locks anyone out.
+// Lengths are in mm and masses in g; positions run from the nose tip.
+import * as v from 'valibot';
 
 /** An ISO 8601 instant. */
 export type Instant = string;
 /** Wall-clock time with no zone (`2026-11-14T23:30:00.000`), so that it stays on its day wherever it is read. */
 export type WallTime = string;
 
+const text = v.string();
+// JSON has no NaN or Infinity.
+const number = v.pipe(v.number(), v.finite());
+const flag = v.boolean();
+const instant = v.pipe(text, v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d/));
+const wallTime = instant;
+const maybe = v.nullable;
+type Of<Schema extends v.GenericSchema> = v.InferOutput<Schema>;
+
 export const NOSE_TYPES = ['conical', 'ogive', 'parabolic', 'elliptical'] as const;
 export type NoseType = (typeof NOSE_TYPES)[number];
 
-export interface Transition {
-  foreD: number;
-  aftD: number;
-  length: number;
-  position: number;
-}
-
-export interface Airframe {
-  noseType: NoseType;
-  noseLength: number;
-  bodyDiameter: number;
-  bodyLength: number;
-  finCount: number;
-  finRoot: number;
-  finTip: number;
-  finSpan: number;
-  finSweep: number;
-  finPosition: number;
-  transition: Transition | null;
-}
-
-export interface Rocket extends Airframe {
-  id: string;
-  name: string;
-  selectedMotorId: string | null;
-  /** The motor's own CG. Null is flush with the tail. */
-  motorPosition: number | null;
-  /** The diameter that the motor picker lists. Null lists all that fit. */
-  mountDiameterMm: number | null;
-  cd: number;
-  railLength: number;
-  liftoffMassOverrideG: number | null;
-  coverEntryId: string | null;
-  lastStage: Stage | null;
-  lastExportAt: Instant | null;
-  createdAt: Instant;
-  updatedAt: Instant;
-}
-
-export interface PointMass {
-  massG: number;
-  cgPositionMm: number;
-}
-
-export interface Component extends PointMass {
-  id: string;
-  rocketId: string;
-  name: string;
-  partId: string | null;
-  updatedAt: Instant;
-}
-
-export interface WeighIn {
-  id: string;
-  componentId: string;
-  massG: number;
-  previousMassG: number;
-  at: WallTime;
-}
-
-export const IMPULSE_CLASSES = [
-  'A',
-  'B',
-  'C',
-  'D',
-  'E',
-  'F',
-  'G',
-  'H',
-  'I',
-  'J',
-  'K',
-  'L',
-  'M',
-  'N',
-  'O',
-] as const;
+// prettier-ignore
+export const IMPULSE_CLASSES = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'I', 'J', 'K', 'L', 'M', 'N', 'O'] as const;
 export type ImpulseClass = (typeof IMPULSE_CLASSES)[number];
 
-/** Seconds and newtons. */
-export interface ThrustPoint {
-  t: number;
-  n: number;
-}
-
-export interface Motor {
-  id: string;
-  source: 'bundled' | 'custom';
-  manufacturer: string;
-  designation: string;
-  commonName: string;
-  impulseClass: ImpulseClass;
-  diameterMm: number;
-  lengthMm: number;
-  totalImpulseNs: number;
-  avgThrustN: number;
-  burnTimeS: number;
-  propMassG: number;
-  totalMassG: number;
-  /** As sold: seconds, `P` for plugged, or `S`, `M` and `L`. */
-  delays: string[];
-  availability: 'regular' | 'discontinued';
-  curve: ThrustPoint[];
-}
+// prettier-ignore
+export const STAGES = ['planning', 'airframe', 'fins', 'motor mount', 'recovery', 'finishing', 'flight', 'repair'] as const;
+export type Stage = (typeof STAGES)[number];
+const stage = maybe(v.picklist(STAGES));
 
 export const PART_CATEGORIES = ['tube', 'fin', 'nose', 'motor', 'parachute', 'wadding', 'other'] as const;
 export type PartCategory = (typeof PART_CATEGORIES)[number];
 
-export interface Part {
-  id: string;
-  category: PartCategory;
-  name: string;
-  quantity: number;
-  minQuantity: number;
-  notes: string;
-}
-
-export const STAGES = [
-  'planning',
-  'airframe',
-  'fins',
-  'motor mount',
-  'recovery',
-  'finishing',
-  'flight',
-  'repair',
-] as const;
-export type Stage = (typeof STAGES)[number];
-
-export interface PixelSize {
-  width: number;
-  height: number;
-}
-
-export interface LogEntry {
-  id: string;
-  rocketId: string;
-  kind: 'note' | 'photo';
-  /** The note, or the photo's caption. */
-  text: string | null;
-  /** Relative to the document folder, whose path changes with app updates. */
-  photoUri: string | null;
-  photoSize: PixelSize | null;
-  stage: Stage | null;
-  at: WallTime;
-}
-
-export interface NoteDraft {
-  text: string;
-  stage: Stage | null;
-  /** Null is the moment of saving. */
-  at: WallTime | null;
-}
-
 export const STEP_GROUPS = ['igniter', 'recovery', 'range', 'other'] as const;
 export type StepGroup = (typeof STEP_GROUPS)[number];
 
-export interface ChecklistStep {
-  id: string;
-  text: string;
-  group: StepGroup;
-  required: boolean;
-  order: number;
-}
+const transition = v.object({ foreD: number, aftD: number, length: number, position: number });
+export type Transition = Of<typeof transition>;
 
-export interface ChecklistTemplate {
-  id: string;
-  name: string;
-  steps: ChecklistStep[];
-}
+const airframe = v.object({
+  noseType: v.picklist(NOSE_TYPES),
+  noseLength: number,
+  bodyDiameter: number,
+  bodyLength: number,
+  finCount: number,
+  finRoot: number,
+  finTip: number,
+  finSpan: number,
+  finSweep: number,
+  finPosition: number,
+  transition: maybe(transition),
+});
+export type Airframe = Of<typeof airframe>;
 
-export const RUN_STATES = ['in_progress', 'complete', 'abandoned'] as const;
+const pointMass = v.object({ massG: number, cgPositionMm: number });
+export type PointMass = Of<typeof pointMass>;
 
-export interface ChecklistRun {
-  id: string;
-  templateId: string;
-  rocketId: string;
+const rocket = v.object({
+  id: text,
+  name: text,
+  ...airframe.entries,
+  selectedMotorId: maybe(text),
+  /** The motor's own CG. Null is flush with the tail. */
+  motorPosition: maybe(number),
+  mountDiameterMm: maybe(number),
+  cd: number,
+  railLength: number,
+  liftoffMassOverrideG: maybe(number),
+  coverEntryId: maybe(text),
+  lastStage: stage,
+  lastExportAt: maybe(instant),
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type Rocket = Of<typeof rocket>;
+
+const component = v.object({
+  id: text,
+  rocketId: text,
+  name: text,
+  ...pointMass.entries,
+  partId: maybe(text),
+  updatedAt: instant,
+});
+export type Component = Of<typeof component>;
+
+const weighIn = v.object({
+  id: text,
+  componentId: text,
+  massG: number,
+  previousMassG: number,
+  at: wallTime,
+});
+export type WeighIn = Of<typeof weighIn>;
+
+/** Seconds and newtons. */
+const thrustPoint = v.object({ t: number, n: number });
+export type ThrustPoint = Of<typeof thrustPoint>;
+
+const motor = v.object({
+  id: text,
+  source: v.picklist(['bundled', 'custom']),
+  manufacturer: text,
+  designation: text,
+  commonName: text,
+  impulseClass: v.picklist(IMPULSE_CLASSES),
+  diameterMm: number,
+  lengthMm: number,
+  totalImpulseNs: number,
+  avgThrustN: number,
+  burnTimeS: number,
+  propMassG: number,
+  totalMassG: number,
+  /** As sold: seconds, `P` for plugged, or `S`, `M` and `L`. */
+  delays: v.array(text),
+  availability: v.picklist(['regular', 'discontinued']),
+  curve: v.array(thrustPoint),
+});
+export type Motor = Of<typeof motor>;
+
+const part = v.object({
+  id: text,
+  category: v.picklist(PART_CATEGORIES),
+  name: text,
+  quantity: number,
+  minQuantity: number,
+  notes: text,
+});
+export type Part = Of<typeof part>;
+
+const pixelSize = v.object({ width: number, height: number });
+export type PixelSize = Of<typeof pixelSize>;
+
+const logEntry = v.object({
+  id: text,
+  rocketId: text,
+  kind: v.picklist(['note', 'photo']),
+  /** The note, or the photo's caption. */
+  text: maybe(text),
+  /** Relative to the document folder, whose path changes with app updates. */
+  photoUri: maybe(text),
+  photoSize: maybe(pixelSize),
+  stage,
+  at: wallTime,
+});
+export type LogEntry = Of<typeof logEntry>;
+
+const noteDraft = v.object({ text, stage, at: maybe(wallTime) });
+export type NoteDraft = Of<typeof noteDraft>;
+
+const step = v.object({ id: text, text, group: v.picklist(STEP_GROUPS), required: flag, order: number });
+export type ChecklistStep = Of<typeof step>;
+
+const template = v.object({ id: text, name: text, steps: v.array(step) });
+export type ChecklistTemplate = Of<typeof template>;
+
+const run = v.object({
+  id: text,
+  templateId: text,
+  rocketId: text,
   /** The template's name and steps as they were at the start. */
-  name: string;
-  steps: ChecklistStep[];
-  ticked: string[];
-  state: (typeof RUN_STATES)[number];
-  startedAt: Instant;
-  finishedAt: Instant | null;
-}
+  name: text,
+  steps: v.array(step),
+  ticked: v.array(text),
+  state: v.picklist(['in_progress', 'complete', 'abandoned']),
+  startedAt: instant,
+  finishedAt: maybe(instant),
+});
+export type ChecklistRun = Of<typeof run>;
 
-export type UnitSystem = 'metric' | 'imperial';
-
-export interface Settings {
-  units: UnitSystem;
-  remindersOn: boolean;
+const settings = v.object({
+  units: v.picklist(['metric', 'imperial']),
+  remindersOn: flag,
   /** HH:mm */
-  reminderTime: string;
-}
+  reminderTime: text,
+});
+export type Settings = Of<typeof settings>;
+export type UnitSystem = Settings['units'];
 
-export interface ReminderHistory {
+const reminderHistory = v.object({
   /** When the first of the scheduled reminders is due. */
-  nextAt: WallTime | null;
+  nextAt: maybe(wallTime),
   /** The last day (yyyy-MM-dd) on which one was shown. */
-  lastDay: string | null;
-}
+  lastDay: maybe(text),
+});
+export type ReminderHistory = Of<typeof reminderHistory>;
+
+/** Unfinished business that must outlive the app being closed. */
+const housekeeping = v.object({
+  /** Files that are to go. Only what is named here is ever removed. */
+  discardedPhotos: v.array(text),
+  /** Whose log a photo belongs in, should the system kill the app while a picker is open. */
+  pickingForRocketId: maybe(text),
+  reminder: reminderHistory,
+  /** The date of the copy that was opened in place of the latest records, until the user has seen it. */
+  restoredFrom: maybe(instant),
+  /** Format 1's keys, until what replaces them has been read back. */
+  superseded: v.array(v.object({ store: number, prefix: text })),
+});
+export type Housekeeping = Of<typeof housekeeping>;
+
+/** All that is stored. Results are never among it: selectors derive them. Lists are by rocket. */
+export const RECORDS = v.strictObject({
+  rockets: v.record(text, rocket),
+  components: v.record(text, v.array(component)),
+  weighIns: v.record(text, v.array(weighIn)),
+  log: v.record(text, v.array(logEntry)),
+  drafts: v.record(text, noteDraft),
+  motors: v.record(text, motor),
+  parts: v.record(text, part),
+  templates: v.record(text, template),
+  runs: v.record(text, run),
+  settings,
+  housekeeping,
+});
+export type Records = Of<typeof RECORDS>;

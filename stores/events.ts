@@ -1,6 +1,6 @@
 // Actions that more than one slice answers.
 import { createAction } from '@reduxjs/toolkit';
-import type { LogEntry, WeighIn } from '@/services/records';
+import type { LogEntry, Records, WeighIn } from '@/services/records';
 
 export const rocketDeleted = createAction<{ rocketId: string; photoUris: string[] }>('rocketDeleted');
 
@@ -17,3 +17,5 @@ export const entriesDeleted = createAction<LogEntry[]>('entriesDeleted');
 export const entriesRestored = createAction<LogEntry[]>('entriesRestored');
 
 export const everythingDeleted = createAction('everythingDeleted');
+
+export const recordsReplaced = createAction<Records>('recordsReplaced');

@@ -6,7 +6,7 @@ import { selectLatestRun } from './checklists/selectors';
 import { selectFlight, selectLoadout } from './rockets/selectors';
 import { changeRocket } from './rockets/thunks';
 import { selectFormat } from './settings/selectors';
-import type { AppThunk } from './store';
+import type { AppThunk } from './types';
 
 /** The card is made at this moment, so its figures and date are never old ones. */
 export const exportFlightCard =

@@ -1,20 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { LogEntry, ReminderHistory } from '@/services/records';
+import type { Housekeeping, LogEntry, ReminderHistory } from '@/services/records';
 import { entriesDeleted, entriesRestored, rocketDeleted } from './events';
-
-/** Unfinished business that must outlive the app being closed. */
-export interface Housekeeping {
-  /** Files whose entries the user deleted. Only what is named here is ever removed. */
-  discardedPhotos: string[];
-  /** Whose log a photo belongs in, should the system kill the app while a picker is open. */
-  pickingForRocketId: string | null;
-  reminder: ReminderHistory;
-}
 
 const initialState: Housekeeping = {
   discardedPhotos: [],
   pickingForRocketId: null,
   reminder: { nextAt: null, lastDay: null },
+  restoredFrom: null,
+  superseded: [],
 };
 
 export const photoUrisOf = (entries: readonly LogEntry[]): string[] =>
@@ -30,9 +23,8 @@ const slice = createSlice({
   initialState,
   reducers: {
     photosRemoved: (state, { payload }: PayloadAction<string[]>) => forget(state, payload),
-    pickingChanged(state, { payload }: PayloadAction<string | null>) {
-      state.pickingForRocketId = payload;
-    },
+    housekeepingChanged: (state, { payload }: PayloadAction<Partial<Housekeeping>>) =>
+      void Object.assign(state, payload),
     reminderPlanned(state, { payload }: PayloadAction<ReminderHistory>) {
       Object.assign(state.reminder, payload);
     },
@@ -48,4 +40,4 @@ const slice = createSlice({
 });
 
 export const housekeepingReducer = slice.reducer;
-export const { photosRemoved, pickingChanged, reminderPlanned } = slice.actions;
+export const { photosRemoved, housekeepingChanged, reminderPlanned } = slice.actions;

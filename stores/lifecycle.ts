@@ -1,10 +1,11 @@
+import { browserTab } from '@/services/device/browser-tab';
 import { onForegroundChange } from '@/services/device/system';
 import { recoverPickedPhotos } from './build-log/photo-import';
 import { removeDiscardedPhotos } from './build-log/photo-removal';
 import { reconcileReminder } from './inventory/reminder';
 import { selectLowCount } from './inventory/selectors';
 import { openRecords, saveNow } from './persistence/thunks';
-import type { AppStore, RootState } from './store';
+import type { AppStore, RootState } from './types';
 
 const isReady = (state: RootState): boolean => state.session.records.status === 'ready';
 
@@ -13,10 +14,10 @@ const reminderInputsChanged = (before: RootState, after: RootState): boolean =>
   before.records.settings.reminderTime !== after.records.settings.reminderTime ||
   selectLowCount(before) !== selectLowCount(after);
 
-/** Opens the records, and from then on does what no screen asks for. Returns the way to stop. */
-export function startApp({ dispatch, getState, subscribe }: AppStore): () => void {
+/** Opens the records, and from then on does what no screen asks for. */
+export function startApp({ dispatch, getState, subscribe }: AppStore): void {
   let seen = getState();
-  const unsubscribe = subscribe(() => {
+  subscribe(() => {
     const before = seen;
     const state = (seen = getState());
     if (!isReady(state)) return;
@@ -28,13 +29,10 @@ export function startApp({ dispatch, getState, subscribe }: AppStore): () => voi
       void dispatch(reconcileReminder());
     }
   });
-  const stopWatching = onForegroundChange((inForeground) => {
+  onForegroundChange((inForeground) => {
     // Permission may have changed in the system's settings meanwhile.
     if (isReady(getState())) void (inForeground ? dispatch(reconcileReminder()) : dispatch(saveNow()));
   });
+  browserTab.onClosing(() => void dispatch(saveNow()));
   void dispatch(openRecords());
-  return () => {
-    unsubscribe();
-    stopWatching();
-  };
 }

@@ -1,12 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReminderAccess } from '@/services/device/contracts';
-import type { LogEntry } from '@/services/records';
+import type { Instant, LogEntry, Records } from '@/services/records';
 import { entriesDeleted, entriesRestored, everythingDeleted, rocketDeleted } from './events';
-import type { ReadProblem } from './persistence/reading';
+import type { ReadProblem } from './persistence/copies';
 
 export type RecordsStatus =
   | { status: 'loading' | 'ready' | 'in-other-tab' | 'no-access' }
-  | { status: 'unreadable'; cause: ReadProblem | 'slow'; hasSpare: boolean };
+  | { status: 'unreadable'; cause: ReadProblem | 'slow'; spareFrom: Instant | null };
 
 export type PhotoImport = { rocketId: string } & (
   | { status: 'running'; done: number; total: number }
@@ -18,8 +18,10 @@ export type PhotoImport = { rocketId: string } & (
 /** What is true only while the app runs. None of it is stored. */
 export interface SessionState {
   records: RecordsStatus;
-  restoredFromSpare: boolean;
   saveFailed: boolean;
+  changeRefused: boolean;
+  /** The records as "Delete all data" left them. */
+  emptied: Records | null;
   undoableEntries: LogEntry[];
   /** The deletion whose timer ends the undo. */
   latestDeletion: LogEntry[] | null;
@@ -29,8 +31,9 @@ export interface SessionState {
 
 const initialState: SessionState = {
   records: { status: 'loading' },
-  restoredFromSpare: false,
   saveFailed: false,
+  changeRefused: false,
+  emptied: null,
   undoableEntries: [],
   latestDeletion: null,
   photoImport: null,
@@ -41,23 +44,13 @@ const slice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    recordsStatusChanged(session, { payload }: PayloadAction<RecordsStatus>) {
-      session.records = payload;
-    },
-    restoreNoticeChanged(session, { payload }: PayloadAction<boolean>) {
-      session.restoredFromSpare = payload;
-    },
-    saveSettled(session, { payload: saved }: PayloadAction<boolean>) {
-      session.saveFailed = !saved;
-    },
+    sessionChanged: (session, { payload }: PayloadAction<Partial<SessionState>>) =>
+      void Object.assign(session, payload),
     undoExpired(session) {
       session.undoableEntries = [];
     },
     photoImportChanged(session, { payload }: PayloadAction<PhotoImport | null>) {
       session.photoImport = payload;
-    },
-    reminderAccessChecked(session, { payload }: PayloadAction<ReminderAccess>) {
-      session.reminderAccess = payload;
     },
   },
   extraReducers: (builder) =>
@@ -78,11 +71,4 @@ const slice = createSlice({
 });
 
 export const sessionReducer = slice.reducer;
-export const {
-  recordsStatusChanged,
-  restoreNoticeChanged,
-  saveSettled,
-  undoExpired,
-  photoImportChanged,
-  reminderAccessChecked,
-} = slice.actions;
+export const { sessionChanged, undoExpired, photoImportChanged } = slice.actions;

@@ -1,77 +1,52 @@
-import {
-  combineReducers,
-  configureStore,
-  type ThunkAction,
-  type ThunkDispatch,
-  type UnknownAction,
-  type Store,
-} from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
-import type { PersistState } from 'redux-persist/es/types';
-import { mainStore } from '@/services/device/main-store';
-import { spareStore } from '@/services/device/spare-store';
-import type { Archive } from './persistence/archive';
-import { FORMAT_VERSION } from './persistence/format';
-import type { Reading, Stores } from './persistence/reading';
-import { saveNow } from './persistence/thunks';
-import { recordsReducer, type Records } from './records';
-import { sessionReducer, type SessionState } from './session';
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type PersistConfig } from 'redux-persist';
+import { recordStores } from '@/services/device/record-stores';
+import type { Records } from '@/services/records';
+import { FORMAT } from './persistence/migrations';
+import { eraseRecords, saveNow } from './persistence/thunks';
+import { recordsReducer } from './records-reducer';
+import { sessionReducer } from './session';
+import type { AppStore, Persistence, RootState } from './types';
 
-export interface RootState {
-  records: Records;
-  session: SessionState;
-  _persist?: PersistState;
-}
+const SAVE_DELAY_MS = 200;
 
-export interface Persistence {
-  stores: Stores;
-  /** Null until the records have been read. */
-  archive: Archive | null;
-  /** The last reading that met an obstacle. */
-  blockedReading: Reading | null;
-  rehydrate(): Promise<void>;
-}
+export function createAppStore(): AppStore {
+  // redux-persist overwrites whatever it fails to read or migrate, so its read waits here for a good one.
+  let letThrough: (records: Records) => void;
+  const gate = new Promise<Records>((resolve) => (letThrough = resolve));
 
-export type AppThunk<T = void> = ThunkAction<Promise<T>, RootState, Persistence, UnknownAction>;
-export type SyncThunk<T = void> = ThunkAction<T, RootState, Persistence, UnknownAction>;
-export type AppDispatch = ThunkDispatch<RootState, Persistence, UnknownAction>;
-export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
-
-export const SAVE_DELAY_MS = 200;
-
-export function createAppStore(stores: Stores = { main: mainStore, spare: spareStore }): AppStore {
-  const persistence: Persistence = {
-    stores,
-    archive: null,
-    blockedReading: null,
-    // redux-persist starts only after a good read: left to read for itself, it overwrites what it cannot read.
-    rehydrate: () => new Promise((resolve) => void persistStore(store, null, resolve)),
-  };
-  const unused = (): Promise<never> => Promise.reject(new Error('The archive reads and erases for itself.'));
-
-  const reducer = persistReducer<Omit<RootState, '_persist'>>(
-    {
-      key: 'records',
-      version: FORMAT_VERSION,
-      whitelist: ['records'],
-      timeout: 0,
-      throttle: SAVE_DELAY_MS,
-      serialize: false,
-      getStoredState: async () => ({
-        records: persistence.archive?.records,
-        _persist: { version: FORMAT_VERSION, rehydrated: true },
-      }),
-      storage: { setItem: () => store.dispatch(saveNow()), getItem: unused, removeItem: unused },
+  const config: PersistConfig<Omit<RootState, '_persist'>> & { deserialize: false } = {
+    key: 'records',
+    version: FORMAT,
+    whitelist: ['records'],
+    timeout: 0,
+    throttle: SAVE_DELAY_MS,
+    serialize: false,
+    deserialize: false,
+    storage: {
+      getItem: async () => ({ records: await gate }),
+      setItem: () => store.dispatch(saveNow()),
+      // It is called from inside the reducer, where nothing may be dispatched.
+      removeItem: () => Promise.resolve().then(() => store.dispatch(eraseRecords())),
     },
-    combineReducers({ records: recordsReducer, session: sessionReducer }),
-  );
-
+  };
+  const persistence: Persistence = {
+    stores: recordStores,
+    archive: null,
+    blocked: null,
+    openGate: (records) => (letThrough(records), rehydrated),
+    purge: () => persistor.purge(),
+  };
   const store: AppStore = configureStore({
-    reducer,
+    reducer: persistReducer(config, combineReducers({ records: recordsReducer, session: sessionReducer })),
     devTools: false,
     // These two checks walk the whole state on every action, which a long build log makes slow.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: persistence }, serializableCheck: false, immutableCheck: false }),
   });
+  const persistor = persistStore(store);
+  const rehydrated = new Promise<void>((resolve) =>
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
+  );
   return store;
 }

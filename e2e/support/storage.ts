@@ -1,5 +1,7 @@
 // Reads and writes the browser's stores from outside the app, by the layout in docs/data.md.
 import type { Page } from '@playwright/test';
+import { POINTER } from '../../stores/persistence/keys';
+import { entriesOf, nextSnapshot } from '../../stores/persistence/snapshot';
 
 /** A page on the app's origin that does not run the app. */
 export async function visitOrigin(page: Page) {
@@ -30,22 +32,28 @@ export const inDatabase = (page: Page, name: string, method: string, ...calls: u
 
 export const photoNames = (page: Page): Promise<string[]> => inDatabase(page, 'photos', 'getAllKeys');
 
-export const mainStore = (page: Page): Promise<Record<string, string>> =>
-  page.evaluate(() => ({ ...localStorage }));
+export async function mainStore(page: Page): Promise<Record<string, string>> {
+  const entries = await page.evaluate(async () => {
+    const settled = (request) =>
+      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await settled(indexedDB.open('records'));
+    const store = database.transaction('records').objectStore('records');
+    const [keys, values] = await Promise.all([settled(store.getAllKeys()), settled(store.getAll())]);
+    database.close();
+    return keys.map((key, at) => [key, values[at]]);
+  });
+  return Object.fromEntries(entries);
+}
 
 export async function storedRecords(page: Page) {
+  // A change is written within half a second.
+  await page.waitForTimeout(500);
   const stored = await mainStore(page);
-  const indexKey = Object.keys(stored)
-    .filter((key) => key.endsWith('.index'))
-    .sort()
-    .at(-1);
   const records: any = {};
-  for (const [name, { revision, chunks }] of Object.entries<any>(
-    indexKey ? JSON.parse(stored[indexKey]).pieces : {},
-  )) {
-    const prefix = `records.${indexKey!.split('.')[1]}.${revision}.${name}`;
-    const json = Array.from({ length: chunks }, (_, chunk) => stored[`${prefix}.${chunk}`]).join('');
-    Object.assign((records[name.split('-')[0]] ??= {}), JSON.parse(json));
+  for (const [slice, ...keys] of JSON.parse(stored[JSON.parse(stored[POINTER]).head]).pieces) {
+    const table = (records[slice] ??= {});
+    for (const [key, value] of Object.entries(JSON.parse(keys.map((each) => stored[each]).join(''))))
+      table[key] = Array.isArray(value) ? [...(table[key] ?? []), ...value] : value;
   }
   return records;
 }
@@ -53,24 +61,16 @@ export async function storedRecords(page: Page) {
 export const storedEntries = async (page: Page): Promise<any[]> =>
   Object.values((await storedRecords(page)).log ?? {}).flat();
 
+export const putRecords = (page: Page, entries: string[][]) =>
+  inDatabase(page, 'records', 'put', ...entries.map(([key, value]) => [value, key]));
+
 export async function seed(page: Page, records) {
-  const pieces = {};
-  for (const [slice, rows] of Object.entries<any>(records)) {
-    for (const [key, row] of Object.entries(rows))
-      (pieces[`${slice}-${key.charCodeAt(0)}`] ??= {})[key] = row;
-  }
-  const index = {
-    format: 1,
-    revision: 1,
-    pieces: Object.fromEntries(Object.keys(pieces).map((name) => [name, { revision: 1, chunks: 1 }])),
-  };
-  const entries = [
-    ...Object.entries(pieces).map(([name, rows]) => [`records.0.1.${name}.0`, JSON.stringify(rows)]),
-    ['records.0.1.index', JSON.stringify(index)],
-  ];
+  const snapshot = nextSnapshot(null, records, 0);
   await visitOrigin(page);
-  await page.evaluate((all) => all.forEach(([key, value]) => localStorage.setItem(key, value)), entries);
-  await inDatabase(page, 'records', 'put', ...entries.map(([key, value]) => [value, key]));
+  await putRecords(page, [
+    ...entriesOf(snapshot),
+    [POINTER, JSON.stringify({ format: 2, head: snapshot.head[0] })],
+  ]);
   const photoUris = Object.values<any>(records.log)
     .flat()
     .flatMap((entry) => entry.photoUri ?? []);
@@ -78,7 +78,7 @@ export async function seed(page: Page, records) {
 }
 
 /** Stands in for a camera: rocket parts on a cutting mat, a different view for each. */
-const drawPhotos = (page: Page, photoUris: string[]) =>
+export const drawPhotos = (page: Page, photoUris: string[]) =>
   page.evaluate(async (uris) => {
     const draw = (view) => {
       const canvas = new OffscreenCanvas(640, 480);

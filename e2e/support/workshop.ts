@@ -8,7 +8,7 @@ import {
   ESTES_C6,
   nextId,
   recordsWith,
-} from '../../services/fixtures/records';
+} from '../../services/fixtures/samples';
 
 const kestrel = aRocket({
   name: 'Kestrel',

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { airframes, between, SEEDED } from '../fixtures/arbitraries';
-import { aRocket, ESTES_C6 } from '../fixtures/records';
+import { aRocket, ESTES_C6 } from '../fixtures/samples';
 import { loadoutOf } from '../loadout';
 import { bundledMotor, bundledMotors } from '../motors/library';
 import { stabilityOf } from '../stability';

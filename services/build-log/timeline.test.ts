@@ -1,5 +1,5 @@
 import { exifWallTime } from '../dates';
-import { aNote, aPhoto, aRocket } from '../fixtures/records';
+import { aNote, aPhoto, aRocket } from '../fixtures/samples';
 import { filterLog, NO_FILTER, timelineRows } from './timeline';
 
 const rocket = aRocket();

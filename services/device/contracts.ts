@@ -3,12 +3,22 @@ import type { PhotoSource, PickedPhoto, PickResult } from '../build-log/photos';
 import type { PixelSize } from '../records';
 import type { ReminderSchedule } from '../stock';
 
-/** A value appears whole or not at all. */
+export type Entry = [key: string, value: string];
+
 export interface KeyValueStore {
   keys(): Promise<readonly string[]>;
   read(keys: string[]): Promise<(string | null)[]>;
-  write(entries: [key: string, value: string][]): Promise<void>;
+  /** The last entry is stored only once all the others are. */
+  write(entries: Entry[]): Promise<void>;
   remove(keys: string[]): Promise<void>;
+}
+
+export interface RecordStores {
+  /** The truth. */
+  main: KeyValueStore;
+  backup: KeyValueStore | null;
+  /** Where release 1.0 kept its two replicas. The backup is among them. */
+  formatOne: KeyValueStore[];
 }
 
 export interface PhotoPicker {
@@ -29,6 +39,8 @@ export interface PhotoFiles {
   store(sourceUri: string, photoUri: string): Promise<PixelSize>;
   /** Null if the file is missing. */
   open(name: string): Promise<OpenedPhoto | null>;
+  /** The `photoUri` of every file, whether or not a record names it. */
+  list(): Promise<string[]>;
   remove(photoUri: string): Promise<void>;
   removeAll(): Promise<void>;
 }
@@ -46,9 +58,11 @@ export interface Reminders {
   replaceSchedule(schedule: ReminderSchedule, message: string): Promise<void>;
 }
 
-export interface Session {
+export interface BrowserTab {
   /** Resolves once this is the only running copy of the app that may use the records. */
   claimRecords(onWait: () => void): Promise<void>;
   /** Has the browser ask before the page closes. Returns the way to stop. */
   guardUnload(): () => void;
+  /** Called as the page begins to close or reload, while there is still time to write. */
+  onClosing(listener: () => void): void;
 }

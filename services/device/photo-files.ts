@@ -1,4 +1,4 @@
-import { copyFile, exists, mkdir, writeFile } from '@dr.pogodin/react-native-fs';
+import { copyFile, exists, mkdir, readdir, writeFile } from '@dr.pogodin/react-native-fs';
 import { ImageManipulator, SaveFormat, type ImageRef, type SaveOptions } from 'expo-image-manipulator';
 import {
   fitWithin,
@@ -87,6 +87,11 @@ export const photoFiles: PhotoFiles = {
   async open(name) {
     const path = documentPath(name);
     return (await exists(path)) ? { uri: uriOf(path), close: () => undefined } : null;
+  },
+  async list() {
+    const folder = documentPath(PHOTO_FOLDER);
+    const names = (await exists(folder)) ? await readdir(folder) : [];
+    return names.map((name) => `${PHOTO_FOLDER}/${name}`).filter(isPhotoUri);
   },
   async remove(photoUri) {
     if (!isPhotoUri(photoUri)) return;

@@ -1,6 +1,7 @@
-import { clear, createStore, delMany, get, setMany } from 'idb-keyval';
+import { clear, createStore, delMany, get, keys, setMany } from 'idb-keyval';
 import {
   fitWithin,
+  isPhotoUri,
   JPEG_QUALITY,
   PHOTO_SIDE_PX,
   THUMBNAIL_SIDE_PX,
@@ -53,6 +54,7 @@ export const photoFiles: PhotoFiles = {
     // An image that has only just begun to load from this address would fail if it went at once.
     return { uri, close: () => void setTimeout(() => URL.revokeObjectURL(uri), 5000) };
   },
+  list: async () => (await keys<string>(database)).filter(isPhotoUri),
   remove: (photoUri) => delMany([photoUri, thumbnailOf(photoUri)], database),
   removeAll: () => clear(database),
 };

@@ -11,7 +11,6 @@ export const openSystemSettings = (): Promise<void> => Linking.openSettings();
 // A phone without haptics still ticks the step.
 export const hapticTick = (): Promise<void> => selectionAsync().catch(() => undefined);
 
-export function onForegroundChange(listener: (inForeground: boolean) => void): () => void {
-  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
-  return () => subscription.remove();
+export function onForegroundChange(listener: (inForeground: boolean) => void): void {
+  AppState.addEventListener('change', (state) => listener(state === 'active'));
 }

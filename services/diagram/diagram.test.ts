@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { airframes, masses, SEEDED } from '../fixtures/arbitraries';
-import { aRocket } from '../fixtures/records';
+import { aRocket } from '../fixtures/samples';
 import { loadoutOf } from '../loadout';
 import { bundledMotors } from '../motors/library';
 import { centerOfPressure } from '../stability';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { between, SEEDED } from '../fixtures/arbitraries';
 import references from '../fixtures/flights.json';
-import { aRocket, ESTES_C6 } from '../fixtures/records';
+import { aRocket, ESTES_C6 } from '../fixtures/samples';
 import { flightInputOf, loadoutOf } from '../loadout';
 import { bundledMotor, bundledMotors } from '../motors/library';
 import { integrateFlight, simulateFlight } from '.';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { airframes, masses, SEEDED } from '../fixtures/arbitraries';
 import references from '../fixtures/center-of-pressure.json';
-import { anAirframe } from '../fixtures/records';
+import { anAirframe } from '../fixtures/samples';
 import { centerOfPressure, diameterAt, roundMargin, stabilityOf } from '.';
 
 const partOf = (airframe, name) => centerOfPressure(airframe).parts.find((part) => part.name === name)!;

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { airframes, SEEDED } from '../fixtures/arbitraries';
-import { anAirframe, ESTES_C6 } from '../fixtures/records';
+import { anAirframe, ESTES_C6 } from '../fixtures/samples';
 import { bundledMotor, bundledMotors } from '../motors/library';
 import { createFormat } from '../units';
 import { checkNumber } from './fields';
 import { motorForm, motorSchema } from './motor';
-import { componentSchema } from './records';
+import { componentSchema } from './simple-forms';
 import { designForm, designOf, designSchema, liftoffMassSchema, motorPositionSchema } from './rocket';
 
 const metric = createFormat('metric', 'en-US');

@@ -5,7 +5,7 @@ import type { Loadout } from '@/services/loadout';
 import type { Format } from '@/services/units';
 import { selectFlight, selectLoadout } from '@/stores/rockets/selectors';
 import { selectFormat } from '@/stores/settings/selectors';
-import type { AppDispatch, RootState } from '@/stores/store';
+import type { AppDispatch, RootState } from '@/stores/types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

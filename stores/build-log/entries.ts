@@ -3,7 +3,7 @@ import type { LogEntry, Stage, WallTime } from '@/services/records';
 import { entriesDeleted, entriesRestored, entrySaved } from '../events';
 import { changeRocket } from '../rockets/thunks';
 import { undoExpired } from '../session';
-import type { AppThunk, SyncThunk } from '../store';
+import type { AppThunk, SyncThunk } from '../types';
 import { removeDiscardedPhotos } from './photo-removal';
 import { draftChanged } from './slices';
 

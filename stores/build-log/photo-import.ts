@@ -10,11 +10,11 @@ import { photoPicker } from '@/services/device/photo-picker';
 import { newId } from '@/services/device/system';
 import { MAX_PHOTOS_PER_PICK } from '@/services/limits';
 import { entrySaved } from '../events';
-import { pickingChanged } from '../housekeeping';
+import { housekeepingChanged } from '../housekeeping';
 import { saveNow } from '../persistence/thunks';
 import { selectRocket } from '../rockets/selectors';
 import { photoImportChanged } from '../session';
-import type { AppThunk } from '../store';
+import type { AppThunk } from '../types';
 
 const importPhoto =
   (rocketId: string, photo: PickedPhoto): AppThunk =>
@@ -71,10 +71,10 @@ export const addPhotos =
   (rocketId: string, source: PhotoSource): AppThunk =>
   async (dispatch) => {
     // Android may kill the app while the picker is open, so this and any draft are stored first.
-    dispatch(pickingChanged(rocketId));
+    dispatch(housekeepingChanged({ pickingForRocketId: rocketId }));
     await dispatch(saveNow());
     const picked = await photoPicker.pick(source).catch(() => 'picker-failed' as const);
-    dispatch(pickingChanged(null));
+    dispatch(housekeepingChanged({ pickingForRocketId: null }));
     if (typeof picked === 'string') dispatch(photoImportChanged({ rocketId, status: picked }));
     else if (picked.length) await dispatch(importPhotos(rocketId, picked));
   };
@@ -83,5 +83,5 @@ export const recoverPickedPhotos = (): AppThunk => async (dispatch, getState) =>
   const rocketId = getState().records.housekeeping.pickingForRocketId;
   if (rocketId === null) return;
   await dispatch(importPhotos(rocketId, await photoPicker.recover().catch(() => [])));
-  dispatch(pickingChanged(null));
+  dispatch(housekeepingChanged({ pickingForRocketId: null }));
 };

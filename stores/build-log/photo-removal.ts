@@ -1,7 +1,7 @@
 import { photoFiles } from '@/services/device/photo-files';
 import { photosRemoved, photoUrisOf } from '../housekeeping';
 import { saveNow } from '../persistence/thunks';
-import type { AppThunk } from '../store';
+import type { AppThunk } from '../types';
 
 /** Removes the files of deleted entries, but only once the deletion is stored and past undoing. */
 export const removeDiscardedPhotos = (): AppThunk => async (dispatch, getState) => {

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { pickOf } from '@/services/device/fakes/media';
 import { phone } from '@/services/device/fakes/phone';
 import { photoFiles } from '@/services/device/photo-files';
-import { aRocket, recordsWith } from '@/services/fixtures/records';
+import { aRocket, recordsWith } from '@/services/fixtures/samples';
 import { install, launch, settle, wait } from '../fakes/launch';
 import { createExample, deleteRocket } from '../rockets/thunks';
 import { deleteAllData } from '../settings/delete-all';

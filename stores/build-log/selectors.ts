@@ -3,7 +3,7 @@ import { loggedWeighIns, type LogItem } from '@/services/build-log/timeline';
 import type { LogEntry, NoteDraft } from '@/services/records';
 import { selectComponents, selectRocket, selectWeighIns } from '../rockets/selectors';
 import { NONE } from '../rows';
-import type { RootState } from '../store';
+import type { RootState } from '../types';
 
 export const selectEntries = (state: RootState, rocketId: string): readonly LogEntry[] =>
   state.records.log[rocketId] ?? NONE;

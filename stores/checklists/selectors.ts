@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { runDate } from '@/services/checklists';
 import type { ChecklistRun, ChecklistTemplate } from '@/services/records';
 import { byName, compareText } from '@/services/text';
-import type { RootState } from '../store';
+import type { RootState } from '../types';
 
 export const selectTemplate = (
   state: RootState,

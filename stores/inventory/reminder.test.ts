@@ -1,5 +1,5 @@
 import { phone } from '@/services/device/fakes/phone';
-import { aPart, recordsWith } from '@/services/fixtures/records';
+import { aPart, recordsWith } from '@/services/fixtures/samples';
 import { changeAppState, install, launch, settle, wait } from '../fakes/launch';
 import { deleteAllData } from '../settings/delete-all';
 import { settingsChanged } from '../settings/slice';

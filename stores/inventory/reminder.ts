@@ -3,9 +3,10 @@ import { reminders } from '@/services/device/reminders';
 import { planReminder } from '@/services/stock';
 import { countOf } from '@/services/text';
 import { reminderPlanned } from '../housekeeping';
-import { reminderAccessChecked } from '../session';
+import { sessionChanged } from '../session';
 import { settingsChanged } from '../settings/slice';
-import type { AppThunk } from '../store';
+import { inTurns } from '../turns';
+import type { AppThunk } from '../types';
 import { selectLowCount } from './selectors';
 
 const reconcile = (): AppThunk => async (dispatch, getState) => {
@@ -23,18 +24,17 @@ const reconcile = (): AppThunk => async (dispatch, getState) => {
     plan.schedule,
     `${countOf(lowCount, 'part is', 'parts are')} low. See Inventory.`,
   );
-  dispatch(reminderAccessChecked(access));
+  dispatch(sessionChanged({ reminderAccess: access }));
 };
 
 // In turn, or an earlier schedule could land after a later one.
-let lastReconciled: Promise<unknown> = Promise.resolve();
+const inTurn = inTurns();
 
 /** Brings the system's schedule into line with the settings and the stock. If it refuses, the banner takes over. */
 export const reconcileReminder = (): AppThunk => async (dispatch) => {
-  lastReconciled = lastReconciled
-    .then(() => dispatch(reconcile()))
-    .catch(() => dispatch(reminderAccessChecked('denied')));
-  await lastReconciled;
+  await inTurn(() => dispatch(reconcile())).catch(() =>
+    dispatch(sessionChanged({ reminderAccess: 'denied' })),
+  );
 };
 
 export const setRemindersOn =

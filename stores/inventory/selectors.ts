@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Part } from '@/services/records';
 import { isLow } from '@/services/stock';
 import { byName } from '@/services/text';
-import type { RootState } from '../store';
+import type { RootState } from '../types';
 
 export const selectPart = (state: RootState, partId: string | null | undefined): Part | undefined =>
   partId ? state.records.parts[partId] : undefined;

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { bundledMotor, bundledMotors } from '@/services/motors/library';
 import type { Motor, Rocket } from '@/services/records';
-import type { RootState } from '../store';
+import type { RootState } from '../types';
 
 export const selectMotor = (state: RootState, motorId: string | null | undefined): Motor | null =>
   motorId ? (state.records.motors[motorId] ?? bundledMotor(motorId) ?? null) : null;

@@ -1,7 +1,7 @@
 import { newId } from '@/services/device/system';
 import { customMotorOf, type MotorValues } from '@/services/validation/motor';
 import { chooseMotor } from '../rockets/thunks';
-import type { SyncThunk } from '../store';
+import type { SyncThunk } from '../types';
 import { selectRocketsUsing } from './selectors';
 import { motorDeleted, motorSaved } from './slice';
 

@@ -1,39 +1,116 @@
-import type { Records } from '../records';
-import type { Reading, Stores } from './reading';
-import { Replica } from './replica';
-import { freshSnapshot, nextSnapshot, type Snapshot } from './snapshot';
+import type { Entry, KeyValueStore, RecordStores } from '@/services/device/contracts';
+import type { Records } from '@/services/records';
+import { FRESH_RECORDS } from '../records-reducer';
+import { inTurns } from '../turns';
+import { POINTER, prefixOf } from './keys';
+import { FORMAT } from './migrations';
+import type { Reading } from './reading';
+import { entriesOf, nextSnapshot, type Snapshot } from './snapshot';
 
-/** Writes the records to both stores. It can only be made from a finished reading, so no write precedes one. */
+export async function removeKeys(store: KeyValueStore, isUnwanted: (key: string) => boolean): Promise<void> {
+  const keys = (await store.keys()).filter(isUnwanted);
+  if (keys.length) await store.remove(keys);
+}
+
+const pointerTo = (head: string | null): Entry => [POINTER, JSON.stringify({ format: FORMAT, head })];
+
+const keysOf = (snapshot: Snapshot | null): Set<string> =>
+  new Set(snapshot ? entriesOf(snapshot).map(([key]) => key) : []);
+
+/** Commits the records to the main store, and then copies them to the backup. It is made only from a finished reading. */
 export class Archive {
-  private readonly main: Replica;
-  private readonly spare: Replica;
-  private snapshot: Snapshot;
+  generation: number;
+  /** The last state that passed the check. */
+  latest: Snapshot | null;
+  private committed: Snapshot | null;
+  private swept: Snapshot | null = null;
+  private hasPointer: boolean;
+  private backedUp: Set<string> | null = null;
+  private readonly mainTurn = inTurns();
+  private readonly backupTurn = inTurns();
 
-  /** With no snapshot in the reading it starts from `fresh`; past an obstacle, that keeps both stores' data aside. */
-  constructor(stores: Stores, reading: Reading, fresh: Records) {
-    const startsOver = reading.obstacle !== null && !reading.snapshot;
-    this.main = new Replica(stores.main, reading.main, startsOver || reading.main.problem !== null);
-    this.spare = new Replica(stores.spare, reading.spare, startsOver || reading.spare.problem !== null);
-    this.snapshot = reading.snapshot ?? (startsOver ? nextSnapshot(null, fresh) : freshSnapshot(fresh));
+  constructor(
+    private readonly stores: RecordStores,
+    { copy, main, problem }: Reading,
+  ) {
+    // The clock stands in for a generation that a failed read never told us.
+    this.generation = problem || main === 'unreadable' ? Date.now() : (copy?.generation ?? 0);
+    this.latest = this.committed = (main === 'the-copy' && copy?.snapshot) || null;
+    this.hasPointer = main !== 'nothing';
   }
 
-  get records(): Records {
-    return this.snapshot.records;
+  async save(records: Records): Promise<void> {
+    // A fresh install has nothing to write yet.
+    if (records === FRESH_RECORDS && this.generation === 0 && !this.hasPointer) return;
+    this.latest = nextSnapshot(this.latest, records, this.generation);
+    await this.mainTurn(() => this.commit());
+    // Whatever it misses, it is given after the next save.
+    this.backUp().catch(() => undefined);
   }
 
-  /** True once both stores hold these records, or later ones. One store's failure does not stop the other. */
-  async save(records: Records): Promise<boolean> {
-    this.snapshot = nextSnapshot(this.snapshot, records);
+  /** Leaves what has been saved so far where it is, as data set aside. */
+  startGeneration(): void {
+    this.generation = Math.max(Date.now(), this.generation + 1);
+    this.latest = null;
+  }
+
+  /** Removes every key that the latest save does not need, from every store. One store's refusal does not stop another. */
+  async removeTheRest(): Promise<void> {
+    const { main, backup, formatOne } = this.stores;
     const results = await Promise.allSettled(
-      [this.main, this.spare].map((replica) => replica.save(() => this.snapshot)),
+      [...new Set([main, ...formatOne])].map((store) =>
+        (store === backup ? this.backupTurn : this.mainTurn)(() => {
+          const needed = keysOf(this.committed).add(POINTER);
+          return removeKeys(store, (key) => /^records2?\./.test(key) && !needed.has(key));
+        }),
+      ),
     );
-    return results.every(({ status }) => status === 'fulfilled');
+    for (const result of results) if (result.status === 'rejected') throw result.reason;
   }
 
-  /** The spare goes first, or it would bring everything back after a kill. */
-  async erase(fresh: Records): Promise<void> {
-    this.snapshot = freshSnapshot(fresh);
-    await this.spare.erase();
-    await this.main.erase();
+  private async commit(): Promise<void> {
+    const snapshot = this.latest;
+    if (!snapshot || snapshot === this.swept) return;
+    const held = keysOf(this.committed);
+    if (snapshot !== this.committed)
+      await this.stores.main.write([
+        // So that pieces with no pointer always mean damage.
+        ...(this.hasPointer ? [] : [pointerTo(null)]),
+        ...entriesOf(snapshot).filter(([key]) => !held.has(key)),
+        pointerTo(snapshot.head[0]),
+      ]);
+    this.committed = snapshot;
+    this.hasPointer = true;
+    this.swept = snapshot;
+    // Leftovers harm nothing, and the next save or launch sweeps again.
+    await this.sweep(this.stores.main, snapshot).catch(() => undefined);
+  }
+
+  private backUp(): Promise<void> {
+    return this.backupTurn(async () => {
+      const { backup } = this.stores;
+      const snapshot = this.committed;
+      if (!backup || !snapshot) return;
+      const held = (this.backedUp ??= await this.soundKeysIn(backup, snapshot));
+      const missing = entriesOf(snapshot).filter(([key]) => !held.has(key));
+      if (missing.length) await backup.write(missing);
+      this.backedUp = keysOf(snapshot);
+      await this.sweep(backup, snapshot);
+    });
+  }
+
+  /** Once a launch the backup is read through, so that what is found bad is written again. */
+  private async soundKeysIn(backup: KeyValueStore, snapshot: Snapshot): Promise<Set<string>> {
+    const listed = new Set(await backup.keys());
+    const sound = new Set<string>();
+    for (const [key, value] of entriesOf(snapshot)) {
+      if (listed.has(key) && (await backup.read([key]).catch(() => []))[0] === value) sound.add(key);
+    }
+    return sound;
+  }
+
+  private sweep(store: KeyValueStore, snapshot: Snapshot): Promise<void> {
+    const needed = keysOf(snapshot);
+    return removeKeys(store, (key) => key.startsWith(prefixOf(snapshot.generation)) && !needed.has(key));
   }
 }

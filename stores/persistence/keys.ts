@@ -1,45 +1,38 @@
-// Keys are `records.<generation>.<revision>.index` and `records.<generation>.<revision>.<piece>.<chunk>`.
-// Only the highest generation is in use. Unreadable data is kept aside by leaving it in a lower one.
-import type { Index } from './format';
+// Every value but the pointer is written once, under `records2.<generation>.<revision>.<name>.<checksum>`.
+// One generation is in use. Data is set aside by starting another.
+import { str as crc32 } from 'crc-32';
+import type { Entry } from '@/services/device/contracts';
 
-// At most 3 bytes a character, which stays well under the 2 MB that Android can read back.
-const CHUNK_CHARS = 250_000;
+/** Names the head of the latest save. Format 1 takes this key for its own latest index, and so writes nothing. */
+export const POINTER = 'records.999999999999999.0.index';
 
-export const indexKey = (generation: number, revision: number): string =>
-  `records.${generation}.${revision}.index`;
+export const prefixOf = (generation: number): string => `records2.${generation}.`;
 
-export const chunkKeys = (
-  generation: number,
-  name: string,
-  { revision, chunks }: Index['pieces'][string],
-): string[] =>
-  Array.from({ length: chunks }, (_, chunk) => `records.${generation}.${revision}.${name}.${chunk}`);
+const checksumOf = (value: string): string => (crc32(value) >>> 0).toString(16);
 
-export const keysOf = (generation: number, index: Index): string[] =>
-  Object.entries(index.pieces).flatMap(([name, piece]) => chunkKeys(generation, name, piece));
+export const sealed = (name: string, value: string): Entry => [`${name}.${checksumOf(value)}`, value];
 
-export interface ParsedKey {
+export const isIntact = ([key, value]: Entry): boolean => key.endsWith(`.${checksumOf(value)}`);
+
+export interface Key {
   key: string;
+  isFormatOne: boolean;
+  /** Shared by a generation's keys. */
+  prefix: string;
   generation: number;
+  /** The time of the save that wrote it. */
   revision: number;
-  isIndex: boolean;
+  name: string;
 }
 
-export const parseKeys = (keys: readonly string[]): ParsedKey[] =>
-  keys.flatMap((key) => {
-    const match = /^records\.(\d+)\.(\d+)\.(.+)$/.exec(key);
-    return match
-      ? [{ key, generation: Number(match[1]), revision: Number(match[2]), isIndex: match[3] === 'index' }]
-      : [];
-  });
-
-export function toChunks(text: string): string[] {
-  const chunks: string[] = [];
-  for (let start = 0; start < text.length;) {
-    // Half an emoji would not survive being stored as UTF-8.
-    const end = start + CHUNK_CHARS + ((text.codePointAt(start + CHUNK_CHARS - 1) ?? 0) > 0xffff ? 1 : 0);
-    chunks.push(text.slice(start, end));
-    start = end;
-  }
-  return chunks;
-}
+/** The keys of either format, latest first. */
+export const parseKeys = (keys: readonly string[]): Key[] =>
+  keys
+    .flatMap((key) => {
+      const [, prefix, two, generation, revision, name] =
+        /^(records(2?)\.(\d+)\.)(\d+)\.([^.]+)/.exec(key) ?? [];
+      return prefix && key !== POINTER
+        ? { key, isFormatOne: !two, prefix, generation: Number(generation), revision: Number(revision), name }
+        : [];
+    })
+    .sort((a, b) => b.generation - a.generation || b.revision - a.revision);

@@ -1,63 +1,123 @@
-import type { Records } from '../records';
-import { isRecords, SLICE_NAMES } from './format';
+// The records cut into small pieces, so that a save encodes, checks and writes only those that changed.
+import { safeParse } from 'valibot';
+import type { Entry } from '@/services/device/contracts';
+import { RECORDS, type Records } from '@/services/records';
+import { prefixOf, sealed } from './keys';
+import { FORMAT } from './migrations';
 
-type Rows = Record<string, unknown>;
+export type Slice = keyof Records;
+type Table = Record<string, unknown>;
+
+/** A table's value; or, where that is a list, one item of it. */
+type Row = [key: string, value: unknown, isItem: boolean];
 
 export interface Piece {
-  /** The save that last changed it. */
-  revision: number;
-  rows: Rows;
+  slice: Slice;
+  rows: Row[];
+  chunks: Entry[];
 }
 
-/** The records, cut into pieces so that a save writes only those that changed. */
 export interface Snapshot {
-  /** Rises with every save. 0 is a fresh install, with nothing worth writing. */
+  generation: number;
   revision: number;
   records: Records;
-  pieces: Map<string, Piece>;
+  pieces: Piece[];
+  /** Lists the pieces. */
+  head: Entry;
 }
 
-export const sliceOf = (pieceName: string): string => pieceName.split('-')[0];
+export interface Head {
+  format: number;
+  pieces: [slice: Slice, ...chunkKeys: string[]][];
+}
 
-/** By the first character of each key, which spreads uuids over 16 pieces. */
-function cut(slice: string, rows: object): Map<string, Rows> {
-  const pieces = new Map<string, Rows>();
-  for (const [key, row] of Object.entries(rows)) {
-    const name = `${slice}-${key.charCodeAt(0)}`;
-    const piece = pieces.get(name) ?? {};
-    piece[key] = row;
-    pieces.set(name, piece);
+export class InvalidRecordError extends Error {
+  constructor(
+    readonly slice: Slice,
+    readonly key: string,
+  ) {
+    super(`${slice}.${key} cannot be stored.`);
   }
-  return pieces;
 }
 
-const sameRows = (a: Rows, b: Rows): boolean =>
-  Object.keys(a).length === Object.keys(b).length && Object.keys(a).every((key) => a[key] === b[key]);
+const USUAL_ROWS = 64;
+// At most 3 bytes a character, which stays well under the 2 MB that Android can read back.
+const CHUNK_CHARS = 250_000;
 
-export function nextSnapshot(previous: Snapshot | null, records: Records): Snapshot {
+export function rowsOf(table: object): Row[] {
+  const rows: Row[] = [];
+  for (const [key, value] of Object.entries(table)) {
+    if (Array.isArray(value) && value.length > 0) for (const item of value) rows.push([key, item, true]);
+    else rows.push([key, value, false]);
+  }
+  return rows;
+}
+
+export function tableOf(rows: Row[]): Table {
+  const table: Table = {};
+  for (const [key, value, isItem] of rows) {
+    if (isItem) ((table[key] ??= []) as unknown[]).push(value);
+    else table[key] = value;
+  }
+  return table;
+}
+
+/** The ids decide where a run ends, so adding or removing a row leaves the other runs as they were. */
+function runsOf(rows: Row[]): Row[][] {
+  const runs: Row[][] = [[]];
+  for (const row of rows) {
+    const length = runs[runs.length - 1].push(row);
+    const id = (row[1] as { id?: string } | null)?.id;
+    if (id && (parseInt(id.slice(0, 2), 16) % USUAL_ROWS === 0 || length >= 2 * USUAL_ROWS)) runs.push([]);
+  }
+  return runs;
+}
+
+function chunksOf(text: string): string[] {
+  const chunks: string[] = [];
+  for (let start = 0; start < text.length; start += chunks[chunks.length - 1].length) {
+    // Half an emoji would not survive being stored as UTF-8.
+    const splitsEmoji = (text.codePointAt(start + CHUNK_CHARS - 1) ?? 0) > 0xffff;
+    chunks.push(text.slice(start, start + CHUNK_CHARS + Number(splitsEmoji)));
+  }
+  return chunks;
+}
+
+const sameRows = (a: Row[], b: Row[]): boolean =>
+  a.length === b.length && a.every(([key, value], at) => value === b[at][1] && key === b[at][0]);
+
+/** Throws InvalidRecordError rather than hold anything that could not be read back. */
+export function nextSnapshot(previous: Snapshot | null, records: Records, generation: number): Snapshot {
   if (previous?.records === records) return previous;
   const revision = Math.max(Date.now(), (previous?.revision ?? 0) + 1);
-  const pieces = new Map<string, Piece>();
-  for (const [slice, rows] of Object.entries(records)) {
-    for (const [name, pieceRows] of cut(slice, rows)) {
-      const known = previous?.pieces.get(name);
-      pieces.set(name, known && sameRows(known.rows, pieceRows) ? known : { revision, rows: pieceRows });
-    }
-  }
-  return { revision, records, pieces };
+  const stem = prefixOf(generation) + revision;
+  let serial = 0;
+  const encode = (slice: Slice, rows: Row[]): Piece => {
+    const table = tableOf(rows);
+    const { issues } = safeParse(RECORDS.entries[slice], table);
+    if (issues) throw new InvalidRecordError(slice, String(issues[0].path?.[0].key));
+    const chunks = chunksOf(JSON.stringify(table)).map((chunk) => sealed(`${stem}.${serial++}`, chunk));
+    return { slice, rows, chunks };
+  };
+
+  const pieces = (Object.keys(RECORDS.entries) as Slice[]).flatMap((slice) => {
+    const before = previous?.pieces.filter((piece) => piece.slice === slice) ?? [];
+    if (previous?.records[slice] === records[slice]) return before;
+    const byFirstRow = new Map(before.map((piece) => [piece.rows[0]?.[1], piece]));
+    return runsOf(rowsOf(records[slice])).map((rows) => {
+      const known = byFirstRow.get(rows[0]?.[1]);
+      return known && sameRows(known.rows, rows) ? known : encode(slice, rows);
+    });
+  });
+  const head: Head = {
+    format: FORMAT,
+    pieces: pieces.map(({ slice, chunks }) => [slice, ...chunks.map(([key]) => key)]),
+  };
+  return { generation, revision, records, pieces, head: sealed(`${stem}.head`, JSON.stringify(head)) };
 }
 
-export const freshSnapshot = (records: Records): Snapshot => ({
-  ...nextSnapshot(null, records),
-  revision: 0,
-});
-
-/** Null if the pieces do not add up to the records' shape. */
-export function joinPieces(revision: number, pieces: Map<string, Piece>): Snapshot | null {
-  const records: Record<string, Rows> = Object.fromEntries(SLICE_NAMES.map((slice) => [slice, {}]));
-  for (const [name, { rows }] of pieces) {
-    if (!SLICE_NAMES.includes(sliceOf(name)) || rows?.constructor !== Object) return null;
-    Object.assign(records[sliceOf(name)], rows);
-  }
-  return isRecords(records) ? { revision, records, pieces } : null;
-}
+/** The head comes last, so that it never names a piece that is not there yet. */
+export const entriesOf = ({ pieces, head }: Snapshot): Entry[] => [
+  ...pieces.flatMap(({ chunks }) => chunks),
+  head,
+];

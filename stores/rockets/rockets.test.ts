@@ -1,5 +1,5 @@
 import { bundledMotor } from '@/services/motors/library';
-import { ESTES_C6 } from '@/services/fixtures/records';
+import { ESTES_C6 } from '@/services/fixtures/samples';
 import { saveCustomMotor } from '../motors/thunks';
 import { createAppStore } from '../store';
 import { selectLoadout } from './selectors';

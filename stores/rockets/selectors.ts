@@ -7,7 +7,7 @@ import { compareText } from '@/services/text';
 import { selectMotor } from '../motors/selectors';
 import { NONE } from '../rows';
 import { selectFormat } from '../settings/selectors';
-import type { RootState } from '../store';
+import type { RootState } from '../types';
 
 export const selectRocket = (state: RootState, rocketId: string): Rocket | undefined =>
   state.records.rockets[rocketId];

@@ -10,7 +10,7 @@ import { rocketDeleted, weighedIn } from '../events';
 import { photoUrisOf } from '../housekeeping';
 import { selectMotor } from '../motors/selectors';
 import { changesNothing } from '../rows';
-import type { AppThunk, SyncThunk } from '../store';
+import type { AppThunk, SyncThunk } from '../types';
 import { selectComponents, selectNoseWeightAdvice, selectRocket } from './selectors';
 import { componentSaved, rocketSaved } from './slices';
 

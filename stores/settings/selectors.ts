@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { deviceLocale } from '@/services/device/system';
 import type { Settings } from '@/services/records';
 import { createFormat } from '@/services/units';
-import type { RootState } from '../store';
+import type { RootState } from '../types';
 
 export const selectSettings = (state: RootState): Settings => state.records.settings;
 

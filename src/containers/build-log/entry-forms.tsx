@@ -5,7 +5,7 @@ import { Columns, useContentWidth } from '@/components/layout';
 import { thumbnailOf } from '@/services/build-log/photos';
 import { toWallTime } from '@/services/dates';
 import { STAGES, type LogEntry } from '@/services/records';
-import { ENTRY_SCHEMAS } from '@/services/validation/records';
+import { ENTRY_SCHEMAS } from '@/services/validation/simple-forms';
 import { addNote, deleteEntries, editEntry, type EntryValues } from '@/stores/build-log/entries';
 import { selectDraft } from '@/stores/build-log/selectors';
 import { draftChanged } from '@/stores/build-log/slices';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { optionsOf } from '@/components/fields/Choice';
 import { STEP_GROUPS } from '@/services/records';
-import { stepSchema } from '@/services/validation/records';
+import { stepSchema } from '@/services/validation/simple-forms';
 import { selectTemplate } from '@/stores/checklists/selectors';
 import { stepDeleted, stepSaved, type StepValues } from '@/stores/checklists/slices';
 import { FormCheckbox, FormChoice, FormText } from '../forms/fields';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { templateSchema } from '@/services/validation/records';
+import { templateSchema } from '@/services/validation/simple-forms';
 import { selectTemplate } from '@/stores/checklists/selectors';
 import { templateDeleted, templateNamed } from '@/stores/checklists/slices';
 import { FormText } from '../forms/fields';

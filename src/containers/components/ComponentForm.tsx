@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import { overallLength } from '@/services/stability';
-import { componentSchema } from '@/services/validation/records';
+import { componentSchema } from '@/services/validation/simple-forms';
 import { componentDeleted } from '@/stores/events';
 import { selectParts } from '@/stores/inventory/selectors';
 import { selectComponents } from '@/stores/rockets/selectors';

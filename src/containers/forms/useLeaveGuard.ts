@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useConfirm } from '@/components/Dialog';
-import { session } from '@/services/device/session';
+import { browserTab } from '@/services/device/browser-tab';
 import { useAfterPaint } from '../hooks';
 
 /** Asks before a changed form is left. Returns a function that lets the next departure through. */
@@ -25,7 +25,7 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
       leave,
     );
   });
-  useEffect(() => (hasChanges ? session.guardUnload() : undefined), [hasChanges]);
+  useEffect(() => (hasChanges ? browserTab.guardUnload() : undefined), [hasChanges]);
 
   return () => void (mayLeave.current = true);
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Columns } from '@/components/layout';
 import { PART_CATEGORIES } from '@/services/records';
 import { CATEGORY_NAMES } from '@/services/stock';
-import { partSchema } from '@/services/validation/records';
+import { partSchema } from '@/services/validation/simple-forms';
 import { partDeleted } from '@/stores/events';
 import { selectPart } from '@/stores/inventory/selectors';
 import { partSaved, type PartValues } from '@/stores/inventory/slice';

@@ -3,7 +3,7 @@ import { Button } from '@/components/buttons';
 import { useConfirm } from '@/components/Dialog';
 import { Notice } from '@/components/Notice';
 import { deleteAllData } from '@/stores/settings/delete-all';
-import { useAppDispatch } from '../hooks';
+import { useAppDispatch, useAppSelector } from '../hooks';
 
 const QUESTION = {
   title: 'Delete all data?',
@@ -15,18 +15,16 @@ const QUESTION = {
 export function DeleteAllData(): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const [outcome, setOutcome] = useState<'deleted' | 'failed' | null>(null);
+  const isEmptied = useAppSelector(({ records, session }) => records === session.emptied);
+  const [hasFailed, setFailed] = useState(false);
   const deleteAll = (): void => {
-    setOutcome(null);
-    dispatch(deleteAllData()).then(
-      () => setOutcome('deleted'),
-      () => setOutcome('failed'),
-    );
+    setFailed(false);
+    dispatch(deleteAllData()).catch(() => setFailed(true));
   };
   return (
     <>
-      {outcome === 'deleted' && <Notice tone="info" text="All data was deleted." />}
-      {outcome === 'failed' && <Notice tone="danger" text="Some data could not be deleted. Try again." />}
+      {isEmptied && <Notice tone="info" text="All data was deleted." />}
+      {hasFailed && <Notice tone="danger" text="Some data could not be deleted. Try again." />}
       <Button
         kind="danger"
         icon="delete"

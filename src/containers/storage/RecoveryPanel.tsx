@@ -3,7 +3,7 @@ import { Button } from '@/components/buttons';
 import { useConfirm } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { openRecords, openSpareCopy, startEmpty } from '@/stores/persistence/thunks';
-import { useAppDispatch, useAppSelector } from '../hooks';
+import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
 
 const CAUSES = {
   failed: {
@@ -16,7 +16,7 @@ const CAUSES = {
   },
   damaged: {
     title: 'Your data is damaged',
-    text: 'What is stored is not in the form that the app wrote, and no whole spare copy was found.',
+    text: 'What is stored is not in the form that the app wrote, and there is no whole backup.',
   },
   newer: { title: 'Your data is from a newer version', text: 'Update the app to open it.' },
 };
@@ -24,13 +24,14 @@ const CAUSES = {
 const START_EMPTY = {
   title: 'Start empty?',
   message:
-    'The app will open with no rockets. The unreadable data and all photos stay on this device, set aside, until you delete all data.',
+    'The app will open with no rockets. The unreadable data and all photos stay on this device, set aside. You can try it again from Settings.',
   confirmLabel: 'Start empty',
 };
 
 export function RecoveryPanel(): ReactElement | null {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const format = useFormat();
   const records = useAppSelector((state) => state.session.records);
 
   switch (records.status) {
@@ -61,8 +62,11 @@ export function RecoveryPanel(): ReactElement | null {
           text={`${CAUSES[records.cause].text} Nothing has been changed.`}
         >
           <Button kind="primary" label="Try again" onPress={() => void dispatch(openRecords())} />
-          {records.hasSpare && (
-            <Button label="Open the spare copy" onPress={() => void dispatch(openSpareCopy())} />
+          {records.spareFrom && (
+            <Button
+              label={`Open the backup of ${format.when('moment', records.spareFrom)}`}
+              onPress={() => void dispatch(openSpareCopy())}
+            />
           )}
           <Button
             label="Start empty"

@@ -2,20 +2,23 @@ import { useEffect, type ReactElement } from 'react';
 import { Button } from '@/components/buttons';
 import { Notice } from '@/components/Notice';
 import { Bar } from '@/components/Screen';
-import { session } from '@/services/device/session';
+import { browserTab } from '@/services/device/browser-tab';
+import { housekeepingChanged } from '@/stores/housekeeping';
 import { saveNow } from '@/stores/persistence/thunks';
-import { restoreNoticeChanged } from '@/stores/session';
-import { useAppDispatch, useAppSelector } from '../hooks';
+import { sessionChanged } from '@/stores/session';
+import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
 
 export function StorageNotices(): ReactElement | null {
   const dispatch = useAppDispatch();
+  const format = useFormat();
   const saveFailed = useAppSelector((state) => state.session.saveFailed);
-  const restored = useAppSelector((state) => state.session.restoredFromSpare);
-  useEffect(() => (saveFailed ? session.guardUnload() : undefined), [saveFailed]);
-  if (!saveFailed && !restored) return null;
+  const changeRefused = useAppSelector((state) => state.session.changeRefused);
+  const restoredFrom = useAppSelector((state) => state.records.housekeeping.restoredFrom);
+  useEffect(() => (saveFailed ? browserTab.guardUnload() : undefined), [saveFailed]);
+  if (!saveFailed && !changeRefused && !restoredFrom) return null;
   return (
     <Bar edge="top">
-      {saveFailed ? (
+      {saveFailed && (
         <Notice
           tone="danger"
           title="Could not save"
@@ -23,14 +26,22 @@ export function StorageNotices(): ReactElement | null {
         >
           <Button label="Try again" onPress={() => void dispatch(saveNow())} />
         </Notice>
-      ) : (
+      )}
+      {changeRefused && (
         <Notice
-          tone="info"
-          title="Restored from the spare copy"
-          text="The app’s main storage was empty or unreadable. Check your latest changes."
-        >
-          <Button label="Dismiss" onPress={() => dispatch(restoreNoticeChanged(false))} />
-        </Notice>
+          tone="danger"
+          title="Your last change was taken back"
+          text="It held a value that cannot be stored. Everything else is saved."
+          onDismiss={() => dispatch(sessionChanged({ changeRefused: false }))}
+        />
+      )}
+      {restoredFrom && (
+        <Notice
+          tone="warning"
+          title={`Restored from the backup of ${format.when('moment', restoredFrom)}`}
+          text="The latest records could not be read. Anything changed after that time is missing."
+          onDismiss={() => dispatch(housekeepingChanged({ restoredFrom: null }))}
+        />
       )}
     </Bar>
   );

@@ -4,6 +4,7 @@ import { Page, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { DeleteAllData } from '@/src/containers/settings/DeleteAllData';
 import { ReminderSetting, Thresholds, UnitsSetting } from '@/src/containers/settings/Preferences';
+import { SetAsideData } from '@/src/containers/storage/SetAsideData';
 
 export function SettingsScreen(): ReactElement {
   return (
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section title="Your data">
           <Text>Everything is stored on this device. The app has no account and sends nothing.</Text>
+          <SetAsideData />
           <DeleteAllData />
         </Section>
       </Page>

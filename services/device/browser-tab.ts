@@ -1,7 +1,8 @@
-import type { Session } from './contracts';
+import type { BrowserTab } from './contracts';
 
 // A phone runs one copy of the app, and has no page to close.
-export const session: Session = {
+export const browserTab: BrowserTab = {
   claimRecords: () => Promise.resolve(),
+  onClosing: () => undefined,
   guardUnload: () => () => undefined,
 };

@@ -1,7 +1,8 @@
 import { combineReducers, type Reducer, type UnknownAction } from '@reduxjs/toolkit';
+import type { Records } from '@/services/records';
 import { draftsReducer, logReducer } from './build-log/slices';
 import { runsReducer, templatesReducer } from './checklists/slices';
-import { everythingDeleted } from './events';
+import { everythingDeleted, recordsReplaced } from './events';
 import { housekeepingReducer } from './housekeeping';
 import { partsReducer } from './inventory/slice';
 import { motorsReducer } from './motors/slice';
@@ -22,10 +23,9 @@ const slices = combineReducers({
   housekeeping: housekeepingReducer,
 });
 
-/** All that is stored. Results are never among it: selectors derive them. */
-export type Records = ReturnType<typeof slices>;
+export const FRESH_RECORDS: Records = slices(undefined, everythingDeleted());
 
-export const freshRecords = (): Records => slices(undefined, everythingDeleted());
-
-export const recordsReducer: Reducer<Records, UnknownAction> = (records, action) =>
-  everythingDeleted.match(action) ? freshRecords() : slices(records, action);
+export const recordsReducer: Reducer<Records, UnknownAction> = (records, action) => {
+  if (everythingDeleted.match(action)) return FRESH_RECORDS;
+  return recordsReplaced.match(action) ? action.payload : slices(records, action);
+};

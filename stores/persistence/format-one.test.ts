@@ -1,0 +1,151 @@
+import fs from 'node:fs';
+import { phone } from '@/services/device/fakes/phone';
+import { failOn, hangOn, heal, killedAtEveryStep, launch, wait } from '../fakes/launch';
+import { selectLoadout } from '../rockets/selectors';
+import { changeRocket } from '../rockets/thunks';
+import formatOne from './fixtures/format-1.json';
+import { POINTER } from './keys';
+import { listSetAside, recoverSetAside } from './set-aside';
+import { openRecords, openSpareCopy } from './thunks';
+
+// The fixture is what a released version wrote. It is never edited: a later format adds its own.
+const REVISION = 1799229600000;
+const FIRST = '3c6ef362-0000-4000-8000-000000000000';
+const SPARE = 'Documents/records';
+
+const written: any = {};
+for (const [key, json] of Object.entries(formatOne)) {
+  const slice = /\.(\w+)-\d+\.0$/.exec(key)?.[1];
+  if (slice) written[slice] = { ...written[slice], ...JSON.parse(json) };
+}
+
+/** The same records, saved a second later with another quantity. */
+const laterSave = (generation = 0) =>
+  JSON.parse(
+    JSON.stringify(formatOne)
+      .replaceAll(String(REVISION), String(REVISION + 1000))
+      .replaceAll('records.0.', `records.${generation}.`)
+      .replace('quantity\\":2', 'quantity\\":7'),
+  );
+
+function store(main, spare) {
+  phone.database = new Map(Object.entries(main));
+  fs.mkdirSync(phone.path(SPARE), { recursive: true });
+  for (const [key, value] of Object.entries<string>(spare))
+    fs.writeFileSync(phone.path(`${SPARE}/${key}`), value);
+}
+
+const oldKeys = () =>
+  [...phone.database.keys(), ...phone.list(SPARE)].filter(
+    (key) => key.startsWith('records.') && key !== POINTER,
+  );
+const quantityIn = (app) => Object.values<any>(app.getState().records.parts)[0].quantity;
+const restoredFrom = (app) => app.getState().records.housekeeping.restoredFrom;
+
+function expectWhole(app) {
+  const { records, session } = app.getState();
+  // Starting up finishes the unfinished business.
+  const { housekeeping, ...kept } = written;
+  expect(session.records).toEqual({ status: 'ready' });
+  expect(Object.keys(written)).toHaveLength(11);
+  expect(records).toMatchObject(kept);
+  const motors = Object.keys(records.rockets).map(
+    (id) => selectLoadout(app.getState(), id)?.placed?.motor.designation,
+  );
+  expect(motors.sort()).toEqual(['Bench C7', 'C6']);
+}
+
+test('format 1 opens whole, through open, edit and reopen', async () => {
+  store(formatOne, formatOne);
+  expectWhole(await launch());
+  expect(oldKeys()).toEqual([]);
+
+  const second = await launch();
+  expectWhole(second);
+  second.dispatch(changeRocket(FIRST, { name: 'Edited' }));
+  await wait(1000);
+  const third = await launch();
+  expect(third.getState().records).toEqual(second.getState().records);
+  expect([restoredFrom(third), await third.dispatch(listSetAside())]).toEqual([null, []]);
+});
+
+test('release 1.0 would take format 2 for a newer format, and write nothing', async () => {
+  store(formatOne, formatOne);
+  await launch();
+  const indexes = [...phone.database].filter(([key]) => /^records\.\d+\.\d+\.index$/.test(key));
+  expect(indexes.map(([, json]) => JSON.parse(json).format)).toEqual([2]);
+});
+
+test('a kill at every step of the migration loses nothing', () =>
+  killedAtEveryStep(
+    () => store(formatOne, formatOne),
+    launch,
+    async () => {
+      const app = await launch();
+      expectWhole(app);
+      expect([oldKeys(), restoredFrom(app), await app.dispatch(listSetAside())]).toEqual([[], null, []]);
+    },
+  ));
+
+test.each([
+  ['main', () => store(laterSave(), formatOne)],
+  ['spare', () => store(formatOne, laterSave())],
+])('the later replica is taken: the %s', async (_, prepare) => {
+  prepare();
+  const app = await launch();
+  expect([quantityIn(app), restoredFrom(app), oldKeys()]).toEqual([7, null, []]);
+});
+
+test('a spare that fails to read once is not passed over', async () => {
+  store(formatOne, laterSave());
+  failOn('readFile');
+  const app = await launch();
+  expect([app.getState().session.records.cause, phone.changes]).toEqual(['failed', []]);
+  heal();
+  await app.dispatch(openRecords());
+  expect(quantityIn(app)).toBe(7);
+});
+
+test('past a spare that hangs, the main copy opens with its date, and the spare can be tried again', async () => {
+  store(formatOne, laterSave());
+  hangOn('getInfo');
+  const app = await launch();
+  await wait(10_000);
+  heal();
+  await app.dispatch(openSpareCopy());
+  expect([quantityIn(app), restoredFrom(app)]).toEqual([2, new Date(REVISION).toISOString()]);
+  await app.dispatch(recoverSetAside((await app.dispatch(listSetAside()))[0]));
+  expect(quantityIn(app)).toBe(7);
+});
+
+test('a later replica that is damaged is kept, and the earlier one announced', async () => {
+  const damaged = laterSave();
+  damaged[Object.keys(damaged)[0]] = '{"cut';
+  store(damaged, formatOne);
+  const app = await launch();
+  expect([quantityIn(app), restoredFrom(app)]).toEqual([2, new Date(REVISION).toISOString()]);
+  expect(oldKeys()).toEqual(Object.keys(damaged));
+});
+
+test('what release 1.0 had set aside can be brought back', async () => {
+  const current = JSON.parse(JSON.stringify(formatOne).replaceAll('records.0.', 'records.5.'));
+  store(current, { ...laterSave(), ...current });
+  const app = await launch();
+  expect(quantityIn(app)).toBe(2);
+  await app.dispatch(recoverSetAside((await app.dispatch(listSetAside()))[0]));
+  expect(quantityIn(await launch())).toBe(7);
+});
+
+test.each([
+  ['written', (call) => call === 'multiSet'],
+  ['read back', (call, keys) => call === 'multiGet' && keys === POINTER],
+])('the old keys stay while the new ones cannot be %s', async (_, fails) => {
+  store(formatOne, formatOne);
+  phone.fault = (call, subject) => fails(call, subject) && Promise.reject(new Error('I/O error'));
+  expectWhole(await launch());
+  await wait(1000);
+  expect(oldKeys()).toHaveLength(2 * Object.keys(formatOne).length);
+  heal();
+  expectWhole(await launch());
+  expect(oldKeys()).toEqual([]);
+});
