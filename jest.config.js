@@ -17,12 +17,15 @@ const SHIPPED_AS_MODULES = [
 
 function phone(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  // As in the app's builds, since the components leave their memoizing to it.
+  const [babel, options] = transform['\\.[jt]sx?$'];
+  const compiled = [babel, { ...options, caller: { ...options.caller, supportsReactCompiler: true } }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/(services/device|stores|screens)/**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.mjs$': compiled, '\\.[jt]sx?$': compiled },
     transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`],
     moduleNameMapper: {
       ...moduleNameMapper,

@@ -7,15 +7,15 @@ import { SPACE, useColors } from './theme';
 interface Props {
   text: string;
   tone?: StabilityState | 'accent';
-  large?: boolean;
+  variant?: 'label' | 'strongFigure' | 'heading';
   testID?: string;
 }
 
-export function Badge({ text, tone, large, testID }: Props): ReactElement {
+export function Badge({ text, tone, variant = 'label', testID }: Props): ReactElement {
   const backgroundColor = useColors()[tone ? (`${tone}Wash` as const) : 'well'];
   return (
-    <View style={[styles.badge, large && styles.large, { backgroundColor }]} testID={testID}>
-      <Text variant={large ? 'heading' : 'label'} color={tone ?? 'faint'} maxFontSizeMultiplier={1.6}>
+    <View style={[styles.badge, variant === 'heading' && styles.large, { backgroundColor }]} testID={testID}>
+      <Text variant={variant} color={tone ?? 'faint'} maxFontSizeMultiplier={1.6} numberOfLines={1}>
         {text}
       </Text>
     </View>
@@ -23,6 +23,6 @@ export function Badge({ text, tone, large, testID }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACE.s, paddingVertical: 2, borderRadius: SPACE.xs, flexShrink: 1 },
+  badge: { paddingHorizontal: SPACE.s, paddingVertical: 2, borderRadius: SPACE.xs },
   large: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs + 2 },
 });

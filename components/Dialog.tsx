@@ -1,32 +1,70 @@
-import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
-import { Button } from './buttons';
+import { Button, type ButtonProps } from './buttons';
 import { Columns } from './layout';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { RADIUS, SPACE, themedStyles } from './theme';
 
-/** Asked before something is lost. */
-export interface Question {
+export interface Answer extends Pick<ButtonProps, 'label' | 'detail' | 'kind'> {
+  onChoose: () => void;
+}
+
+/** A question with its answers. Cancelling is always one more. */
+export interface Fork {
   title: string;
   message: string;
-  confirmLabel: string;
+  answers: Answer[];
   cancelLabel?: string;
 }
 
-type Confirm = (question: Question, onConfirm: () => void) => void;
+/** Asked before something is lost. */
+export interface Question extends Omit<Fork, 'answers'> {
+  confirmLabel: string;
+}
 
-const ConfirmContext = createContext<Confirm>(() => undefined);
+export const confirmation = ({ confirmLabel, ...words }: Question, onChoose: () => void): Fork => ({
+  ...words,
+  answers: [{ label: confirmLabel, kind: 'danger', onChoose }],
+});
 
-export const useConfirm = (): Confirm => useContext(ConfirmContext);
+const AskContext = createContext<(fork: Fork | null) => void>(() => undefined);
+const IsAskingContext = createContext(false);
+
+/** With null, closes what is open. */
+export const useAsk = (): ((fork: Fork | null) => void) => useContext(AskContext);
+
+export const useIsAsking = (): boolean => useContext(IsAskingContext);
+
+export function useConfirm(): (question: Question, onConfirm: () => void) => void {
+  const ask = useAsk();
+  return (question, onConfirm) => ask(confirmation(question, onConfirm));
+}
 
 export function DialogHost({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const [asked, setAsked] = useState<(Question & { onConfirm: () => void }) | null>(null);
-  const confirm = useCallback<Confirm>((question, onConfirm) => setAsked({ ...question, onConfirm }), []);
-  const close = (): void => setAsked(null);
+  const [asked, ask] = useState<Fork | null>(null);
+  const close = (): void => ask(null);
+  const cancel = (
+    <Button
+      label={asked?.cancelLabel ?? 'Cancel'}
+      kind={asked?.answers.length === 1 ? 'outlined' : 'plain'}
+      onPress={close}
+    />
+  );
+  const answers = asked?.answers.map(({ onChoose, ...button }) => (
+    <Button
+      key={button.label}
+      {...button}
+      onPress={() => {
+        close();
+        onChoose();
+      }}
+    />
+  ));
   return (
-    <ConfirmContext value={confirm}>
-      {children}
+    <AskContext value={ask}>
+      <IsAskingContext value={asked !== null}>{children}</IsAskingContext>
       {asked && (
         <Modal
           transparent
@@ -36,27 +74,28 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
           aria-label={asked.title}
         >
           <View style={styles.scrim}>
-            <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+            <ScrollView style={styles.dialog} contentContainerStyle={styles.content} tabIndex={0}>
               <Text variant="heading" role="heading">
                 {asked.title}
               </Text>
               <Text>{asked.message}</Text>
-              <Columns least={110}>
-                <Button label={asked.cancelLabel ?? 'Cancel'} onPress={close} />
-                <Button
-                  kind="danger"
-                  label={asked.confirmLabel}
-                  onPress={() => {
-                    close();
-                    asked.onConfirm();
-                  }}
-                />
-              </Columns>
+              {asked.answers.length === 1 ? (
+                <Columns least={110}>
+                  {cancel}
+                  {answers}
+                </Columns>
+              ) : (
+                <>
+                  {answers}
+                  {cancel}
+                </>
+              )}
             </ScrollView>
           </View>
+          <TapShield />
         </Modal>
       )}
-    </ConfirmContext>
+    </AskContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -13,6 +13,8 @@ interface Props<T> {
   onMove: (from: number, to: number) => void;
   header: ReactNode;
   footer: ReactNode;
+  /** For when the last row is the one to see. */
+  startsAtEnd: boolean;
 }
 
 /** A screen's scrolling part, whose rows are dragged by their handles. It scrolls along near the edges. */
@@ -22,13 +24,21 @@ export function DragList<T extends { id: string }>({
   onMove,
   header,
   footer,
+  startsAtEnd,
 }: Props<T>): ReactElement {
   const scrollable = useAnimatedRef<Animated.ScrollView>();
+  const isTouched = useRef(false);
   const { page } = useColors();
   return (
     <Animated.ScrollView
       ref={scrollable}
       style={LAYOUT.fill}
+      // The rows take a moment to measure themselves, so this follows them until the user takes over.
+      onContentSizeChange={() =>
+        startsAtEnd && !isTouched.current && scrollable.current?.scrollToEnd({ animated: false })
+      }
+      onPointerDown={() => (isTouched.current = true)}
+      onTouchStart={() => (isTouched.current = true)}
       contentContainerStyle={[LAYOUT.column, styles.content]}
     >
       {header}

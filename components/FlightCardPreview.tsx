@@ -4,8 +4,9 @@ import { CARD_FOOTNOTE, PEN_LINES, type FlightCard } from '@/services/flight-car
 import type { Format } from '@/services/units';
 import { MarginDiagram } from './drawing/diagrams';
 import { Facts } from './figures';
+import { FindingNotice } from './FindingNotice';
 import { Columns, Section } from './layout';
-import { Notice } from './Notice';
+import { Alarm } from './MarginChip';
 import { Text } from './Text';
 import { SPACE, themedStyles } from './theme';
 
@@ -26,19 +27,20 @@ export function FlightCardPreview({ card, format }: { card: FlightCard; format: 
         </View>
       )}
       <Columns>
-        {card.headlines.map(({ label, value, detail }) => (
+        {card.headlines.map(({ label, value, detail, alarm }) => (
           <View key={label} accessible>
             <Text variant="note">{label}</Text>
             <Text variant="title" testID={label}>
               {value}
             </Text>
-            <Text>{detail}</Text>
+            <Text variant="figure">{detail}</Text>
+            {alarm && <Alarm text={alarm} />}
           </View>
         ))}
       </Columns>
-      <MarginDiagram loadout={card.loadout} format={format} />
-      {card.warnings.map((warning) => (
-        <Notice key={warning} tone="warning" text={warning} />
+      <MarginDiagram loadout={card.loadout} verdict={card.verdict} format={format} />
+      {card.verdict.findings.map((finding) => (
+        <FindingNotice key={finding.kind} finding={finding} />
       ))}
       <Columns least={280}>
         {card.sections.map(({ title, facts }) => (
@@ -47,8 +49,12 @@ export function FlightCardPreview({ card, format }: { card: FlightCard; format: 
           </Section>
         ))}
       </Columns>
-      <Section title="Checklist">
-        <Text>{card.checklist}</Text>
+      <Section title="Checklists">
+        {card.checklists.map((line, at) => (
+          <Text key={at} testID="checklist-line">
+            {line}
+          </Text>
+        ))}
       </Section>
       <Columns>
         {PEN_LINES.map((line) => (

@@ -9,10 +9,12 @@ interface Props {
   title: string;
   /** Left out on a tab, whose title is larger. */
   onBack?: () => void;
+  /** A line under the title. */
+  below?: ReactNode;
   children?: ReactNode;
 }
 
-export function Header({ title, onBack, children }: Props): ReactElement {
+export function Header({ title, onBack, below, children }: Props): ReactElement {
   const surfaces = useSurfaces();
   return (
     <View style={surfaces.ruled}>
@@ -22,11 +24,12 @@ export function Header({ title, onBack, children }: Props): ReactElement {
           <Text
             variant={onBack ? 'heading' : 'title'}
             role="heading"
-            numberOfLines={2}
+            numberOfLines={below ? 1 : 2}
             maxFontSizeMultiplier={1.4}
           >
             {title}
           </Text>
+          {below}
         </Fill>
         {children}
       </View>

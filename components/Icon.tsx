@@ -1,4 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import BetweenHorizontalStart from 'lucide-react-native/icons/between-horizontal-start';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Camera from 'lucide-react-native/icons/camera';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
@@ -49,6 +50,7 @@ const ICONS = {
   up: ChevronUp,
   down: ChevronDown,
   add: Plus,
+  insert: BetweenHorizontalStart,
   minus: Minus,
   delete: Trash2,
   edit: Pencil,

@@ -17,8 +17,6 @@ interface Props {
   /** Controls of their own, beside the tappable part. */
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Controls of their own, under it. */
-  below?: ReactNode;
   testID?: string;
 }
 
@@ -31,7 +29,6 @@ export function ListRow({
   children,
   leading,
   trailing,
-  below,
   testID,
 }: Props): ReactElement {
   return (
@@ -47,7 +44,6 @@ export function ListRow({
         </Tap>
         {trailing}
       </View>
-      {below ? <View style={styles.below}>{below}</View> : null}
     </View>
   );
 }
@@ -55,5 +51,4 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { gap: SPACE.xs },
   main: { flex: 1, justifyContent: 'center', paddingVertical: 10, gap: 2 },
-  below: { paddingBottom: SPACE.m },
 });

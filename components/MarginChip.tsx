@@ -1,43 +1,43 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { marginBasis, marginLabel } from '@/services/advice/wording';
-import type { Loadout } from '@/services/loadout';
-import type { Format } from '@/services/units';
+import type { Verdict } from '@/services/advice/verdict';
 import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { Row } from './layout';
 import { Text } from './Text';
 import { SPACE } from './theme';
 
 interface Props {
-  loadout: Loadout;
-  format: Format;
-  /** Puts what the margin includes under the chip rather than beside it. */
+  verdict: Verdict;
+  /** For a header, which puts what the margin includes under the chip, and the alarm under its title. */
   stacked?: boolean;
 }
 
-export function MarginChip({ loadout, format, stacked }: Props): ReactElement {
-  const { stability, placed } = loadout;
+/** The gravest finding, which stands beside every chip. */
+export const Alarm = ({ text }: { text: string }): ReactElement => (
+  <Row gap="xs">
+    <Icon name="warning" color="unstable" size={14} />
+    <Text variant="label" color="unstable" maxFontSizeMultiplier={1.4} testID="alarm">
+      {text}
+    </Text>
+  </Row>
+);
+
+export function MarginChip({ verdict: { label, tone, basis, alarm }, stacked }: Props): ReactElement {
   return (
     <View style={stacked ? styles.stacked : styles.inline} testID="margin-chip">
-      {stability ? (
-        <>
-          <Badge tone={stability.state} text={marginLabel(stability, format)} />
-          <Text
-            variant="note"
-            color={placed?.misfit ? 'unstable' : 'faint'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-          >
-            {placed?.misfit ? `${placed.motor.commonName} does not fit` : marginBasis(loadout)}
-          </Text>
-        </>
-      ) : (
-        <Badge text="No mass yet" />
+      <Badge tone={tone} text={label} />
+      {basis && (
+        <Text variant="note" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {basis}
+        </Text>
       )}
+      {alarm && !stacked && <Alarm text={alarm} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s, rowGap: 2 },
   stacked: { alignItems: 'flex-end', maxWidth: '50%' },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { spokenMargin } from '@/services/advice/wording';
+import { spokenVerdict, type Verdict } from '@/services/advice/verdict';
 import { thumbnailOf } from '@/services/build-log/photos';
-import type { Loadout } from '@/services/loadout';
+import type { Rocket } from '@/services/records';
 import type { Format } from '@/services/units';
 import { StoredPhoto } from './build-log/StoredPhoto';
 import { IconButton } from './buttons';
@@ -17,29 +17,36 @@ const PICTURE_HEIGHT = 84;
 const COVER_WIDTH = 112;
 
 interface Props {
-  loadout: Loadout;
+  rocket: Rocket;
+  verdict: Verdict;
   coverUri: string | null;
   format: Format;
   onOpen: () => void;
+  onDuplicate: () => void;
   onDelete: () => void;
 }
 
-export function RocketCard({ loadout, coverUri, format, onOpen, onDelete }: Props): ReactElement {
+export function RocketCard({
+  rocket,
+  verdict,
+  coverUri,
+  format,
+  onOpen,
+  onDuplicate,
+  onDelete,
+}: Props): ReactElement {
   const styles = useStyles();
   const { sheet } = useSurfaces();
-  const { rocket } = loadout;
   const drawingWidth = useSheetWidth() - (coverUri ? COVER_WIDTH + SPACE.m : 0);
   return (
     <View style={styles.card} testID="rocket-card">
-      <SwipeToDelete
-        label={`${rocket.name}: ${spokenMargin(loadout, format)}`}
-        onPress={onOpen}
-        onDelete={onDelete}
-      >
+      <SwipeToDelete label={`${rocket.name}: ${spokenVerdict(verdict)}`} onPress={onOpen} onDelete={onDelete}>
         <View style={sheet}>
           <View style={styles.words}>
-            <Text variant="heading">{rocket.name}</Text>
-            <MarginChip loadout={loadout} format={format} />
+            <Text variant="heading" style={styles.name}>
+              {rocket.name}
+            </Text>
+            <MarginChip verdict={verdict} />
             {rocket.lastExportAt && (
               <Text variant="note">{`Flight card exported ${format.when('date', rocket.lastExportAt)}`}</Text>
             )}
@@ -59,7 +66,8 @@ export function RocketCard({ loadout, coverUri, format, onOpen, onDelete }: Prop
           </View>
         </View>
       </SwipeToDelete>
-      <View style={styles.delete}>
+      <View style={styles.actions}>
+        <IconButton icon="copy" color="faint" label={`Duplicate ${rocket.name}`} onPress={onDuplicate} />
         <IconButton icon="delete" color="faint" label={`Delete ${rocket.name}`} onPress={onDelete} />
       </View>
     </View>
@@ -68,8 +76,9 @@ export function RocketCard({ loadout, coverUri, format, onOpen, onDelete }: Prop
 
 const useStyles = themedStyles(() => ({
   card: { marginTop: SPACE.m },
-  words: { padding: SPACE.m, paddingBottom: SPACE.s, paddingRight: TARGET, gap: SPACE.xs },
+  words: { padding: SPACE.m, paddingBottom: SPACE.s, gap: SPACE.xs },
+  name: { paddingRight: 2 * TARGET - SPACE.m, paddingBottom: 2 },
   pictures: { flexDirection: 'row', paddingBottom: SPACE.m },
   cover: { marginLeft: SPACE.m, borderRadius: RADIUS, overflow: 'hidden' },
-  delete: { position: 'absolute', top: 2, right: 2 },
+  actions: { flexDirection: 'row', position: 'absolute', top: 2, right: 2 },
 }));

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, Platform, View, type FlatListProps } from 'react-native';
+import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from './Header';
+import { useBottomInset } from './keyboard';
 import { LAYOUT, useSurfaces } from './layout';
 import { SPACE, themedStyles } from './theme';
 
@@ -15,9 +15,9 @@ interface ScreenProps {
 }
 
 export function Screen({ title, onBack, action, children }: ScreenProps): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
   return (
-    <View style={[useSurfaces().page, onBack && { paddingBottom: bottom }]}>
+    <View style={[useSurfaces().page, onBack && { paddingBottom }]}>
       <Header title={title} onBack={onBack}>
         {action}
       </Header>
@@ -26,15 +26,15 @@ export function Screen({ title, onBack, action, children }: ScreenProps): ReactE
   );
 }
 
-const SCROLLING = {
+export const SCROLLING = {
   keyboardShouldPersistTaps: 'handled',
   // In a browser this would take the focus away whenever a field scrolls into view.
   keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
   tabIndex: 0,
 } as const;
 
-// Room for a field's help or error between it and the keyboard.
-const ABOVE_KEYBOARD = 56;
+// Room for a bar of buttons, and for a line of the field's help or error.
+const ABOVE_KEYBOARD = 88;
 
 /** A screen's scrolling part, which keeps the field in use above the keyboard. */
 export function Page({ children }: { children: ReactNode }): ReactElement {
@@ -43,32 +43,6 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
     <KeyboardAwareScrollView {...SCROLLING} bottomOffset={ABOVE_KEYBOARD} style={LAYOUT.fill}>
       <View style={[LAYOUT.column, styles.page]}>{children}</View>
     </KeyboardAwareScrollView>
-  );
-}
-
-type ListProps<T> = Pick<FlatListProps<T>, 'data' | 'renderItem' | 'keyExtractor'> & {
-  header?: ReactElement | false;
-  empty?: ReactElement | false;
-  /** About as many rows as fill a phone's screen. */
-  firstRows?: number;
-};
-
-/** A screen's scrolling part, for any number of rows: only those near the screen are mounted. */
-export function List<T>({ header, empty, firstRows = 10, ...rest }: ListProps<T>): ReactElement {
-  const styles = useStyles();
-  return (
-    <FlatList
-      {...SCROLLING}
-      {...rest}
-      ListHeaderComponent={header ? <View style={styles.listHeader}>{header}</View> : null}
-      ListEmptyComponent={empty || null}
-      initialNumToRender={firstRows}
-      maxToRenderPerBatch={4}
-      updateCellsBatchingPeriod={20}
-      windowSize={5}
-      style={LAYOUT.fill}
-      contentContainerStyle={[LAYOUT.column, styles.list]}
-    />
   );
 }
 
@@ -84,8 +58,6 @@ export function Bar({ edge, children }: { edge: 'top' | 'bottom'; children: Reac
 
 const useStyles = themedStyles((colors) => ({
   page: { paddingTop: SPACE.l, paddingBottom: SPACE.xl, gap: SPACE.l },
-  list: { paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
-  listHeader: { paddingVertical: SPACE.s },
   bar: { paddingVertical: SPACE.s, gap: SPACE.s },
   top: { borderBottomWidth: 1, borderColor: colors.rule },
   bottom: { borderTopWidth: 1, borderColor: colors.rule },

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tap } from './buttons';
 import { Icon, type IconName } from './Icon';
+import { useIsKeyboardOpen } from './keyboard';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, SPACE, themedStyles } from './theme';
 
@@ -18,9 +19,11 @@ interface Props<Name> {
   onSelect: (name: Name) => void;
 }
 
-export function TabBar<Name extends string>({ tabs, current, onSelect }: Props<Name>): ReactElement {
+export function TabBar<Name extends string>({ tabs, current, onSelect }: Props<Name>): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // It would ride up on the keyboard, and take a form's room.
+  if (useIsKeyboardOpen()) return null;
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>

@@ -12,5 +12,7 @@ interface Props extends Pick<
 
 export const Text = memo(function Text({ variant = 'body', color, style, ...rest }: Props): ReactElement {
   const paint = useColors()[color ?? (variant === 'note' ? 'faint' : 'ink')];
-  return <NativeText style={[TYPE[variant], { color: paint, flexShrink: 1 }, style]} {...rest} />;
+  return (
+    <NativeText style={[TYPE[variant], { color: paint, flexShrink: 1, minWidth: 0 }, style]} {...rest} />
+  );
 });

@@ -1,27 +1,51 @@
-import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import {
+  Pressable,
+  View,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { DOUBLE_TAP_MS, shield } from './TapShield';
 import { Text } from './Text';
 import { RADIUS, SPACE, TARGET, themedStyles, type ColorName } from './theme';
 
-/** Anything that can be tapped: big enough for a thumb, and dimmed while pressed. */
-export function Tap({
-  style,
-  role = 'button',
-  ...rest
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactElement {
+interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+  /** For a stepper, where every tap counts and nothing moves. */
+  repeats?: boolean;
+}
+
+/** Anything that can be tapped: big enough for a thumb, dimmed while pressed, and a double tap is one tap. */
+export function Tap({ style, role = 'button', onPress, repeats, ...rest }: TapProps): ReactElement {
   const styles = useStyles();
+  const pressedAt = useRef(-Infinity);
+  const press = (event?: GestureResponderEvent): void => {
+    if (repeats) return onPress();
+    // On a phone the second tap can arrive before the shield is drawn.
+    if (performance.now() - pressedAt.current < DOUBLE_TAP_MS) return;
+    pressedAt.current = performance.now();
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+    if (x && y) shield({ x, y });
+    onPress();
+  };
   return (
     <Pressable
       role={role}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...rest}
     />
   );
 }
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
+  /** A second line. */
+  detail?: string;
   onPress: () => void;
   kind?: 'primary' | 'outlined' | 'plain' | 'danger';
   icon?: IconName;
@@ -39,6 +63,7 @@ const LABEL_COLORS = {
 
 export function Button({
   label,
+  detail,
   onPress,
   kind = 'outlined',
   icon,
@@ -55,9 +80,16 @@ export function Button({
       style={[styles.button, styles[disabled ? 'disabled' : kind]]}
     >
       {icon && <Icon name={icon} color={color} size={18} />}
-      <Text variant="strong" color={color} style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.words}>
+        <Text variant="strong" color={color} style={styles.label}>
+          {label}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="figure" color={color} style={styles.label}>
+            {detail}
+          </Text>
+        )}
+      </View>
     </Tap>
   );
 }
@@ -66,6 +98,7 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disab
   icon: IconName;
   color?: ColorName;
   filled?: boolean;
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -75,12 +108,14 @@ export function IconButton({
   disabled,
   color = 'accent',
   filled,
+  repeats,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Tap
       onPress={onPress}
       disabled={disabled}
+      repeats={repeats}
       aria-label={label}
       style={[styles.icon, disabled && styles.unavailable]}
     >
@@ -102,6 +137,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS,
     borderWidth: 1,
   },
+  words: { flexShrink: 1 },
   label: { textAlign: 'center' },
   primary: { backgroundColor: colors.accent, borderColor: colors.accent },
   outlined: { backgroundColor: colors.sheet, borderColor: colors.accent },

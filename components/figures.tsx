@@ -44,7 +44,9 @@ export function Facts({ facts }: { facts: [label: string, value: string][] }): R
     <View>
       {facts.map(([label, value], index) => (
         <View key={label} accessible style={[styles.fact, index < facts.length - 1 && ruled]}>
-          <Text color="faint">{label}</Text>
+          <Text color="faint" style={styles.label}>
+            {label}
+          </Text>
           <Text variant="strong" style={styles.value} testID={label}>
             {value}
           </Text>
@@ -57,5 +59,6 @@ export function Facts({ facts }: { facts: [label: string, value: string][] }): R
 const styles = StyleSheet.create({
   answer: { columnGap: SPACE.m },
   fact: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.m, paddingVertical: 6 },
-  value: { textAlign: 'right' },
+  label: { flexShrink: 0, maxWidth: '65%' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

@@ -33,7 +33,11 @@ export function Columns({ children, least = 130 }: { children: ReactNode; least?
       {Children.map(
         children,
         (child) =>
-          child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: least * fontScale }}>{child}</View>,
+          child && (
+            <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: least * fontScale, minWidth: 0 }}>
+              {child}
+            </View>
+          ),
       )}
     </View>
   );

@@ -81,6 +81,8 @@ export const TYPE = StyleSheet.create({
   heading: { fontFamily: FONT.bold, fontSize: 18, lineHeight: 24 },
   strong: { fontFamily: FONT.bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONT.regular, fontSize: 16, lineHeight: 22 },
+  figure: { fontFamily: FONT.regular, fontSize: 15, lineHeight: 20 },
+  strongFigure: { fontFamily: FONT.bold, fontSize: 15, lineHeight: 20 },
   label: { fontFamily: FONT.bold, fontSize: 13, lineHeight: 18 },
   note: { fontFamily: FONT.regular, fontSize: 13, lineHeight: 18 },
   tab: { fontFamily: FONT.regular, fontSize: 11, lineHeight: 14, letterSpacing: -0.3 },

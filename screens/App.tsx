@@ -7,7 +7,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogHost } from '@/components/Dialog';
+import { AboveKeyboard } from '@/components/keyboard';
 import { useSurfaces } from '@/components/layout';
+import { TapShield } from '@/components/TapShield';
 import { FONT_FILES, SchemeContext } from '@/components/theme';
 import { useAppSelector } from '@/src/containers/hooks';
 import { StorageNotices } from '@/src/containers/storage/StorageNotices';
@@ -42,7 +44,10 @@ function App({ store }: { store: AppStore }): ReactElement {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <StatusBar style="auto" />
-              <Shell />
+              <AboveKeyboard>
+                <Shell />
+              </AboveKeyboard>
+              <TapShield />
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

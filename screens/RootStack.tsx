@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useColors } from '@/components/theme';
@@ -17,6 +17,7 @@ import { LogEntryScreen } from '@/src/screens/rockets/LogEntryScreen';
 import { MotorPickerScreen } from '@/src/screens/rockets/MotorPickerScreen';
 import { NewRocketScreen } from '@/src/screens/rockets/NewRocketScreen';
 import { PhotoScreen } from '@/src/screens/rockets/PhotoScreen';
+import { WeighInScreen } from '@/src/screens/rockets/WeighInScreen';
 import type { RootRoutes } from '@/src/screens/routes';
 import { RocketSections } from './RocketSections';
 import { STACK_OPTIONS } from './stack-options';
@@ -28,13 +29,13 @@ if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator<RootRoutes>();
 
+// On iOS, with gesture-handler 2, a step can stick while dragged once its screen has been detached and attached again.
+const OVER_DRAG_LIST = { detachPreviousScreen: Platform.OS !== 'ios' };
+
 /** Screens are given by `getComponent`, so that each one's code first runs when it is opened. */
 export function RootStack(): ReactElement {
   const { page } = useColors();
-  const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
-    [page],
-  );
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={withCrashScreen}>
@@ -42,6 +43,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Rocket" getComponent={() => RocketSections} />
         <Stack.Screen name="NewRocket" getComponent={() => NewRocketScreen} />
         <Stack.Screen name="Component" getComponent={() => ComponentScreen} />
+        <Stack.Screen name="WeighIn" getComponent={() => WeighInScreen} />
         <Stack.Screen name="MotorPicker" getComponent={() => MotorPickerScreen} />
         <Stack.Screen name="LogEntry" getComponent={() => LogEntryScreen} />
         <Stack.Screen name="Photo" getComponent={() => PhotoScreen} options={{ gestureEnabled: false }} />
@@ -49,8 +51,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="MotorForm" getComponent={() => MotorFormScreen} />
         <Stack.Screen name="Part" getComponent={() => PartScreen} />
         <Stack.Screen name="Template" getComponent={() => TemplateScreen} />
-        <Stack.Screen name="TemplateName" getComponent={() => TemplateNameScreen} />
-        <Stack.Screen name="Step" getComponent={() => StepScreen} />
+        <Stack.Screen name="TemplateName" getComponent={() => TemplateNameScreen} options={OVER_DRAG_LIST} />
+        <Stack.Screen name="Step" getComponent={() => StepScreen} options={OVER_DRAG_LIST} />
         <Stack.Screen name="RunStart" getComponent={() => RunStartScreen} />
         <Stack.Screen name="Run" getComponent={() => RunScreen} />
       </Stack.Navigator>

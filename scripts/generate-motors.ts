@@ -3,6 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import type { TCMotor } from '../node_modules/thrustcurve-db/thrustcurve-db';
 import { curveImpulse, GRAVITY } from '../services/flight';
 import type { Motor, ThrustPoint } from '../services/records';
+import type { LeftOutMotor } from '../services/motors/library';
 import { compareText } from '../services/text';
 
 const MAX_IMPULSE_ERROR = 0.2;
@@ -39,24 +40,40 @@ const toMotor = (motor: TCMotor): Motor => ({
   totalMassG: motor.totalWeightG,
   delays: motor.delays?.split(',').filter(Boolean) ?? [],
   availability: motor.availability === 'OOP' ? 'discontinued' : 'regular',
+  isHybrid: motor.type === 'hybrid',
   curve: repairCurve(motor.samples ?? []),
 });
 
-function isCompleteAndConsistent({ curve, propMassG, totalMassG, totalImpulseNs }: Motor): boolean {
+function flawOf({ curve, propMassG, totalMassG, totalImpulseNs }: Motor): LeftOutMotor['flaw'] | null {
+  if (!(propMassG > 0 && totalMassG > 0)) return 'no-mass';
+  if (curve.length === 0) return 'no-curve';
   const impulse = curveImpulse(curve);
-  return (
-    propMassG > 0 &&
+  const isConsistent =
     propMassG < totalMassG &&
     Math.abs(impulse / totalImpulseNs - 1) <= MAX_IMPULSE_ERROR &&
-    impulse / ((propMassG / 1000) * GRAVITY) <= MAX_SPECIFIC_IMPULSE_S
-  );
+    impulse / ((propMassG / 1000) * GRAVITY) <= MAX_SPECIFIC_IMPULSE_S;
+  return isConsistent ? null : 'contradictory';
+}
+
+function write(path: string, rows: object[]): void {
+  writeFileSync(path, `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`);
+  console.log(`${rows.length} motors written to ${path}`);
 }
 
 const listed: TCMotor[] = JSON.parse(readFileSync('node_modules/thrustcurve-db/thrustcurve-db.json', 'utf8'));
 const motors = listed
   .map(toMotor)
-  .filter(isCompleteAndConsistent)
   .sort((a, b) => a.totalImpulseNs - b.totalImpulseNs || compareText(a.id, b.id));
 
-writeFileSync('assets/motors.json', `[\n${motors.map((motor) => JSON.stringify(motor)).join(',\n')}\n]\n`);
-console.log(`${motors.length} of ${listed.length} motors written to assets/motors.json`);
+write(
+  'assets/motors.json',
+  motors.filter((motor) => !flawOf(motor)),
+);
+write(
+  'assets/motors-left-out.json',
+  motors.flatMap((motor): LeftOutMotor | [] => {
+    const { manufacturer, designation, commonName, diameterMm } = motor;
+    const flaw = flawOf(motor);
+    return flaw ? { manufacturer, designation, commonName, diameterMm, flaw } : [];
+  }),
+);

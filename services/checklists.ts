@@ -1,5 +1,11 @@
+import { str as crc32 } from 'crc-32';
+import type { Loadout } from './loadout';
+import { motorTitle } from './motors/specs';
 import type { ChecklistRun, ChecklistStep, ChecklistTemplate, Instant, StepGroup } from './records';
+import { airframeOf } from './stability';
 import { capitalize } from './text';
+
+export const RANGE_RULES = 'The range’s own rules and its safety officer come first.';
 
 const DEFAULT_STEPS: [StepGroup, string][] = [
   ['recovery', 'Flame-resistant wadding, or a protector, lies between the motor and the parachute.'],
@@ -41,12 +47,53 @@ export const DEFAULT_TEMPLATE: ChecklistTemplate = {
 export const requiredStepsLeft = (run: ChecklistRun): ChecklistStep[] =>
   run.steps.filter((step) => step.required && !run.ticked.includes(step.id));
 
-export const stepDetail = ({ group, required }: ChecklistStep): string =>
+export const stepDetail = ({ group, required }: Pick<ChecklistStep, 'group' | 'required'>): string =>
   capitalize(group) + (required ? '' : ' · optional');
 
 export const runDate = (run: ChecklistRun): Instant => run.finishedAt ?? run.startedAt;
 
-export function runStatus(run: ChecklistRun): string {
-  if (run.state === 'in_progress') return `In progress, ${run.ticked.length} of ${run.steps.length} ticked`;
-  return run.state === 'complete' ? 'Complete' : 'Abandoned';
+const STATES = { in_progress: 'In progress', complete: 'Complete', abandoned: 'Abandoned' };
+
+export const runStatus = ({ state, ticked, steps }: ChecklistRun): string =>
+  `${STATES[state]}, ${ticked.length} of ${steps.length} ticked`;
+
+export const blankRun = (
+  id: string,
+  templateId: string,
+  rocketId: string,
+  source?: Pick<ChecklistTemplate, 'name' | 'steps'>,
+): ChecklistRun => ({
+  id,
+  templateId,
+  rocketId,
+  name: source?.name ?? '',
+  steps: source?.steps ?? [],
+  ticked: [],
+  state: 'in_progress',
+  ranWith: null,
+  startedAt: '',
+  finishedAt: null,
+});
+
+/** What a run vouches for: the shape, the masses, the motor and how it ejects. The rail and the field are not the rocket. */
+export function readinessOf({
+  rocket,
+  placed,
+  total,
+  liftoffMassG,
+}: Loadout): NonNullable<ChecklistRun['ranWith']> {
+  const { id, curve, delays } = placed?.motor ?? {};
+  const facts = [
+    airframeOf(rocket),
+    total,
+    liftoffMassG,
+    id,
+    curve,
+    delays,
+    rocket.delay,
+    rocket.electronicEjection,
+  ];
+  const rounded = (_: string, value: unknown): unknown =>
+    typeof value === 'number' ? value.toFixed(2) : value;
+  return { motor: placed && motorTitle(placed.motor), fingerprint: crc32(JSON.stringify(facts, rounded)) };
 }

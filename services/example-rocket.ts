@@ -1,5 +1,5 @@
+import type { Design } from './new-rocket';
 import type { PointMass } from './records';
-import type { Design } from './validation/rocket';
 
 /** A BT-55 sport model on an Estes C6. */
 export const EXAMPLE_ROCKET: {

@@ -8,6 +8,8 @@ export const MAX_LENGTH_MM = 10_000;
 export const MAX_POSITION_MM = 2 * MAX_LENGTH_MM;
 export const MAX_MASS_G = 100_000;
 export const MAX_QUANTITY = 1_000_000;
+export const MIN_CD = 0.01;
+export const MAX_CD = 5;
 export const MAX_FLIGHT_S = 600;
 
 /** Forgives floating point in comparisons: 6 in + 12 in is not exactly 18 in once each is in mm. */

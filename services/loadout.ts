@@ -1,43 +1,106 @@
-import { GRAVITY, type FlightInput } from './flight';
-import { placeMotor, type PlacedMotor } from './motors/placement';
-import type { Motor, PointMass, Rocket } from './records';
-import { combinedMass, stabilityOf, widestDiameter, type StabilityResult } from './stability';
+import { dragOf, GRAVITY, SEA_LEVEL, type Drag, type FlightInput } from './flight';
+import { dryMassOf, unbalancedOf } from './masses/build';
+import { motorChoice, placeMotor, type PlacedMotor } from './motors/placement';
+import type { Component, Motor, PointMass, Rocket, Site } from './records';
+import {
+  centerOfPressure,
+  combinedMass,
+  marginOf,
+  widestDiameter,
+  type CenterOfPressure,
+  type StabilityResult,
+} from './stability';
 
 /** A rocket as it would stand on the pad. Every screen, the ranking and the flight card start from this. */
 export interface Loadout {
   rocket: Rocket;
-  /** The components together, without the motor. */
+  site: Site;
+  pressure: CenterOfPressure;
+  drag: Drag;
+  /** Without the motor. */
   dry: PointMass | null;
+  /** A component whose balance point is older than its mass. */
+  unbalanced: Component | undefined;
   placed: PlacedMotor | null;
-  /** Components and motor. Null without components: a motor alone is not a rocket. */
+  /** With the motor. Null without a dry mass: a motor alone is not a rocket. */
   total: PointMass | null;
   stability: StabilityResult | null;
+  /** What the parts and the motor add up to. */
+  computedMassG: number;
+  /** That, and whatever more the flier's scale showed. Null until there is a motor and a rocket to lift. */
   liftoffMassG: number | null;
 }
 
-export function loadoutOf(rocket: Rocket, components: readonly PointMass[], motor: Motor | null): Loadout {
-  const dry = combinedMass(components);
+type Unloaded = Pick<Loadout, 'site' | 'pressure' | 'drag' | 'dry' | 'unbalanced'>;
+
+function load(
+  { site, pressure, drag, dry, unbalanced }: Unloaded,
+  rocket: Rocket,
+  motor: Motor | null,
+): Loadout {
   const placed = motor && placeMotor(rocket, motor);
   const total = dry && placed ? combinedMass([dry, placed]) : dry;
+  const dryG = dry?.massG ?? 0;
+  const weighedG = dryG + (rocket.liftoffExtraG ?? 0);
+  const liftedG = weighedG > 0 ? weighedG : dryG;
   return {
     rocket,
+    site,
+    pressure,
+    drag,
     dry,
+    unbalanced,
     placed,
     total,
-    stability: total && stabilityOf(rocket, [total]),
-    liftoffMassG: placed && (rocket.liftoffMassOverrideG ?? total?.massG ?? null),
+    stability: total && marginOf(rocket, pressure, total),
+    computedMassG: dryG + (placed?.massG ?? 0),
+    liftoffMassG: placed && liftedG > 0 ? liftedG + placed.massG : null,
   };
 }
 
-export function flightInputOf({ rocket, placed, liftoffMassG }: Loadout): FlightInput | null {
+export const loadoutOf = (
+  rocket: Rocket,
+  components: readonly Component[],
+  motor: Motor | null,
+  site: Site = SEA_LEVEL,
+): Loadout =>
+  load(
+    {
+      site,
+      pressure: centerOfPressure(rocket),
+      drag: dragOf(rocket),
+      dry: dryMassOf(rocket, components),
+      unbalanced: unbalancedOf(rocket, components),
+    },
+    rocket,
+    motor,
+  );
+
+/** Exactly as it would be after choosing this motor. What the shape alone decides is shared, drag table and all. */
+export const withMotor = (loadout: Loadout, motor: Motor, delay: string | null = null): Loadout =>
+  load(
+    loadout,
+    { ...loadout.rocket, ...motorChoice(loadout.rocket, loadout.placed?.motor ?? null, motor), delay },
+    motor,
+  );
+
+export const withWeight = (loadout: Loadout, weight: PointMass): Loadout =>
+  load(
+    { ...loadout, dry: combinedMass([loadout.dry ?? [], weight].flat()) },
+    loadout.rocket,
+    loadout.placed?.motor ?? null,
+  );
+
+export function flightInputOf({ rocket, site, drag, placed, liftoffMassG }: Loadout): FlightInput | null {
   if (!placed || liftoffMassG === null) return null;
   return {
     curve: placed.motor.curve,
     propMassG: placed.motor.propMassG,
     liftoffMassG,
     diameterMm: widestDiameter(rocket),
-    cd: rocket.cd,
+    cd: rocket.dragFrom === 'shape' ? drag : rocket.cd,
     railLengthM: rocket.railLength / 1000,
+    site,
   };
 }
 

@@ -35,6 +35,10 @@ export type PartCategory = (typeof PART_CATEGORIES)[number];
 export const STEP_GROUPS = ['igniter', 'recovery', 'range', 'other'] as const;
 export type StepGroup = (typeof STEP_GROUPS)[number];
 
+export const FIN_EDGES = ['square', 'rounded'] as const;
+export const FINISHES = ['bare', 'painted', 'polished'] as const;
+export type Finish = (typeof FINISHES)[number];
+
 const transition = v.object({ foreD: number, aftD: number, length: number, position: number });
 export type Transition = Of<typeof transition>;
 
@@ -56,17 +60,47 @@ export type Airframe = Of<typeof airframe>;
 const pointMass = v.object({ massG: number, cgPositionMm: number });
 export type PointMass = Of<typeof pointMass>;
 
+/** The finished rocket on the scale and on a knife's edge, without its motor. */
+const wholeWeighIn = v.object({
+  id: text,
+  ...pointMass.entries,
+  /** The listed parts that it stands in for. Whatever they change by later still counts. */
+  parts: v.array(pointMass),
+  previousMassG: maybe(number),
+  /** What it cleared from the rocket, to come back if it is deleted. */
+  settled: v.object({ weighedAirframe: maybe(airframe), liftoffExtraG: maybe(number) }),
+  /** Taken over from a duplicated rocket, so no event in this one's log. */
+  isCopied: flag,
+  at: wallTime,
+});
+export type WholeWeighIn = Of<typeof wholeWeighIn>;
+
 const rocket = v.object({
   id: text,
   name: text,
   ...airframe.entries,
+  /** Null is the default for the body's diameter. */
+  finThicknessMm: maybe(number),
+  finEdge: v.picklist(FIN_EDGES),
+  finish: v.picklist(FINISHES),
   selectedMotorId: maybe(text),
-  /** The motor's own CG. Null is flush with the tail. */
+  /** The motor's own CG; with no motor, where the last one's nozzle was. Null is flush with the tail. */
   motorPosition: maybe(number),
+  /** One of the motor's delays. Null is whichever is best. */
+  delay: maybe(text),
+  electronicEjection: flag,
   mountDiameterMm: maybe(number),
+  mountLengthMm: maybe(number),
+  largestClass: maybe(v.picklist(IMPULSE_CLASSES)),
+  dragFrom: v.picklist(['shape', 'fixed']),
   cd: number,
   railLength: number,
-  liftoffMassOverrideG: maybe(number),
+  /** What the flier's scale showed at liftoff, less the computed mass. */
+  liftoffExtraG: maybe(number),
+  /** Oldest first. */
+  wholeWeighIns: v.array(wholeWeighIn),
+  /** The shape that the masses belong to, if it is no longer this one. */
+  weighedAirframe: maybe(airframe),
   coverEntryId: maybe(text),
   lastStage: stage,
   lastExportAt: maybe(instant),
@@ -80,6 +114,8 @@ const component = v.object({
   rocketId: text,
   name: text,
   ...pointMass.entries,
+  /** Its mass when its balance point was last given. */
+  balancedAtG: number,
   partId: maybe(text),
   updatedAt: instant,
 });
@@ -89,7 +125,10 @@ const weighIn = v.object({
   id: text,
   componentId: text,
   massG: number,
+  /** Null if it was not balanced again. */
+  cgPositionMm: maybe(number),
   previousMassG: number,
+  previousCgPositionMm: number,
   at: wallTime,
 });
 export type WeighIn = Of<typeof weighIn>;
@@ -115,6 +154,7 @@ const motor = v.object({
   /** As sold: seconds, `P` for plugged, or `S`, `M` and `L`. */
   delays: v.array(text),
   availability: v.picklist(['regular', 'discontinued']),
+  isHybrid: flag,
   curve: v.array(thrustPoint),
 });
 export type Motor = Of<typeof motor>;
@@ -164,12 +204,19 @@ const run = v.object({
   steps: v.array(step),
   ticked: v.array(text),
   state: v.picklist(['in_progress', 'complete', 'abandoned']),
+  /** The rocket at the first tick. Release 1.0 did not note it. */
+  ranWith: maybe(v.object({ motor: maybe(text), fingerprint: number })),
   startedAt: instant,
   finishedAt: maybe(instant),
 });
 export type ChecklistRun = Of<typeof run>;
 
+/** The flying field. A null temperature is a standard day. */
+const site = v.object({ elevationM: number, temperatureC: maybe(number) });
+export type Site = Of<typeof site>;
+
 const settings = v.object({
+  site,
   units: v.picklist(['metric', 'imperial']),
   remindersOn: flag,
   /** HH:mm */

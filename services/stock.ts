@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { atClock, clockOf, dayOf, toDate, toWallTime } from './dates';
 import type { Part, PartCategory, ReminderHistory, WallTime } from './records';
+import { remembered } from './remembered';
+import { fold, wordsIn } from './text';
 
 export const CATEGORY_NAMES: Record<PartCategory, string> = {
   tube: 'Tubes',
@@ -13,6 +15,15 @@ export const CATEGORY_NAMES: Record<PartCategory, string> = {
 };
 
 export const isLow = (part: Part): boolean => part.minQuantity > 0 && part.quantity <= part.minQuantity;
+
+const searchTextOf = remembered(({ name, category }: Part) => fold(`${name} ${CATEGORY_NAMES[category]}`));
+
+export function searchParts(parts: Part[], query: string): Part[] {
+  const words = wordsIn(query);
+  return words.length
+    ? parts.filter((part) => words.every((word) => searchTextOf(part).includes(word)))
+    : parts;
+}
 
 export type ReminderSchedule =
   { repeats: 'never' } | { repeats: 'daily'; clock: string } | { repeats: 'on-dates'; times: WallTime[] };

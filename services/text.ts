@@ -1,21 +1,31 @@
+import { remembered } from './remembered';
+
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const countOf = (count: number, one: string, many = `${one}s`): string =>
   `${count} ${count === 1 ? one : many}`;
 
-/** Lower case without accents, for searching. */
+/** Lower case without accents or curly quotes, for searching. */
 export const fold = (text: string): string =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[\u2018\u2019]/g, "'")
+    .replace(/[\u2018\u2019\u2032]/g, "'")
+    .replace(/[\u201c\u201d\u201e]|''/g, '"')
     .replace(/\u2044/g, '/')
     .toLowerCase();
 
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
+// Padding the digits puts BT-5 before BT-20.
+const sortKeyOf = remembered(({ name }: { name: string }) =>
+  fold(name).replace(/\d+/g, (digits) => digits.padStart(12, '0')),
+);
+
 export const byName = (a: { name: string }, b: { name: string }): number =>
-  compareText(fold(a.name), fold(b.name));
+  compareText(sortKeyOf(a), sortKeyOf(b));
+
+export const wordsIn = (query: string): string[] => fold(query).split(/\s+/).filter(Boolean);
 
 export const escapeMarkup = (text: string): string =>
   text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -25,3 +35,6 @@ export const truncate = (text: string, length: number): string => [...text].slic
 
 export const shorten = (text: string, length: number): string =>
   [...text].length > length ? `${truncate(text, length - 1)}…` : text;
+
+export const copyName = (name: string, maxChars: number): string =>
+  `${truncate(name, maxChars - 5).trim()} copy`;

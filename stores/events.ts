@@ -1,12 +1,11 @@
 // Actions that more than one slice answers.
 import { createAction } from '@reduxjs/toolkit';
-import type { LogEntry, Records, WeighIn } from '@/services/records';
+import type { Build } from '@/services/masses/build';
+import type { LogEntry, Records } from '@/services/records';
 
 export const rocketDeleted = createAction<{ rocketId: string; photoUris: string[] }>('rocketDeleted');
 
-export const componentDeleted = createAction<{ rocketId: string; componentId: string }>('componentDeleted');
-
-export const weighedIn = createAction<{ rocketId: string; weighIn: WeighIn; updatedAt: string }>('weighedIn');
+export const buildSaved = createAction<Build>('buildSaved');
 
 export const partDeleted = createAction<string>('partDeleted');
 

@@ -9,7 +9,7 @@ test('the PDF is named after the rocket, shared, replaced by the next, and delet
   const id = store.dispatch(createExample());
   store.dispatch(changeRocket(id, { name: '../Größe #2: 100%' }));
   await store.dispatch(exportFlightCard(id));
-  store.dispatch(changeRocket(id, { cd: 0.6 }));
+  store.dispatch(changeRocket(id, { dragFrom: 'fixed', cd: 0.6 }));
   await store.dispatch(exportFlightCard(id));
 
   expect(phone.printed[0]).toMatchObject({
@@ -18,7 +18,7 @@ test('the PDF is named after the rocket, shared, replaced by the next, and delet
   });
   expect(phone.shared[1]).toMatchObject({
     path: phone.path('Caches/flight-cards/Größe 2 100 flight card.pdf'),
-    content: expect.stringContaining('at Cd 0.6'),
+    content: expect.stringContaining('fixed Cd 0.6'),
     options: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   });
   expect(store.getState().records.rockets[id].lastExportAt).toBe(new Date().toISOString());

@@ -2,7 +2,7 @@ import { instantNow } from '@/services/dates';
 import { printer } from '@/services/device/printer';
 import { cardFileName, flightCardOf } from '@/services/flight-card/card';
 import { flightCardHtml } from '@/services/flight-card/html';
-import { selectLatestRun } from './checklists/selectors';
+import { selectLatestRuns } from './checklists/selectors';
 import { selectFlight, selectLoadout } from './rockets/selectors';
 import { changeRocket } from './rockets/thunks';
 import { selectFormat } from './settings/selectors';
@@ -20,7 +20,7 @@ export const exportFlightCard =
     const card = flightCardOf(
       loadout,
       selectFlight(state, rocketId),
-      selectLatestRun(state, rocketId),
+      selectLatestRuns(state, rocketId),
       now,
       format,
     );

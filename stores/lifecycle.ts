@@ -1,10 +1,11 @@
 import { browserTab } from '@/services/device/browser-tab';
-import { onForegroundChange } from '@/services/device/system';
+import { deviceRegion, onForegroundChange } from '@/services/device/system';
 import { recoverPickedPhotos } from './build-log/photo-import';
 import { removeDiscardedPhotos } from './build-log/photo-removal';
 import { reconcileReminder } from './inventory/reminder';
 import { selectLowCount } from './inventory/selectors';
 import { openRecords, saveNow } from './persistence/thunks';
+import { regionChecked } from './session';
 import type { AppStore, RootState } from './types';
 
 const isReady = (state: RootState): boolean => state.session.records.status === 'ready';
@@ -30,8 +31,11 @@ export function startApp({ dispatch, getState, subscribe }: AppStore): void {
     }
   });
   onForegroundChange((inForeground) => {
-    // Permission may have changed in the system's settings meanwhile.
-    if (isReady(getState())) void (inForeground ? dispatch(reconcileReminder()) : dispatch(saveNow()));
+    if (!isReady(getState())) return;
+    if (!inForeground) return void dispatch(saveNow());
+    // The region or a permission may have changed in the system's settings meanwhile.
+    dispatch(regionChecked(deviceRegion()));
+    void dispatch(reconcileReminder());
   });
   browserTab.onClosing(() => void dispatch(saveNow()));
   void dispatch(openRecords());

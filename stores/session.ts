@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReminderAccess } from '@/services/device/contracts';
+import { deviceRegion, type Region } from '@/services/device/system';
 import type { Instant, LogEntry, Records } from '@/services/records';
 import { entriesDeleted, entriesRestored, everythingDeleted, rocketDeleted } from './events';
 import type { ReadProblem } from './persistence/copies';
@@ -18,6 +19,7 @@ export type PhotoImport = { rocketId: string } & (
 /** What is true only while the app runs. None of it is stored. */
 export interface SessionState {
   records: RecordsStatus;
+  region: Region;
   saveFailed: boolean;
   changeRefused: boolean;
   /** The records as "Delete all data" left them. */
@@ -29,7 +31,8 @@ export interface SessionState {
   reminderAccess: ReminderAccess | null;
 }
 
-const initialState: SessionState = {
+const initialState = (): SessionState => ({
+  region: deviceRegion(),
   records: { status: 'loading' },
   saveFailed: false,
   changeRefused: false,
@@ -38,7 +41,7 @@ const initialState: SessionState = {
   latestDeletion: null,
   photoImport: null,
   reminderAccess: null,
-};
+});
 
 const slice = createSlice({
   name: 'session',
@@ -46,6 +49,8 @@ const slice = createSlice({
   reducers: {
     sessionChanged: (session, { payload }: PayloadAction<Partial<SessionState>>) =>
       void Object.assign(session, payload),
+    regionChecked: (session, { payload }: PayloadAction<Region>) =>
+      void Object.assign(session.region, payload),
     undoExpired(session) {
       session.undoableEntries = [];
     },
@@ -67,8 +72,8 @@ const slice = createSlice({
           (entry) => entry.rocketId !== payload.rocketId,
         );
       })
-      .addCase(everythingDeleted, (session) => ({ ...initialState, records: session.records })),
+      .addCase(everythingDeleted, (session) => ({ ...initialState(), records: session.records })),
 });
 
 export const sessionReducer = slice.reducer;
-export const { sessionChanged, undoExpired, photoImportChanged } = slice.actions;
+export const { sessionChanged, regionChecked, undoExpired, photoImportChanged } = slice.actions;

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import { layOutChart, valueAt, type ChartMark, type ChartPoint } from '@/services/diagram/chart';
@@ -30,19 +30,15 @@ export function Chart({ name, quantity, points, marks, format }: Props): ReactEl
   const { size, symbol } = format.unit(quantity);
   const [touchedS, setTouchedS] = useState<number | null>(null);
 
-  const { layout, summary } = useMemo(() => {
-    const peak = points.reduce((highest, point) => (point.value > highest.value ? point : highest));
-    const events = marks.map((mark) => ` ${mark.name} at ${format.show('time', mark.t)}.`).join('');
-    return {
-      layout: layOutChart(
-        points.map(({ t, value }) => ({ t, value: value / size })),
-        marks,
-        [width, HEIGHT],
-        format.fixed,
-      ),
-      summary: `${name} against time. Peaks at ${format.show(quantity, peak.value)} after ${format.show('time', peak.t)}.${events}`,
-    };
-  }, [name, quantity, points, marks, format, size, width]);
+  const peak = points.reduce((highest, point) => (point.value > highest.value ? point : highest));
+  const events = marks.map((mark) => ` ${mark.name} at ${format.show('time', mark.t)}.`).join('');
+  const summary = `${name} against time. Peaks at ${format.show(quantity, peak.value)} after ${format.show('time', peak.t)}.${events}`;
+  const layout = layOutChart(
+    points.map(({ t, value }) => ({ t, value: value / size })),
+    marks,
+    [width, HEIGHT],
+    format.fixed,
+  );
 
   const cursorS = touchedS !== null && touchedS <= points[points.length - 1].t ? touchedS : null;
   const follow = (event: GestureResponderEvent): void =>

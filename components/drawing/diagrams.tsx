@@ -1,51 +1,77 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Svg from 'react-native-svg';
-import { spokenMargin } from '@/services/advice/wording';
-import { designDrawing, DIMENSION_NAMES, type Dimension } from '@/services/diagram/design-drawing';
+import { spokenVerdict, type Verdict } from '@/services/advice/verdict';
+import {
+  designDrawing,
+  DIMENSION_NAMES,
+  type Dimension,
+  type Marks,
+} from '@/services/diagram/design-drawing';
 import { marginDiagram } from '@/services/diagram/margin-diagram';
 import type { Loadout } from '@/services/loadout';
-import type { Airframe } from '@/services/records';
+import type { Airframe, PointMass } from '@/services/records';
 import { overallLength } from '@/services/stability';
 import type { Format } from '@/services/units';
 import { useContentWidth, useSheetWidth } from '../layout';
 import { GraphPaper } from './GraphPaper';
 import { Shapes } from './Shapes';
 
-function summaryOf(loadout: Loadout, format: Format): string {
-  const { rocket, stability } = loadout;
-  const view = `Side view of the rocket, ${format.show('length', overallLength(rocket))} long.`;
-  if (!stability) return view;
-  return `${view} CG at ${format.show('length', stability.cgMm)} and CP at ${format.show('length', stability.cpMm)} from the nose tip: ${spokenMargin(loadout, format)}.`;
+interface MarginProps {
+  loadout: Loadout;
+  verdict: Verdict;
+  format: Format;
+  masses?: readonly PointMass[];
 }
 
-export function MarginDiagram({ loadout, format }: { loadout: Loadout; format: Format }): ReactElement {
+function summaryOf({
+  loadout: { rocket, stability, pressure },
+  verdict,
+  format,
+  masses,
+}: MarginProps): string {
+  const at = (mm: number): string => format.show('length', mm);
+  const view = `Side view of the rocket, ${at(overallLength(rocket))} long${masses?.length ? ', with a pointer at each mass' : ''}.`;
+  if (!stability) return view;
+  return `${view} CG at ${at(stability.cgMm)} and CP at ${at(stability.cpMm)} from the nose tip, or ${at(pressure.breezeCpMm)} in a breeze: ${spokenVerdict(verdict)}.`;
+}
+
+export function MarginDiagram(props: MarginProps): ReactElement {
+  const { loadout, verdict, format, masses } = props;
   const { width, height, shapes } = marginDiagram(
     loadout,
     format,
     useSheetWidth(),
     useContentWidth() > 500 ? 320 : 240,
+    masses,
   );
   return (
-    <GraphPaper width={width} height={height} summary={summaryOf(loadout, format)}>
-      <Shapes shapes={shapes} band={loadout.stability ? `${loadout.stability.state}Band` : undefined} />
+    <GraphPaper width={width} height={height} summary={summaryOf(props)}>
+      <Shapes shapes={shapes} band={verdict.tone && `${verdict.tone}Band`} />
     </GraphPaper>
   );
 }
 
-export function DesignDiagram({
-  airframe,
-  focus,
-}: {
+interface DesignProps {
   airframe: Airframe;
   focus: Dimension | null;
-}): ReactElement {
+  marks: Marks;
+  format: Format;
+}
+
+export function DesignDiagram({ airframe, focus, marks, format }: DesignProps): ReactElement {
   // Low on a small phone, where it shares the screen with the keyboard.
-  const room = Math.round(Math.min(200, useWindowDimensions().height * 0.16));
-  const { width, height, shapes } = designDrawing(airframe, focus, useSheetWidth(), room);
-  const summary = `Drawing of the design${focus ? `, marking the ${DIMENSION_NAMES[focus].toLowerCase()}` : ''}.`;
+  const room = Math.round(Math.min(200, useWindowDimensions().height * 0.14));
+  const { width, height, shapes } = designDrawing(airframe, focus, useSheetWidth(), room, marks);
+  const marked = focus
+    ? `the ${DIMENSION_NAMES[focus].toLowerCase()}`
+    : marks.highlightMm != null && `a mass at ${format.show('length', marks.highlightMm)}`;
   return (
-    <GraphPaper width={width} height={height} summary={summary}>
+    <GraphPaper
+      width={width}
+      height={height}
+      summary={`Drawing of the design${marked ? `, marking ${marked}` : ''}.`}
+    >
       <Shapes shapes={shapes} />
     </GraphPaper>
   );

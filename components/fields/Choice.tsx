@@ -9,6 +9,8 @@ import { Labelled, type FieldFrame } from './Labelled';
 export interface Option<T> {
   value: T;
   label: string;
+  /** A second line. */
+  detail?: string;
 }
 
 export const optionsOf = <T extends string | number>(values: readonly T[]): Option<T>[] =>
@@ -40,11 +42,16 @@ export function Choice<T>({ options, value, onChange, scrolls, ...frame }: Choic
             aria-checked={checked}
             onLayout={scrolls && option.value === initial ? bringIntoView : undefined}
             onPress={() => onChange(option.value)}
-            style={[styles.option, checked && styles.checked]}
+            style={[styles.option, option.detail !== undefined && styles.twoLines, checked && styles.checked]}
           >
-            <Text variant="label" color={checked ? 'onAccent' : 'ink'}>
+            <Text variant={option.detail ? 'strongFigure' : 'label'} color={checked ? 'onAccent' : 'ink'}>
               {option.label}
             </Text>
+            {option.detail !== undefined && (
+              <Text variant="figure" color={checked ? 'onAccent' : 'ink'}>
+                {option.detail}
+              </Text>
+            )}
           </Tap>
         );
       })}
@@ -76,5 +83,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.sheet,
   },
+  twoLines: { paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs, flexGrow: 1 },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

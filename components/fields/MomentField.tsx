@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { toDate, toWallTime } from '@/services/dates';
+import { atClock, clockOf, onSteadyDay, toDate, toWallTime } from '@/services/dates';
 import { Tap } from '../buttons';
 import { Text } from '../Text';
 import { TARGET, useColors } from '../theme';
@@ -14,7 +14,8 @@ export function MomentField({ label, mode, value, onChange, format }: MomentFiel
   const { read, write } = MOMENT_PARTS[mode];
   const picker = {
     mode,
-    value: toDate(value),
+    // Noon is on the same day whatever the offset.
+    value: toDate(mode === 'date' ? atClock(value, '12:00') : onSteadyDay(clockOf(value))),
     onValueChange: (_: unknown, picked: Date) => onChange(write(value, read(toWallTime(picked)))),
   };
   const shown = format.when(mode === 'date' ? 'date' : 'clock', value);

@@ -8,24 +8,25 @@ export interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'unit' 
   value: Typed;
   quantity: Quantity;
   format: Format;
-  signed?: boolean;
+  /** A count needs only digits. */
+  whole?: boolean;
 }
 
-// The decimal keypads have no minus, slash or space.
-const FULL_KEYPAD = Platform.select({
+// A decimal pad has no slash, space, sign or letters, so "3/4", "+200" and "1 lb 4 oz" could not be typed.
+// These open on their digits, and have the rest.
+const FULL_KEYBOARD = Platform.select({
   ios: 'numbers-and-punctuation',
-  android: 'phone-pad',
+  android: 'visible-password',
   default: 'default',
 } as const);
 
-export function NumberField({ value, quantity, format, signed, ...field }: NumberFieldProps): ReactElement {
-  const { symbol } = format.unit(quantity);
+export function NumberField({ value, quantity, format, whole, ...field }: NumberFieldProps): ReactElement {
   return (
     <TextField
       {...field}
       value={typeof value === 'number' ? format.toField(quantity, value) : value}
-      unit={symbol}
-      keyboardType={signed || symbol === 'in' ? FULL_KEYPAD : 'decimal-pad'}
+      unit={format.unit(quantity).symbol}
+      keyboardType={whole ? 'number-pad' : FULL_KEYBOARD}
       verbatim
     />
   );

@@ -57,6 +57,8 @@ export function TextField(props: TextFieldProps): ReactElement {
             onBlur?.();
           }}
           multiline={lines > 1}
+          // On iOS this is also what gives a number pad its Done key.
+          returnKeyType={lines > 1 ? undefined : 'done'}
           autoComplete="off"
           autoCorrect={!verbatim}
           autoCapitalize={verbatim ? 'none' : 'sentences'}

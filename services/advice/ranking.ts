@@ -1,40 +1,75 @@
-import { integrateFlight, MIN_RAIL_EXIT_MS, type FlightSummary } from '../flight';
-import { flightInputOf, loadoutOf, type Loadout } from '../loadout';
-import { motorChoice, placeMotor } from '../motors/placement';
-import type { Motor, Rocket } from '../records';
+import type { FlightSummary } from '../flight';
+import { withMotor, type Loadout } from '../loadout';
+import { fitsAirframe, isSameSize, motorChoice, placeMotor } from '../motors/placement';
+import { diametersOf } from '../motors/specs';
+import type { Motor } from '../records';
+import { ejectionOf } from './delay';
+import { speaksAgainst } from './finding-table';
+import { findingsOf } from './findings';
+import { flightOf } from './verdict';
 
 export interface MotorTrial {
   motor: Motor;
-  /** The rocket exactly as it would be after choosing this motor. */
+  /** The rocket as it would be after choosing this motor. */
   loadout: Loadout;
   flight: FlightSummary | null;
-  fits: boolean;
-  /** Stable, and fast enough off the rail. */
-  suitable: boolean;
+  /** What choosing it stores: the delay that was asked for, or else the best. */
+  delay: string | null;
+  canBeChosen: boolean;
+  isRecommended: boolean;
 }
 
-const afterChoosing = ({ rocket, placed }: Loadout, motor: Motor): Rocket => ({
-  ...rocket,
-  ...motorChoice(rocket, placed?.motor ?? null, motor),
-});
+const wouldFit = ({ rocket, placed }: Loadout, motor: Motor): boolean =>
+  fitsAirframe(placeMotor({ ...rocket, ...motorChoice(rocket, placed?.motor ?? null, motor) }, motor).misfit);
 
-export const wouldFit = (current: Loadout, motor: Motor): boolean =>
-  !placeMotor(afterChoosing(current, motor), motor).misfit;
+/** The mounts that this airframe could hold, by the motors that there are for them. */
+export const mountSizes = (loadout: Loadout, motors: readonly Motor[]): number[] =>
+  diametersOf(motors)
+    .filter((size) => motors.some((motor) => motor.diameterMm === size && wouldFit(loadout, motor)))
+    .filter((size, at, sizes) => at === 0 || !isSameSize(sizes[at - 1], size));
 
-export function tryMotor(current: Loadout, motor: Motor): MotorTrial {
-  const loadout = loadoutOf(afterChoosing(current, motor), current.dry ? [current.dry] : [], motor);
-  const fits = !loadout.placed?.misfit;
-  const input = fits ? flightInputOf(loadout) : null;
-  const flight = input && integrateFlight(input);
-  const fastEnough = flight?.outcome === 'flies' && flight.railExitMs >= MIN_RAIL_EXIT_MS;
-  return { motor, loadout, flight, fits, suitable: fastEnough && loadout.stability?.state === 'stable' };
+export function tryMotor(current: Loadout, motor: Motor, askedDelay: string | null = null): MotorTrial {
+  const asked = askedDelay !== null && motor.delays.includes(askedDelay) ? askedDelay : null;
+  const loadout = withMotor(current, motor, asked);
+  const canBeChosen = fitsAirframe(loadout.placed?.misfit);
+  const flight = canBeChosen ? flightOf(loadout) : null;
+  const ejection = ejectionOf(loadout, flight);
+  return {
+    motor,
+    loadout,
+    flight,
+    delay: ejection.kind === 'timed' ? ejection.chosen.delay : asked,
+    canBeChosen,
+    isRecommended:
+      loadout.rocket.mountDiameterMm !== null && !findingsOf(loadout, flight).some(speaksAgainst),
+  };
 }
 
 const apogeeOf = ({ flight }: MotorTrial): number => (flight?.outcome === 'flies' ? flight.apogeeM : 0);
 
-/** Suitable motors first, then the others that fit, each by apogee. */
-export const rankTrials = (trials: readonly MotorTrial[]): MotorTrial[] =>
+/** Recommended motors, then the others that fly, each by apogee; then the rest. */
+export const rankTrials = (
+  trials: readonly MotorTrial[],
+  order: 'lowest' | 'highest' = 'lowest',
+): MotorTrial[] =>
   [...trials].sort(
     (a, b) =>
-      Number(b.suitable) - Number(a.suitable) || Number(b.fits) - Number(a.fits) || apogeeOf(b) - apogeeOf(a),
+      Number(b.isRecommended) - Number(a.isRecommended) ||
+      Number(b.canBeChosen) - Number(a.canBeChosen) ||
+      Math.sign(apogeeOf(b)) - Math.sign(apogeeOf(a)) ||
+      (order === 'lowest' ? 1 : -1) * (apogeeOf(a) - apogeeOf(b)),
   );
+
+/** Every motor of the mount's size. None until the mount is known. */
+export function rankForMount(
+  loadout: Loadout,
+  motors: readonly Motor[],
+  order?: 'lowest' | 'highest',
+): MotorTrial[] {
+  const mountMm = loadout.rocket.mountDiameterMm;
+  const candidates = motors.filter(({ diameterMm }) => mountMm !== null && isSameSize(mountMm, diameterMm));
+  return rankTrials(
+    candidates.map((motor) => tryMotor(loadout, motor)),
+    order,
+  );
+}

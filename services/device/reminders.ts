@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { toDate } from '../dates';
+import { dayOf, toDate, toWallTime } from '../dates';
 import type { ReminderSchedule } from '../stock';
 import type { Reminders } from './contracts';
 
@@ -12,18 +12,27 @@ const createChannel = (): Promise<unknown> =>
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 
-function triggersOf(schedule: ReminderSchedule): Notifications.SchedulableNotificationTriggerInput[] {
+/** By identifiers that say what they are, so that what is scheduled already can be left alone. */
+function triggersOf(
+  schedule: ReminderSchedule,
+): Map<string, Notifications.SchedulableNotificationTriggerInput> {
   const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
   switch (schedule.repeats) {
     case 'never':
-      return [];
+      return new Map();
     case 'daily': {
       const [hour, minute] = schedule.clock.split(':').map(Number);
-      return [{ type: DAILY, hour, minute, channelId }];
+      return new Map([[`daily ${schedule.clock}`, { type: DAILY, hour, minute, channelId }]]);
     }
     case 'on-dates':
-      return schedule.times.map((time) => ({ type: DATE, date: toDate(time), channelId }));
+      return new Map(schedule.times.map((time) => [time, { type: DATE, date: toDate(time), channelId }]));
   }
+}
+
+/** Android may hold back a reminder that is due, and cancelling it then would drop it. */
+function isDueToday(identifier: string): boolean {
+  const now = toWallTime(new Date());
+  return dayOf(identifier) === dayOf(now) && identifier <= now;
 }
 
 export const reminders: Reminders = {
@@ -33,9 +42,14 @@ export const reminders: Reminders = {
     await Notifications.requestPermissionsAsync();
   },
   async replaceSchedule(schedule, message) {
-    await Notifications.cancelAllScheduledNotificationsAsync();
     const triggers = triggersOf(schedule);
-    if (triggers.length === 0) return;
+    const isWanted = triggers.size > 0;
+    for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+      const stays =
+        (content.body === message && triggers.delete(identifier)) || (isWanted && isDueToday(identifier));
+      if (!stays) await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+    if (!isWanted) return;
     await createChannel();
     // Without a handler, a reminder that falls due while the app is open is dropped.
     Notifications.setNotificationHandler({
@@ -46,9 +60,9 @@ export const reminders: Reminders = {
         shouldSetBadge: false,
       }),
     });
-    for (const [index, trigger] of triggers.entries()) {
+    for (const [identifier, trigger] of triggers) {
       await Notifications.scheduleNotificationAsync({
-        identifier: `${channelId}-${index}`,
+        identifier,
         content: { title: 'Low stock', body: message },
         trigger,
       });

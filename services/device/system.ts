@@ -1,10 +1,22 @@
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
 import { AppState, Linking } from 'react-native';
+import type { Separators } from '../units';
 
 export const newId = (): string => randomUUID();
 
-export const deviceLocale = (): string => new Intl.DateTimeFormat().resolvedOptions().locale;
+export type Region = Separators & { locale: string };
+
+export function deviceRegion(): Region {
+  // Hermes's Intl ignores an iPhone's region, which is what its keyboard follows.
+  const { decimalSeparator, digitGroupingSeparator } = getLocales()[0];
+  return {
+    locale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    decimalSeparator,
+    digitGroupingSeparator,
+  };
+}
 
 export const openSystemSettings = (): Promise<void> => Linking.openSettings();
 

@@ -1,5 +1,6 @@
-import type { Airframe, Transition } from '../records';
+import type { Airframe, PointMass, Transition } from '../records';
 import { diameterAt, overallLength } from '../stability';
+import { cgSymbol, cpSymbol, massShapes } from './marks';
 import { finRootRadius, finSpanOf, outlineShapes, project, reachOf, spanOf, type Span } from './outline';
 import { label, polyline, type Drawing, type Point, type Shape } from './shapes';
 
@@ -19,6 +20,14 @@ export const DIMENSION_NAMES = {
 };
 
 export type Dimension = keyof typeof DIMENSION_NAMES;
+
+export interface Marks {
+  cgMm?: number;
+  cpMm?: number;
+  masses?: readonly PointMass[];
+  /** The position of the mass that is being edited. */
+  highlightMm?: number | null;
+}
 
 const FIN_DIMENSIONS: Dimension[] = ['finRoot', 'finTip', 'finSpan', 'finSweep'];
 const NO_TRANSITION: Transition = { foreD: 0, aftD: 0, length: 0, position: 0 };
@@ -79,14 +88,24 @@ export function designDrawing(
   focus: Dimension | null,
   width: number,
   height: number,
+  { cgMm, cpMm, masses = [], highlightMm }: Marks = {},
 ): Drawing {
   const closeUp = focus !== null && FIN_DIMENSIONS.includes(focus);
-  const span: Span = closeUp ? finSpanOf(airframe) : spanOf(airframe);
+  const marked = [cgMm, cpMm, highlightMm, ...masses.map((mass) => mass.cgPositionMm)].flatMap(
+    (mm) => mm ?? [],
+  );
+  const shown = [...(closeUp ? finSpanOf(airframe) : spanOf(airframe)), ...marked];
+  const span: Span = [Math.min(...shown), Math.max(...shown)];
   const top = focus ? CAPTION_ROOM + CAP : MARGIN / 2;
   // Close up, only the upper fin matters, so the axis drops to the foot of the frame.
   const bottom = closeUp ? 2 * (height - MARGIN) - top : height - MARGIN / 2;
   const projection = project(span, reachOf(airframe), [MARGIN, top], [width - MARGIN, bottom]);
-  const shapes = outlineShapes(airframe, projection);
+  const shapes = [
+    ...outlineShapes(airframe, projection),
+    ...massShapes(masses, projection, highlightMm),
+    ...(cgMm === undefined ? [] : cgSymbol(projection.at(cgMm))),
+    ...(cpMm === undefined ? [] : cpSymbol(projection.at(cpMm))),
+  ];
   if (!focus) return { width, height, shapes };
 
   const [from, to] = endsOf(airframe, focus).map(([position, radius]) => projection.at(position, radius));

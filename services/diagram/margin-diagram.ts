@@ -1,19 +1,10 @@
 import type { Loadout } from '../loadout';
-import { centerOfPressure, widestDiameter } from '../stability';
+import type { PointMass } from '../records';
+import { widestDiameter } from '../stability';
 import type { Format } from '../units';
+import { cgSymbol, cpSymbol, massShapes, pointer } from './marks';
 import { outlineShapes, project, reachOf, spanOf, type Projection, type Span } from './outline';
-import {
-  box,
-  circle,
-  label,
-  labelWidth,
-  polyline,
-  quarters,
-  roundStep,
-  type Drawing,
-  type Point,
-  type Shape,
-} from './shapes';
+import { box, label, labelWidth, polyline, roundStep, type Drawing, type Label, type Shape } from './shapes';
 
 const MARGIN = 14;
 const LABEL_SIZE = 13;
@@ -59,23 +50,48 @@ function motorShapes({ placed }: Loadout, { at }: Projection): Shape[] {
   return [{ kind: 'path', d, fill: 'motor', stroke: 'line', width: 0.8, opacity: 0.8 }];
 }
 
-const cgSymbol = (centre: Point): Shape[] => [
-  { kind: 'path', d: circle(centre, 6.5), fill: 'paper', stroke: 'cg', width: 1.5 },
-  { kind: 'path', d: quarters(centre, 6.5), fill: 'cg' },
-];
+const BREEZE = 'in a breeze';
 
-// The ring is wider than the CG's circle, so that both show when they coincide.
-const cpSymbol = (centre: Point): Shape[] => [
-  { kind: 'path', d: circle(centre, 8), stroke: 'cp', width: 1.8 },
-  { kind: 'path', d: circle(centre, 3.2), fill: 'cp' },
-];
+/** A hollow pointer on the ruler. Its label shares the CP's row, pushed aside or left out where there is no room. */
+function breezeShapes(x: number, rulerY: number, cpLabel: Label, width: number): Shape[] {
+  const half = labelWidth(BREEZE, RULER_SIZE) / 2;
+  const apart = half + labelWidth(cpLabel.text, LABEL_SIZE) / 2;
+  const labelX =
+    x <= cpLabel.x
+      ? Math.min(Math.max(x, half), cpLabel.x - apart)
+      : Math.max(Math.min(x, width - half), cpLabel.x + apart);
+  const mark: Shape = { kind: 'path', d: pointer([x, rulerY], 11), fill: 'paper', stroke: 'cp', width: 1.4 };
+  if (labelX < half || labelX > width - half) return [mark];
+  const leader = polyline([
+    [x, rulerY + 22],
+    [labelX + Math.max(-half + 8, Math.min(half - 8, x - labelX)), cpLabel.y - 10],
+  ]);
+  return [
+    mark,
+    { kind: 'path', d: leader, stroke: 'cp', width: 0.8 },
+    label(BREEZE, [labelX, cpLabel.y], 'cp', RULER_SIZE, width),
+  ];
+}
 
 /** The side view to scale with the motor, the CG, the CP, and the margin over a caliber ruler. */
-export function marginDiagram(loadout: Loadout, format: Format, width: number, maxHeight: number): Drawing {
+export function marginDiagram(
+  loadout: Loadout,
+  format: Format,
+  width: number,
+  maxHeight: number,
+  masses: readonly PointMass[] = [],
+): Drawing {
   const { rocket, placed, stability } = loadout;
-  const { cpMm } = stability ?? centerOfPressure(rocket);
+  const { cpMm, breezeCpMm } = loadout.pressure;
   const motorEnds = placed ? [-0.5, 0.5].map((end) => placed.cgPositionMm + end * placed.motor.lengthMm) : [];
-  const shown = [...spanOf(rocket), ...motorEnds, cpMm, stability?.cgMm ?? cpMm];
+  const shown = [
+    ...spanOf(rocket),
+    ...motorEnds,
+    cpMm,
+    breezeCpMm,
+    stability?.cgMm ?? cpMm,
+    ...masses.map((mass) => mass.cgPositionMm),
+  ];
   const span: Span = [Math.min(...shown), Math.max(...shown)];
   const reach = Math.max(reachOf(rocket), (placed?.motor.diameterMm ?? 0) / 2);
 
@@ -85,7 +101,11 @@ export function marginDiagram(loadout: Loadout, format: Format, width: number, m
   const rulerY = height - ROOM_BELOW + 18;
   const cp = projection.at(cpMm);
 
-  const shapes: Shape[] = [...outlineShapes(rocket, projection), ...motorShapes(loadout, projection)];
+  const shapes: Shape[] = [
+    ...outlineShapes(rocket, projection),
+    ...motorShapes(loadout, projection),
+    ...massShapes(masses, projection),
+  ];
   const leader = (x: number, fromY: number, ink: 'cg' | 'cp'): Shape => ({
     kind: 'path',
     d: polyline([
@@ -111,16 +131,14 @@ export function marginDiagram(loadout: Loadout, format: Format, width: number, m
       label(`CG ${format.show('length', stability.cgMm)}`, [cg[0], 18], 'cg', LABEL_SIZE, width),
     );
   }
-  shapes.push(
-    leader(cp[0], cp[1] + 8, 'cp'),
-    ...cpSymbol(cp),
-    label(
-      `CP ${format.show('length', cpMm)}`,
-      [cp[0], stability ? height - 10 : rulerY + 16],
-      'cp',
-      LABEL_SIZE,
-      width,
-    ),
+  const cpLabel = label(
+    `CP ${format.show('length', cpMm)}`,
+    [cp[0], stability ? height - 10 : rulerY + 16],
+    'cp',
+    LABEL_SIZE,
+    width,
   );
+  shapes.push(leader(cp[0], cp[1] + 8, 'cp'), ...cpSymbol(cp), cpLabel);
+  if (stability) shapes.push(...breezeShapes(projection.at(breezeCpMm)[0], rulerY, cpLabel, width));
   return { width, height, shapes };
 }

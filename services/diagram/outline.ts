@@ -1,5 +1,5 @@
 import type { Airframe } from '../records';
-import { diameterAt, overallLength, widestDiameter } from '../stability';
+import { diameterAt, jointsOf, overallLength, stationsOf, widestDiameter } from '../stability';
 import { polygon, polyline, type Point, type Shape } from './shapes';
 
 /** Millimetres along and out from the rocket's axis, to pixels. */
@@ -10,8 +10,6 @@ export interface Projection {
 }
 
 export type Span = [fromMm: number, toMm: number];
-
-const NOSE_SEGMENTS = 24;
 
 export const finRootRadius = (airframe: Airframe): number =>
   diameterAt(airframe, airframe.finPosition + airframe.finRoot / 2) / 2;
@@ -45,12 +43,6 @@ export function project(
   };
 }
 
-function jointsOf({ noseLength, transition }: Airframe): number[] {
-  return transition
-    ? [noseLength, transition.position, transition.position + transition.length]
-    : [noseLength];
-}
-
 /** One fin, turned so that `facing` of its height shows: 1 is straight up, −1 straight down. */
 function finShape(airframe: Airframe, { at }: Projection, facing: number): Shape {
   const { finPosition: from, finRoot, finSweep, finTip } = airframe;
@@ -67,12 +59,7 @@ function finShape(airframe: Airframe, { at }: Projection, facing: number): Shape
 /** The rocket from the side, with one fin straight up. */
 export function outlineShapes(airframe: Airframe, projection: Projection): Shape[] {
   const joints = jointsOf(airframe);
-  // Squared, so that the points crowd where a blunt tip curves most.
-  const nose = Array.from(
-    { length: NOSE_SEGMENTS },
-    (_, i) => airframe.noseLength * (i / NOSE_SEGMENTS) ** 2,
-  );
-  const stations = [...nose, ...joints, overallLength(airframe)];
+  const stations = stationsOf(airframe);
   const skin = (x: number, side: number): Point => projection.at(x, (side * diameterAt(airframe, x)) / 2);
 
   const nearFins = Array.from({ length: Math.floor(airframe.finCount / 2) + 1 }, (_, fin) =>

@@ -5,6 +5,8 @@ export type Shape =
   | { kind: 'path'; d: string; fill?: Ink; stroke?: Ink; width?: number; dash?: string; opacity?: number }
   | { kind: 'label'; text: string; x: number; y: number; ink: Ink; size: number; anchor?: 'middle' | 'end' };
 
+export type Label = Extract<Shape, { kind: 'label' }>;
+
 export interface Drawing {
   width: number;
   height: number;
@@ -39,7 +41,7 @@ export const quarters = ([x, y]: Point, r: number): string =>
 export const labelWidth = (text: string, size: number): number => text.length * size * 0.62;
 
 /** A label centred on `x`, moved inwards if it would leave the frame. */
-export function label(text: string, [x, y]: Point, ink: Ink, size: number, frameWidth: number): Shape {
+export function label(text: string, [x, y]: Point, ink: Ink, size: number, frameWidth: number): Label {
   const half = labelWidth(text, size) / 2;
   return {
     kind: 'label',

@@ -7,6 +7,8 @@ import { CARD_FOOTNOTE, cardFileName, PEN_LINES, type FlightCard } from './card'
 
 const DIAGRAM_WIDTH = 650;
 const DIAGRAM_HEIGHT = 270;
+// Past this many findings and checklists, the small print gets smaller.
+const ROOMY_LINES = 7;
 const BANDS = { stable: '#2e9e5b', marginal: '#e0a100', unstable: '#d43a2f' };
 
 const INKS: Omit<Record<Ink, string>, 'band'> = {
@@ -42,29 +44,33 @@ h1.long { font-size: ${unit(13)} }
 .fact { display: flex; justify-content: space-between; gap: ${unit(8)}; border-top: 1px solid #bbb; padding: ${unit(1.5)} 0 }
 .fact span { flex: none }
 .fact b { text-align: right }
-ul { border: ${unit(1.5)} solid; margin-top: ${unit(8)}; padding: ${unit(4)} ${unit(8)} ${unit(4)} ${unit(18)}; font-size: ${unit(9.5)}; font-weight: 700 }
+ul { border: ${unit(1.5)} solid; margin-top: ${unit(8)}; padding: ${unit(4)} ${unit(8)} ${unit(4)} ${unit(18)}; font-size: ${unit(9.5)} }
+.alarm { color: #c00; font-weight: 700 }
+.crowded ul, .crowded .run, .crowded .fact { font-size: ${unit(7.5)}; line-height: 1.2 }
 .pen { display: grid; grid-template-columns: repeat(4, 1fr); column-gap: ${unit(14)} }
 .pen p { margin-top: ${unit(22)}; border-top: 1px solid; font-size: ${unit(8.5)} }
-.pen p:last-child { grid-column: span 2 }
+.pen p:nth-last-child(-n + 2) { grid-column: span 2 }
 footer { margin-top: ${unit(8)}; font-size: ${unit(8)}; color: #333 }`;
 
 const each = <T>(items: readonly T[], markupOf: (item: T) => string): string => items.map(markupOf).join('');
 
 export function flightCardHtml(card: FlightCard, format: Format): string {
-  const band = BANDS[card.loadout.stability?.state ?? 'stable'];
+  const { tone, findings } = card.verdict;
+  const band = tone ? BANDS[tone] : '#888';
+  const isCrowded = findings.length + card.checklists.length > ROOMY_LINES;
   const diagram = toSvg(marginDiagram(card.loadout, format, DIAGRAM_WIDTH, DIAGRAM_HEIGHT), {
     ...INKS,
     band,
   });
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${text(cardFileName(card.name))}</title><style>${STYLE}</style></head><body>
+<title>${text(cardFileName(card.name))}</title><style>${STYLE}</style></head><body class="${isCrowded ? 'crowded' : ''}">
 <header><div><p>Flight card · ${text(card.date)}</p><h1 class="${card.name.length > 30 ? 'long' : ''}">${text(card.name)}</h1></div>${card.unstable ? '<p class="stamp">UNSTABLE</p>' : ''}</header>
-<div class="row">${each(card.headlines, ({ label, value, detail }) => `<div><h2>${text(label)}</h2><p class="figure">${text(value)}</p><p>${text(detail)}</p></div>`)}</div>
+<div class="row">${each(card.headlines, ({ label, value, detail, alarm }) => `<div><h2>${text(label)}</h2><p class="figure">${text(value)}</p><p>${text(detail)}</p>${alarm ? `<p class="alarm">${text(alarm)}</p>` : ''}</div>`)}</div>
 ${diagram}
+${findings.length ? `<ul>${each(findings, ({ brief, detail }) => `<li><b>${text(brief)}.</b> ${text(detail)}</li>`)}</ul>` : ''}
 <div class="row">${each(card.sections, ({ title, facts }) => `<div><h2>${text(title)}</h2>${each(facts, ([label, value]) => `<p class="fact"><span>${text(label)}</span><b>${text(value)}</b></p>`)}</div>`)}</div>
-${card.warnings.length ? `<ul>${each(card.warnings, (warning) => `<li>${text(warning)}</li>`)}</ul>` : ''}
-<h2>Checklist</h2><p>${text(card.checklist)}</p>
+<h2>Checklists</h2>${each(card.checklists, (line) => `<p class="run">${text(line)}</p>`)}
 <div class="pen">${each(PEN_LINES, (line) => `<p>${text(line)}</p>`)}</div>
 <footer>${text(CARD_FOOTNOTE)}</footer>
 </body></html>`;

@@ -6,13 +6,13 @@ import {
   type FlightSample,
 } from './integrator';
 
+export { SEA_LEVEL, standardTemperatureC } from './atmosphere';
+export * from './drag';
+export * from './drag-analysis';
 export * from './integrator';
 export { burnDuration, curveImpulse } from './thrust';
 
 export type SimResult = (Ascent & { series: FlightSample[] }) | FailedFlight;
-
-export const MIN_RAIL_EXIT_MS = 15;
-export const MAX_MODELLED_MACH = 0.8;
 
 export function simulateFlight(input: FlightInput): SimResult {
   const series: FlightSample[] = [];

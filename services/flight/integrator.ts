@@ -1,21 +1,25 @@
-// Vertical flight in still air from sea level, at constant Cd, by explicit Euler steps.
-// docs/method.md gives the reason for each detail of a step.
+// Vertical flight in still air, by explicit Euler steps. docs/method.md gives the reason for each detail of a step.
 import { MAX_FLIGHT_S } from '../limits';
-import type { ThrustPoint } from '../records';
-import { airDensity, speedOfSound } from './atmosphere';
+import type { Site, ThrustPoint } from '../records';
+import { airAt } from './atmosphere';
+import type { Drag } from './drag';
+import { cdTableOf } from './drag-table';
 import { burnDuration, impulseMeter } from './thrust';
 
+/** m/s² */
 export const GRAVITY = 9.80665;
 const STEPS_PER_S = 100;
-const DT = 1 / STEPS_PER_S;
+const STEP_S = 1 / STEPS_PER_S;
 
 export interface FlightInput {
   curve: readonly ThrustPoint[];
   propMassG: number;
   liftoffMassG: number;
   diameterMm: number;
-  cd: number;
+  cd: number | Drag;
   railLengthM: number;
+  /** Left out, it is sea level on a standard day. */
+  site?: Site;
 }
 
 export interface FlightSample {
@@ -33,7 +37,10 @@ export interface Ascent {
   railExitMs: number;
   burnoutS: number;
   burnoutAltitudeM: number;
+  /** 0 if the rocket is already falling. */
   burnoutVelMs: number;
+  /** From burnout to apogee. Null if apogee comes first, so that the rocket falls under power. */
+  coastS: number | null;
 }
 
 export interface FailedFlight {
@@ -42,91 +49,99 @@ export interface FailedFlight {
 
 export type FlightSummary = Ascent | FailedFlight;
 
+/** How far the rocket has got. The motor may burn out in any of them. */
+type Phase = 'on-pad' | 'on-rail' | 'in-free-flight';
+
 /** Flies to apogee, adding a sample a step to `series` if there is one. */
 export function integrateFlight(input: FlightInput, series?: FlightSample[]): FlightSummary {
   const { curve, railLengthM } = input;
+  const air = airAt(input.site);
+  const { densityAt } = air;
+  const cdAt = cdTableOf(input.cd, air);
   const burnoutS = burnDuration(curve);
   const impulseBy = impulseMeter(curve);
   const liftoffKg = input.liftoffMassG / 1000;
   const propellantKg = input.propMassG / 1000;
-  const halfCdArea = 0.5 * input.cd * Math.PI * (input.diameterMm / 2000) ** 2;
+  const halfAreaM2 = 0.5 * Math.PI * (input.diameterMm / 2000) ** 2;
 
-  let altitude = 0;
-  let velocity = 0;
-  let delivered = 0;
+  let phase: Phase = 'on-pad';
+  let altitudeM = 0;
+  let velMs = 0;
+  let deliveredNs = 0;
   let perKg = 0;
-  let railExitMs = -1;
+  let railExitMs = 0;
   let apogeeM = 0;
   let timeToApogeeS = 0;
   let maxVelMs = 0;
-  let altitudeAtMaxVel = 0;
+  let altitudeAtMaxVelM = 0;
   let burnoutAltitudeM = 0;
   let burnoutVelMs = 0;
-  series?.push({ t: 0, altitudeM: 0, velMs: 0 });
+  series?.push({ t: 0, altitudeM, velMs });
 
   for (let step = 0; step < MAX_FLIGHT_S * STEPS_PER_S; step++) {
-    const start = step * DT;
-    const end = (step + 1) * DT;
-    const burning = start < burnoutS;
+    const startS = step * STEP_S;
+    const endS = (step + 1) * STEP_S;
+    const isPowered = startS < burnoutS;
 
-    let thrustGain = 0;
-    if (burning) {
-      const impulse = impulseBy(end);
-      perKg = 1 / (liftoffKg - (propellantKg * start) / burnoutS);
-      thrustGain = (impulse - delivered) * perKg;
-      delivered = impulse;
+    let thrustGainMs = 0;
+    if (isPowered) {
+      const impulseNs = impulseBy(endS);
+      perKg = 1 / (liftoffKg - (propellantKg * startS) / burnoutS);
+      thrustGainMs = (impulseNs - deliveredNs) * perKg;
+      deliveredNs = impulseNs;
     }
     // Drag can stop the rocket within a step, but not turn it round.
-    const speed = velocity < 0 ? -velocity : velocity;
-    const dragShare = halfCdArea * DT * perKg * speed * airDensity(altitude);
-    let gain = thrustGain - GRAVITY * DT - (dragShare < 1 ? dragShare * velocity : velocity);
-    let climb = (velocity + gain / 2) * DT;
+    const speedMs = velMs < 0 ? -velMs : velMs;
+    const dragShare = halfAreaM2 * STEP_S * perKg * speedMs * densityAt(altitudeM) * cdAt(speedMs, altitudeM);
+    let gainMs = thrustGainMs - GRAVITY * STEP_S - (dragShare < 1 ? dragShare * velMs : velMs);
+    let climbM = (velMs + gainMs / 2) * STEP_S;
 
-    const grounded = altitude + climb <= 0;
-    if (grounded) {
-      gain = -velocity;
-      climb = -altitude;
+    const isGrounded = altitudeM + climbM <= 0;
+    if (isGrounded) {
+      gainMs = -velMs;
+      climbM = -altitudeM;
     }
 
-    const nextVelocity = velocity + gain;
-    const turnsOver = velocity > 0 && nextVelocity <= 0;
-    const shareRising = turnsOver ? velocity / -gain : 1;
-    const top = altitude + (turnsOver ? (velocity * shareRising * DT) / 2 : climb);
-    if (top > apogeeM) {
-      apogeeM = top;
-      timeToApogeeS = start + shareRising * DT;
-      if (railExitMs < 0 && top >= railLengthM) {
-        railExitMs = Math.sqrt(Math.max(0, velocity ** 2 + ((2 * gain) / DT) * (railLengthM - altitude)));
+    const turnsOver = velMs > 0 && velMs + gainMs <= 0;
+    const shareRising = turnsOver ? velMs / -gainMs : 1;
+    const topM = altitudeM + (turnsOver ? (velMs * shareRising * STEP_S) / 2 : climbM);
+    if (topM > apogeeM) {
+      if (apogeeM < railLengthM) {
+        phase = topM < railLengthM ? 'on-rail' : 'in-free-flight';
+        railExitMs = Math.sqrt(Math.max(0, velMs ** 2 + ((2 * gainMs) / STEP_S) * (railLengthM - altitudeM)));
       }
+      apogeeM = topM;
+      timeToApogeeS = startS + shareRising * STEP_S;
     }
-    if (burning && end >= burnoutS) {
-      const shareBurning = (burnoutS - start) / DT;
-      burnoutAltitudeM = altitude + shareBurning * climb;
-      burnoutVelMs = velocity + shareBurning * gain;
+    if (isPowered && endS >= burnoutS) {
+      const shareBurning = (burnoutS - startS) / STEP_S;
+      burnoutAltitudeM = altitudeM + shareBurning * climbM;
+      burnoutVelMs = Math.max(0, velMs + shareBurning * gainMs);
       perKg = 1 / (liftoffKg - propellantKg);
     }
 
-    altitude += climb;
-    velocity = nextVelocity;
-    if (velocity > maxVelMs) {
-      maxVelMs = velocity;
-      altitudeAtMaxVel = altitude;
+    altitudeM += climbM;
+    velMs += gainMs;
+    if (velMs > maxVelMs) {
+      maxVelMs = velMs;
+      altitudeAtMaxVelM = altitudeM;
     }
-    series?.push({ t: end, altitudeM: altitude, velMs: velocity });
+    series?.push({ t: endS, altitudeM, velMs });
 
-    if (velocity <= 0 && (end >= burnoutS || (grounded && railExitMs >= 0))) {
-      if (railExitMs < 0) return { outcome: apogeeM > 0 ? 'stalls-on-rail' : 'no-liftoff' };
-      const machAtMaxVel = maxVelMs / speedOfSound(altitudeAtMaxVel);
+    if (velMs <= 0 && (endS >= burnoutS || (isGrounded && phase === 'in-free-flight'))) {
+      if (phase !== 'in-free-flight')
+        return { outcome: phase === 'on-rail' ? 'stalls-on-rail' : 'no-liftoff' };
       return {
         outcome: 'flies',
         apogeeM,
         maxVelMs,
-        machAtMaxVel,
+        machAtMaxVel: maxVelMs / air.soundMsAt(altitudeAtMaxVelM),
         timeToApogeeS,
         railExitMs,
         burnoutS,
         burnoutAltitudeM,
         burnoutVelMs,
+        coastS: timeToApogeeS < burnoutS ? null : timeToApogeeS - burnoutS,
       };
     }
   }

@@ -1,5 +1,5 @@
-import { bundledMotors } from './library';
-import { searchMotors } from './search';
+import { bundledMotors, leftOutMotors } from './library';
+import { delayIn, searchMotors, searchNames } from './search';
 import { conflictingImpulse, motorTitle } from './specs';
 
 const motors = bundledMotors();
@@ -20,6 +20,11 @@ test.each([
   ['estes C6 5', 'Estes C6'],
   ['h128', 'AeroTech H128W'],
   ['H128W-14A', 'AeroTech H128W'],
+  ['G80-7T', 'AeroTech G80T'],
+  ['H128 W', 'AeroTech H128W'],
+  ['aero tech h128', 'AeroTech H128W'],
+  ['g80 at', 'AeroTech G80T'],
+  ['estes 24 mm d12', 'Estes D12'],
   ['at g80', 'AeroTech G80T'],
   ['1/2A', 'Estes 1/2A3'],
   ['½A3-2T', 'Estes 1/2A3'],
@@ -38,6 +43,22 @@ test('a delay is not read as more digits of thrust', () => {
     'C6',
   ]);
   expect(find('g6-5')).toEqual([]);
+});
+
+test('a search can name a delay', () => {
+  expect(['C6-7', 'estes c6 – 5', 'G80-7T', 'H128W-14A', 'L1350-P', 'c6', '38 mm'].map(delayIn)).toEqual([
+    '7',
+    '5',
+    '7',
+    '14',
+    'P',
+    null,
+    null,
+  ]);
+});
+
+test.each(['1/2A6-2', 'H283ST'])('%s is known to be left out for want of a mass', (query) => {
+  expect([find(query), searchNames(leftOutMotors(), query)]).toMatchObject([[], [{ flaw: 'no-mass' }]]);
 });
 
 test('every motor is found by its own title', () => {

@@ -7,7 +7,17 @@ export interface PlacedMotor extends PointMass {
   misfit: Misfit | null;
 }
 
-export type Misfit = { cause: 'too-wide'; airframeMm: number } | { cause: 'too-long' | 'outside' };
+export type Misfit =
+  | { cause: 'too-wide'; airframeMm: number }
+  | { cause: 'too-long' | 'outside' }
+  | { cause: 'wider-than-mount' | 'longer-than-mount'; mountMm: number };
+
+/** A mount can be changed or mistyped; a motor that the airframe cannot hold is never chosen. */
+export const fitsAirframe = (misfit: Misfit | null | undefined): boolean => !misfit || 'mountMm' in misfit;
+
+/** Makers list the same 3-inch case as 75 mm or 76 mm. */
+export const isSameSize = (aMm: number, bMm: number): boolean =>
+  Math.abs(aMm - bMm) <= Math.max(0.5, aMm / 70);
 
 export const flushPosition = (airframe: Airframe, motor: Motor): number =>
   overallLength(airframe) - motor.lengthMm / 2;
@@ -24,23 +34,37 @@ export function misfitAt(airframe: Airframe, motor: Motor, positionMm: number): 
   return motor.diameterMm > diameterAt(airframe, frontMm) + TOLERANCE_MM ? { cause: 'too-long' } : null;
 }
 
-export function placeMotor(rocket: Rocket, motor: Motor): PlacedMotor {
-  const cgPositionMm = rocket.motorPosition ?? flushPosition(rocket, motor);
-  return { motor, massG: motor.totalMassG, cgPositionMm, misfit: misfitAt(rocket, motor, cgPositionMm) };
+function misfitInMount(
+  { mountDiameterMm, mountLengthMm }: Rocket,
+  { diameterMm, lengthMm }: Motor,
+): Misfit | null {
+  if (mountDiameterMm !== null && diameterMm > mountDiameterMm && !isSameSize(mountDiameterMm, diameterMm))
+    return { cause: 'wider-than-mount', mountMm: mountDiameterMm };
+  // Motor lengths are listed to the millimetre: a 2¾ in mount takes a "70 mm" motor.
+  return mountLengthMm !== null && lengthMm > mountLengthMm + 0.5
+    ? { cause: 'longer-than-mount', mountMm: mountLengthMm }
+    : null;
 }
 
-export type MotorChoice = Pick<Rocket, 'selectedMotorId' | 'motorPosition' | 'liftoffMassOverrideG'>;
+export function placeMotor(rocket: Rocket, motor: Motor): PlacedMotor {
+  const cgPositionMm = rocket.motorPosition ?? flushPosition(rocket, motor);
+  return {
+    motor,
+    massG: motor.totalMassG,
+    cgPositionMm,
+    misfit: misfitAt(rocket, motor, cgPositionMm) ?? misfitInMount(rocket, motor),
+  };
+}
 
-/** Another motor sits with its nozzle where the last one's was, and voids a weighed liftoff mass. */
-export function motorChoice(rocket: Rocket, previous: Motor | null, next: Motor | null): MotorChoice {
-  const { motorPosition, liftoffMassOverrideG } = rocket;
-  const weighsTheSame = next !== null && previous?.id === next.id && previous.totalMassG === next.totalMassG;
+/** Another motor sits with its nozzle where the last one's was, even if the mount stood empty in between. */
+export function motorChoice(
+  { motorPosition }: Rocket,
+  previous: Motor | null,
+  next: Motor | null,
+): Pick<Rocket, 'selectedMotorId' | 'motorPosition'> {
+  const shiftMm = ((previous?.lengthMm ?? 0) - (next?.lengthMm ?? 0)) / 2;
   return {
     selectedMotorId: next?.id ?? null,
-    motorPosition:
-      previous && next && motorPosition !== null
-        ? motorPosition + (previous.lengthMm - next.lengthMm) / 2
-        : null,
-    liftoffMassOverrideG: weighsTheSame ? liftoffMassOverrideG : null,
+    motorPosition: motorPosition === null ? null : motorPosition + shiftMm,
   };
 }

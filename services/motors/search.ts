@@ -1,4 +1,5 @@
 import type { ImpulseClass, Motor } from '../records';
+import { remembered } from '../remembered';
 import { fold } from '../text';
 
 export interface MotorFilter {
@@ -8,7 +9,29 @@ export interface MotorFilter {
   source?: Motor['source'] | null;
 }
 
+type Named = Pick<Motor, 'manufacturer' | 'designation' | 'commonName' | 'diameterMm'>;
+
 const MAKER_NICKNAMES: Partial<Record<string, string>> = { AeroTech: 'at', Cesaroni: 'cti', Quest: 'qjet' };
+
+// "765j330-16a" and "hp-h195nt" are also "j330-16a" and "h195nt".
+const BEFORE_THE_CLASS = /^(\d+(?=[a-o]\d)|hp-)/;
+
+/** Each closes a gap or evens out a dash, in this order. */
+const SPELLINGS: [RegExp, string][] = [
+  // "aero tech" is "aerotech", and "q-jet" is "qjet".
+  [/\b(aero|hyper|road|q)[ -](?=te|run|jet)/g, '$1'],
+  // "c 6" is "c6", but "c 18 mm" is a class and a diameter.
+  [/(^|\s)([a-o])[ -](?=\d+(?!\d* ?mm))/g, '$1$2'],
+  // "38 mm" is "38mm", and "1/2 a3" is "1/2a3".
+  [/(\d) (mm|a(?=\d|\b))/g, '$1$2'],
+  // "h128 w" is "h128w". In "g80 at" the letters are the maker, and in "l1350 p" the delay.
+  [/([a-o]\d+) (?!(?:at|p|pp|rv)\b)([a-z]{1,2})\b/g, '$1$2'],
+  // "c6 5" and "c6 – 5" are "c6-5".
+  [/(\d[a-z]*)(?: ?[\u2010-\u2014-] ?| )(\d\d?(?!mm)[a-z]{0,2}|p)\b/g, '$1-$2'],
+];
+
+// The code, propellant, delay and propellant again of "h128w-14a", "g80-7t" or "765j330-16a".
+const MOTOR_CODE = /^(?:\d+(?=[a-o]))?((?:\d\/\d)?[a-o][\d.]+)([a-z]*)(?:-(\d+|p)?(\w*))?$/;
 
 interface SearchTerms {
   /** The common name, the designation, and the designation from its class letter on. */
@@ -17,49 +40,56 @@ interface SearchTerms {
 }
 
 const compact = (text: string): string => text.replace(/[\s_-]/g, '');
-const termsByMotor = new WeakMap<Motor, SearchTerms>();
 
-function termsOf(motor: Motor): SearchTerms {
-  let terms = termsByMotor.get(motor);
-  if (!terms) {
-    const designation = fold(motor.designation);
-    const words = fold(
-      `${motor.manufacturer} ${MAKER_NICKNAMES[motor.manufacturer] ?? ''} ${motor.diameterMm}mm`,
-    );
-    terms = {
-      names: [fold(motor.commonName), designation, designation.replace(/^(\d+(?=[a-o]\d)|hp-)/, '')].map(
-        compact,
-      ),
-      words: `${words} ${designation}`.split(/[\s_]+/),
-    };
-    termsByMotor.set(motor, terms);
-  }
-  return terms;
-}
+const termsOf = remembered((motor: Named): SearchTerms => {
+  const designation = fold(motor.designation);
+  const words = fold(
+    `${motor.manufacturer} ${MAKER_NICKNAMES[motor.manufacturer] ?? ''} ${motor.diameterMm}mm`,
+  );
+  return {
+    names: [fold(motor.commonName), designation, designation.replace(BEFORE_THE_CLASS, '')].map(compact),
+    words: `${words} ${designation}`.split(/[\s_]+/),
+  };
+});
 
 interface QueryWord {
   whole: string;
-  /** The bare code, when the word is one with a delay or propellant after it: `c6` of `c6-5`. */
-  code: string | undefined;
+  /** The bare code, when the word is one with a delay or propellant after it: "c6" of "c6-5". */
+  code?: string;
+  /** The code with its propellant, wherever that stood: "g80t" of "g80-7t". */
+  withPropellant?: string;
+  delay?: string;
 }
 
 function wordsOf(query: string): QueryWord[] {
-  return fold(query)
-    .replace(/(^|\s)([a-o])[ -](?=\d+(?!\d* ?mm))/g, '$1$2')
-    .replace(/(\d) (mm|a(?=\d|\b))/g, '$1$2')
-    .replace(/(\d[a-z]*)(?: ?[\u2010-\u2014-] ?| )(\d\d?[a-z]?|p)\b/g, '$1-$2')
+  // No motor's name is longer, and a pasted page must not stall the search.
+  const spelled = SPELLINGS.reduce(
+    (text, [pattern, as]) => text.replace(pattern, as),
+    fold(query.slice(0, 200)),
+  );
+  return spelled
     .split(/\s+/)
     .filter(Boolean)
-    .map((word) => ({
-      // Without its dash, c6-5 would read as a C65.
-      whole: /\d-\d/.test(word) && !/^\d+-/.test(word) ? word : compact(word),
-      code: /^(?:\d+(?=[a-o]))?((?:\d\/\d)?[a-o][\d.]+)(?:[a-z]*-\w*|t)$/.exec(word)?.[1],
-    }));
+    .map((word) => {
+      const [, code, before, delay, after] = MOTOR_CODE.exec(word) ?? [];
+      // Without its dash, "c6-5" would read as a C65. In "38-640" the dash is only a dash.
+      const whole = /\d-\d/.test(word) && !/^\d+-/.test(word) ? word : compact(word);
+      if (!code || (!before && after === undefined)) return { whole };
+      return { whole, code, delay, withPropellant: before || after ? code + (before || after) : undefined };
+    });
 }
 
+/** The delay that a search names, as motors list it: "7" of "C6-7". */
+export const delayIn = (query: string): string | null =>
+  wordsOf(query)
+    .find(({ delay }) => delay)
+    ?.delay?.toUpperCase()
+    .replace(/^0(?=\d)/, '') ?? null;
+
 /** 3 for the very name, 2 for its code, 1 for a name that starts so, 0 for no match. */
-function score({ names, words }: SearchTerms, { whole, code }: QueryWord): number {
+function score({ names, words }: SearchTerms, { whole, code, withPropellant }: QueryWord): number {
   if (names.includes(compact(whole)) && (!code || names[0] === code)) return 3;
+  if (withPropellant && names.some((name) => name.startsWith(withPropellant))) return 3;
   if (names[0] === code) return 2;
   if (names.some((name) => name.startsWith(whole))) return 1;
   // A lone letter means a class, not every maker with that initial.
@@ -67,17 +97,26 @@ function score({ names, words }: SearchTerms, { whole, code }: QueryWord): numbe
 }
 
 /** Finds motors as fliers type them. Exact names come first; otherwise the order is kept. */
-export function searchMotors(motors: readonly Motor[], filter: MotorFilter): Motor[] {
-  const { query = '', impulseClass, diameterMm, source } = filter;
-  // No motor's name is longer, and a pasted page must not stall the search.
-  const words = wordsOf(query.slice(0, 200));
-  const byScore: Motor[][] = [[], [], [], []];
+export function searchNames<T extends Named>(motors: readonly T[], query: string): T[] {
+  const words = wordsOf(query);
+  const byScore: T[][] = [[], [], [], []];
   for (const motor of motors) {
-    if (impulseClass && motor.impulseClass !== impulseClass) continue;
-    if (diameterMm && motor.diameterMm !== diameterMm) continue;
-    if (source && motor.source !== source) continue;
     const scores = words.map((word) => score(termsOf(motor), word));
     if (!scores.includes(0)) byScore[Math.max(1, ...scores)].push(motor);
   }
   return byScore.reverse().flat();
 }
+
+export const searchMotors = (
+  motors: readonly Motor[],
+  { query = '', impulseClass, diameterMm, source }: MotorFilter,
+): Motor[] =>
+  searchNames(
+    motors.filter(
+      (motor) =>
+        (!impulseClass || motor.impulseClass === impulseClass) &&
+        (!diameterMm || motor.diameterMm === diameterMm) &&
+        (!source || motor.source === source),
+    ),
+    query,
+  );

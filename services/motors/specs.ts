@@ -17,7 +17,8 @@ export function conflictingImpulse(motor: Pick<Motor, 'curve' | 'totalImpulseNs'
   return Math.abs(impulse / motor.totalImpulseNs - 1) > IMPULSE_TOLERANCE + 1e-9 ? impulse : null;
 }
 
-export const motorTitle = (motor: Motor): string => `${motor.manufacturer} ${motor.designation}`.trim();
+export const motorTitle = (motor: Pick<Motor, 'manufacturer' | 'designation'>): string =>
+  `${motor.manufacturer} ${motor.designation}`.trim();
 
 export const diametersOf = (motors: readonly Motor[]): number[] =>
   [...new Set(motors.map((motor) => motor.diameterMm))].sort((a, b) => a - b);

@@ -1,4 +1,12 @@
-import type { Airframe, NoseType } from '../records';
+import type { Airframe, NoseType, Transition } from '../records';
+
+/** The shape alone, out of a record that has more. */
+export function airframeOf(shape: Airframe): Airframe {
+  const { noseType, noseLength, bodyDiameter, bodyLength, transition } = shape;
+  const { finCount, finRoot, finTip, finSpan, finSweep, finPosition } = shape;
+  // prettier-ignore
+  return { noseType, noseLength, bodyDiameter, bodyLength, finCount, finRoot, finTip, finSpan, finSweep, finPosition, transition };
+}
 
 export const overallLength = (airframe: Pick<Airframe, 'noseLength' | 'bodyLength'>): number =>
   airframe.noseLength + airframe.bodyLength;
@@ -35,4 +43,28 @@ export function diameterAt(airframe: Airframe, positionMm: number): number {
   if (!transition || positionMm <= transition.position) return baseDiameter;
   const share = Math.min(1, (positionMm - transition.position) / transition.length);
   return transition.foreD + share * (transition.aftD - transition.foreD);
+}
+
+const NOSE_SEGMENTS = 24;
+
+export const jointsOf = ({ noseLength, transition }: Airframe): number[] =>
+  transition ? [noseLength, transition.position, transition.position + transition.length] : [noseLength];
+
+/** Positions between which the outline is as good as straight. They crowd where a blunt tip curves most. */
+export const stationsOf = (airframe: Airframe): number[] => [
+  ...Array.from({ length: NOSE_SEGMENTS }, (_, at) => airframe.noseLength * (at / NOSE_SEGMENTS) ** 2),
+  ...jointsOf(airframe),
+  overallLength(airframe),
+];
+
+/** The airframe without fins, as truncated cones from tip to tail. */
+export function frustumsOf(airframe: Airframe): Transition[] {
+  const stations = stationsOf(airframe);
+  const diameters = stations.map((position) => diameterAt(airframe, position));
+  return stations.slice(0, -1).map((position, at) => ({
+    position,
+    length: stations[at + 1] - position,
+    foreD: diameters[at],
+    aftD: diameters[at + 1],
+  }));
 }

@@ -1,7 +1,7 @@
 // Barrowman's method: a slender rocket, well below the speed of sound, at a small angle of attack.
 // Every CNα is per radian and refers to the body diameter. docs/method.md gives the reasons for the corrections.
 import type { Airframe, NoseType, Transition } from '../records';
-import { diameterAt, noseBaseDiameter } from './airframe';
+import { diameterAt, frustumsOf, noseBaseDiameter } from './airframe';
 
 export interface PartPressure {
   name: 'Nose' | 'Transition' | 'Fins';
@@ -9,8 +9,12 @@ export interface PartPressure {
   cpMm: number;
 }
 
+type Lift = Omit<PartPressure, 'name'>;
+
 export interface CenterOfPressure {
   cpMm: number;
+  /** At 5° of attack, where the tube itself gives lift. */
+  breezeCpMm: number;
   parts: PartPressure[];
   /** The CP without corrections, for checking a hand calculation. */
   textbookCpMm: number;
@@ -31,6 +35,7 @@ const NOSE_CP_SHARE: Record<NoseType, number> = {
   elliptical: 0.333,
 };
 
+// Crowded fins shade each other. These are OpenRocket's factors for fin-fin interference, in its FinSetCalc.
 const FIN_EFFICIENCY: Partial<Record<number, number>> = { 5: 0.948, 6: 0.913, 7: 0.854, 8: 0.81 };
 
 const nosePressure = (airframe: Airframe, baseDiameter: number): PartPressure => ({
@@ -69,7 +74,20 @@ const partsOf = (airframe: Airframe, assumptions: Assumptions): PartPressure[] =
   finPressure(airframe, assumptions),
 ];
 
-const combinedCp = (parts: PartPressure[]): number =>
+const BREEZE_RAD = (5 * Math.PI) / 180;
+const GALEJS_K = 1.1;
+
+/** Galejs's body lift, which grows with the side view's area and acts at its centroid: a share from each stretch. */
+const bodyLift = (airframe: Airframe): Lift[] =>
+  frustumsOf(airframe).map(({ position, length, foreD, aftD }) => {
+    const areaRatio = (length * (foreD + aftD)) / 2 / ((Math.PI / 4) * airframe.bodyDiameter ** 2);
+    return {
+      cnAlpha: (GALEJS_K * areaRatio * Math.sin(BREEZE_RAD) ** 2) / BREEZE_RAD,
+      cpMm: position + (length * (foreD + 2 * aftD)) / (3 * (foreD + aftD) || 1),
+    };
+  });
+
+const combinedCp = (parts: Lift[]): number =>
   parts.reduce((sum, part) => sum + part.cnAlpha * part.cpMm, 0) /
   parts.reduce((sum, part) => sum + part.cnAlpha, 0);
 
@@ -93,6 +111,7 @@ export function centerOfPressure(airframe: Airframe): CenterOfPressure {
   const parts = partsOf(airframe, actual);
   return {
     cpMm: combinedCp(parts),
+    breezeCpMm: combinedCp([...parts, ...bodyLift(airframe)]),
     parts,
     textbookCpMm: combinedCp(partsOf(airframe, textbook)),
     corrections: reasons

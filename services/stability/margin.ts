@@ -1,6 +1,6 @@
 import type { Airframe, PointMass } from '../records';
 import { widestDiameter } from './airframe';
-import { centerOfPressure } from './barrowman';
+import { centerOfPressure, type CenterOfPressure } from './barrowman';
 
 export type StabilityState = 'stable' | 'marginal' | 'unstable';
 
@@ -33,10 +33,7 @@ export function combinedMass(masses: readonly PointMass[]): PointMass | null {
   return massG > 0 ? { massG, cgPositionMm: moment / massG } : null;
 }
 
-export function stabilityOf(airframe: Airframe, masses: readonly PointMass[]): StabilityResult | null {
-  const total = combinedMass(masses);
-  if (!total) return null;
-  const { cpMm } = centerOfPressure(airframe);
+export function marginOf(airframe: Airframe, { cpMm }: CenterOfPressure, total: PointMass): StabilityResult {
   const calibers = (cpMm - total.cgPositionMm) / widestDiameter(airframe);
   return {
     cpMm,
@@ -45,6 +42,11 @@ export function stabilityOf(airframe: Airframe, masses: readonly PointMass[]): S
     state: stateOf(calibers),
     overstable: isOverstable(calibers),
   };
+}
+
+export function stabilityOf(airframe: Airframe, masses: readonly PointMass[]): StabilityResult | null {
+  const total = combinedMass(masses);
+  return total && marginOf(airframe, centerOfPressure(airframe), total);
 }
 
 /** To two decimals, but never across a threshold: an amber 0.996 must not read 1.00. */

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { airframes, masses, SEEDED } from '../fixtures/arbitraries';
+import breezes from '../fixtures/breeze.json';
 import references from '../fixtures/center-of-pressure.json';
 import { anAirframe } from '../fixtures/samples';
-import { centerOfPressure, diameterAt, roundMargin, stabilityOf } from '.';
+import { centerOfPressure, diameterAt, roundMargin, stabilityOf, widestDiameter } from '.';
 
 const partOf = (airframe, name) => centerOfPressure(airframe).parts.find((part) => part.name === name)!;
 const withTransition = (foreD, aftD, position = 250) =>
@@ -18,6 +19,33 @@ test.each(references)(
     expect(result.corrections.length > 0).toBe(Math.abs(result.cpMm - textbookCpMm) > 0.001);
   },
 );
+
+test.each(breezes)(
+  '$name: within 0.03 caliber of OpenRocket in a breeze',
+  ({ airframe, openRocketCpAt5DegMm }) => {
+    expect(
+      Math.abs(centerOfPressure(airframe).breezeCpMm - openRocketCpAt5DegMm) / airframe.bodyDiameter,
+    ).toBeLessThan(0.03);
+  },
+);
+
+test('the breeze CP of any design agrees with a side view summed in thin strips', () => {
+  fc.assert(
+    fc.property(airframes(20, 800), (airframe) => {
+      const stripMm = (airframe.noseLength + airframe.bodyLength) / 2000;
+      const perMm2 = (1.1 * 0.087045) / ((Math.PI / 4) * airframe.bodyDiameter ** 2);
+      const strips = Array.from({ length: 2000 }, (_, at) => (at + 0.5) * stripMm).map((cpMm) => ({
+        cpMm,
+        cnAlpha: perMm2 * stripMm * diameterAt(airframe, cpMm),
+      }));
+      const { parts, breezeCpMm } = centerOfPressure(airframe);
+      const sum = (of) => [...parts, ...strips].reduce((total, each) => total + of(each), 0);
+      const expectedMm = sum((each) => each.cnAlpha * each.cpMm) / sum((each) => each.cnAlpha);
+      expect(Math.abs(breezeCpMm - expectedMm) / widestDiameter(airframe)).toBeLessThan(0.03);
+    }),
+    { ...SEEDED, numRuns: 100 },
+  );
+});
 
 test('the specification’s check rocket', () => {
   expect(centerOfPressure(anAirframe()).cpMm).toBeCloseTo(467.75, 2);

@@ -1,6 +1,7 @@
 import { toDate } from '../dates';
 import type { Instant, UnitSystem, WallTime } from '../records';
-import { decimalMarkOf, parseNumber, type ParsedNumber } from './parse-number';
+import { decimalMarkOf, type ParsedNumber } from './parse-number';
+import { parseQuantity } from './parse-quantity';
 import { QUANTITIES, type Quantity, type Unit } from './quantities';
 
 const DATE_STYLES = {
@@ -13,6 +14,7 @@ const DATE_STYLES = {
 /** Writes and reads values in one unit system and locale. Callers deal in stored units only. */
 export interface Format {
   unit(quantity: Quantity): Unit;
+  decimalMark: string;
   /** With exactly this many decimals. */
   fixed(value: number, digits: number): string;
   /** With its unit, and no trailing zeros. */
@@ -24,43 +26,68 @@ export interface Format {
   when(style: keyof typeof DATE_STYLES, time: WallTime | Instant): string;
 }
 
-const UNIT_SUFFIX = /^(.*[^\sa-z])\s*([a-z][a-z·-]*|["”″])\.?$/i;
+/** A phone's region can set these apart from its language. */
+export interface Separators {
+  decimalSeparator: string | null;
+  digitGroupingSeparator: string | null;
+}
 
-export function createFormat(units: UnitSystem, locale: string): Format {
+/** Enough decimals for two figures, so that a light part never reads as 0 g. */
+const digitsForLight = (value: number): number => Math.min(6, 1 - Math.floor(Math.log10(Math.abs(value))));
+
+export function createFormat(units: UnitSystem, locale: string, region?: Separators): Format {
+  const regionMark = region?.decimalSeparator;
+  const decimalMark = regionMark === ',' || regionMark === '.' ? regionMark : decimalMarkOf(locale);
+  const isOverridden = decimalMark !== decimalMarkOf(locale);
+  const numberLocale = isOverridden ? (decimalMark === ',' ? 'de-DE' : 'en-US') : locale;
+  const usualGroupMark = decimalMark === ',' ? '.' : ',';
+  const groupMark = (isOverridden && region?.digitGroupingSeparator) || usualGroupMark;
+
   // Building an Intl formatter costs far more than using one.
   const numberFormats: Record<string, Intl.NumberFormat> = {};
   const dateFormats: Record<string, Intl.DateTimeFormat> = {};
 
   const number = (value: number, least: number, most: number): string => {
-    const formatter = (numberFormats[`${least}-${most}`] ??= new Intl.NumberFormat(locale, {
+    const formatter = (numberFormats[`${least}-${most}`] ??= new Intl.NumberFormat(numberLocale, {
       minimumFractionDigits: least,
       maximumFractionDigits: most,
     }));
     // Adding zero turns −0 into 0.
-    return formatter.format(Number(value.toFixed(most)) + 0).replace('-', '−');
+    return formatter
+      .format(Number(value.toFixed(most)) + 0)
+      .replace('-', '−')
+      .replaceAll(usualGroupMark, groupMark);
   };
   const unit: Format['unit'] = (quantity) => QUANTITIES[quantity][units];
+  const inUnit = (quantity: Quantity, value: number): number =>
+    (value - (unit(quantity).zero ?? 0)) / unit(quantity).size;
   const show: Format['show'] = (quantity, value, digits) => {
-    const { symbol, size, digits: usualDigits } = unit(quantity);
-    return `${number(value / size, 0, digits ?? usualDigits)} ${symbol}`.trim();
+    const { symbol, digits: usualDigits } = unit(quantity);
+    const shown = inUnit(quantity, value);
+    const most = digits ?? (quantity === 'mass' ? Math.max(usualDigits, digitsForLight(shown)) : usualDigits);
+    return `${number(shown, 0, most)} ${symbol}`.trim();
   };
 
   return {
     unit,
+    decimalMark,
     show,
     fixed: (value, digits) => number(value, digits, digits),
     change: (quantity, value) => (value > 0 ? '+' : '') + show(quantity, value),
     toField: (quantity, value) =>
-      String(Number((value / unit(quantity).size).toFixed(4))).replace('.', decimalMarkOf(locale)),
-    fromField(quantity, text) {
-      const suffixed = text.length <= 60 ? UNIT_SUFFIX.exec(text.trim()) : null;
-      const typedSize = Object.entries<number>(QUANTITIES[quantity].typed).find(
-        ([symbol]) => symbol === suffixed?.[2].toLowerCase(),
-      )?.[1];
-      const parsed = parseNumber(suffixed && typedSize ? suffixed[1] : text, locale);
-      return parsed.ok ? { ok: true, value: parsed.value * (typedSize ?? unit(quantity).size) } : parsed;
+      String(Number(inUnit(quantity, value).toFixed(unit(quantity).fieldDigits ?? 4))).replace(
+        '.',
+        decimalMark,
+      ),
+    fromField: (quantity, text) =>
+      parseQuantity(text, QUANTITIES[quantity].typed, unit(quantity), numberLocale),
+    when(style, time) {
+      // A wall time is shown as if it were UTC: Hermes and the system disagree on the offsets of past years.
+      const isWall = !time.endsWith('Z');
+      const options = { ...DATE_STYLES[style], timeZone: isWall ? 'UTC' : undefined };
+      return (dateFormats[style + isWall] ??= new Intl.DateTimeFormat(locale, options)).format(
+        toDate(isWall ? `${time}Z` : time),
+      );
     },
-    when: (style, time) =>
-      (dateFormats[style] ??= new Intl.DateTimeFormat(locale, DATE_STYLES[style])).format(toDate(time)),
   };
 }

@@ -1,3 +1,3 @@
-export { createFormat, type Format } from './format';
+export { createFormat, type Format, type Separators } from './format';
 export { parseNumber, type ParsedNumber } from './parse-number';
 export type { Quantity } from './quantities';

@@ -87,13 +87,51 @@ test.each([
   ['rail', '6', 1828.8],
   ['mass', '1 lb', 453.59237],
   ['mass', '12 g', 12],
+  ['mass', '3/4', 21.26214234375],
+  ['mass', '1 lb 4 oz', 566.9904625],
+  ['mass', '1lb. 4½oz', 581.1652240625],
+  ['length', '1 ft 4 in', 406.4],
+  ['length', "3'", 914.4],
+  ['length', '5’-6 1/2”', 1689.1],
+  ['length', '1’200 mm', 1200],
+  ['altitude', '5,000', 1524],
+  ['altitude', '-20 m', -20],
+  ['temperature', '95', 35],
+  ['temperature', '−40°', -40],
+  ['temperature', '35 °C', 35],
   ['motorDiameter', '18', 18],
 ])('the %s %j is stored as %d', (quantity, text, value) => {
   expect(imperial.fromField(quantity, text)).toEqual({ ok: true, value: expect.closeTo(value, 9) });
 });
 
 test('a unit of another kind is refused', () => {
-  expect(imperial.fromField('mass', '12 mm').ok).toBe(false);
+  const typed = [
+    ['mass', '12 mm'],
+    ['mass', '1 lb 4 in'],
+    ['length', '1 lb 4 oz'],
+    ['length', "5'6"],
+    ['length', '3 constructor'],
+  ];
+  expect(typed.filter(([quantity, text]) => imperial.fromField(quantity, text).ok)).toEqual([]);
+});
+
+test('a light part never reads as 0', () => {
+  const metric = createFormat('metric', 'en-US');
+  expect([
+    metric.show('mass', 0.04),
+    imperial.show('mass', 0.04),
+    metric.show('mass', 12.34),
+    metric.change('mass', 0),
+  ]).toEqual(['0.04 g', '0.0014 oz', '12.3 g', '0 g']);
+});
+
+test('a phone’s region decides the separators, whatever its language', () => {
+  const format = createFormat('metric', 'en-US', { decimalSeparator: ',', digitGroupingSeparator: ' ' });
+  expect([
+    format.fromField('length', '1,250'),
+    format.show('length', 1250.5),
+    format.toField('length', 1.25),
+  ]).toEqual([{ ok: true, value: 1.25 }, '1 250,5 mm', '1,25']);
 });
 
 test('imperial results are in, oz, ft and ft/s; motors stay in mm and N', () => {

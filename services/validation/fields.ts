@@ -1,4 +1,12 @@
-import { number, string, ValidationError, type NumberSchema, type StringSchema, type TestConfig } from 'yup';
+import {
+  number,
+  string,
+  ValidationError,
+  type NumberSchema,
+  type ObjectSchema,
+  type StringSchema,
+  type TestConfig,
+} from 'yup';
 import { MAX_LENGTH_MM, MAX_MASS_G, MAX_NAME_CHARS, TOLERANCE_MM } from '../limits';
 import type { Format, Quantity } from '../units';
 
@@ -10,7 +18,11 @@ export type Typed = number | string;
 
 /** A form's values, for a record whose numbers are typed. */
 export type FormOf<T> = {
-  [K in keyof T]: number extends T[K] ? Typed : T[K] extends object ? FormOf<T[K]> : T[K];
+  [K in keyof T]: number extends T[K]
+    ? Typed
+    : NonNullable<T[K]> extends object
+      ? FormOf<NonNullable<T[K]>>
+      : T[K];
 };
 
 export interface Range {
@@ -50,7 +62,8 @@ export function optionalMeasure(
       const refuse = (message: string): ReturnType<typeof createError> => createError({ message });
       if (value === null) return true;
       if (value > max + TOLERANCE_MM) return refuse(`At most ${format.show(quantity, max)}.`);
-      if (min !== undefined) return value >= min || refuse(`At least ${format.show(quantity, min, 3)}.`);
+      if (min !== undefined)
+        return value >= min - (min && TOLERANCE_MM) || refuse(`At least ${format.show(quantity, min, 3)}.`);
       if (value <= 0) return refuse('Must be more than 0.');
       return value >= SMALLEST || refuse(`At least ${format.show(quantity, SMALLEST, 6)}.`);
     });
@@ -81,13 +94,38 @@ export const name = (): StringSchema<string> => text(MAX_NAME_CHARS).required('E
 /** A broken rule between fields, and the field that shows it. */
 export type Conflict = [path: string, message: string];
 
+const CONFLICT = 'fits-together';
+
 export const noConflicts = <Values>(conflictsIn: (values: Values) => Conflict[]): TestConfig => ({
-  name: 'fits-together',
+  name: CONFLICT,
   test(values, { createError }) {
     const errors = conflictsIn(values as Values).map(([path, message]) => createError({ path, message }));
     return errors.length === 0 || new ValidationError(errors);
   },
 });
+
+/** The fields that show a broken rule between fields. */
+export function conflictPaths<Values extends object>(schema: ObjectSchema<Values>, typed: unknown): string[] {
+  try {
+    schema.validateSync(typed, { abortEarly: false, recursive: false });
+    return [];
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return error.inner.flatMap(({ type, path }) => (type === CONFLICT && path ? path : []));
+  }
+}
+
+export function validOrNull<Values extends object>(
+  schema: ObjectSchema<Values>,
+  typed: unknown,
+): Values | null {
+  try {
+    return schema.validateSync(typed) as Values;
+  } catch (error) {
+    if (ValidationError.isError(error)) return null;
+    throw error;
+  }
+}
 
 /** For a field that stands alone, outside a form. */
 export function checkNumber<Value extends number | null>(

@@ -1,10 +1,12 @@
-import { array, object, string, type AnyObjectSchema, type NumberSchema } from 'yup';
+import { array, object, string, type NumberSchema, type ObjectSchema, type StringSchema } from 'yup';
+import { hasNoEjectionCharge } from '../advice/delay';
 import { burnDuration, curveImpulse } from '../flight';
 import { MAX_CURVE_POINTS, MAX_FLIGHT_S, MAX_LENGTH_MM, MAX_NAME_CHARS } from '../limits';
 import { classTopNs, impulseClassOf } from '../motors/specs';
 import { IMPULSE_CLASSES, type Motor, type ThrustPoint } from '../records';
-import { truncate } from '../text';
+import { copyName } from '../text';
 import type { Format } from '../units';
+import { parseDelays } from './delays';
 import {
   length,
   mass,
@@ -20,6 +22,7 @@ import {
 
 const MAX_THRUST_N = 100_000;
 const MIN_CURVE_POINTS = 3;
+const LISTED = ', ';
 
 export interface MotorValues extends Pick<
   Motor,
@@ -43,9 +46,7 @@ export const blankPoint = (): { t: Typed; n: Typed } => ({ t: '', n: '' });
 export const motorForm = (motor?: Motor): MotorForm => ({
   manufacturer: motor?.manufacturer ?? '',
   designation:
-    motor?.source === 'bundled'
-      ? truncate(`${motor.designation} copy`, MAX_NAME_CHARS)
-      : (motor?.designation ?? ''),
+    motor?.source === 'bundled' ? copyName(motor.designation, MAX_NAME_CHARS) : (motor?.designation ?? ''),
   // A few certified motors carry the letter of a neighbouring class.
   impulseClass: (motor && impulseClassOf(motor.totalImpulseNs)) ?? 'A',
   diameterMm: motor?.diameterMm ?? '',
@@ -53,27 +54,36 @@ export const motorForm = (motor?: Motor): MotorForm => ({
   totalImpulseNs: motor?.totalImpulseNs ?? '',
   propMassG: motor?.propMassG ?? '',
   totalMassG: motor?.totalMassG ?? '',
-  delays: motor?.delays.join(', ') ?? '',
+  // A copy's name no longer ends in the -P that said so.
+  delays: motor && hasNoEjectionCharge(motor) ? 'P' : (motor?.delays.join(LISTED) ?? ''),
   curve: motor?.curve ?? [{ t: 0, n: 0 }, blankPoint(), blankPoint()],
 });
 
-const splitDelays = (delays: string): string[] =>
-  delays
-    .toUpperCase()
-    .split(/[\s,;/-]+/)
-    .filter(Boolean);
-
-export function customMotorOf(id: string, values: MotorValues): Motor {
-  const burnTimeS = burnDuration(values.curve);
+/** While the curve is the original's, so are the certified figures that a form cannot set. */
+export function customMotorOf(id: string, values: MotorValues, original?: Motor): Motor {
+  const { curve } = values;
+  const isSameCurve =
+    original?.curve.length === curve.length &&
+    original.curve.every(({ t, n }, at) => t === curve[at].t && n === curve[at].n);
+  const { burnTimeS, avgThrustN, availability, isHybrid } = isSameCurve
+    ? original
+    : {
+        burnTimeS: burnDuration(curve),
+        avgThrustN: curveImpulse(curve) / burnDuration(curve),
+        availability: 'regular' as const,
+        isHybrid: false,
+      };
+  const delays = values.delays.split(LISTED).filter(Boolean);
   return {
     ...values,
     id,
     source: 'custom',
     commonName: values.designation,
-    delays: splitDelays(values.delays),
-    availability: 'regular',
+    delays,
+    availability,
+    isHybrid,
     burnTimeS,
-    avgThrustN: curveImpulse(values.curve) / burnTimeS,
+    avgThrustN,
   };
 }
 
@@ -110,13 +120,25 @@ function conflictsIn(motor: MotorValues, format: Format): Conflict[] {
 const impulse = (format: Format): NumberSchema<number> =>
   measure(format, 'impulse', { max: classTopNs('O') });
 
-const point = (format: Format): AnyObjectSchema =>
+const point = (format: Format): ObjectSchema<ThrustPoint> =>
   object({
     t: measure(format, 'time', { min: 0, max: MAX_FLIGHT_S }),
     n: measure(format, 'thrust', { min: 0, max: MAX_THRUST_N }),
   });
 
-export const motorSchema = (format: Format): AnyObjectSchema =>
+/** However they were typed, they come out as one list. */
+const delays = ({ decimalMark }: Format): StringSchema<string> =>
+  text(2 * MAX_NAME_CHARS)
+    .transform((typed: string) => {
+      const parsed = parseDelays(typed, decimalMark);
+      return parsed.ok ? parsed.delays.join(LISTED) : typed;
+    })
+    .test('delays', (typed, { createError }) => {
+      const parsed = parseDelays(typed, decimalMark);
+      return parsed.ok || createError({ message: parsed.reason });
+    });
+
+export const motorSchema = (format: Format): ObjectSchema<MotorValues> =>
   object({
     manufacturer: text(MAX_NAME_CHARS),
     designation: name(),
@@ -126,11 +148,7 @@ export const motorSchema = (format: Format): AnyObjectSchema =>
     totalImpulseNs: impulse(format),
     propMassG: mass(format),
     totalMassG: mass(format),
-    delays: text(2 * MAX_NAME_CHARS).test(
-      'delays',
-      'List seconds, or P for plugged, as in 3, 5, 7.',
-      (delays) => splitDelays(delays).every((delay) => /^(\d{1,2}(\.\d)?|[PSML])$/.test(delay)),
-    ),
+    delays: delays(format),
     curve: array(point(format)).required(),
   }).test(noConflicts((values: MotorValues) => conflictsIn(values, format)));
 

@@ -1,21 +1,28 @@
-import { boolean, mixed, number, object, string, type AnyObjectSchema, type NumberSchema } from 'yup';
-import { misfitText } from '../advice/wording';
-import { MAX_LENGTH_MM, MAX_MASS_G, MAX_POSITION_MM, TOLERANCE_MM } from '../limits';
-import { misfitAt } from '../motors/placement';
-import { NOSE_TYPES, type Airframe, type Motor, type Rocket, type Transition } from '../records';
+import { boolean, number, object, string, type ObjectSchema } from 'yup';
+import { MAX_LENGTH_MM, MAX_POSITION_MM, TOLERANCE_MM } from '../limits';
+import { movedFinPosition, movedTransitionPosition } from '../masses/reshape';
+import type { Design } from '../new-rocket';
+import { NOSE_TYPES, type Airframe, type Transition } from '../records';
 import { overallLength } from '../stability';
 import type { Format } from '../units';
-import { length, measure, name, noConflicts, optionalMeasure, type Conflict, type FormOf } from './fields';
+import {
+  length,
+  measure,
+  name,
+  noConflicts,
+  optionalMeasure,
+  readTyped,
+  type Conflict,
+  type FormOf,
+} from './fields';
 
 export const FIN_COUNTS = [3, 4, 5, 6, 7, 8];
-
-export type Design = Airframe & Pick<Rocket, 'name'>;
 
 export interface DesignValues extends Omit<Design, 'finPosition' | 'transition'> {
   /** Null is flush with the tail. */
   finPosition: number | null;
   hasTransition: boolean;
-  transition: Transition;
+  transition: Transition | null;
 }
 
 export type DesignForm = FormOf<DesignValues>;
@@ -43,6 +50,37 @@ export const designForm = (design?: Design): DesignForm => ({
   finSweep: design?.finSweep ?? '',
   finPosition: !design || isFlush(design) ? '' : design.finPosition,
 });
+
+/** Carries along the stored positions that have not been retyped, as the typed lengths move them. */
+export function withPositionsMoved(
+  form: DesignForm,
+  stored: Airframe | undefined,
+  format: Format,
+): DesignForm {
+  if (!stored) return form;
+  const read = (value: number | string, otherwise: number): number =>
+    readTyped(format, 'length', value) || otherwise;
+  const lengths = {
+    noseLength: read(form.noseLength, stored.noseLength),
+    bodyLength: read(form.bodyLength, stored.bodyLength),
+  };
+  const { finPosition, transition } = form;
+  return {
+    ...form,
+    finPosition: typeof finPosition === 'number' ? movedFinPosition(stored, lengths) : finPosition,
+    transition:
+      stored.transition && typeof transition.position === 'number'
+        ? {
+            ...transition,
+            position: movedTransitionPosition(
+              stored,
+              lengths,
+              read(transition.length, stored.transition.length),
+            ),
+          }
+        : transition,
+  };
+}
 
 /** `stored` keeps a flush position to the last bit, so that an untouched form changes nothing. */
 export function designOf(
@@ -80,7 +118,7 @@ function conflictsIn(values: DesignValues, format: Format): Conflict[] {
   else if (exceeds(finPosition + root, tail)) {
     conflicts.push(['finPosition', `The fin root would pass the tail. At most ${at(tail - root)}.`]);
   }
-  if (!values.hasTransition) return conflicts;
+  if (!values.hasTransition || !values.transition) return conflicts;
 
   const { foreD, aftD, length: transitionLength, position } = values.transition;
   const body = known(values.bodyDiameter);
@@ -94,7 +132,7 @@ function conflictsIn(values: DesignValues, format: Format): Conflict[] {
   return conflicts;
 }
 
-export const designSchema = (format: Format): AnyObjectSchema =>
+export const designSchema = (format: Format, stored?: Airframe): ObjectSchema<DesignValues> =>
   object({
     name: name(),
     noseType: string().required().oneOf(NOSE_TYPES),
@@ -102,43 +140,21 @@ export const designSchema = (format: Format): AnyObjectSchema =>
     bodyDiameter: length(format),
     bodyLength: length(format),
     hasTransition: boolean().required(),
-    transition: mixed().when('hasTransition', ([hasTransition], unchecked) =>
-      hasTransition
-        ? object({
-            foreD: length(format),
-            aftD: length(format),
-            length: length(format),
-            position: measure(format, 'length', { max: MAX_POSITION_MM }),
-          })
-        : unchecked,
-    ),
+    transition: object({
+      foreD: length(format),
+      aftD: length(format),
+      length: length(format),
+      position: measure(format, 'length', { max: MAX_POSITION_MM }),
+    }).nullable(),
     finCount: number().required().oneOf(FIN_COUNTS),
     finRoot: length(format),
     finTip: length(format, 0),
     finSpan: length(format),
     finSweep: length(format, -MAX_LENGTH_MM),
     finPosition: optionalMeasure(format, 'length', { max: MAX_POSITION_MM }),
-  }).test(noConflicts((values: DesignValues) => conflictsIn(values, format)));
-
-export const cdSchema = (format: Format): NumberSchema<number> => measure(format, 'plain', { max: 5 });
-
-export const railLengthSchema = (format: Format): NumberSchema<number> =>
-  measure(format, 'rail', { max: MAX_LENGTH_MM });
-
-/** Only the motor's mass is allowed on top of the usual limit, since the largest motors weigh 30 kg. */
-export const liftoffMassSchema = (format: Format, motor: Motor): NumberSchema<number | null> =>
-  optionalMeasure(format, 'mass', { max: MAX_MASS_G + motor.totalMassG }).test(
-    'heavier-than-motor',
-    `Must be more than the motor’s own ${format.show('mass', motor.totalMassG)}.`,
-    (massG) => massG === null || massG > motor.totalMassG,
-  );
-
-export const motorPositionSchema = (
-  format: Format,
-  airframe: Airframe,
-  motor: Motor,
-): NumberSchema<number | null> =>
-  optionalMeasure(format, 'length', { max: MAX_POSITION_MM }).test('fits', (position, { createError }) => {
-    const misfit = position === null ? null : misfitAt(airframe, motor, position);
-    return !misfit || createError({ message: misfitText(motor, misfit, format) });
-  });
+  })
+    .transform((typed: DesignForm) => ({
+      ...withPositionsMoved(typed, stored, format),
+      ...(!typed.hasTransition && { transition: null }),
+    }))
+    .test(noConflicts((values: DesignValues) => conflictsIn(values, format)));

@@ -1,22 +1,23 @@
 // The forms that need no rules between their fields.
-import { boolean, object, string, type AnyObjectSchema, type NumberSchema, type StringSchema } from 'yup';
-import { MAX_NOTE_CHARS, MAX_POSITION_MM, MAX_QUANTITY, MAX_STEP_CHARS } from '../limits';
-import { PART_CATEGORIES, STAGES, STEP_GROUPS } from '../records';
+import { boolean, object, string, type NumberSchema, type ObjectSchema } from 'yup';
+import { MAX_NOTE_CHARS, MAX_QUANTITY, MAX_STEP_CHARS } from '../limits';
+import {
+  PART_CATEGORIES,
+  STAGES,
+  STEP_GROUPS,
+  type ChecklistStep,
+  type LogEntry,
+  type Part,
+} from '../records';
 import type { Format } from '../units';
-import { mass, measure, name, text } from './fields';
-
-export const componentSchema = (format: Format): AnyObjectSchema =>
-  object({
-    name: name(),
-    massG: mass(format),
-    cgPositionMm: measure(format, 'length', { min: 0, max: MAX_POSITION_MM }),
-    partId: string().defined().nullable(),
-  });
+import { measure, name, text } from './fields';
 
 const count = (format: Format): NumberSchema<number> =>
   measure(format, 'plain', { min: 0, max: MAX_QUANTITY }).integer('Use a whole number.');
 
-export const partSchema = (format: Format): AnyObjectSchema =>
+export type PartValues = Omit<Part, 'id'>;
+
+export const partSchema = (format: Format): ObjectSchema<PartValues> =>
   object({
     name: name(),
     category: string().required().oneOf(PART_CATEGORIES),
@@ -25,17 +26,20 @@ export const partSchema = (format: Format): AnyObjectSchema =>
     notes: text(MAX_NOTE_CHARS),
   });
 
-const entrySchema = (words: StringSchema<string>): AnyObjectSchema =>
-  object({ text: words, stage: string().defined().nullable().oneOf(STAGES), at: string().required() });
+export type EntryValues = Pick<LogEntry, 'stage' | 'at'> & { text: string };
 
-export const ENTRY_SCHEMAS = {
-  note: (): AnyObjectSchema => entrySchema(text(MAX_NOTE_CHARS).required('Write something first.')),
-  photo: (): AnyObjectSchema => entrySchema(text(MAX_NOTE_CHARS)),
-};
+export const entrySchema = (kind: LogEntry['kind']): ObjectSchema<EntryValues> =>
+  object({
+    text: kind === 'note' ? text(MAX_NOTE_CHARS).required('Write something first.') : text(MAX_NOTE_CHARS),
+    stage: string().oneOf(STAGES).defined().nullable(),
+    at: string().required(),
+  });
 
-export const templateSchema = (): AnyObjectSchema => object({ name: name() });
+export const templateSchema = (): ObjectSchema<{ name: string }> => object({ name: name() });
 
-export const stepSchema = (): AnyObjectSchema =>
+export type StepValues = Pick<ChecklistStep, 'text' | 'group' | 'required'>;
+
+export const stepSchema = (): ObjectSchema<StepValues> =>
   object({
     text: text(MAX_STEP_CHARS).required('Say what to check.'),
     group: string().required().oneOf(STEP_GROUPS),

@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 import { airframes, SEEDED } from '../fixtures/arbitraries';
-import { anAirframe, ESTES_C6 } from '../fixtures/samples';
+import { aComponent, anAirframe, aRocket, ESTES_C6 } from '../fixtures/samples';
 import { bundledMotor, bundledMotors } from '../motors/library';
 import { createFormat } from '../units';
-import { checkNumber } from './fields';
+import { checkNumber, conflictPaths } from './fields';
+import { liftoffMassSchema, motorPositionSchema } from './flight-inputs';
 import { motorForm, motorSchema } from './motor';
-import { componentSchema } from './simple-forms';
-import { designForm, designOf, designSchema, liftoffMassSchema, motorPositionSchema } from './rocket';
+import { componentSchema, weighInSchema } from './masses';
+import { designForm, designOf, designSchema } from './rocket';
 
 const metric = createFormat('metric', 'en-US');
 const imperial = createFormat('imperial', 'en-US');
@@ -66,6 +67,12 @@ describe('a design', () => {
     expect(design(changes)).toEqual(only(path, message));
   });
 
+  test('a rule between two fields is found while other fields are still empty', () => {
+    expect(conflictPaths(designSchema(metric), { ...designForm(), finRoot: '70', finTip: '80' })).toEqual([
+      'finTip',
+    ]);
+  });
+
   test('flush in inches is flush, floating point or not', () => {
     expect(
       design({ noseLength: '6', bodyLength: '12', finRoot: '2', finTip: '1', finPosition: '16' }, imperial),
@@ -81,23 +88,58 @@ describe('a design', () => {
   });
 
   test('saved untouched, it is the same to the last bit, in either unit system', () => {
-    const schemas = [metric, imperial].map(designSchema);
+    const formats = [metric, imperial];
     fc.assert(
-      fc.property(airframes(0.1, 9999), fc.constantFrom(...schemas), (airframe, schema) => {
+      fc.property(airframes(0.1, 9999), fc.constantFrom(...formats), (airframe, format) => {
         const stored = { name: 'Any', ...airframe };
-        expect(designOf(schema.validateSync(designForm(stored)), stored)).toEqual(stored);
+        expect(designOf(designSchema(format, stored).validateSync(designForm(stored)), stored)).toEqual(
+          stored,
+        );
       }),
       SEEDED,
     );
   });
 });
 
-test('a mass may sit at the tip or behind the tail, and weighs up to 100 kg', () => {
-  const component = (massG, cgPositionMm) =>
-    errorsOf(componentSchema(metric), { name: 'Part', massG, cgPositionMm, partId: null });
-  expect([component('100000', '0'), component('0.1', '900')]).toEqual([{}, {}]);
-  expect(component('0', '-1')).toEqual({ massG: 'Must be more than 0.', cgPositionMm: 'At least 0 mm.' });
-  expect(component('100001', '0')).toEqual({ massG: 'At most 100,000 g.' });
+describe('a mass', () => {
+  const rocket = aRocket();
+  const whole = aComponent(rocket, 'Whole', 100, 395);
+  const build = { rocket, components: [whole], weighIns: [] };
+  const component = (massG, cgPositionMm, stored?) =>
+    errorsOf(componentSchema(metric, build, stored), {
+      name: 'Part',
+      massG,
+      cgPositionMm,
+      partId: null,
+      stillBalances: false,
+      isAlreadyWeighed: false,
+    });
+  const weighIn = (changes) => ({ massG: '', cgPositionMm: '', stillBalances: false, ...changes });
+  const schema = weighInSchema(metric, build, whole, 100);
+
+  test('may sit at the tip or a quarter of the length behind the tail, and weighs up to 100 kg', () => {
+    expect([component('100000', '0'), component('0.1', '750')]).toEqual([{}, {}]);
+    expect(component('0', '-1')).toEqual({ massG: 'Must be more than 0.', cgPositionMm: 'At least 0 mm.' });
+    expect(component('100001', '4500')).toEqual({
+      massG: 'At most 100,000 g.',
+      cgPositionMm: 'That is far behind the tail, which is at 600 mm.',
+    });
+  });
+
+  test('with a sign is a change', () => {
+    const read = (massG) => schema.validateSync(weighIn({ massG, cgPositionMm: '400' })).massG;
+    expect(['+200', '−2', '+ 1 oz', '200'].map(read)).toEqual([300, 98, expect.closeTo(128.35, 2), 200]);
+    expect(errorsOf(schema, weighIn({ massG: '-100' }))).toEqual(only('massG', /more than 0/));
+  });
+
+  test('that is most of the rocket asks for its balance point, in a weigh-in and in its own form', () => {
+    expect(errorsOf(schema, weighIn({ massG: '300' }))).toEqual(only('cgPositionMm', /balance point/));
+    expect(errorsOf(schema, weighIn({ massG: '300', stillBalances: true }))).toEqual({});
+    expect(component('300', 395, whole)).toEqual(only('cgPositionMm', /balance point/));
+    expect(errorsOf(weighInSchema(metric, build, undefined, 100), weighIn({ massG: '300' }))).toEqual(
+      only('cgPositionMm', /where it balances/),
+    );
+  });
 });
 
 test('a liftoff mass must exceed the motor’s', () => {
@@ -149,6 +191,30 @@ describe('a custom motor', () => {
     ['O', '40960'],
   ])('class %s may have %s N·s', (impulseClass, totalImpulseNs) => {
     expect(motor({ impulseClass, totalImpulseNs })).toEqual({});
+  });
+
+  test.each([
+    ['3 s, 5 s', 'en-US', '3, 5'],
+    ['3s/5 sec', 'en-US', '3, 5'],
+    ['3,5,7', 'de-DE', '3, 5, 7'],
+    ['3-5-7', 'en-US', '3, 5, 7'],
+    ['3,5', 'en-US', '3, 5'],
+    ['4,5; 6,5', 'de-DE', '4.5, 6.5'],
+    ['4,5; 6,5', 'en-US', '4.5, 6.5'],
+    ['4,5 s, 6 s', 'de-DE', '4.5, 6'],
+    ['4.5, 6.5', 'de-DE', '4.5, 6.5'],
+    ['s, m, l, plugged', 'en-US', 'S, M, L, P'],
+    ['05, 5', 'en-US', '5'],
+  ])('the delays %j in %s are %s', (delays, locale, listed) => {
+    expect(
+      motorSchema(createFormat('metric', locale)).validateSync({ ...motorForm(C6), delays }).delays,
+    ).toBe(listed);
+  });
+
+  test('"3,5" alone is ambiguous in German', () => {
+    expect(
+      errorsOf(motorSchema(createFormat('metric', 'de-DE')), { ...motorForm(C6), delays: '3,5' }),
+    ).toEqual(only('delays', /ambiguous/));
   });
 
   test('every bundled motor can be saved as one', () => {

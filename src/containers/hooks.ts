@@ -1,9 +1,19 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import type { Verdict } from '@/services/advice/verdict';
 import type { SimResult } from '@/services/flight';
 import type { Loadout } from '@/services/loadout';
+import type { Build } from '@/services/masses/build';
+import type { Rocket } from '@/services/records';
 import type { Format } from '@/services/units';
-import { selectFlight, selectLoadout } from '@/stores/rockets/selectors';
+import {
+  selectBuild,
+  selectFlight,
+  selectLoadout,
+  selectRocket,
+  selectVerdict,
+} from '@/stores/rockets/selectors';
+import { changeRocket } from '@/stores/rockets/thunks';
 import { selectFormat } from '@/stores/settings/selectors';
 import type { AppDispatch, RootState } from '@/stores/types';
 
@@ -13,14 +23,26 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 export const useFormat = (): Format => useAppSelector(selectFormat);
 
 /** For the screens of an open rocket, which cannot be deleted while they show. */
-export function useLoadout(rocketId: string): Loadout {
-  const loadout = useAppSelector((state) => selectLoadout(state, rocketId));
-  if (!loadout) throw new Error('This rocket no longer exists.');
-  return loadout;
+function useOfRocket<T>(select: (state: RootState, rocketId: string) => T | undefined, rocketId: string): T {
+  const value = useAppSelector((state) => select(state, rocketId));
+  if (value === undefined) throw new Error('This rocket no longer exists.');
+  return value;
 }
 
-export const useFlight = (rocketId: string): SimResult | null =>
-  useAppSelector((state) => selectFlight(state, rocketId));
+export const useLoadout = (rocketId: string): Loadout => useOfRocket(selectLoadout, rocketId);
+export const useBuild = (rocketId: string): Build => useOfRocket(selectBuild, rocketId);
+export const useVerdict = (rocketId: string): Verdict => useOfRocket(selectVerdict, rocketId);
+export const useFlight = (rocketId: string): SimResult | null => useOfRocket(selectFlight, rocketId);
+
+/** One stored field of an open rocket, so that an input is redrawn only when its own value changes. */
+export function useRocketField<Name extends keyof Rocket>(
+  rocketId: string,
+  name: Name,
+): { value: Rocket[Name]; onChange: (value: Rocket[Name]) => void } {
+  const dispatch = useAppDispatch();
+  const value = useOfRocket((state) => selectRocket(state, rocketId)?.[name], rocketId);
+  return { value, onChange: (next) => dispatch(changeRocket(rocketId, { [name]: next })) };
+}
 
 /** The value, a frame late. For work that should not hold up the frame which shows an edit. */
 export function useAfterPaint<T>(value: T): T {
@@ -30,4 +52,17 @@ export function useAfterPaint<T>(value: T): T {
     return () => cancelAnimationFrame(frame);
   }, [value]);
   return painted;
+}
+
+/** The id of the row last added while this screen was open. Rows are added at the end. */
+export function useJustAdded(rows: readonly { id: string }[], isSettled = true): string | null {
+  const [seen, setSeen] = useState<{ rows: typeof rows; id: string | null }>({ rows, id: null });
+  const lastId = rows.at(-1)?.id;
+  const isNew =
+    isSettled &&
+    lastId !== undefined &&
+    lastId !== seen.rows.at(-1)?.id &&
+    !seen.rows.some(({ id }) => id === lastId);
+  if (isNew) setSeen({ rows, id: lastId });
+  return isNew ? lastId : seen.id;
 }

@@ -1,6 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { createContext, useContext } from 'react';
 import type { LogFilter } from '@/services/build-log/timeline';
+import type { RunRoute } from '@/src/containers/checklists/RunSheet';
 
 export type TabRoutes = Record<'Rockets' | 'Motors' | 'Inventory' | 'Checklists' | 'Settings', undefined>;
 
@@ -14,6 +15,7 @@ export type RootRoutes = {
   NewRocket: undefined;
   Rocket: { rocketId: string };
   Component: { rocketId: string; componentId?: string };
+  WeighIn: { rocketId: string; componentId?: string; weighInId?: string };
   MotorPicker: { rocketId: string };
   LogEntry: { rocketId: string; entryId?: string };
   Photo: { rocketId: string; entryId: string; filter: LogFilter };
@@ -24,7 +26,7 @@ export type RootRoutes = {
   TemplateName: { templateId?: string };
   Step: { templateId: string; stepId?: string };
   RunStart: { templateId: string };
-  Run: { runId: string };
+  Run: RunRoute;
 };
 
 /** Any screen can reach the root stack's routes; a section can also reach its siblings. */

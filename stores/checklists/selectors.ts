@@ -21,5 +21,13 @@ export const selectRuns = createSelector([(state: RootState) => state.records.ru
   Object.values(runs).sort((a, b) => compareText(runDate(b), runDate(a))),
 );
 
-export const selectLatestRun = (state: RootState, rocketId: string): ChecklistRun | null =>
-  selectRuns(state).find((run) => run.rocketId === rocketId) ?? null;
+/** The latest run of each list, so that finishing one list never hides how another ended. */
+export const selectLatestRuns = createSelector(
+  [selectRuns, (_: RootState, rocketId: string) => rocketId],
+  (runs, rocketId) => {
+    const listed = new Set<string>();
+    return runs.filter(
+      (run) => run.rocketId === rocketId && !listed.has(run.templateId) && listed.add(run.templateId),
+    );
+  },
+);

@@ -1,12 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { DEFAULT_TEMPLATE, requiredStepsLeft } from '@/services/checklists';
-import { instantNow } from '@/services/dates';
+import { DEFAULT_TEMPLATE } from '@/services/checklists';
 import { newId } from '@/services/device/system';
-import type { ChecklistRun, ChecklistStep, ChecklistTemplate, Instant } from '@/services/records';
+import type { ChecklistRun, ChecklistStep, ChecklistTemplate } from '@/services/records';
+import type { StepValues } from '@/services/validation/simple-forms';
 import { rocketDeleted } from '../events';
 import { upsert } from '../rows';
-
-export type StepValues = Pick<ChecklistStep, 'text' | 'group' | 'required'>;
 
 const renumber = (template: ChecklistTemplate): void =>
   template.steps.forEach((step, order) => (step.order = order));
@@ -55,53 +53,12 @@ const templates = createSlice({
   },
 });
 
-interface RunEnding {
-  runId: string;
-  state: 'complete' | 'abandoned';
-  at: Instant;
-}
-
 const runs = createSlice({
   name: 'runs',
   initialState: {} as Record<string, ChecklistRun>,
   reducers: {
-    runStarted: {
-      prepare({ id: templateId, name, steps }: ChecklistTemplate, rocketId: string) {
-        const run: ChecklistRun = {
-          id: newId(),
-          templateId,
-          rocketId,
-          name,
-          steps,
-          ticked: [],
-          state: 'in_progress',
-          startedAt: instantNow(),
-          finishedAt: null,
-        };
-        return { payload: run };
-      },
-      reducer(state, { payload }: PayloadAction<ChecklistRun>) {
-        state[payload.id] = payload;
-      },
-    },
-    stepToggled(state, { payload: { runId, stepId } }: PayloadAction<{ runId: string; stepId: string }>) {
-      const run = state[runId];
-      if (run.state !== 'in_progress') return;
-      run.ticked = run.ticked.includes(stepId)
-        ? run.ticked.filter((id) => id !== stepId)
-        : [...run.ticked, stepId];
-    },
-    runEnded: {
-      prepare: (runId: string, state: RunEnding['state']) => ({
-        payload: { runId, state, at: instantNow() },
-      }),
-      reducer(state, { payload }: PayloadAction<RunEnding>) {
-        const run = state[payload.runId];
-        const isUnfinished = payload.state === 'complete' && requiredStepsLeft(run).length > 0;
-        if (run.state === 'in_progress' && !isUnfinished)
-          Object.assign(run, { state: payload.state, finishedAt: payload.at });
-      },
-    },
+    runSaved: (state, { payload }: PayloadAction<ChecklistRun>) => void (state[payload.id] = payload),
+    runDeleted: (state, { payload }: PayloadAction<string>) => void delete state[payload],
   },
   extraReducers: (builder) =>
     builder.addCase(rocketDeleted, (state, { payload }) => {
@@ -113,4 +70,4 @@ export const templatesReducer = templates.reducer;
 export const runsReducer = runs.reducer;
 export const { templateNamed, templateDeleted, defaultTemplateRestored, stepSaved, stepDeleted, stepMoved } =
   templates.actions;
-export const { runStarted, stepToggled, runEnded } = runs.actions;
+export const { runSaved, runDeleted } = runs.actions;

@@ -1,3 +1,4 @@
+import { remindersStillToCome } from '@/services/device/fakes/notifications';
 import { phone } from '@/services/device/fakes/phone';
 import { aPart, recordsWith } from '@/services/fixtures/samples';
 import { changeAppState, install, launch, settle, wait } from '../fakes/launch';
@@ -64,6 +65,20 @@ test('a time moved later before today’s reminder still fires today', async () 
   await change(setRemindersOn(true));
   await change(settingsChanged({ reminderTime: '21:30' }));
   expect(scheduled()).toMatchObject([{ trigger: { type: 'daily', hour: 21, minute: 30 } }]);
+});
+
+test('coming back to the app does not drop a reminder that is due but not yet shown', async () => {
+  await change(setRemindersOn(true));
+  await wait(6 * HOUR_MS + 60_000);
+  await changeAppState('active');
+  store = await launch();
+  expect(remindersStillToCome()).toBe(1);
+
+  // The same for one of the dated reminders that stand in after a change of time.
+  await change(settingsChanged({ reminderTime: '21:30' }));
+  await wait(27.5 * HOUR_MS);
+  await changeAppState('active');
+  expect(remindersStillToCome()).toBe(1);
 });
 
 test('denied, it falls to the banner, until permission is given in Settings', async () => {

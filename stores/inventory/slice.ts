@@ -1,9 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { newId } from '@/services/device/system';
 import type { Part } from '@/services/records';
+import type { PartValues } from '@/services/validation/simple-forms';
 import { partDeleted } from '../events';
-
-export type PartValues = Omit<Part, 'id'>;
 
 const slice = createSlice({
   name: 'parts',

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { phone } from '@/services/device/fakes/phone';
 import { failOn, hangOn, heal, killedAtEveryStep, launch, wait } from '../fakes/launch';
-import { selectLoadout } from '../rockets/selectors';
+import { selectLoadout, selectVerdict } from '../rockets/selectors';
 import { changeRocket } from '../rockets/thunks';
 import formatOne from './fixtures/format-1.json';
 import { POINTER } from './keys';
@@ -11,6 +11,7 @@ import { openRecords, openSpareCopy } from './thunks';
 // The fixture is what a released version wrote. It is never edited: a later format adds its own.
 const REVISION = 1799229600000;
 const FIRST = '3c6ef362-0000-4000-8000-000000000000';
+const SECOND = 'daa66d13-0000-4000-8000-000000000000';
 const SPARE = 'Documents/records';
 
 const written: any = {};
@@ -48,7 +49,16 @@ function expectWhole(app) {
   const { housekeeping, ...kept } = written;
   expect(session.records).toEqual({ status: 'ready' });
   expect(Object.keys(written)).toHaveLength(11);
-  expect(records).toMatchObject(kept);
+  const rockets = JSON.parse(JSON.stringify(kept.rockets), (key, value) =>
+    key === 'liftoffMassOverrideG' ? undefined : value,
+  );
+  expect(records).toMatchObject({ ...kept, rockets });
+  // The second rocket was weighed at 130 g, and its Cd is its own.
+  expect(selectLoadout(app.getState(), SECOND)).toMatchObject({
+    liftoffMassG: 130,
+    rocket: { dragFrom: 'fixed' },
+  });
+  expect(records.rockets[FIRST].dragFrom).toBe('shape');
   const motors = Object.keys(records.rockets).map(
     (id) => selectLoadout(app.getState(), id)?.placed?.motor.designation,
   );
@@ -67,6 +77,23 @@ test('format 1 opens whole, through open, edit and reopen', async () => {
   const third = await launch();
   expect(third.getState().records).toEqual(second.getState().records);
   expect([restoredFrom(third), await third.dispatch(listSetAside())]).toEqual([null, []]);
+});
+
+test('a margin that release 1.0 got wrong is no longer green, and a history that it left behind catches up', async () => {
+  const edited = (from, to) =>
+    JSON.parse(JSON.stringify(formatOne).replace(`Tube\\",\\"massG\\":${from}`, `Tube\\",\\"massG\\":${to}`));
+  store(formatOne, formatOne);
+  // Its one component went from 25 to 27.5 g, and nobody asked where it balanced.
+  expect(selectVerdict((await launch()).getState(), FIRST)!.findings).toContainEqual(
+    expect.objectContaining({ kind: 'unbalanced' }),
+  );
+
+  phone.reset();
+  store(edited(27.5, 31), edited(27.5, 31));
+  expect((await launch()).getState().records.weighIns[FIRST]).toMatchObject([
+    { massG: 27.5 },
+    { previousMassG: 27.5, massG: 31 },
+  ]);
 });
 
 test('release 1.0 would take format 2 for a newer format, and write nothing', async () => {

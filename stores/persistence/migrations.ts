@@ -1,19 +1,13 @@
 import { createMigrate, type MigrationManifest } from 'redux-persist';
 import { is } from 'valibot';
 import { RECORDS, type Records } from '@/services/records';
+import type { Old } from './old-records';
+import { toFormatTwo } from './to-format-two';
 
 export const FORMAT = 2;
 
-/** Records of an earlier format have no type any more. What comes out is checked. */
-type Old = Record<string, any>;
-
 /** Each turns the format before it into its own, without changing what it is given. */
-const STEPS: Record<number, (old: Old) => Old> = {
-  2: (old) => ({
-    ...old,
-    housekeeping: { ...old.housekeeping, restoredFrom: null, superseded: [] },
-  }),
-};
+const STEPS: Record<number, (old: Old) => Old> = { 2: toFormatTwo };
 
 const migrate = createMigrate(
   Object.fromEntries(

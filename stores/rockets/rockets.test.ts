@@ -1,47 +1,94 @@
-import { bundledMotor } from '@/services/motors/library';
 import { ESTES_C6 } from '@/services/fixtures/samples';
+import { addComponent, weighWhole } from '@/services/masses/edits';
+import { bundledMotor, bundledMotors } from '@/services/motors/library';
 import { saveCustomMotor } from '../motors/thunks';
+import { selectLogItems } from '../build-log/selectors';
 import { createAppStore } from '../store';
 import { selectLoadout } from './selectors';
-import { addAdvisedNoseWeight, changeRocket, chooseMotor, createExample, saveComponent } from './thunks';
+import {
+  addAdvisedNoseWeight,
+  changeRocket,
+  chooseMotor,
+  createExample,
+  duplicateRocket,
+  editBuild,
+} from './thunks';
 
 const C6 = bundledMotor(ESTES_C6)!;
+const A3 = bundledMotor('5f4294d20002310000000009')!;
 let store, id;
-const loadout = () => selectLoadout(store.getState(), id)!;
+const loadout = (rocketId = id) => selectLoadout(store.getState(), rocketId)!;
 
+// The example weighs 49 g.
 beforeEach(() => {
   store = createAppStore();
   id = store.dispatch(createExample());
-  store.dispatch(changeRocket(id, { liftoffMassOverrideG: 90, motorPosition: 420 }));
+  store.dispatch(changeRocket(id, { liftoffExtraG: 2, motorPosition: 420 }));
 });
 
 test('bundled motors and results are not stored', () => {
   expect(JSON.stringify(store.getState().records)).not.toMatch(/curve|calibers|apogee/);
 });
 
-test('the same motor keeps the override; another clears it and keeps the nozzle in place', () => {
-  store.dispatch(chooseMotor(id, C6));
-  expect(loadout().rocket).toMatchObject({ liftoffMassOverrideG: 90, motorPosition: 420 });
+test('another motor keeps the weighed difference and the nozzle’s place, also by way of no motor', () => {
+  store.dispatch(chooseMotor(id, C6, '5'));
+  store.dispatch(chooseMotor(id, null));
+  store.dispatch(chooseMotor(id, A3));
   // The 70 mm C6 ends at 455 mm, and the A3 is 45 mm long.
-  store.dispatch(chooseMotor(id, bundledMotor('5f4294d20002310000000009')!));
-  expect(loadout().rocket).toMatchObject({ liftoffMassOverrideG: null, motorPosition: 432.5 });
+  expect(loadout().rocket).toMatchObject({ motorPosition: 432.5, delay: null });
+  expect(loadout().liftoffMassG).toBeCloseTo(51 + A3.totalMassG);
 });
 
-test('a custom motor made heavier voids the override', () => {
-  const values = { ...C6, delays: '3' };
-  const motorId = store.dispatch(saveCustomMotor(values));
-  store.dispatch(changeRocket(id, { selectedMotorId: motorId }));
-  store.dispatch(saveCustomMotor({ ...values, totalMassG: 100 }, motorId));
-  expect(loadout().liftoffMassG).toBe(149);
+test('a custom motor made heavier makes its rocket heavier, and keeps its delay', () => {
+  const values = { ...C6, delays: '3, 5' };
+  const motor = () => Object.values<any>(store.getState().records.motors)[0];
+  store.dispatch(saveCustomMotor(values));
+  store.dispatch(chooseMotor(id, motor(), '5'));
+  store.dispatch(saveCustomMotor({ ...values, totalMassG: 100 }, motor()));
+  expect([loadout().liftoffMassG, loadout().rocket.delay]).toEqual([151, '5']);
+});
+
+test('an untouched copy of the A8 keeps its certified figures, until its curve is changed', () => {
+  const A8 = bundledMotors().find((motor) => motor.manufacturer === 'Estes' && motor.designation === 'A8')!;
+  const copy = (curve) => {
+    const motorId = store.dispatch(saveCustomMotor({ ...A8, curve, delays: '3' }, A8));
+    return store.getState().records.motors[motorId];
+  };
+  expect(copy(structuredClone(A8.curve))).toMatchObject({
+    avgThrustN: A8.avgThrustN,
+    burnTimeS: A8.burnTimeS,
+  });
+  expect(
+    copy([
+      { t: 0, n: 0 },
+      { t: 0.5, n: 4 },
+      { t: 1, n: 0 },
+    ]),
+  ).toMatchObject({ avgThrustN: 2, burnTimeS: 1 });
 });
 
 test('advised nose weight is added to a weighed liftoff mass too', () => {
-  store.dispatch(saveComponent(id, { name: 'Camera', massG: 40, cgPositionMm: 440, partId: null }));
+  store.dispatch(editBuild(id, addComponent({ name: 'Camera', massG: 40, cgPositionMm: 440, partId: null })));
   store.dispatch(addAdvisedNoseWeight(id));
   const weight = store.getState().records.components[id].at(-1);
-  expect([weight.name, loadout().stability!.state, loadout().liftoffMassG]).toEqual([
-    'Nose weight',
-    'stable',
-    90 + weight.massG,
-  ]);
+  expect([weight.name, loadout().stability!.state]).toEqual(['Nose weight', 'stable']);
+  expect(loadout().liftoffMassG).toBeCloseTo(49 + 40 + 2 + 24.1 + weight.massG);
+});
+
+test('a duplicate flies as its original does, with no log, and is edited apart', () => {
+  store.dispatch(editBuild(id, weighWhole({ massG: 55, cgPositionMm: 250 })));
+  store.dispatch(changeRocket(id, { railLength: 1500, finEdge: 'rounded', delay: '5' }));
+  const copyId = store.dispatch(duplicateRocket(id));
+  expect(loadout(copyId).rocket).toMatchObject({
+    name: 'Example sport rocket copy',
+    railLength: 1500,
+    finEdge: 'rounded',
+    delay: '5',
+  });
+  expect(loadout(copyId).stability).toEqual(loadout().stability);
+  expect(selectLogItems(store.getState(), copyId)).toEqual([]);
+  store.dispatch(
+    editBuild(copyId, addComponent({ name: 'Camera', massG: 40, cgPositionMm: 440, partId: null })),
+  );
+  expect([loadout().dry!.massG, loadout(copyId).dry!.massG]).toEqual([55, 95]);
 });

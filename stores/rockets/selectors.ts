@@ -1,7 +1,9 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { adviseNoseWeight } from '@/services/advice/nose-weight';
+import { flightOf, verdictOf, type Verdict } from '@/services/advice/verdict';
 import { simulateFlight, type SimResult } from '@/services/flight';
 import { flightInputOf, loadoutOf, type Loadout } from '@/services/loadout';
+import type { Build } from '@/services/masses/build';
 import type { Component, Rocket, WeighIn } from '@/services/records';
 import { compareText } from '@/services/text';
 import { selectMotor } from '../motors/selectors';
@@ -23,15 +25,30 @@ export const selectComponents = (state: RootState, rocketId: string): readonly C
 export const selectWeighIns = (state: RootState, rocketId: string): readonly WeighIn[] =>
   state.records.weighIns[rocketId] ?? NONE;
 
+export const selectBuild = createSelector(
+  [selectRocket, selectComponents, selectWeighIns],
+  (rocket, components, weighIns): Build | undefined => rocket && { rocket, components, weighIns },
+);
+
 const rememberedLoadout = weakMapMemoize(loadoutOf);
 
 export function selectLoadout(state: RootState, rocketId: string): Loadout | undefined {
   const rocket = selectRocket(state, rocketId);
   return (
     rocket &&
-    rememberedLoadout(rocket, selectComponents(state, rocketId), selectMotor(state, rocket.selectedMotorId))
+    rememberedLoadout(
+      rocket,
+      selectComponents(state, rocketId),
+      selectMotor(state, rocket.selectedMotorId),
+      state.records.settings.site,
+    )
   );
 }
+
+export const selectVerdict = createSelector(
+  [selectLoadout, selectFormat],
+  (loadout, format): Verdict | undefined => loadout && verdictOf(loadout, flightOf(loadout), format),
+);
 
 // Only the open rocket is ever flown, so one remembered flight is enough.
 const rememberedFlight = lruMemoize((loadout: Loadout | undefined): SimResult | null => {

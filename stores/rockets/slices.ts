@@ -1,37 +1,26 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Component, Rocket, WeighIn } from '@/services/records';
-import { componentDeleted, partDeleted, rocketDeleted, weighedIn } from '../events';
-import { upsert } from '../rows';
+import type { Records, Rocket } from '@/services/records';
+import { buildSaved, partDeleted, rocketDeleted } from '../events';
 
 const rockets = createSlice({
   name: 'rockets',
-  initialState: {} as Record<string, Rocket>,
+  initialState: {} as Records['rockets'],
   reducers: {
-    rocketSaved(state, { payload }: PayloadAction<Rocket>) {
-      state[payload.id] = payload;
-    },
-  },
-  extraReducers: (builder) =>
-    builder.addCase(rocketDeleted, (state, { payload }) => void delete state[payload.rocketId]),
-});
-
-/** By rocket. */
-const components = createSlice({
-  name: 'components',
-  initialState: {} as Record<string, Component[]>,
-  reducers: {
-    componentSaved: (state, { payload }: PayloadAction<Component>) =>
-      upsert((state[payload.rocketId] ??= []), payload),
+    rocketSaved: (state, { payload }: PayloadAction<Rocket>) => void (state[payload.id] = payload),
   },
   extraReducers: (builder) =>
     builder
-      .addCase(weighedIn, (state, { payload: { rocketId, weighIn, updatedAt } }) => {
-        const component = state[rocketId]?.find(({ id }) => id === weighIn.componentId);
-        if (component) Object.assign(component, { massG: weighIn.massG, updatedAt });
-      })
-      .addCase(componentDeleted, (state, { payload: { rocketId, componentId } }) => {
-        state[rocketId] &&= state[rocketId].filter(({ id }) => id !== componentId);
-      })
+      .addCase(buildSaved, (state, { payload: { rocket } }) => void (state[rocket.id] = rocket))
+      .addCase(rocketDeleted, (state, { payload }) => void delete state[payload.rocketId]),
+});
+
+const components = createSlice({
+  name: 'components',
+  initialState: {} as Records['components'],
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(buildSaved, (state, { payload }) => void (state[payload.rocket.id] = [...payload.components]))
       .addCase(partDeleted, (state, { payload: partId }) => {
         for (const component of Object.values(state).flat()) {
           if (component.partId === partId) component.partId = null;
@@ -40,18 +29,13 @@ const components = createSlice({
       .addCase(rocketDeleted, (state, { payload }) => void delete state[payload.rocketId]),
 });
 
-/** By rocket, oldest first. */
 const weighIns = createSlice({
   name: 'weighIns',
-  initialState: {} as Record<string, WeighIn[]>,
+  initialState: {} as Records['weighIns'],
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(weighedIn, (state, { payload }) => void (state[payload.rocketId] ??= []).push(payload.weighIn))
-      .addCase(componentDeleted, (state, { payload: { rocketId, componentId } }) => {
-        if (state[rocketId])
-          state[rocketId] = state[rocketId].filter((weighIn) => weighIn.componentId !== componentId);
-      })
+      .addCase(buildSaved, (state, { payload }) => void (state[payload.rocket.id] = [...payload.weighIns]))
       .addCase(rocketDeleted, (state, { payload }) => void delete state[payload.rocketId]),
 });
 
@@ -59,4 +43,3 @@ export const rocketsReducer = rockets.reducer;
 export const componentsReducer = components.reducer;
 export const weighInsReducer = weighIns.reducer;
 export const { rocketSaved } = rockets.actions;
-export const { componentSaved } = components.actions;

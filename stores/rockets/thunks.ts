@@ -1,45 +1,30 @@
-import { instantNow, toWallTime } from '@/services/dates';
+import { instantNow } from '@/services/dates';
 import { newId } from '@/services/device/system';
 import { EXAMPLE_ROCKET } from '@/services/example-rocket';
+import { matchApogee, type CdMatch } from '@/services/flight';
+import { MAX_NAME_CHARS } from '@/services/limits';
+import { flightInputOf } from '@/services/loadout';
+import { addComponent, addNoseWeight, type BuildEdit } from '@/services/masses/edits';
 import { motorChoice } from '@/services/motors/placement';
-import type { Component, Motor, Rocket } from '@/services/records';
-import type { Design } from '@/services/validation/rocket';
-import { selectEntries } from '../build-log/selectors';
+import { newRocket, type Design } from '@/services/new-rocket';
+import type { Motor, Rocket } from '@/services/records';
+import { copyName } from '@/services/text';
 import { removeDiscardedPhotos } from '../build-log/photo-removal';
-import { rocketDeleted, weighedIn } from '../events';
+import { selectEntries } from '../build-log/selectors';
+import { buildSaved, rocketDeleted } from '../events';
 import { photoUrisOf } from '../housekeeping';
 import { selectMotor } from '../motors/selectors';
 import { changesNothing } from '../rows';
 import type { AppThunk, SyncThunk } from '../types';
-import { selectComponents, selectNoseWeightAdvice, selectRocket } from './selectors';
-import { componentSaved, rocketSaved } from './slices';
-
-const DEFAULT_CD = 0.75;
-const DEFAULT_RAIL_MM = 1000;
+import { selectBuild, selectLoadout, selectNoseWeightAdvice, selectRocket } from './selectors';
+import { rocketSaved } from './slices';
 
 export const createRocket =
   (design: Design): SyncThunk<string> =>
-  (dispatch) => {
-    const now = instantNow();
-    const rocket: Rocket = {
-      id: newId(),
-      ...design,
-      selectedMotorId: null,
-      motorPosition: null,
-      mountDiameterMm: null,
-      cd: DEFAULT_CD,
-      railLength: DEFAULT_RAIL_MM,
-      liftoffMassOverrideG: null,
-      coverEntryId: null,
-      lastStage: null,
-      lastExportAt: null,
-      createdAt: now,
-      updatedAt: now,
-    };
-    dispatch(rocketSaved(rocket));
-    return rocket.id;
-  };
+  (dispatch) =>
+    dispatch(rocketSaved(newRocket(design, newId(), instantNow()))).payload.id;
 
+/** Not for the shape, whose changes carry the masses along: see `reshape`. */
 export const changeRocket =
   (rocketId: string, changes: Partial<Omit<Rocket, 'id'>>): SyncThunk =>
   (dispatch, getState) => {
@@ -48,40 +33,47 @@ export const changeRocket =
       dispatch(rocketSaved({ ...rocket, ...changes, updatedAt: instantNow() }));
   };
 
+export const editBuild =
+  (rocketId: string, edit: BuildEdit): SyncThunk =>
+  (dispatch, getState) => {
+    const build = selectBuild(getState(), rocketId);
+    if (!build) return;
+    const now = new Date();
+    const edited = edit(build, { id: newId(), now });
+    const isSameRocket = changesNothing(build.rocket, edited.rocket);
+    if (isSameRocket && edited.components === build.components && edited.weighIns === build.weighIns) return;
+    dispatch(
+      buildSaved({
+        ...edited,
+        rocket: isSameRocket ? build.rocket : { ...edited.rocket, updatedAt: now.toISOString() },
+      }),
+    );
+  };
+
 export const chooseMotor =
-  (rocketId: string, motor: Motor | null): SyncThunk =>
+  (rocketId: string, motor: Motor | null, delay: string | null = null): SyncThunk =>
   (dispatch, getState) => {
     const rocket = selectRocket(getState(), rocketId);
-    if (rocket)
-      dispatch(
-        changeRocket(rocketId, motorChoice(rocket, selectMotor(getState(), rocket.selectedMotorId), motor)),
-      );
-  };
-
-export type ComponentValues = Pick<Component, 'name' | 'massG' | 'cgPositionMm' | 'partId'>;
-
-export const saveComponent =
-  (rocketId: string, values: ComponentValues, componentId?: string): SyncThunk =>
-  (dispatch, getState) => {
-    const stored = selectComponents(getState(), rocketId).find(({ id }) => id === componentId);
-    if (stored && changesNothing(stored, values)) return;
-    dispatch(componentSaved({ id: componentId ?? newId(), rocketId, ...values, updatedAt: instantNow() }));
-  };
-
-export const weighIn =
-  ({ id: componentId, rocketId, massG: previousMassG }: Component, massG: number): SyncThunk =>
-  (dispatch) => {
-    const record = { id: newId(), componentId, massG, previousMassG, at: toWallTime(new Date()) };
-    dispatch(weighedIn({ rocketId, weighIn: record, updatedAt: instantNow() }));
+    const previous = selectMotor(getState(), rocket?.selectedMotorId);
+    if (rocket) dispatch(changeRocket(rocketId, { ...motorChoice(rocket, previous, motor), delay }));
   };
 
 export const addAdvisedNoseWeight =
   (rocketId: string): SyncThunk =>
   (dispatch, getState) => {
     const advice = selectNoseWeightAdvice(getState(), rocketId);
-    if (!advice?.possible) return;
-    dispatch(saveComponent(rocketId, { name: 'Nose weight', ...advice.weight, partId: null }));
-    dispatch(changeRocket(rocketId, { liftoffMassOverrideG: advice.weighted.rocket.liftoffMassOverrideG }));
+    if (advice?.possible) dispatch(editBuild(rocketId, addNoseWeight(advice.weight)));
+  };
+
+/** Null if there is no flight to match. */
+export const matchAltimeter =
+  (rocketId: string, apogeeM: number): SyncThunk<CdMatch | null> =>
+  (dispatch, getState) => {
+    const loadout = selectLoadout(getState(), rocketId);
+    const input = loadout && flightInputOf(loadout);
+    const match = input ? matchApogee(input, apogeeM) : null;
+    if (match?.cd) dispatch(changeRocket(rocketId, { cd: match.cd }));
+    return match;
   };
 
 export const createExample = (): SyncThunk<string> => (dispatch, getState) => {
@@ -89,9 +81,35 @@ export const createExample = (): SyncThunk<string> => (dispatch, getState) => {
   const rocketId = dispatch(createRocket(design));
   const mountDiameterMm = selectMotor(getState(), motorId)?.diameterMm ?? null;
   dispatch(changeRocket(rocketId, { selectedMotorId: motorId, mountDiameterMm }));
-  for (const component of components) dispatch(saveComponent(rocketId, { ...component, partId: null }));
+  for (const component of components)
+    dispatch(editBuild(rocketId, addComponent({ ...component, partId: null })));
   return rocketId;
 };
+
+/** With its masses and its simulation's inputs, but with no log or history. */
+export const duplicateRocket =
+  (rocketId: string): SyncThunk<string> =>
+  (dispatch, getState) => {
+    const build = selectBuild(getState(), rocketId);
+    if (!build) return rocketId;
+    const [id, now] = [newId(), instantNow()];
+    const rocket: Rocket = {
+      ...build.rocket,
+      id,
+      name: copyName(build.rocket.name, MAX_NAME_CHARS),
+      wholeWeighIns: build.rocket.wholeWeighIns
+        .slice(-1)
+        .map((whole) => ({ ...whole, id: newId(), isCopied: true })),
+      coverEntryId: null,
+      lastStage: null,
+      lastExportAt: null,
+      createdAt: now,
+      updatedAt: now,
+    };
+    const components = build.components.map((component) => ({ ...component, id: newId(), rocketId: id }));
+    dispatch(buildSaved({ rocket, components, weighIns: [] }));
+    return id;
+  };
 
 export const deleteRocket =
   (rocketId: string): AppThunk =>

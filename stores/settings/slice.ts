@@ -1,7 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Settings } from '@/services/records';
 
-const initialState: Settings = { units: 'metric', remindersOn: false, reminderTime: '18:00' };
+const initialState: Settings = {
+  site: { elevationM: 0, temperatureC: null },
+  units: 'metric',
+  remindersOn: false,
+  reminderTime: '18:00',
+};
 
 const slice = createSlice({
   name: 'settings',

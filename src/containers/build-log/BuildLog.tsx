@@ -3,7 +3,8 @@ import { LogRowView } from '@/components/build-log/LogRowView';
 import { Button } from '@/components/buttons';
 import { EmptyState } from '@/components/EmptyState';
 import { useContentWidth } from '@/components/layout';
-import { Bar, List } from '@/components/Screen';
+import { List } from '@/components/List';
+import { Bar } from '@/components/Screen';
 import {
   filterLog,
   gridRows,
@@ -89,7 +90,8 @@ export function BuildLog({ rocketId, onWriteNote, onOpen }: Props): ReactElement
         // From the top again whenever the rows are different ones.
         key={`${isGrid}-${filter.oldestFirst}-${isSearching}`}
         data={rows}
-        renderItem={({ item }) => (
+        keyOf={({ key }) => key}
+        renderItem={(item) => (
           <LogRowView
             row={item}
             width={width}

@@ -1,16 +1,18 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { confirmation } from '@/components/Dialog';
 import { StoredPhoto } from '@/components/build-log/StoredPhoto';
 import { optionsOf } from '@/components/fields/Choice';
 import { Columns, useContentWidth } from '@/components/layout';
 import { thumbnailOf } from '@/services/build-log/photos';
 import { toWallTime } from '@/services/dates';
 import { STAGES, type LogEntry } from '@/services/records';
-import { ENTRY_SCHEMAS } from '@/services/validation/simple-forms';
-import { addNote, deleteEntries, editEntry, type EntryValues } from '@/stores/build-log/entries';
+import { entrySchema } from '@/services/validation/simple-forms';
+import { addNote, deleteEntries, editEntry } from '@/stores/build-log/entries';
 import { selectDraft } from '@/stores/build-log/selectors';
 import { draftChanged } from '@/stores/build-log/slices';
 import { FormChoice, FormMoment, FormText } from '../forms/fields';
-import { Form, useCheckedForm } from '../forms/Form';
+import { Form } from '../forms/Form';
+import { useCheckedForm } from '../forms/useCheckedForm';
 import { useAppDispatch, useAppSelector, useLoadout } from '../hooks';
 
 const STAGE_OPTIONS = [{ value: null, label: 'None' }, ...optionsOf(STAGES)];
@@ -40,8 +42,8 @@ export function NewNoteForm({ rocketId, onDone }: { rocketId: string; onDone: ()
     () => true,
   );
   const [openedAt] = useState(() => toWallTime(new Date()));
-  const form = useCheckedForm<EntryValues>(
-    ENTRY_SCHEMAS.note,
+  const form = useCheckedForm(
+    entrySchema('note'),
     { text: draft?.text ?? '', stage: draft ? draft.stage : lastStage, at: draft?.at ?? openedAt },
     'onSubmit',
   );
@@ -61,16 +63,17 @@ export function NewNoteForm({ rocketId, onDone }: { rocketId: string; onDone: ()
     <Form
       keepsDraft
       form={form}
-      onSave={(values) => dispatch(addNote(rocketId, values))}
-      deletion={
-        draft && {
-          question: {
+      saving={(values) => () => dispatch(addNote(rocketId, values))}
+      deleting={
+        draft &&
+        confirmation(
+          {
             title: 'Delete this unfinished note?',
             message: 'It was never added to the log.',
             confirmLabel: 'Delete',
           },
-          onDelete: () => dispatch(draftChanged({ rocketId, draft: null })),
-        }
+          () => dispatch(draftChanged({ rocketId, draft: null })),
+        )
       }
       onDone={onDone}
     >
@@ -83,12 +86,12 @@ export function EntryForm({ entry, onDone }: { entry: LogEntry; onDone: () => vo
   const dispatch = useAppDispatch();
   const width = useContentWidth();
   const { kind, photoUri, text, stage, at } = entry;
-  const form = useCheckedForm<EntryValues>(ENTRY_SCHEMAS[kind], { text: text ?? '', stage, at });
+  const form = useCheckedForm(entrySchema(kind), { text: text ?? '', stage, at });
   return (
     <Form
       form={form}
-      onSave={(values) => dispatch(editEntry(entry, values))}
-      deletion={{ onDelete: () => void dispatch(deleteEntries([entry])) }}
+      saving={(values) => () => dispatch(editEntry(entry, values))}
+      deleting={() => void dispatch(deleteEntries([entry]))}
       onDone={onDone}
     >
       {photoUri && (

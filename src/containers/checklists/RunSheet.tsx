@@ -1,79 +1,135 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button } from '@/components/buttons';
+import { memo, useState, type ReactElement } from 'react';
+import { Button, IconButton } from '@/components/buttons';
 import { useConfirm } from '@/components/Dialog';
 import { Checkbox } from '@/components/fields/Checkbox';
-import { Columns, Stack } from '@/components/layout';
+import { Columns, Fill, Row } from '@/components/layout';
+import { List } from '@/components/List';
 import { ProgressBar } from '@/components/ProgressBar';
-import { Bar, Page } from '@/components/Screen';
+import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { requiredStepsLeft, runDate, runStatus, stepDetail } from '@/services/checklists';
-import { hapticTick } from '@/services/device/system';
+import {
+  blankRun,
+  RANGE_RULES,
+  requiredStepsLeft,
+  runDate,
+  runStatus,
+  stepDetail,
+} from '@/services/checklists';
+import { hapticTick, newId } from '@/services/device/system';
+import type { ChecklistRun, ChecklistStep } from '@/services/records';
 import { countOf } from '@/services/text';
-import { selectRun } from '@/stores/checklists/selectors';
-import { runEnded, stepToggled } from '@/stores/checklists/slices';
+import { selectRun, selectTemplate } from '@/stores/checklists/selectors';
+import { runDeleted } from '@/stores/checklists/slices';
+import { endRun, toggleStep } from '@/stores/checklists/thunks';
 import { selectRocket } from '@/stores/rockets/selectors';
 import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
-import { RangeRulesNote } from './ChecklistOverview';
 
-export function RunSheet({ runId, onEnded }: { runId: string; onEnded: () => void }): ReactElement | null {
+export interface RunRoute {
+  templateId: string;
+  rocketId: string;
+  /** Left out for a new run. */
+  runId?: string;
+}
+
+const Step = memo(function Step({
+  blank,
+  step,
+  isTicked,
+  isOpen,
+}: {
+  blank: ChecklistRun;
+  step: ChecklistStep;
+  isTicked: boolean;
+  isOpen: boolean;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const tick = (ticked: boolean): void => {
+    dispatch(toggleStep(blank, step.id));
+    if (ticked) void hapticTick();
+  };
+  return (
+    <Checkbox label={step.text} help={stepDetail(step)} value={isTicked} disabled={!isOpen} onChange={tick} />
+  );
+});
+
+const ABANDON = {
+  title: 'Abandon this run?',
+  message: 'The flight card will say that it was abandoned.',
+  confirmLabel: 'Abandon',
+};
+const DELETE = {
+  title: 'Delete this run?',
+  message: 'The flight card will show the run before it, if there is one.',
+  confirmLabel: 'Delete',
+};
+
+export function RunSheet({
+  templateId,
+  rocketId,
+  runId,
+  onEnded,
+}: RunRoute & { onEnded: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const format = useFormat();
-  const run = useAppSelector((state) => selectRun(state, runId));
-  const rocketName = useAppSelector((state) => run && selectRocket(state, run.rocketId)?.name);
-  if (!run) return null;
+  const source = useAppSelector(
+    (state) => selectRun(state, runId ?? '') ?? selectTemplate(state, templateId),
+  );
+  const [blank] = useState(() => blankRun(runId ?? newId(), templateId, rocketId, source));
+  const stored = useAppSelector((state) => selectRun(state, blank.id));
+  const rocketName = useAppSelector((state) => selectRocket(state, rocketId)?.name);
 
+  const run = stored ?? blank;
   const isOpen = run.state === 'in_progress';
   const left = requiredStepsLeft(run).length;
-  const tick = (stepId: string, ticked: boolean): void => {
-    dispatch(stepToggled({ runId, stepId }));
-    if (ticked) void hapticTick();
-  };
   const end = (state: 'complete' | 'abandoned'): void => {
-    dispatch(runEnded(runId, state));
+    dispatch(endRun(blank, state));
     onEnded();
   };
-  const askToAbandon = (): void =>
-    confirm(
-      {
-        title: 'Abandon this run?',
-        message: 'The flight card will say that it was abandoned.',
-        confirmLabel: 'Abandon',
-      },
-      () => end('abandoned'),
-    );
+  const remove = (): void => {
+    dispatch(runDeleted(run.id));
+    onEnded();
+  };
 
   return (
     <>
-      <Page>
-        <Stack gap="xs">
-          <Text variant="heading">{`${run.name}: ${rocketName}`}</Text>
-          {!isOpen && <Text>{`${runStatus(run)}, ${format.when('date', runDate(run))}`}</Text>}
-          <RangeRulesNote />
-        </Stack>
-        <View>
-          {run.steps.map((step) => (
-            <Checkbox
-              key={step.id}
-              label={step.text}
-              help={stepDetail(step)}
-              value={run.ticked.includes(step.id)}
-              disabled={!isOpen}
-              onChange={(ticked) => tick(step.id, ticked)}
+      <List
+        data={run.steps}
+        keyOf={({ id }) => id}
+        renderItem={(step) => (
+          <Step blank={blank} step={step} isTicked={run.ticked.includes(step.id)} isOpen={isOpen} />
+        )}
+        firstRows={20}
+        header={
+          <Row>
+            <Fill>
+              <Text variant="heading">{`${run.name}: ${rocketName}`}</Text>
+              {!isOpen && <Text>{`${runStatus(run)}, ${format.when('date', runDate(run))}`}</Text>}
+              <Text variant="note">{RANGE_RULES}</Text>
+            </Fill>
+            <IconButton
+              icon="delete"
+              label="Delete run"
+              disabled={!stored}
+              onPress={() => confirm(DELETE, remove)}
             />
-          ))}
-        </View>
-      </Page>
+          </Row>
+        }
+      />
       {isOpen && (
         <Bar edge="bottom">
           <ProgressBar
-            label={left ? `${countOf(left, 'required step')} left` : 'All required steps are ticked'}
+            label={left ? `${countOf(left, 'required step')} left` : 'No required steps are left'}
             done={run.ticked.length}
             total={run.steps.length}
           />
           <Columns>
-            <Button label="Abandon" onPress={askToAbandon} />
+            <Button
+              label="Abandon"
+              onPress={() =>
+                run.ticked.length ? confirm(ABANDON, () => end('abandoned')) : end('abandoned')
+              }
+            />
             <Button kind="primary" label="Finish" disabled={left > 0} onPress={() => end('complete')} />
           </Columns>
         </Bar>

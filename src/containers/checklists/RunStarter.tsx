@@ -1,37 +1,34 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
-import { List } from '@/components/Screen';
-import { selectRuns, selectTemplate } from '@/stores/checklists/selectors';
-import { runStarted } from '@/stores/checklists/slices';
+import { selectRuns } from '@/stores/checklists/selectors';
 import { selectRockets } from '@/stores/rockets/selectors';
-import { useAppDispatch, useAppSelector } from '../hooks';
+import { useAppSelector } from '../hooks';
+import type { RunRoute } from './RunSheet';
 
 export function RunStarter({
   templateId,
-  onStarted,
+  onChosen,
 }: {
   templateId: string;
-  onStarted: (runId: string) => void;
-}): ReactElement | null {
-  const dispatch = useAppDispatch();
-  const template = useAppSelector((state) => selectTemplate(state, templateId));
+  onChosen: (route: RunRoute) => void;
+}): ReactElement {
   const rockets = useAppSelector(selectRockets);
   const openRuns = useAppSelector(selectRuns).filter(
     (run) => run.templateId === templateId && run.state === 'in_progress',
   );
-  if (!template) return null;
   return (
     <List
       data={rockets}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item: { id, name } }) => {
-        const openRun = openRuns.find((run) => run.rocketId === id);
+      keyOf={({ id }) => id}
+      renderItem={({ id: rocketId, name }) => {
+        const runId = openRuns.find((run) => run.rocketId === rocketId)?.id;
         return (
           <ListRow
             title={name}
-            detail={openRun && 'Continue the run in progress'}
-            onPress={() => onStarted(openRun?.id ?? dispatch(runStarted(template, id)).payload.id)}
+            detail={runId && 'Continue the run in progress'}
+            onPress={() => onChosen({ templateId, rocketId, runId })}
           />
         );
       }}

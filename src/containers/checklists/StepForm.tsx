@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
+import { confirmation } from '@/components/Dialog';
 import { optionsOf } from '@/components/fields/Choice';
 import { STEP_GROUPS } from '@/services/records';
 import { stepSchema } from '@/services/validation/simple-forms';
 import { selectTemplate } from '@/stores/checklists/selectors';
-import { stepDeleted, stepSaved, type StepValues } from '@/stores/checklists/slices';
+import { stepDeleted, stepSaved } from '@/stores/checklists/slices';
 import { FormCheckbox, FormChoice, FormText } from '../forms/fields';
-import { Form, useCheckedForm } from '../forms/Form';
+import { Form } from '../forms/Form';
+import { useCheckedForm } from '../forms/useCheckedForm';
 import { useAppDispatch, useAppSelector } from '../hooks';
 
 export function StepForm({
@@ -21,16 +23,16 @@ export function StepForm({
   const step = useAppSelector((state) =>
     selectTemplate(state, templateId)?.steps.find(({ id }) => id === stepId),
   );
-  const form = useCheckedForm<StepValues>(stepSchema, step ?? { text: '', group: 'other', required: true });
+  const form = useCheckedForm(stepSchema(), step ?? { text: '', group: 'other', required: true });
   return (
     <Form
       form={form}
-      onSave={(values) => dispatch(stepSaved(templateId, values, stepId))}
-      deletion={
-        step && {
-          question: { title: 'Delete this step?', message: step.text, confirmLabel: 'Delete' },
-          onDelete: () => dispatch(stepDeleted({ templateId, stepId: step.id })),
-        }
+      saving={(values) => () => dispatch(stepSaved(templateId, values, stepId))}
+      deleting={
+        step &&
+        confirmation({ title: 'Delete this step?', message: step.text, confirmLabel: 'Delete' }, () =>
+          dispatch(stepDeleted({ templateId, stepId: step.id })),
+        )
       }
       onDone={onDone}
     >

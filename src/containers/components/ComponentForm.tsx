@@ -1,14 +1,54 @@
-import type { ReactElement } from 'react';
-import { Notice } from '@/components/Notice';
-import { overallLength } from '@/services/stability';
-import { componentSchema } from '@/services/validation/simple-forms';
-import { componentDeleted } from '@/stores/events';
-import { selectParts } from '@/stores/inventory/selectors';
-import { selectComponents } from '@/stores/rockets/selectors';
-import { saveComponent, type ComponentValues } from '@/stores/rockets/thunks';
-import { FormChoice, FormNumber, FormText } from '../forms/fields';
-import { Form, useCheckedForm } from '../forms/Form';
-import { useAppDispatch, useAppSelector, useFormat, useLoadout } from '../hooks';
+import { useState, type ReactElement } from 'react';
+import { confirmation, type Fork } from '@/components/Dialog';
+import { looksLikeWholeRocket, type Build } from '@/services/masses/build';
+import {
+  addComponent,
+  alreadyWeighed,
+  editComponent,
+  PREVIEW,
+  removeComponent,
+  weighWhole,
+  type BuildEdit,
+} from '@/services/masses/edits';
+import type { Component } from '@/services/records';
+import { componentSchema, type ComponentForm as Values } from '@/services/validation/masses';
+import { editBuild } from '@/stores/rockets/thunks';
+import { FormCheckbox, FormNumber, FormText } from '../forms/fields';
+import { Form, type Outcome } from '../forms/Form';
+import { useCheckedForm, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
+import { useAppDispatch, useBuild, useFormat } from '../hooks';
+import { Preview, useLoadoutOf } from '../rockets/Preview';
+import { landmarks, StillBalances } from './BalanceFields';
+import { PartChoice } from './PartChoice';
+
+function editOf(
+  { stillBalances, isAlreadyWeighed, ...values }: Values,
+  component: Component | undefined,
+): BuildEdit {
+  const edit = component ? editComponent(component, values, stillBalances) : addComponent(values);
+  return isAlreadyWeighed ? alreadyWeighed(edit) : edit;
+}
+
+function LiveDrawing({
+  form,
+  build,
+  component,
+}: {
+  form: CheckedForm<Values>;
+  build: Build;
+  component: Component | undefined;
+}): ReactElement {
+  const loadoutOf = useLoadoutOf(build.rocket.id);
+  const values = useValidValues(form, { name: 'Unnamed' });
+  return (
+    <Preview
+      airframe={build.rocket}
+      loadout={values && loadoutOf(editOf(values, component)(build, PREVIEW))}
+      masses={build.components.filter((each) => each !== component)}
+      highlightMm={(values ?? component)?.cgPositionMm}
+    />
+  );
+}
 
 interface Props {
   rocketId: string;
@@ -19,53 +59,87 @@ interface Props {
 export function ComponentForm({ rocketId, componentId, onDone }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const format = useFormat();
-  const { rocket } = useLoadout(rocketId);
-  const parts = useAppSelector(selectParts);
-  const component = useAppSelector((state) =>
-    selectComponents(state, rocketId).find(({ id }) => id === componentId),
-  );
+  // As it was on opening, so that the preview does not count a saved part twice while the screen slides away.
+  const [build] = useState(useBuild(rocketId));
+  const component = build.components.find(({ id }) => id === componentId);
   const { name = '', massG = '', cgPositionMm = '', partId = null } = component ?? {};
-  const form = useCheckedForm<ComponentValues>(componentSchema, { name, massG, cgPositionMm, partId });
-  const at = (mm: number): string => format.show('length', mm);
+  const form = useCheckedForm(componentSchema(format, build, component), {
+    name,
+    massG,
+    cgPositionMm,
+    partId,
+    stillBalances: false,
+    isAlreadyWeighed: false,
+  });
+  const isWeighedWhole = build.rocket.wholeWeighIns.length > 0;
+  const apply = (edit: BuildEdit) => (): void => dispatch(editBuild(rocketId, edit));
+
+  const saving = (values: Values): Outcome => {
+    const asPart = apply(editOf(values, component));
+    if (component || values.isAlreadyWeighed || !looksLikeWholeRocket(build, values)) return asPart;
+    return {
+      title: 'Is this the whole rocket?',
+      message:
+        'A whole-rocket weigh-in replaces the mass entered so far. As one more component it would be added to it.',
+      answers: [
+        {
+          label: 'It is the whole rocket',
+          onChoose: apply(weighWhole({ massG: values.massG, cgPositionMm: values.cgPositionMm })),
+        },
+        { label: 'It is one more part', onChoose: asPart },
+      ],
+    };
+  };
+
+  const deleting = ({ id }: Component): Fork => {
+    const words = { title: `Delete ${name}?`, message: 'Its weigh-ins go with it, from the build log too.' };
+    if (!isWeighedWhole)
+      return confirmation({ ...words, confirmLabel: 'Delete' }, apply(removeComponent(id)));
+    return {
+      ...words,
+      answers: [
+        {
+          label: 'Delete',
+          detail: 'It is off the rocket, which gets lighter',
+          kind: 'danger',
+          onChoose: apply(removeComponent(id)),
+        },
+        {
+          label: 'Only remove it from the list',
+          detail: 'The rocket’s mass stays',
+          onChoose: apply(alreadyWeighed(removeComponent(id))),
+        },
+      ],
+    };
+  };
 
   return (
-    <Form
-      form={form}
-      onSave={(values) => dispatch(saveComponent(rocketId, values, componentId))}
-      deletion={
-        component && {
-          question: {
-            title: `Delete ${component.name}?`,
-            message: 'Its weigh-ins go with it, from the build log too.',
-            confirmLabel: 'Delete',
-          },
-          onDelete: () => dispatch(componentDeleted({ rocketId, componentId: component.id })),
-        }
-      }
-      onDone={onDone}
-    >
-      <Notice
-        tone="info"
-        text="Weigh and balance without the motor. The motor that you choose is added by itself."
-      />
-      <FormText name="name" label="Name" />
-      <FormNumber name="massG" quantity="mass" label="Mass" />
-      <FormNumber
-        name="cgPositionMm"
-        quantity="length"
-        label="CG position"
-        help={`Where it balances, from the rocket’s nose tip. The nose ends at ${at(rocket.noseLength)}, the fins start at ${at(rocket.finPosition)} and the tail is at ${at(overallLength(rocket))}.`}
-      />
-      {parts.length > 0 && (
-        <FormChoice
-          name="partId"
-          label="Inventory part"
-          options={[
-            { value: null, label: 'None' },
-            ...parts.map((part) => ({ value: part.id, label: part.name })),
-          ]}
+    <>
+      <LiveDrawing form={form} build={build} component={component} />
+      <Form form={form} saving={saving} deleting={component && deleting(component)} onDone={onDone}>
+        <FormText name="name" label="Name" />
+        <FormNumber
+          name="massG"
+          quantity="mass"
+          label="Mass"
+          help="Without the motor, which is added when you choose it."
         />
-      )}
-    </Form>
+        <FormNumber
+          name="cgPositionMm"
+          quantity="length"
+          label="CG position"
+          help={`Where the part balances (its center of gravity), from the rocket’s nose tip. ${landmarks(build.rocket, format)}`}
+        />
+        {component && <StillBalances build={build} component={component} beforeG={null} />}
+        {isWeighedWhole && (
+          <FormCheckbox
+            name="isAlreadyWeighed"
+            label="The whole-rocket weigh-in already includes this"
+            help="Then only the list changes, not the rocket’s mass or CG."
+          />
+        )}
+        <PartChoice />
+      </Form>
+    </>
   );
 }

@@ -1,64 +1,77 @@
-import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
 import { Button } from '@/components/buttons';
-import { EmptyState } from '@/components/EmptyState';
+import { Stack } from '@/components/layout';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import type { Component } from '@/services/records';
 import { selectPart } from '@/stores/inventory/selectors';
-import { selectComponents } from '@/stores/rockets/selectors';
-import { useAppSelector, useFormat } from '../hooks';
-import { WeighInPanel } from './WeighInPanel';
+import { useAppSelector, useBuild, useFormat, useJustAdded } from '../hooks';
+import { Findings } from '../rockets/Findings';
+import { MassSummary } from './MassSummary';
+import { NeedsMass } from './NeedsMass';
 
 interface Props {
   rocketId: string;
   onEdit: (componentId: string) => void;
+  /** With no id, the whole rocket. */
+  onWeigh: (componentId?: string) => void;
 }
+
+const WeighInButton = ({ name, onPress }: { name: string; onPress: () => void }): ReactElement => (
+  <Button kind="plain" icon="scale" label="Weigh-in" spoken={`Weigh-in: ${name}`} onPress={onPress} />
+);
 
 const ComponentRow = memo(function ComponentRow({
   component,
   onEdit,
-}: { component: Component } & Pick<Props, 'onEdit'>): ReactElement {
+  onWeigh,
+}: { component: Component } & Omit<Props, 'rocketId'>): ReactElement {
   const format = useFormat();
   const part = useAppSelector((state) => selectPart(state, component.partId));
-  const [isWeighing, setWeighing] = useState(false);
   const { id, name, massG, cgPositionMm } = component;
-  const action = isWeighing ? 'Close' : 'Weigh-in';
   return (
     <ListRow
       testID="component"
       title={name}
       detail={`${format.show('mass', massG)} at ${format.show('length', cgPositionMm)}${part ? ` · ${part.name}` : ''}`}
       onPress={() => onEdit(id)}
-      trailing={
-        <Button
-          kind="plain"
-          icon={isWeighing ? 'close' : 'scale'}
-          label={action}
-          spoken={`${action}: ${name}`}
-          onPress={() => setWeighing(!isWeighing)}
-        />
-      }
-      below={isWeighing && <WeighInPanel component={component} />}
+      trailing={<WeighInButton name={name} onPress={() => onWeigh(id)} />}
     />
   );
 });
 
-export function ComponentList({ rocketId, onEdit }: Props): ReactElement {
-  const components = useAppSelector((state) => selectComponents(state, rocketId));
-  if (components.length === 0) {
-    return (
-      <EmptyState
-        icon="scale"
-        title="No components yet"
-        text="Add each part with its mass and where it balances. Or weigh the whole rocket without its motor, balance it on a ruler’s edge, and add that as one component."
-      />
-    );
-  }
+export function ComponentList({ rocketId, onEdit, onWeigh }: Props): ReactElement {
+  const format = useFormat();
+  const { rocket, components } = useBuild(rocketId);
+  const whole = rocket.wholeWeighIns.at(-1);
+  const weighWhole = (): void => onWeigh();
+  const wholeDetail = whole
+    ? `${format.show('mass', whole.massG)} at ${format.show('length', whole.cgPositionMm)}, ${format.when('date', whole.at)}. Parts count only by what they have changed since.`
+    : 'Once it is built, one weigh-in replaces the sum of the parts.';
   return (
-    <View>
-      {components.map((component) => (
-        <ComponentRow key={component.id} component={component} onEdit={onEdit} />
-      ))}
-    </View>
+    <List
+      data={components}
+      keyOf={({ id }) => id}
+      renderItem={(component) => <ComponentRow component={component} onEdit={onEdit} onWeigh={onWeigh} />}
+      firstRows={6}
+      reveal={useJustAdded(components)}
+      header={
+        <Stack>
+          <MassSummary rocketId={rocketId} />
+          <Findings rocketId={rocketId} place="components" onWeighWhole={weighWhole} />
+          {whole || components.length > 0 ? (
+            <ListRow
+              testID="whole-rocket"
+              title="Whole rocket"
+              detail={wholeDetail}
+              onPress={weighWhole}
+              trailing={<WeighInButton name="whole rocket" onPress={weighWhole} />}
+            />
+          ) : (
+            <NeedsMass onWeighWhole={weighWhole} />
+          )}
+        </Stack>
+      }
+    />
   );
 }

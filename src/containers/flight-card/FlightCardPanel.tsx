@@ -5,7 +5,7 @@ import { Notice } from '@/components/Notice';
 import { Bar, Page } from '@/components/Screen';
 import { instantNow } from '@/services/dates';
 import { flightCardOf } from '@/services/flight-card/card';
-import { selectLatestRun } from '@/stores/checklists/selectors';
+import { selectLatestRuns } from '@/stores/checklists/selectors';
 import { exportFlightCard } from '@/stores/flight-card';
 import { useAppDispatch, useAppSelector, useFlight, useFormat, useLoadout } from '../hooks';
 
@@ -14,7 +14,7 @@ export function FlightCardPanel({ rocketId }: { rocketId: string }): ReactElemen
   const format = useFormat();
   const loadout = useLoadout(rocketId);
   const flight = useFlight(rocketId);
-  const latestRun = useAppSelector((state) => selectLatestRun(state, rocketId));
+  const latestRuns = useAppSelector((state) => selectLatestRuns(state, rocketId));
   const [status, setStatus] = useState<'idle' | 'exporting' | 'failed'>('idle');
 
   const exportPdf = (): void => {
@@ -29,7 +29,7 @@ export function FlightCardPanel({ rocketId }: { rocketId: string }): ReactElemen
     <>
       <Page>
         <FlightCardPreview
-          card={flightCardOf(loadout, flight, latestRun, instantNow(), format)}
+          card={flightCardOf(loadout, flight, latestRuns, instantNow(), format)}
           format={format}
         />
       </Page>

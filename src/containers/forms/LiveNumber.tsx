@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { NumberSchema } from 'yup';
 import { NumberField, type NumberFieldProps } from '@/components/fields/NumberField';
 import { checkNumber } from '@/services/validation/fields';
@@ -13,7 +13,7 @@ interface Props<Value extends number | null> extends Pick<
   onChange: (value: Value) => void;
 }
 
-/** A field with no Save button: every valid keystroke is stored, and an invalid one leaves the stored value in use. */
+/** A field with no Save button. Each valid key takes effect; a refused entry takes back all that led up to it. */
 export function LiveNumber<Value extends number | null>({
   schema,
   value,
@@ -22,18 +22,20 @@ export function LiveNumber<Value extends number | null>({
 }: Props<Value>): ReactElement {
   const format = useFormat();
   const [typed, setTyped] = useState<{ text: string; stored: Value; problem?: string } | null>(null);
+  const before = useRef<{ value: Value } | null>(null);
   // The stored value may have been changed from elsewhere since.
-  const current = typed?.stored === value ? typed : null;
+  const current =
+    typed && (typed.stored === value || Math.abs((typed.stored ?? NaN) - (value ?? NaN)) < 1e-9)
+      ? typed
+      : null;
 
   const type = (text: string): void => {
+    if (!current || !before.current) before.current = { value };
     const checked = checkNumber(schema, text);
-    if ('value' in checked) {
-      setTyped({ text, stored: checked.value });
-      onChange(checked.value);
-    } else {
-      const inUse = value === null ? '' : ` Still using ${format.show(field.quantity, value)}.`;
-      setTyped({ text, stored: value, problem: checked.problem + inUse });
-    }
+    const stored = 'value' in checked ? checked.value : before.current.value;
+    const inUse = stored === null ? '' : ` Still using ${format.show(field.quantity, stored)}.`;
+    setTyped({ text, stored, problem: 'problem' in checked ? checked.problem + inUse : undefined });
+    onChange(stored);
   };
 
   return (
@@ -43,6 +45,7 @@ export function LiveNumber<Value extends number | null>({
       value={current?.text ?? value ?? ''}
       error={current?.problem}
       onChange={type}
+      onBlur={() => (before.current = null)}
     />
   );
 }

@@ -1,5 +1,5 @@
 // The shared fields, bound by name to the form around them.
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Checkbox, type CheckboxProps } from '@/components/fields/Checkbox';
 import { Choice, type ChoiceProps } from '@/components/fields/Choice';
@@ -8,6 +8,7 @@ import { MomentField } from '@/components/fields/MomentField';
 import { NumberField, type NumberFieldProps } from '@/components/fields/NumberField';
 import { TextField, type TextFieldProps } from '@/components/fields/TextField';
 import { useFormat } from '../hooks';
+import { FormEvents } from './Form';
 
 export type Bound<Props> = Omit<Props, 'value' | 'onChange' | 'onBlur' | 'error' | 'format'> & {
   name: string;
@@ -18,7 +19,13 @@ function useBinding<Value>(name: string): Pick<TextFieldProps, 'onBlur' | 'error
   onChange: (value: Value | string) => void;
 } {
   const { field, fieldState } = useController({ name });
-  const { value, onChange, onBlur, ref } = field;
+  const { showConflicts } = useContext(FormEvents);
+  const { value, onChange, ref } = field;
+  // A rule between two fields is shown on leaving either.
+  const onBlur = (): void => {
+    field.onBlur();
+    showConflicts();
+  };
   return { value, onChange, onBlur, ref, error: fieldState.error?.message };
 }
 
@@ -26,9 +33,31 @@ export const FormText = ({ name, ...props }: Bound<TextFieldProps>): ReactElemen
   <TextField {...props} {...useBinding<string>(name)} />
 );
 
-export const FormNumber = ({ name, ...props }: Bound<NumberFieldProps>): ReactElement => (
-  <NumberField {...props} {...useBinding<number | string>(name)} format={useFormat()} />
-);
+interface NumberExtras {
+  /** In place of a stored number that has not been typed over. */
+  shown?: number;
+  /** Enter saves the form. */
+  submits?: boolean;
+}
+
+export function FormNumber({
+  name,
+  shown,
+  submits,
+  ...props
+}: Bound<NumberFieldProps> & NumberExtras): ReactElement {
+  const { value, ...binding } = useBinding<number | string>(name);
+  const { save } = useContext(FormEvents);
+  return (
+    <NumberField
+      {...props}
+      {...binding}
+      value={typeof value === 'number' ? (shown ?? value) : value}
+      onSubmitEditing={submits ? save : undefined}
+      format={useFormat()}
+    />
+  );
+}
 
 export function FormChoice<T>({ name, ...props }: Bound<ChoiceProps<T>>): ReactElement {
   const { value, onChange, error } = useBinding<T>(name);

@@ -1,14 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, type RefObject } from 'react';
 import { useConfirm } from '@/components/Dialog';
 import { browserTab } from '@/services/device/browser-tab';
 import { useAfterPaint } from '../hooks';
 
-/** Asks before a changed form is left. Returns a function that lets the next departure through. */
-export function useLeaveGuard(hasChanges: boolean): () => void {
+/** Asks before a changed form is left. */
+export function useLeaveGuard(hasChanges: boolean, mayLeave: RefObject<boolean>): void {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const mayLeave = useRef(false);
 
   // Disarming redraws the navigators, which can wait until a saved value is on screen.
   const hadChanges = useAfterPaint(hasChanges);
@@ -26,6 +25,4 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
     );
   });
   useEffect(() => (hasChanges ? browserTab.guardUnload() : undefined), [hasChanges]);
-
-  return () => void (mayLeave.current = true);
 }

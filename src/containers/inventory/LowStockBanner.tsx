@@ -2,24 +2,40 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import { Bar } from '@/components/Screen';
 import { countOf } from '@/services/text';
-import { selectLowCount } from '@/stores/inventory/selectors';
+import { selectLowCount, selectParts } from '@/stores/inventory/selectors';
 import { useAppSelector } from '../hooks';
 
-/** With `asReminder`, it shows only in place of a notification that cannot be sent. */
-export function LowStockBanner({ asReminder }: { asReminder?: boolean }): ReactElement | null {
+const lowText = (count: number): string => `${countOf(count, 'part is', 'parts are')} low on stock`;
+
+/** It is there whatever the count, so that the list never moves under a finger on − or +. */
+export function LowStockBanner(): ReactElement | false {
   const lowCount = useAppSelector(selectLowCount);
-  const standsIn = useAppSelector(
-    ({ records, session }) =>
-      records.settings.remindersOn && session.reminderAccess !== null && session.reminderAccess !== 'granted',
-  );
-  if (lowCount === 0 || (asReminder && !standsIn)) return null;
+  const hasParts = useAppSelector((state) => selectParts(state).length > 0);
   return (
-    <Bar edge="top">
-      <Notice
-        tone="warning"
-        title={`${countOf(lowCount, 'part is', 'parts are')} low on stock`}
-        text={asReminder ? 'See Inventory.' : undefined}
-      />
-    </Bar>
+    hasParts && (
+      <Bar edge="top">
+        <Notice
+          tone={lowCount ? 'warning' : 'info'}
+          title={lowCount ? lowText(lowCount) : 'Nothing is running low'}
+        />
+      </Bar>
+    )
+  );
+}
+
+/** In place of a notification that cannot be sent. */
+export function LowStockReminder(): ReactElement | false {
+  const lowCount = useAppSelector((state) => {
+    const access = state.session.reminderAccess;
+    return state.records.settings.remindersOn && access !== null && access !== 'granted'
+      ? selectLowCount(state)
+      : 0;
+  });
+  return (
+    lowCount > 0 && (
+      <Bar edge="top">
+        <Notice tone="warning" title={lowText(lowCount)} text="See Inventory." />
+      </Bar>
+    )
   );
 }

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/buttons';
 import { EmptyState } from '@/components/EmptyState';
-import { Row } from '@/components/layout';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
-import { List } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme';
 import { MAX_QUANTITY } from '@/services/limits';
@@ -12,9 +12,15 @@ import { PART_CATEGORIES, type Part, type PartCategory } from '@/services/record
 import { CATEGORY_NAMES, isLow } from '@/services/stock';
 import { selectParts } from '@/stores/inventory/selectors';
 import { partSaved } from '@/stores/inventory/slice';
-import { useAppDispatch, useAppSelector } from '../hooks';
+import { useAppDispatch, useAppSelector, useJustAdded } from '../hooks';
 
-function PartRow({ part, onEdit }: { part: Part; onEdit: (partId: string) => void }): ReactElement {
+const PartRow = memo(function PartRow({
+  part,
+  onEdit,
+}: {
+  part: Part;
+  onEdit: (partId: string) => void;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const { id, name, quantity, minQuantity } = part;
   const changeBy = (change: number): void =>
@@ -27,19 +33,17 @@ function PartRow({ part, onEdit }: { part: Part; onEdit: (partId: string) => voi
       trailing={
         <>
           <IconButton
+            repeats
             icon="minus"
             label={`One fewer: ${name}`}
             disabled={quantity === 0}
             onPress={() => changeBy(-1)}
           />
-          <Text
-            variant="heading"
-            testID="quantity"
-            style={{ flexShrink: 0, minWidth: 24, textAlign: 'center' }}
-          >
+          <Text variant="heading" testID="quantity" style={styles.quantity}>
             {quantity}
           </Text>
           <IconButton
+            repeats
             icon="add"
             label={`One more: ${name}`}
             disabled={quantity >= MAX_QUANTITY}
@@ -48,16 +52,19 @@ function PartRow({ part, onEdit }: { part: Part; onEdit: (partId: string) => voi
         </>
       }
     >
-      <Row wrap>
-        <Text variant="note">{minQuantity > 0 ? `Minimum ${minQuantity}` : 'No minimum'}</Text>
+      <View style={styles.status}>
+        <Text variant="note" numberOfLines={1}>
+          {minQuantity > 0 ? `Min. ${minQuantity}` : 'No minimum'}
+        </Text>
         {isLow(part) && <Badge tone="marginal" text="Low stock" />}
-      </Row>
+      </View>
     </ListRow>
   );
-}
+});
 
 export function PartList({ onEdit }: { onEdit: (partId: string) => void }): ReactElement {
   const parts = useAppSelector(selectParts);
+  const byId = useAppSelector((state) => state.records.parts);
   const rows = PART_CATEGORIES.flatMap((category): (PartCategory | Part)[] => {
     const ofCategory = parts.filter((part) => part.category === category);
     return ofCategory.length ? [category, ...ofCategory] : [];
@@ -65,8 +72,9 @@ export function PartList({ onEdit }: { onEdit: (partId: string) => void }): Reac
   return (
     <List
       data={rows}
-      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-      renderItem={({ item }) =>
+      reveal={useJustAdded(Object.values(byId))}
+      keyOf={(row) => (typeof row === 'string' ? row : row.id)}
+      renderItem={(item) =>
         typeof item === 'string' ? (
           <Text variant="label" color="accent" role="heading" style={{ paddingTop: SPACE.l }}>
             {CATEGORY_NAMES[item]}
@@ -85,3 +93,9 @@ export function PartList({ onEdit }: { onEdit: (partId: string) => void }): Reac
     />
   );
 }
+
+// Neither changes size with the stock, so − and + stay under the finger.
+const styles = StyleSheet.create({
+  quantity: { flexShrink: 0, minWidth: 36, textAlign: 'center' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: 22 },
+});

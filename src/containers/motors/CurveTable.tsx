@@ -2,20 +2,16 @@ import { memo, useState, type ReactElement } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/buttons';
-import { Fill, Row, Section } from '@/components/layout';
+import { Fill, Section } from '@/components/layout';
+import { ImpulseNotice } from '@/components/FindingNotice';
 import { Notice } from '@/components/Notice';
+import { PAGE_ROWS, pageOf, Pager } from '@/components/Pager';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme';
-import { impulseWarning } from '@/services/advice/wording';
 import { MAX_CURVE_POINTS } from '@/services/limits';
 import { blankPoint, readableCurve, type MotorForm } from '@/services/validation/motor';
 import { FormNumber } from '../forms/fields';
 import { useFormat } from '../hooks';
-
-// A page at a time keeps a long curve quick to edit.
-const PAGE_POINTS = 20;
-
-const pageOf = (index: number): number => Math.floor(index / PAGE_POINTS);
 
 function ImpulseCheck(): ReactElement | null {
   const format = useFormat();
@@ -23,19 +19,21 @@ function ImpulseCheck(): ReactElement | null {
     name: ['curve', 'totalImpulseNs'],
   });
   const motor = readableCurve({ curve, totalImpulseNs }, format);
-  const warning = motor && impulseWarning(motor, format);
-  return warning ? <Notice tone="warning" text={warning} /> : null;
+  return motor && <ImpulseNotice motor={motor} format={format} />;
 }
 
 const PointRow = memo(function PointRow({
   index,
+  onInsert,
   onRemove,
 }: {
   index: number;
+  /** Left out when the curve is full. */
+  onInsert?: (index: number, point: MotorForm['curve'][number]) => void;
   onRemove: (index: number) => void;
 }): ReactElement {
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.s }}>
+    <View style={{ flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xs }}>
       <Fill>
         <FormNumber
           name={`curve.${index}.t`}
@@ -55,6 +53,12 @@ const PointRow = memo(function PointRow({
         />
       </Fill>
       <IconButton
+        icon="insert"
+        label={`Insert a point before point ${index + 1}`}
+        disabled={!onInsert}
+        onPress={() => onInsert?.(index, blankPoint())}
+      />
+      <IconButton
         icon="close"
         color="faint"
         label={`Remove point ${index + 1}`}
@@ -67,13 +71,12 @@ const PointRow = memo(function PointRow({
 export function CurveTable(): ReactElement {
   // react-hook-form changes its errors in place, which memoizing would miss.
   'use no memo';
-  const { fields, append, remove } = useFieldArray<MotorForm, 'curve'>({ name: 'curve' });
+  const { fields, append, insert, remove } = useFieldArray<MotorForm, 'curve'>({ name: 'curve' });
   const problems = useFormState<MotorForm>({ name: 'curve' }).errors.curve;
   const [wantedPage, setPage] = useState(0);
-  const lastPage = Math.max(0, pageOf(fields.length - 1));
-  const page = Math.min(wantedPage, lastPage);
-  const first = page * PAGE_POINTS;
-  const shown = fields.slice(first, first + PAGE_POINTS);
+  const page = Math.min(wantedPage, pageOf(fields.length - 1));
+  const first = page * PAGE_ROWS;
+  const shown = fields.slice(first, first + PAGE_ROWS);
   const faultyElsewhere = fields.findIndex((_, index) => problems?.[index] && pageOf(index) !== page);
   const curveProblem = problems?.root?.message ?? problems?.message;
   const isFull = fields.length >= MAX_CURVE_POINTS;
@@ -87,25 +90,9 @@ export function CurveTable(): ReactElement {
     <Section title="Thrust curve">
       <Text variant="note">At least three points, each later than the last, ending at 0 N.</Text>
       {shown.map(({ id }, offset) => (
-        <PointRow key={id} index={first + offset} onRemove={remove} />
+        <PointRow key={id} index={first + offset} onInsert={isFull ? undefined : insert} onRemove={remove} />
       ))}
-      {lastPage > 0 && (
-        <Row>
-          <IconButton
-            icon="back"
-            label="Earlier points"
-            disabled={page === 0}
-            onPress={() => setPage(page - 1)}
-          />
-          <Text>{`Points ${first + 1} to ${first + shown.length} of ${fields.length}`}</Text>
-          <IconButton
-            icon="forward"
-            label="Later points"
-            disabled={page === lastPage}
-            onPress={() => setPage(page + 1)}
-          />
-        </Row>
-      )}
+      <Pager noun="points" count={fields.length} page={page} onChange={setPage} />
       {curveProblem !== undefined && <Notice tone="danger" text={curveProblem} />}
       {faultyElsewhere >= 0 && (
         <Button

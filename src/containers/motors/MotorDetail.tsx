@@ -3,11 +3,11 @@ import { Button } from '@/components/buttons';
 import { useConfirm } from '@/components/Dialog';
 import { Chart } from '@/components/drawing/Chart';
 import { Facts } from '@/components/figures';
+import { ImpulseNotice } from '@/components/FindingNotice';
 import { Columns } from '@/components/layout';
-import { Notice } from '@/components/Notice';
 import { Bar, Page } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { impulseWarning } from '@/services/advice/wording';
+import { hasNoEjectionCharge } from '@/services/advice/delay';
 import { burnDuration } from '@/services/flight';
 import { motorTitle } from '@/services/motors/specs';
 import type { Motor } from '@/services/records';
@@ -26,8 +26,13 @@ const specsOf = (motor: Motor, format: Format): [string, string][] => [
   ['Length', format.show('length', motor.lengthMm)],
   ['Loaded mass', format.show('mass', motor.totalMassG)],
   ['Propellant mass', format.show('mass', motor.propMassG)],
-  ['Delays', motor.delays.join(', ') || 'Not listed'],
-  ['Source', capitalize(motor.source) + (motor.availability === 'discontinued' ? ', discontinued' : '')],
+  ['Delays', hasNoEjectionCharge(motor) ? 'No ejection charge' : motor.delays.join(', ') || 'Not listed'],
+  [
+    'Source',
+    capitalize(motor.source) +
+      (motor.isHybrid ? ', hybrid' : '') +
+      (motor.availability === 'discontinued' ? ', discontinued' : ''),
+  ],
 ];
 
 interface Props {
@@ -45,7 +50,6 @@ export function MotorDetail({ motorId, onEdit, onDeleted }: Props): ReactElement
   const rockets = useAppSelector((state) => selectRocketsUsing(state, motorId));
   if (!motor) return null;
 
-  const warning = impulseWarning(motor, format);
   const points = motor.curve.map(({ t, n }) => ({ t, value: n }));
   const askToDelete = (): void => {
     const message = rockets.length
@@ -70,7 +74,7 @@ export function MotorDetail({ motorId, onEdit, onDeleted }: Props): ReactElement
           marks={[{ name: 'Burnout', t: burnDuration(motor.curve) }]}
           format={format}
         />
-        {warning && <Notice tone="warning" text={warning} />}
+        <ImpulseNotice motor={motor} format={format} />
         <Facts facts={specsOf(motor, format)} />
       </Page>
       <Bar edge="bottom">

@@ -1,13 +1,16 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { optionsOf } from '@/components/fields/Choice';
 import { Columns } from '@/components/layout';
+import { impulseClassOf } from '@/services/motors/specs';
 import { IMPULSE_CLASSES } from '@/services/records';
-import { motorForm, motorSchema, type MotorValues } from '@/services/validation/motor';
+import { readTyped } from '@/services/validation/fields';
+import { motorForm, motorSchema } from '@/services/validation/motor';
 import { selectMotor } from '@/stores/motors/selectors';
 import { saveCustomMotor } from '@/stores/motors/thunks';
 import { FormChoice, FormNumber, FormText } from '../forms/fields';
-import { Form, useCheckedForm } from '../forms/Form';
-import { useAppDispatch, useAppSelector } from '../hooks';
+import { Form } from '../forms/Form';
+import { useCheckedForm } from '../forms/useCheckedForm';
+import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
 import { CurveTable } from './CurveTable';
 
 interface Props {
@@ -18,21 +21,35 @@ interface Props {
 
 export function MotorForm({ motorId, onSaved }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const motor = useAppSelector((state) => selectMotor(state, motorId));
-  const form = useCheckedForm<MotorValues>(motorSchema, motorForm(motor ?? undefined));
+  const motor = useAppSelector((state) => selectMotor(state, motorId)) ?? undefined;
+  const format = useFormat();
+  const form = useCheckedForm(motorSchema(format), motorForm(motor));
+  const { subscribe, setValue } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, values }) {
+          const impulseClass =
+            name === 'totalImpulseNs' && impulseClassOf(readTyped(format, 'impulse', values.totalImpulseNs));
+          if (impulseClass && impulseClass !== values.impulseClass) setValue('impulseClass', impulseClass);
+        },
+      }),
+    [subscribe, setValue, format],
+  );
   return (
-    <Form
-      form={form}
-      onSave={(values) =>
-        onSaved(dispatch(saveCustomMotor(values, motor?.source === 'custom' ? motor.id : undefined)))
-      }
-    >
+    <Form form={form} saving={(values) => () => onSaved(dispatch(saveCustomMotor(values, motor)))}>
       <Columns>
         <FormText name="designation" label="Designation" verbatim />
         <FormText name="manufacturer" label="Maker (optional)" />
       </Columns>
       <FormNumber name="totalImpulseNs" quantity="impulse" label="Total impulse" />
-      <FormChoice name="impulseClass" label="Impulse class" options={optionsOf(IMPULSE_CLASSES)} />
+      <FormChoice
+        name="impulseClass"
+        label="Impulse class"
+        help="It follows the impulse."
+        options={optionsOf(IMPULSE_CLASSES)}
+      />
       <Columns>
         <FormNumber name="diameterMm" quantity="motorDiameter" label="Diameter" />
         <FormNumber name="lengthMm" quantity="length" label="Length" />

@@ -1,9 +1,9 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
-import { EmptyState } from '@/components/EmptyState';
+import { memo, useState, type ReactElement } from 'react';
 import { Choice, optionsOf } from '@/components/fields/Choice';
 import { Stack } from '@/components/layout';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
-import { Bar, List } from '@/components/Screen';
+import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { searchMotors, type MotorFilter } from '@/services/motors/search';
 import { diametersOf, motorTitle } from '@/services/motors/specs';
@@ -11,21 +11,23 @@ import { IMPULSE_CLASSES, type Motor } from '@/services/records';
 import { countOf } from '@/services/text';
 import { selectMotors } from '@/stores/motors/selectors';
 import { useAppSelector, useFormat } from '../hooks';
-import { diameterOptions, MotorSearch } from './MotorSearch';
+import { diameterOptions, MotorSearch, NoMotorsFound } from './MotorSearch';
 
 type Filter = Required<Omit<MotorFilter, 'query'>>;
 
 const SOURCES = [{ value: null, label: 'All motors' }, ...optionsOf(['bundled', 'custom'] as const)];
 const CLASSES = [{ value: null, label: 'Any class' }, ...optionsOf(IMPULSE_CLASSES)];
 
-const Filters = memo(function Filters({
+function Filters({
   filter,
+  diameters,
   onChange,
 }: {
   filter: Filter;
+  diameters: number[];
   onChange: (filter: Filter) => void;
 }): ReactElement {
-  const diameters = diameterOptions(diametersOf(useAppSelector(selectMotors)), 'Any diameter', useFormat());
+  const format = useFormat();
   return (
     <Stack gap="xs">
       <Choice
@@ -47,13 +49,13 @@ const Filters = memo(function Filters({
         hideLabel
         scrolls
         label="Diameter"
-        options={diameters}
+        options={[{ value: null, label: 'Any diameter' }, ...diameterOptions(diameters, format)]}
         value={filter.diameterMm}
         onChange={(diameterMm) => onChange({ ...filter, diameterMm })}
       />
     </Stack>
   );
-});
+}
 
 const MotorRow = memo(function MotorRow({
   motor,
@@ -80,11 +82,21 @@ const MotorRow = memo(function MotorRow({
   );
 });
 
-export function MotorLibrary({ onOpen }: { onOpen: (motorId: string) => void }): ReactElement {
+export function MotorLibrary({
+  onOpen,
+  onAddCustom,
+}: {
+  onOpen: (motorId: string) => void;
+  onAddCustom: () => void;
+}): ReactElement {
   const motors = useAppSelector(selectMotors);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>({ source: null, impulseClass: null, diameterMm: null });
-  const found = useMemo(() => searchMotors(motors, { ...filter, query }), [motors, filter, query]);
+  const diameters = diametersOf(motors);
+  // A diameter's chip goes with the last motor of that size, and its filter with it.
+  if (filter.diameterMm !== null && !diameters.includes(filter.diameterMm))
+    setFilter({ ...filter, diameterMm: null });
+  const found = searchMotors(motors, { ...filter, query });
   return (
     <>
       <Bar edge="top">
@@ -93,23 +105,18 @@ export function MotorLibrary({ onOpen }: { onOpen: (motorId: string) => void }):
       <List
         data={found}
         // By place, so that a search rewrites the rows rather than mounting new ones.
-        keyExtractor={(_, place) => String(place)}
-        renderItem={({ item }) => <MotorRow motor={item} onOpen={onOpen} />}
+        keyOf={(_, place) => String(place)}
+        renderItem={(item) => <MotorRow motor={item} onOpen={onOpen} />}
         firstRows={8}
+        subject={JSON.stringify([query, filter])}
         header={
           <Stack gap="s">
-            <Filters filter={filter} onChange={setFilter} />
+            <Filters filter={filter} diameters={diameters} onChange={setFilter} />
             <Text variant="note" testID="motor-count">
               {countOf(found.length, 'motor')}
             </Text>
+            <NoMotorsFound query={query} found={found.length} onAddCustom={onAddCustom} />
           </Stack>
-        }
-        empty={
-          <EmptyState
-            icon="search"
-            title="No motors found"
-            text="Shorten the search, clear a filter, or add a custom motor."
-          />
         }
       />
     </>

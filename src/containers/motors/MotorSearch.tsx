@@ -1,14 +1,20 @@
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button } from '@/components/buttons';
+import { EmptyState } from '@/components/EmptyState';
 import type { Option } from '@/components/fields/Choice';
 import { TextField } from '@/components/fields/TextField';
+import { Notice } from '@/components/Notice';
+import { leftOutMotors } from '@/services/motors/library';
+import { searchNames } from '@/services/motors/search';
+import { motorTitle } from '@/services/motors/specs';
 import type { Format } from '@/services/units';
 
 const DEBOUNCE_MS = 150;
 
 export function MotorSearch({ onSearch }: { onSearch: (query: string) => void }): ReactElement {
   const [text, setText] = useState('');
-  const search = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch]);
+  const [search] = useState(() => debounce(onSearch, DEBOUNCE_MS));
   useEffect(() => () => search.cancel(), [search]);
   const type = (typed: string): void => {
     setText(typed);
@@ -27,11 +33,45 @@ export function MotorSearch({ onSearch }: { onSearch: (query: string) => void })
   );
 }
 
-export const diameterOptions = (
-  diameters: number[],
-  anyLabel: string,
-  format: Format,
-): Option<number | null>[] => [
-  { value: null, label: anyLabel },
-  ...diameters.map((value) => ({ value, label: format.show('motorDiameter', value) })),
-];
+const FLAWS = {
+  'no-mass': 'lists no mass for it',
+  'no-curve': 'has no thrust curve for it',
+  contradictory: 'has figures for it that contradict each other',
+};
+
+const NAMED = 3;
+// A search that finds more than this is not for one motor.
+const FEW = 5;
+
+interface Props {
+  query: string;
+  /** How many motors the search did find. */
+  found: number;
+  onAddCustom: () => void;
+}
+
+/** Says so when nothing was found, or when the motor that was meant may be one that is left out. */
+export function NoMotorsFound({ query, found, onAddCustom }: Props): ReactElement | false {
+  const leftOut = query && found <= FEW ? searchNames(leftOutMotors(), query) : [];
+  const why = leftOut
+    .slice(0, NAMED)
+    .map((motor) => `${motorTitle(motor)} is left out: ThrustCurve.org ${FLAWS[motor.flaw]}.`)
+    .join(' ');
+  const add = <Button icon="add" label="Add it as a custom motor" onPress={onAddCustom} />;
+  if (found > 0)
+    return (
+      why !== '' && (
+        <Notice tone="info" text={why}>
+          {add}
+        </Notice>
+      )
+    );
+  return (
+    <EmptyState icon="search" title="No motors found" text={why || 'Shorten the search, or clear a filter.'}>
+      {add}
+    </EmptyState>
+  );
+}
+
+export const diameterOptions = (diameters: number[], format: Format): Option<number | null>[] =>
+  diameters.map((value) => ({ value, label: format.show('motorDiameter', value) }));

@@ -1,113 +1,46 @@
-import { memo, useState, type ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
-import { DesignDiagram } from '@/components/drawing/diagrams';
-import { optionsOf } from '@/components/fields/Choice';
-import { Columns, Section } from '@/components/layout';
-import { Bar } from '@/components/Screen';
-import { DIMENSION_NAMES, type Dimension } from '@/services/diagram/design-drawing';
-import { NOSE_TYPES } from '@/services/records';
+import { useState, type ReactElement } from 'react';
+import type { Answer } from '@/components/Dialog';
+import { marginBasis, marginLabel } from '@/services/advice/wording';
+import type { Dimension } from '@/services/diagram/design-drawing';
+import { dryMassOf, type Build } from '@/services/masses/build';
+import { lengthsDiffer, reshape } from '@/services/masses/reshape';
+import { newRocket, type Design } from '@/services/new-rocket';
 import { sketchOf } from '@/services/validation/design-sketch';
 import {
   designForm,
   designOf,
   designSchema,
-  FIN_COUNTS,
-  type DesignForm,
+  withPositionsMoved,
   type DesignValues,
 } from '@/services/validation/rocket';
-import { selectRocket } from '@/stores/rockets/selectors';
-import { changeRocket, createRocket } from '@/stores/rockets/thunks';
-import { FormCheckbox, FormChoice, FormNumber, FormText } from '../forms/fields';
-import { Form, useCheckedForm, type CheckedForm } from '../forms/Form';
+import { selectBuild } from '@/stores/rockets/selectors';
+import { createRocket, editBuild } from '@/stores/rockets/thunks';
+import { Form, type Outcome } from '../forms/Form';
+import { useCheckedForm, useTyped, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
 import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { DesignFields } from './DesignFields';
+import { Preview, useLoadoutOf } from './Preview';
 
-const HELP: Record<Dimension, string> = {
-  noseLength: 'From the tip to the tube, without the shoulder.',
-  bodyDiameter: 'Outside of the tube.',
-  bodyLength: 'Nose’s base to tail.',
-  'transition.foreD': 'Of the tube ahead.',
-  'transition.aftD': 'Of the tube behind.',
-  'transition.length': 'Part of the body length.',
-  'transition.position': 'Nose tip to its front.',
-  finRoot: 'The edge on the tube.',
-  finTip: 'The outer edge; 0 if pointed.',
-  finSpan: 'From tube to tip.',
-  finSweep: 'How far back the tip starts; negative if forward.',
-  finPosition: 'From the nose tip to the front of the root. Leave empty if the root ends at the tail.',
-};
+const builtAs = (design: Design, stored: Build | undefined): Build =>
+  stored ? reshape(stored, design, 'rebuilt') : { rocket: newRocket(design), components: [], weighIns: [] };
 
 function LiveDrawing({
   form,
+  build,
   focus,
 }: {
   form: CheckedForm<DesignValues>;
+  build: Build | undefined;
   focus: Dimension | null;
 }): ReactElement {
-  const values = useWatch({ control: form.control }) as DesignForm;
-  return <DesignDiagram airframe={sketchOf(values, useFormat())} focus={focus} />;
+  const format = useFormat();
+  const loadoutOf = useLoadoutOf(build?.rocket.id);
+  const typed = useTyped(form);
+  const values = useValidValues(form, { name: 'Unnamed' });
+  const loadout = values && loadoutOf(builtAs(designOf(values, build?.rocket), build));
+  const airframe = loadout?.rocket ?? sketchOf(withPositionsMoved(typed, build?.rocket, format), format);
+  return <Preview airframe={airframe} loadout={loadout} focus={focus} />;
 }
-
-const DesignFields = memo(function DesignFields({
-  onFocus,
-}: {
-  onFocus: (dimension: Dimension | null) => void;
-}): ReactElement {
-  const { getValues, setValue } = useFormContext<DesignForm>();
-  const hasTransition = useWatch<DesignForm, 'hasTransition'>({ name: 'hasTransition' });
-  const field = (name: Dimension): ReactElement => (
-    <FormNumber
-      name={name}
-      quantity="length"
-      label={DIMENSION_NAMES[name]}
-      help={HELP[name]}
-      signed={name === 'finSweep'}
-      placeholder={name === 'finPosition' ? 'Flush with the tail' : undefined}
-      onFocus={() => onFocus(name)}
-    />
-  );
-  const prefillForeDiameter = (): void => {
-    if (getValues('transition.foreD') === '') setValue('transition.foreD', getValues('bodyDiameter'));
-  };
-  return (
-    <>
-      <FormText name="name" label="Name" onFocus={() => onFocus(null)} />
-      <Section title="Nose">
-        <FormChoice name="noseType" label="Nose type" options={optionsOf(NOSE_TYPES)} />
-        {field('noseLength')}
-      </Section>
-      <Section title="Body">
-        <Columns>
-          {field('bodyDiameter')}
-          {field('bodyLength')}
-        </Columns>
-        <FormCheckbox
-          name="hasTransition"
-          label="Has a transition"
-          help="A shoulder, reducer or boat tail."
-          onToggle={prefillForeDiameter}
-        />
-        {hasTransition && (
-          <Columns>
-            {field('transition.foreD')}
-            {field('transition.aftD')}
-            {field('transition.length')}
-            {field('transition.position')}
-          </Columns>
-        )}
-      </Section>
-      <Section title="Fins">
-        <FormChoice name="finCount" label="Fin count" options={optionsOf(FIN_COUNTS)} />
-        <Columns>
-          {field('finRoot')}
-          {field('finTip')}
-          {field('finSpan')}
-          {field('finSweep')}
-        </Columns>
-        {field('finPosition')}
-      </Section>
-    </>
-  );
-});
 
 interface Props {
   /** Left out for a new rocket. */
@@ -117,23 +50,45 @@ interface Props {
 
 export function DesignEditor({ rocketId, onSaved }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const rocket = useAppSelector((state) => (rocketId ? selectRocket(state, rocketId) : undefined));
-  const form = useCheckedForm<DesignValues>(designSchema, designForm(rocket));
+  const format = useFormat();
+  const loadoutOf = useLoadoutOf(rocketId);
+  // As it was on opening, since the form's untouched positions belong to that shape.
+  const [build] = useState(useAppSelector((state) => selectBuild(state, rocketId ?? '')));
+  const form = useCheckedForm(designSchema(format, build?.rocket), designForm(build?.rocket));
   const [focus, setFocus] = useState<Dimension | null>(null);
 
-  const save = (values: DesignValues): void => {
-    const design = designOf(values, rocket);
-    if (rocket) dispatch(changeRocket(rocket.id, design));
-    onSaved(rocket?.id ?? dispatch(createRocket(design)));
+  const saving = (values: DesignValues): Outcome => {
+    const design = designOf(values, build?.rocket);
+    if (!build) return () => onSaved(dispatch(createRocket(design)));
+    const answer = (cause: 'rebuilt' | 'mistyped', label: string): Answer => {
+      const loadout = loadoutOf(reshape(build, design, cause));
+      return {
+        label,
+        detail: loadout.stability
+          ? `${marginLabel(loadout.stability, format)} ${marginBasis(loadout)}`
+          : undefined,
+        onChoose() {
+          dispatch(editBuild(build.rocket.id, (stored) => reshape(stored, design, cause)));
+          onSaved(build.rocket.id);
+        },
+      };
+    };
+    const rebuilt = answer('rebuilt', 'It changed: move the masses');
+    if (!lengthsDiffer(build.rocket, design) || !dryMassOf(build.rocket, build.components))
+      return rebuilt.onChoose;
+    return {
+      title: 'Did the rocket’s length change?',
+      message:
+        'If it did, its parts move with it. If you are only correcting a number, they stay where you measured them from the nose tip.',
+      answers: [{ ...rebuilt, kind: 'primary' }, answer('mistyped', 'A correction: leave the masses')],
+    };
   };
 
   return (
     <>
-      <Bar edge="top">
-        <LiveDrawing form={form} focus={focus} />
-      </Bar>
-      <Form form={form} onSave={save}>
-        <DesignFields onFocus={setFocus} />
+      <LiveDrawing form={form} build={build} focus={focus} />
+      <Form form={form} saving={saving}>
+        <DesignFields stored={build?.rocket} onFocus={setFocus} />
       </Form>
     </>
   );

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import { Header } from '@/components/Header';
-import { MarginChip } from '@/components/MarginChip';
-import { useFormat, useLoadout } from '../hooks';
+import { Alarm, MarginChip } from '@/components/MarginChip';
+import { useRocketField, useVerdict } from '../hooks';
 
 export function RocketHeader({ rocketId, onBack }: { rocketId: string; onBack: () => void }): ReactElement {
-  const loadout = useLoadout(rocketId);
+  const verdict = useVerdict(rocketId);
   return (
-    <Header title={loadout.rocket.name} onBack={onBack}>
-      <MarginChip loadout={loadout} format={useFormat()} stacked />
+    <Header
+      title={useRocketField(rocketId, 'name').value}
+      below={verdict.alarm && <Alarm text={verdict.alarm} />}
+      onBack={onBack}
+    >
+      <MarginChip verdict={verdict} stacked />
     </Header>
   );
 }

@@ -5,10 +5,11 @@ import { useConfirm } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { Columns } from '@/components/layout';
 import { RocketCard } from '@/components/RocketCard';
-import { Bar, List } from '@/components/Screen';
+import { List } from '@/components/List';
+import { Bar } from '@/components/Screen';
 import { selectCoverUri } from '@/stores/build-log/selectors';
-import { selectLoadout, selectRockets } from '@/stores/rockets/selectors';
-import { createExample, deleteRocket } from '@/stores/rockets/thunks';
+import { selectRocket, selectRockets, selectVerdict } from '@/stores/rockets/selectors';
+import { createExample, deleteRocket, duplicateRocket } from '@/stores/rockets/thunks';
 import { useAfterPaint, useAppDispatch, useAppSelector, useFormat } from '../hooks';
 
 interface Props {
@@ -24,14 +25,15 @@ const Card = memo(function Card({
   const confirm = useConfirm();
   const format = useFormat();
   // This card lies hidden under the screen that is being edited.
-  const loadout = useAfterPaint(useAppSelector((state) => selectLoadout(state, rocketId)));
+  const rocket = useAfterPaint(useAppSelector((state) => selectRocket(state, rocketId)));
+  const verdict = useAfterPaint(useAppSelector((state) => selectVerdict(state, rocketId)));
   const coverUri = useAppSelector((state) => selectCoverUri(state, rocketId));
-  if (!loadout) return null;
+  if (!rocket || !verdict) return null;
 
   const askToDelete = (): void =>
     confirm(
       {
-        title: `Delete ${loadout.rocket.name}?`,
+        title: `Delete ${rocket.name}?`,
         message:
           'Its components, weigh-ins, build log, photos and checklist runs go with it. This cannot be undone.',
         confirmLabel: 'Delete',
@@ -40,10 +42,12 @@ const Card = memo(function Card({
     );
   return (
     <RocketCard
-      loadout={loadout}
+      rocket={rocket}
+      verdict={verdict}
       coverUri={coverUri}
       format={format}
       onOpen={() => onOpen(rocketId)}
+      onDuplicate={() => onOpen(dispatch(duplicateRocket(rocketId)))}
       onDelete={askToDelete}
     />
   );
@@ -62,8 +66,9 @@ export function RocketList({ onOpen, onNew }: Props): ReactElement {
     <>
       <List
         data={rocketIds}
-        keyExtractor={(rocketId) => rocketId}
-        renderItem={({ item }) => <Card rocketId={item} onOpen={onOpen} />}
+        subject={rocketIds[0]}
+        keyOf={(rocketId) => rocketId}
+        renderItem={(item) => <Card rocketId={item} onOpen={onOpen} />}
         firstRows={4}
         empty={
           <EmptyState

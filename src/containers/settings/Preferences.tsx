@@ -6,7 +6,7 @@ import { MomentField } from '@/components/fields/MomentField';
 import { Facts } from '@/components/figures';
 import { Section } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import { atClock, clockOf } from '@/services/dates';
+import { clockOf, onSteadyDay } from '@/services/dates';
 import { openSystemSettings } from '@/services/device/system';
 import { MARGINAL_FROM, OVERSTABLE_ABOVE, STABLE_FROM } from '@/services/stability';
 import { setRemindersOn } from '@/stores/inventory/reminder';
@@ -18,9 +18,6 @@ const UNITS = [
   { value: 'metric', label: 'Metric (mm, g)' },
   { value: 'imperial', label: 'Imperial (in, oz)' },
 ] as const;
-
-// A day on which no clock changes, so that every time of day exists.
-const ANY_DAY = '2001-01-15';
 
 export function UnitsSetting(): ReactElement {
   const dispatch = useAppDispatch();
@@ -54,7 +51,7 @@ export function ReminderSetting(): ReactElement {
           mode="time"
           label="Reminder time"
           format={format}
-          value={atClock(ANY_DAY, reminderTime)}
+          value={onSteadyDay(reminderTime)}
           onChange={(time) => dispatch(settingsChanged({ reminderTime: clockOf(time) }))}
         />
       )}

@@ -1,25 +1,19 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/buttons';
 import { Answer, Facts, Figure } from '@/components/figures';
 import { Spread } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import { adviseDelay } from '@/services/advice/delay';
-import { delayText, FAILED_FLIGHTS, marginBasis, railExitText } from '@/services/advice/wording';
+import { marginBasis, railExitText, ratioText } from '@/services/advice/wording';
+import { apogeeOf, TEXTBOOK_CD } from '@/services/flight';
+import { flightInputOf, thrustToWeight } from '@/services/loadout';
+import { NeedsMass, type MassRoutes } from '../components/NeedsMass';
 import { useFlight, useFormat, useLoadout } from '../hooks';
 
-/** The apogee and what is needed at the pad, or why there is none. */
-export function FlightHeadline({
-  rocketId,
-  onAddComponent,
-}: {
-  rocketId: string;
-  onAddComponent: () => void;
-}): ReactElement {
+/** The apogee, or what it still needs. Why a flight has none is a finding. */
+export function FlightHeadline({ rocketId, ...routes }: { rocketId: string } & MassRoutes): ReactElement {
   const format = useFormat();
   const loadout = useLoadout(rocketId);
   const flight = useFlight(rocketId);
-  const { placed, stability } = loadout;
-
+  const { placed, rocket, liftoffMassG } = loadout;
   if (!placed)
     return (
       <Notice
@@ -28,60 +22,54 @@ export function FlightHeadline({
         text="Choose one below. Each is flown for you before you choose."
       />
     );
-  if (!flight) {
-    return (
-      <Notice tone="info" title="Add at least one component" text="Or enter the liftoff mass below.">
-        <Button kind="primary" icon="add" label="Add component" onPress={onAddComponent} />
-      </Notice>
-    );
-  }
-  if (flight.outcome !== 'flies') {
-    return (
-      <Notice
-        tone="danger"
-        title={FAILED_FLIGHTS[flight.outcome].title}
-        text={FAILED_FLIGHTS[flight.outcome].cause}
-      />
-    );
-  }
-  const overrideG = loadout.rocket.liftoffMassOverrideG;
-  const override = overrideG === null ? '' : `, at the ${format.show('mass', overrideG)} you entered`;
-  const delay = adviseDelay(placed.motor, flight);
+  if (!flight || liftoffMassG === null) return <NeedsMass {...routes} />;
+  const weighed = rocket.liftoffExtraG === null ? '' : `, at ${format.show('mass', liftoffMassG)}`;
   return (
-    <>
-      <Answer
-        label={`Predicted apogee ${marginBasis(loadout)}${override}`}
-        value={format.show('altitude', flight.apogeeM)}
+    <Answer
+      label={`Predicted apogee ${marginBasis(loadout)}${weighed}`}
+      value={flight.outcome === 'flies' ? format.show('altitude', flight.apogeeM) : 'None'}
+    />
+  );
+}
+
+/** What the safety officer asks for. */
+export function PadFigures({ rocketId }: { rocketId: string }): ReactElement | null {
+  const format = useFormat();
+  const flight = useFlight(rocketId);
+  const ratio = thrustToWeight(useLoadout(rocketId));
+  if (flight?.outcome !== 'flies' || ratio === null) return null;
+  return (
+    <Spread>
+      <Figure label="Rail-exit speed" value={railExitText(flight.railExitMs, format)} />
+      <Figure label="Thrust-to-weight" value={ratioText(ratio, format)} />
+      <Figure
+        label="Coast time"
+        value={flight.coastS === null ? 'None' : format.show('time', flight.coastS)}
       />
-      <Spread>
-        <Figure label="Rail-exit speed" value={railExitText(flight.railExitMs, format)} />
-        <Figure label="Coast time" value={format.show('time', delay.coastS)} />
-        <Figure label="Nearest delay" value={delayText(placed.motor, delay, format)} />
-      </Spread>
-      {stability?.state === 'unstable' && (
-        <Notice
-          tone="danger"
-          text="The rocket is unstable with this motor, and will not fly the straight path shown here."
-        />
-      )}
-    </>
+    </Spread>
   );
 }
 
 export function FlightFigures({ rocketId }: { rocketId: string }): ReactElement | null {
   const format = useFormat();
   const flight = useFlight(rocketId);
-  const { liftoffMassG } = useLoadout(rocketId);
-  if (flight?.outcome !== 'flies' || liftoffMassG === null) return null;
+  const input = flightInputOf(useLoadout(rocketId));
+  if (flight?.outcome !== 'flies' || !input) return null;
+  const textbookM = apogeeOf({ ...input, cd: TEXTBOOK_CD });
+  const isFalling = flight.coastS === null;
   return (
     <Facts
       facts={[
-        ['Liftoff mass', format.show('mass', liftoffMassG)],
+        ['Liftoff mass', format.show('mass', input.liftoffMassG)],
         ['Apogee', format.show('altitude', flight.apogeeM)],
+        [
+          `Apogee at Cd ${format.fixed(TEXTBOOK_CD, 2)}`,
+          textbookM > 0 && textbookM < Infinity ? format.show('altitude', textbookM) : 'None',
+        ],
         ['Max velocity', format.show('speed', flight.maxVelMs)],
         ['Time to apogee', format.show('time', flight.timeToApogeeS)],
-        ['Burnout altitude', format.show('altitude', flight.burnoutAltitudeM)],
-        ['Burnout velocity', format.show('speed', flight.burnoutVelMs)],
+        ['Burnout altitude', isFalling ? 'Past apogee' : format.show('altitude', flight.burnoutAltitudeM)],
+        ['Burnout velocity', isFalling ? 'Falling' : format.show('speed', flight.burnoutVelMs)],
       ]}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button, IconButton } from '@/components/buttons';
 import { Fill, Row, Sheet } from '@/components/layout';
 import { Text } from '@/components/Text';
@@ -11,15 +11,18 @@ import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
 export function LoadedMotor({
   rocketId,
   onChoose,
+  children,
 }: {
   rocketId: string;
   onChoose: () => void;
+  /** More about the motor, once there is one. */
+  children?: ReactNode;
 }): ReactElement {
   const dispatch = useAppDispatch();
   const format = useFormat();
   const motor = useAppSelector((state) => selectMotor(state, selectRocket(state, rocketId)?.selectedMotorId));
   return (
-    <Sheet testID="loaded-motor">
+    <Sheet gap="s" testID="loaded-motor">
       {motor ? (
         <Row gap="xs">
           <Fill>
@@ -40,6 +43,7 @@ export function LoadedMotor({
           <Button kind="primary" icon="motor" label="Choose motor" onPress={onChoose} />
         </>
       )}
+      {motor && children}
     </Sheet>
   );
 }

@@ -1,135 +1,117 @@
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
-import { Badge } from '@/components/Badge';
-import { EmptyState } from '@/components/EmptyState';
-import { Choice } from '@/components/fields/Choice';
-import { Row } from '@/components/layout';
-import { ListRow } from '@/components/ListRow';
-import { Bar, List } from '@/components/Screen';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/buttons';
+import { Fill, Row, Stack } from '@/components/layout';
+import { List } from '@/components/List';
+import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { wouldFit, type MotorTrial } from '@/services/advice/ranking';
-import { marginLabel, objectionsTo, railExitText } from '@/services/advice/wording';
-import { searchMotors } from '@/services/motors/search';
-import { diametersOf, motorTitle } from '@/services/motors/specs';
+import { SPACE } from '@/components/theme';
+import { mountSizes, rankForMount, tryMotor, type MotorTrial } from '@/services/advice/ranking';
+import type { Loadout } from '@/services/loadout';
+import { delayIn, searchMotors } from '@/services/motors/search';
 import type { Motor } from '@/services/records';
 import { countOf } from '@/services/text';
-import type { Format } from '@/services/units';
 import { selectMotors } from '@/stores/motors/selectors';
-import { changeRocket, chooseMotor } from '@/stores/rockets/thunks';
-import { useAppDispatch, useAppSelector, useFormat, useLoadout } from '../hooks';
-import { diameterOptions, MotorSearch } from '../motors/MotorSearch';
-import { useRanking } from './useRanking';
+import { chooseMotor } from '@/stores/rockets/thunks';
+import { useAppDispatch, useAppSelector, useLoadout } from '../hooks';
+import { MotorSearch, NoMotorsFound } from '../motors/MotorSearch';
+import { Findings } from '../rockets/Findings';
+import { Conditions } from './Conditions';
+import { MountDiameter, MountLimits } from './MountInputs';
+import { TrialRow } from './TrialRow';
 
-interface RowProps {
-  trial: MotorTrial;
-  format: Format;
-  onChoose: (motor: Motor) => void;
-}
-
-const TrialRow = memo(function TrialRow({ trial, format, onChoose }: RowProps): ReactElement {
-  const { motor, loadout, flight, fits } = trial;
-  const objections = objectionsTo(trial, format).join(' ');
-  const notes = [
-    format.show('motorDiameter', motor.diameterMm),
-    ...(motor.availability === 'discontinued' ? ['discontinued'] : []),
-  ];
-  return (
-    <ListRow
-      testID="motor-trial"
-      title={`${motorTitle(motor)} · ${notes.join(', ')}`}
-      disabled={!fits}
-      onPress={() => onChoose(motor)}
-    >
-      {fits && loadout.stability && (
-        <Row wrap>
-          <Badge tone={loadout.stability.state} text={marginLabel(loadout.stability, format)} />
-          {flight?.outcome === 'flies' && (
-            <Text
-              variant="note"
-              color="ink"
-            >{`${format.show('altitude', flight.apogeeM)} · ${railExitText(flight.railExitMs, format)} off the rail`}</Text>
-          )}
-        </Row>
-      )}
-      {objections ? (
-        <Text variant="label" color={fits ? 'marginal' : 'faint'}>
-          {objections}
-        </Text>
-      ) : null}
-    </ListRow>
-  );
-});
-
-export function MotorPicker({
-  rocketId,
-  onChosen,
-}: {
+interface Props {
   rocketId: string;
   onChosen: () => void;
-}): ReactElement {
+  onWeighWhole: () => void;
+  onAddCustom: () => void;
+}
+
+const OTHERS = 'Not recommended';
+
+/** A search's motor is flown only when its row is shown. */
+type Item = MotorTrial | Motor | typeof OTHERS;
+
+function itemsOf(ranked: MotorTrial[]): Item[] {
+  const count = ranked.filter(({ isRecommended }) => isRecommended).length;
+  return count < ranked.length ? [...ranked.slice(0, count), OTHERS, ...ranked.slice(count)] : ranked;
+}
+
+export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const format = useFormat();
   const motors = useAppSelector(selectMotors);
-  const current = useLoadout(rocketId);
-  // Nothing that a flight depends on can change while this is open, so the ranking need not start over.
-  const [loadout] = useState(current);
   const [query, setQuery] = useState('');
+  const [order, setOrder] = useState<'lowest' | 'highest'>('lowest');
+  // It stops following the store once a motor is chosen, or all would be flown again as the screen slides away.
+  const [left, setLeft] = useState<Loadout>();
+  const stored = useLoadout(rocketId);
+  const loadout = left ?? stored;
+  const { mountDiameterMm, selectedMotorId } = loadout.rocket;
 
-  const fitting = useMemo(() => motors.filter((motor) => wouldFit(loadout, motor)), [motors, loadout]);
-  const diameters = useMemo(() => diametersOf(fitting), [fitting]);
-  const diameterMm = diameters.find((each) => each === current.rocket.mountDiameterMm) ?? null;
+  const ranked = query ? [] : rankForMount(loadout, motors, order);
   // A search covers the whole library, so that a motor which does not fit can say why.
-  const candidates = useMemo(
-    () => (query ? searchMotors(motors, { query }) : searchMotors(fitting, { diameterMm })),
-    [query, motors, fitting, diameterMm],
-  );
-  const { trials, isComplete } = useRanking(loadout, candidates);
+  const items = query ? searchMotors(motors, { query }) : itemsOf(ranked);
+  const choose = ({ motor, delay }: MotorTrial): void => {
+    setLeft(loadout);
+    dispatch(chooseMotor(rocketId, motor, delay));
+    onChosen();
+  };
+  const renderItem = (item: Item): ReactElement => {
+    if (item === OTHERS)
+      return (
+        <Text variant="heading" role="heading" style={{ paddingTop: SPACE.l }}>
+          {OTHERS}
+        </Text>
+      );
+    const trial = 'motor' in item ? item : tryMotor(loadout, item, delayIn(query));
+    return <TrialRow trial={trial} isLoaded={trial.motor.id === selectedMotorId} onChoose={choose} />;
+  };
+  const isAsking = mountDiameterMm === null && !query;
 
-  const choose = useCallback(
-    (motor: Motor) => {
-      dispatch(chooseMotor(rocketId, motor));
-      onChosen();
-    },
-    [dispatch, rocketId, onChosen],
-  );
-
-  const tally = `${trials.filter((trial) => trial.suitable).length} of ${countOf(trials.length, 'motor')} stable and fast enough off the rail, highest first.`;
-  const status = loadout.dry ? tally : 'Add a component to see how each motor flies this rocket.';
   return (
     <>
       <Bar edge="top">
         <MotorSearch onSearch={setQuery} />
-        {!query && (
-          <Choice
-            scrolls
-            label="Motor mount diameter"
-            options={diameterOptions(diameters, 'All that fit', format)}
-            value={diameterMm}
-            onChange={(mountDiameterMm) => dispatch(changeRocket(rocketId, { mountDiameterMm }))}
-          />
-        )}
       </Bar>
       <List
-        data={trials}
-        keyExtractor={({ motor }) => motor.id}
-        renderItem={({ item }) => <TrialRow trial={item} format={format} onChoose={choose} />}
-        firstRows={6}
+        data={items}
+        keyOf={(_, place) => String(place)}
+        renderItem={renderItem}
+        firstRows={4}
+        subject={`${query}/${mountDiameterMm}/${order}`}
         header={
-          <Text variant="note" testID="ranking-status">
-            {isComplete ? status : `Flying ${countOf(candidates.length, 'motor')}…`}
-          </Text>
-        }
-        empty={
-          isComplete && (
-            <EmptyState
-              icon="search"
-              title="No motors found"
-              text={
-                query
-                  ? 'Try a shorter search, such as C6.'
-                  : 'No motor fits this airframe. Check its diameter under Design.'
-              }
-            />
-          )
+          <Stack gap="s">
+            {isAsking && (
+              <Text variant="heading" role="heading">
+                What size is the motor mount?
+              </Text>
+            )}
+            {isAsking && (
+              <Text>
+                It is the tube at the tail that holds the motor. A kit’s box names it: most small ones take 18
+                mm.
+              </Text>
+            )}
+            {!query && <MountDiameter rocketId={rocketId} diameters={mountSizes(loadout, motors)} />}
+            {!query && !isAsking && <MountLimits rocketId={rocketId} />}
+            {!isAsking && <Conditions rocketId={rocketId} />}
+            {!isAsking && <Findings rocketId={rocketId} place="picker" onWeighWhole={onWeighWhole} />}
+            {ranked.length > 0 && (
+              <Row>
+                <Fill>
+                  <Text variant="strongFigure" testID="ranking-status">
+                    {`${ranked.filter(({ isRecommended }) => isRecommended).length} of ${countOf(ranked.length, 'motor')} recommended`}
+                  </Text>
+                </Fill>
+                <Button
+                  kind="plain"
+                  icon="order"
+                  label={order === 'lowest' ? 'Lowest first' : 'Highest first'}
+                  onPress={() => setOrder(order === 'lowest' ? 'highest' : 'lowest')}
+                />
+              </Row>
+            )}
+            {query !== '' && <NoMotorsFound query={query} found={items.length} onAddCustom={onAddCustom} />}
+          </Stack>
         }
       />
     </>

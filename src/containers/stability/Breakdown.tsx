@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { Facts } from '@/components/figures';
 import { Section } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { centerOfPressure } from '@/services/stability';
 import { useFormat, useLoadout } from '../hooks';
 
 export function Breakdown({ rocketId }: { rocketId: string }): ReactElement {
   const format = useFormat();
-  const { parts, cpMm, textbookCpMm, corrections } = centerOfPressure(useLoadout(rocketId).rocket);
+  const { parts, cpMm, textbookCpMm, corrections } = useLoadout(rocketId).pressure;
   const at = (mm: number): string => format.show('length', mm);
   const facts = parts.map((part): [string, string] => [
     part.name,
@@ -23,8 +22,8 @@ export function Breakdown({ rocketId }: { rocketId: string }): ReactElement {
         </Text>
       )}
       <Text variant="note">
-        Positions run from the nose tip. The margin is how many diameters (calibers) the CP lies behind the
-        CG.
+        Positions run from the nose tip. CNα is how hard a part pushes back when the rocket turns. In a
+        breeze, taken as 5° of attack, the tube pushes too.
       </Text>
     </Section>
   );

@@ -1,49 +1,54 @@
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/Badge';
-import { Button } from '@/components/buttons';
 import { MarginDiagram } from '@/components/drawing/diagrams';
 import { Answer, Figure } from '@/components/figures';
-import { Spread } from '@/components/layout';
-import { Notice } from '@/components/Notice';
-import { marginBasis, marginText } from '@/services/advice/wording';
-import { centerOfPressure, widestDiameter } from '@/services/stability';
+import { Columns } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { marginText } from '@/services/advice/wording';
+import { MEANINGS } from '@/services/glossary';
+import { overallLength, widestDiameter } from '@/services/stability';
 import { capitalize } from '@/services/text';
-import { useFormat, useLoadout } from '../hooks';
+import { NeedsMass, type MassRoutes } from '../components/NeedsMass';
+import { useFormat, useLoadout, useVerdict } from '../hooks';
 
-export function MarginPanel({
-  rocketId,
-  onAddComponent,
-}: {
-  rocketId: string;
-  onAddComponent: () => void;
-}): ReactElement {
+export function MarginPanel({ rocketId, ...routes }: { rocketId: string } & MassRoutes): ReactElement {
   const format = useFormat();
   const loadout = useLoadout(rocketId);
-  const { rocket, stability } = loadout;
+  const verdict = useVerdict(rocketId);
+  const { stability } = loadout;
   return (
     <>
       {stability ? (
         <Answer
-          label={`Stability margin ${marginBasis(loadout)}`}
+          label={`Stability margin ${verdict.basis}`}
           value={`${marginText(stability.calibers, format)} cal`}
         >
-          <Badge large tone={stability.state} text={capitalize(stability.state)} testID="state" />
+          <Badge variant="heading" tone={verdict.tone} text={capitalize(stability.state)} testID="state" />
         </Answer>
       ) : (
-        <Notice
-          tone="info"
-          title="Add at least one component"
-          text="The margin needs the rocket’s mass, and where it balances."
-        >
-          <Button kind="primary" icon="add" label="Add component" onPress={onAddComponent} />
-        </Notice>
+        <NeedsMass {...routes} />
       )}
-      <MarginDiagram loadout={loadout} format={format} />
-      <Spread>
+      <MarginDiagram loadout={loadout} verdict={verdict} format={format} />
+    </>
+  );
+}
+
+export function MarginFigures({ rocketId }: { rocketId: string }): ReactElement {
+  const format = useFormat();
+  const { rocket, stability, pressure } = useLoadout(rocketId);
+  const share = stability && (100 * (stability.cpMm - stability.cgMm)) / overallLength(rocket);
+  return (
+    <>
+      <Columns least={88}>
         <Figure label="CG" color="cg" value={stability ? format.show('length', stability.cgMm) : '–'} />
-        <Figure label="CP" color="cp" value={format.show('length', centerOfPressure(rocket).cpMm)} />
+        <Figure label="CP" color="cp" value={format.show('length', pressure.cpMm)} />
         <Figure label="Diameter" value={format.show('length', widestDiameter(rocket))} />
-      </Spread>
+      </Columns>
+      <Columns least={88}>
+        <Figure label="Margin, of length" value={share === null ? '–' : `${format.fixed(share, 1)} %`} />
+        <Figure label="CP in a breeze" value={format.show('length', pressure.breezeCpMm)} />
+      </Columns>
+      <Text variant="note">{`${MEANINGS.cg} ${MEANINGS.cp} ${MEANINGS.caliber}`}</Text>
     </>
   );
 }

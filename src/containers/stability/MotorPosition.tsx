@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { flushPosition } from '@/services/motors/placement';
-import { motorPositionSchema } from '@/services/validation/rocket';
+import { motorPositionSchema } from '@/services/validation/flight-inputs';
 import { changeRocket } from '@/stores/rockets/thunks';
 import { LiveNumber } from '../forms/LiveNumber';
 import { useAppDispatch, useFormat, useLoadout } from '../hooks';

@@ -1,26 +1,29 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/buttons';
 import { Notice } from '@/components/Notice';
-import { apogeeCost } from '@/services/advice/wording';
+import { weightCost } from '@/services/advice/weight-cost';
 import { STABLE_FROM } from '@/services/stability';
 import { selectNoseWeightAdvice } from '@/stores/rockets/selectors';
 import { addAdvisedNoseWeight } from '@/stores/rockets/thunks';
-import { useAppDispatch, useAppSelector, useFlight, useFormat } from '../hooks';
+import { useAppDispatch, useAppSelector, useFormat, useLoadout } from '../hooks';
 
 export function NoseWeightPanel({ rocketId }: { rocketId: string }): ReactElement | null {
   const dispatch = useAppDispatch();
   const format = useFormat();
   const advice = useAppSelector((state) => selectNoseWeightAdvice(state, rocketId));
-  const flight = useFlight(rocketId);
+  const loadout = useLoadout(rocketId);
   if (!advice) return null;
 
-  const goal = `${format.fixed(STABLE_FROM, 1)} caliber`;
+  const goal =
+    advice.goal === 'breeze'
+      ? 'makes it stable in a breeze'
+      : `reaches ${format.fixed(STABLE_FROM, 1)} caliber`;
   if (!advice.possible) {
     return (
       <Notice
         tone="info"
         title="The fins must grow or move aft"
-        text={`No weight that fits inside the nose reaches ${goal}.`}
+        text={`No weight that fits inside the nose ${goal}.`}
       />
     );
   }
@@ -29,8 +32,8 @@ export function NoseWeightPanel({ rocketId }: { rocketId: string }): ReactElemen
   return (
     <Notice
       tone="info"
-      title={`${mass} of nose weight reaches ${goal}`}
-      text={`${place} ${apogeeCost(flight, advice.flight, format)}`}
+      title={`${mass} of nose weight ${goal}`}
+      text={`${place} ${weightCost(loadout, advice.weighted, format)}`}
     >
       <Button
         kind="primary"

@@ -20,7 +20,9 @@ export function ChecklistsScreen({ navigation }: ScreenProps<'Checklists'>): Rea
       <ChecklistOverview
         onEdit={(templateId) => navigation.navigate('Template', { templateId })}
         onStart={(templateId) => navigation.navigate('RunStart', { templateId })}
-        onOpenRun={(runId) => navigation.navigate('Run', { runId })}
+        onOpenRun={({ id, templateId, rocketId }) =>
+          navigation.navigate('Run', { runId: id, templateId, rocketId })
+        }
       />
     </Screen>
   );

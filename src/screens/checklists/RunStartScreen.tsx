@@ -6,7 +6,7 @@ import type { ScreenProps } from '../routes';
 export function RunStartScreen({ navigation, route }: ScreenProps<'RunStart'>): ReactElement {
   return (
     <Screen title="For which rocket?" onBack={navigation.goBack}>
-      <RunStarter {...route.params} onStarted={(runId) => navigation.replace('Run', { runId })} />
+      <RunStarter {...route.params} onChosen={(run) => navigation.replace('Run', run)} />
     </Screen>
   );
 }

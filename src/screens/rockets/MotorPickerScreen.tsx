@@ -6,7 +6,12 @@ import type { ScreenProps } from '../routes';
 export function MotorPickerScreen({ navigation, route }: ScreenProps<'MotorPicker'>): ReactElement {
   return (
     <Screen title="Choose a motor" onBack={navigation.goBack}>
-      <MotorPicker {...route.params} onChosen={navigation.goBack} />
+      <MotorPicker
+        {...route.params}
+        onChosen={navigation.goBack}
+        onWeighWhole={() => navigation.navigate('WeighIn', route.params)}
+        onAddCustom={() => navigation.navigate('MotorForm', {})}
+      />
     </Screen>
   );
 }

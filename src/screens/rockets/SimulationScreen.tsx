@@ -1,28 +1,35 @@
 import type { ReactElement } from 'react';
-import { Section } from '@/components/layout';
 import { Page } from '@/components/Screen';
+import { Findings } from '@/src/containers/rockets/Findings';
+import { Conditions } from '@/src/containers/simulation/Conditions';
+import { DelayChoice } from '@/src/containers/simulation/DelayChoice';
+import { DragBreakdown } from '@/src/containers/simulation/DragBreakdown';
 import { FlightCharts } from '@/src/containers/simulation/FlightCharts';
-import { FlightInputs } from '@/src/containers/simulation/FlightInputs';
-import { FlightFigures, FlightHeadline } from '@/src/containers/simulation/FlightResults';
+import { FlightFigures, FlightHeadline, PadFigures } from '@/src/containers/simulation/FlightResults';
+import { LiftoffMass } from '@/src/containers/simulation/LiftoffMass';
 import { LoadedMotor } from '@/src/containers/simulation/LoadedMotor';
-import { Warnings } from '@/src/containers/simulation/Warnings';
 import { useOpenRocketId, type ScreenProps } from '../routes';
 
 export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): ReactElement {
   const rocketId = useOpenRocketId();
+  const weighWhole = (): void => navigation.navigate('WeighIn', { rocketId });
   return (
     <Page>
       <FlightHeadline
         rocketId={rocketId}
+        onWeighWhole={weighWhole}
         onAddComponent={() => navigation.navigate('Component', { rocketId })}
       />
-      <Warnings rocketId={rocketId} kinds={['misfit', 'slow-rail', 'transonic', 'delay', 'impulse']} />
-      <LoadedMotor rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })} />
+      <Conditions rocketId={rocketId} />
+      <LoadedMotor rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })}>
+        <DelayChoice rocketId={rocketId} />
+      </LoadedMotor>
+      <Findings rocketId={rocketId} place="simulation" onWeighWhole={weighWhole} />
+      <PadFigures rocketId={rocketId} />
       <FlightCharts rocketId={rocketId} />
       <FlightFigures rocketId={rocketId} />
-      <Section title="Inputs">
-        <FlightInputs rocketId={rocketId} />
-      </Section>
+      <LiftoffMass rocketId={rocketId} />
+      <DragBreakdown rocketId={rocketId} />
     </Page>
   );
 }

@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
 import { Page } from '@/components/Screen';
+import { Findings } from '@/src/containers/rockets/Findings';
 import { LoadedMotor } from '@/src/containers/simulation/LoadedMotor';
-import { Warnings } from '@/src/containers/simulation/Warnings';
 import { Breakdown } from '@/src/containers/stability/Breakdown';
-import { MarginPanel } from '@/src/containers/stability/MarginPanel';
+import { MarginFigures, MarginPanel } from '@/src/containers/stability/MarginPanel';
 import { MotorPosition } from '@/src/containers/stability/MotorPosition';
 import { NoseWeightPanel } from '@/src/containers/stability/NoseWeightPanel';
 import { useOpenRocketId, type ScreenProps } from '../routes';
 
 export function StabilityScreen({ navigation }: ScreenProps<'Stability'>): ReactElement {
   const rocketId = useOpenRocketId();
+  const weighWhole = (): void => navigation.navigate('WeighIn', { rocketId });
   return (
     <Page>
       <MarginPanel
         rocketId={rocketId}
+        onWeighWhole={weighWhole}
         onAddComponent={() => navigation.navigate('Component', { rocketId })}
       />
-      <Warnings rocketId={rocketId} kinds={['misfit', 'transonic', 'overstable']} />
+      <Findings rocketId={rocketId} place="stability" onWeighWhole={weighWhole} />
       <NoseWeightPanel rocketId={rocketId} />
+      <MarginFigures rocketId={rocketId} />
       <LoadedMotor rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })} />
       <MotorPosition rocketId={rocketId} />
       <Breakdown rocketId={rocketId} />

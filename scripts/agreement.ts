@@ -1,0 +1,85 @@
+// Prints the agreement figures of docs/method.md. The measured flights belong to their teams, so their file is named here:
+//   npm run agreement -- path/to/measured-flights.json
+import { readFileSync } from 'node:fs';
+import { dragOf, integrateFlight, TEXTBOOK_CD, type Ascent, type FlightInput } from '../services/flight';
+import { bundledMotor } from '../services/motors/library';
+import type { Airframe } from '../services/records';
+import { centerOfPressure, widestDiameter } from '../services/stability';
+
+type Reference = Omit<FlightInput, 'curve'> & Record<string, number> & { airframe: Airframe };
+
+const read = <Row>(path: string): (Reference & Row)[] => JSON.parse(readFileSync(path, 'utf8'));
+const fixture = <Row>(name: string): (Reference & Row)[] => read<Row>(`services/fixtures/${name}.json`);
+
+function report(figure: string, differences: number[], unit: '%' | 'cal'): void {
+  const show = (value: number): string => value.toFixed(unit === '%' ? 1 : 3);
+  const mean = differences.reduce((sum, each) => sum + Math.abs(each), 0) / differences.length;
+  const range = `${show(Math.min(...differences))} to ${show(Math.max(...differences))}`;
+  console.log(
+    `${figure}: ${differences.length} cases, mean size ${show(mean)} ${unit}, from ${range} ${unit}`,
+  );
+}
+
+const percent = (actual: number, expected: number): number => 100 * (actual / expected - 1);
+
+function fly(input: FlightInput): Ascent {
+  const flight = integrateFlight(input);
+  if (flight.outcome !== 'flies') throw new Error(`A reference flight ended as ${flight.outcome}.`);
+  return flight;
+}
+
+for (const [file, figure, expected] of [
+  ['center-of-pressure', 'cpMm', 'openRocketCpMm'],
+  ['breeze', 'breezeCpMm', 'openRocketCpAt5DegMm'],
+] as const) {
+  const calibers = fixture(file).map(
+    (row) => (centerOfPressure(row.airframe)[figure] - row[expected]) / widestDiameter(row.airframe),
+  );
+  report(`${figure} against OpenRocket`, calibers, 'cal');
+}
+
+const withCurve = (row: Reference & { motorId: string }): FlightInput => ({
+  ...row,
+  curve: bundledMotor(row.motorId)?.curve ?? [],
+});
+
+const rocketPy = fixture<{ motorId: string; expected: Ascent }>('flights');
+for (const figure of ['apogeeM', 'maxVelMs', 'timeToApogeeS', 'railExitMs'] as const) {
+  report(
+    `${figure} at fixed Cd against RocketPy`,
+    rocketPy.map((row) => percent(fly(withCurve(row))[figure], row.expected[figure])),
+    '%',
+  );
+}
+
+report(
+  'Apogee from the shape against OpenRocket',
+  fixture<{ motorId: string }>('small-flights').map((row) => {
+    const cd = dragOf({ ...row.airframe, finThicknessMm: row.finThicknessMm });
+    return percent(fly({ ...withCurve(row), cd }).apogeeM, row.openRocketApogeeM);
+  }),
+  '%',
+);
+
+const [measuredPath] = process.argv.slice(2);
+if (measuredPath) {
+  const flights = read<{ curve: [number, number][] }>(measuredPath);
+  type Flight = (typeof flights)[number];
+  const apogeeOf = (row: Flight, conditions: Pick<FlightInput, 'cd' | 'site'>): number =>
+    fly({ ...row, curve: row.curve.map(([t, n]) => ({ t, n })), ...conditions }).apogeeM;
+  const predictions: Record<string, (row: Flight) => number> = {
+    'from the shape, default fins and finish, at its field': (row) =>
+      apogeeOf(row, {
+        cd: dragOf(row.airframe),
+        site: { elevationM: row.siteElevationM, temperatureC: row.siteTemperatureC },
+      }),
+    'at Cd 0.75, from sea level': (row) => apogeeOf(row, { cd: TEXTBOOK_CD }),
+    'by OpenRocket’s defaults': (row) => row.openRocketApogeeM,
+  };
+  for (const [method, predict] of Object.entries(predictions))
+    report(
+      `Apogee ${method}, against altimeters`,
+      flights.map((row) => percent(predict(row), row.measuredApogeeM)),
+      '%',
+    );
+}

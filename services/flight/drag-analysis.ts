@@ -1,0 +1,47 @@
+import { MAX_CD, MIN_CD } from '../limits';
+import type { Site } from '../records';
+import { airAt } from './atmosphere';
+import type { Drag, DragParts } from './drag';
+import { dragPartsAt } from './drag-table';
+import { integrateFlight, type FlightInput, type FlightSample } from './integrator';
+
+const SAMPLES = 60;
+
+/** Each moment counts by the energy that the air takes in it. */
+export function meanDrag(drag: Drag, series: readonly FlightSample[], site: Site): DragParts {
+  const air = airAt(site);
+  const mean: DragParts = { friction: 0, base: 0, finEdges: 0, nose: 0, guide: 0 };
+  const names = Object.keys(mean) as (keyof DragParts)[];
+  let weights = 0;
+  for (let at = 1; at < series.length; at += Math.ceil(series.length / SAMPLES)) {
+    const { altitudeM, velMs } = series[at];
+    const weight = air.densityAt(altitudeM) * velMs ** 3;
+    if (weight <= 0) continue;
+    weights += weight;
+    const parts = dragPartsAt(drag, air, velMs, altitudeM);
+    for (const name of names) mean[name] += ((parts[name] - mean[name]) * weight) / weights;
+  }
+  return mean;
+}
+
+export function apogeeOf(input: FlightInput): number {
+  const flight = integrateFlight(input);
+  if (flight.outcome === 'flies') return flight.apogeeM;
+  return flight.outcome === 'timed-out' ? Infinity : 0;
+}
+
+export type CdMatch = { cd: number } | { cd: null; lowestM: number; highestM: number };
+
+/** The fixed Cd, to three decimals, that gives this apogee; or the range that any Cd can reach. */
+export function matchApogee(input: FlightInput, apogeeM: number): CdMatch {
+  const reachedAt = (cd: number): number => apogeeOf({ ...input, cd });
+  const [lowestM, highestM] = [reachedAt(MAX_CD), reachedAt(MIN_CD)];
+  if (apogeeM < lowestM || apogeeM > highestM) return { cd: null, lowestM, highestM };
+  let [least, most] = [MIN_CD, MAX_CD];
+  while (most - least > 1e-4) {
+    const middle = (least + most) / 2;
+    if (reachedAt(middle) > apogeeM) least = middle;
+    else most = middle;
+  }
+  return { cd: Number(least.toFixed(3)) };
+}

@@ -1,0 +1,28 @@
+import { DEFAULT_SURFACES, TEXTBOOK_CD } from './flight';
+import type { Airframe, Rocket } from './records';
+
+export type Design = Airframe & Pick<Rocket, 'name'>;
+
+export const newRocket = (design: Design, id = '', createdAt = ''): Rocket => ({
+  id,
+  ...design,
+  ...DEFAULT_SURFACES,
+  selectedMotorId: null,
+  motorPosition: null,
+  delay: null,
+  electronicEjection: false,
+  mountDiameterMm: null,
+  mountLengthMm: null,
+  largestClass: null,
+  dragFrom: 'shape',
+  cd: TEXTBOOK_CD,
+  railLength: 1000,
+  liftoffExtraG: null,
+  wholeWeighIns: [],
+  weighedAirframe: null,
+  coverEntryId: null,
+  lastStage: null,
+  lastExportAt: null,
+  createdAt,
+  updatedAt: createdAt,
+});

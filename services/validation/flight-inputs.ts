@@ -1,0 +1,46 @@
+// The fields that stand alone, outside a form.
+import type { NumberSchema } from 'yup';
+import { misfitText } from '../advice/wording';
+import { MAX_CD, MAX_LENGTH_MM, MAX_MASS_G, MAX_POSITION_MM, MIN_CD } from '../limits';
+import { misfitAt } from '../motors/placement';
+import type { Airframe, Motor } from '../records';
+import type { Format } from '../units';
+import { measure, optionalMeasure } from './fields';
+
+type Required = NumberSchema<number>;
+type Optional = NumberSchema<number | null>;
+
+export const cdSchema = (format: Format): Required => measure(format, 'plain', { min: MIN_CD, max: MAX_CD });
+
+export const railLengthSchema = (format: Format): Required => measure(format, 'rail', { max: MAX_LENGTH_MM });
+
+export const elevationSchema = (format: Format): Required =>
+  measure(format, 'altitude', { min: -500, max: 5000 });
+
+export const temperatureSchema = (format: Format): Optional =>
+  optionalMeasure(format, 'temperature', { min: -40, max: 55 });
+
+export const altimeterSchema = (format: Format): Required => measure(format, 'altitude', { max: 200_000 });
+
+export const mountLengthSchema = (format: Format): Optional =>
+  optionalMeasure(format, 'length', { max: MAX_LENGTH_MM });
+
+/** A fin thicker than half the tube is a slip. */
+export const finThicknessSchema = (
+  format: Format,
+  { bodyDiameter }: Pick<Airframe, 'bodyDiameter'>,
+): Optional => optionalMeasure(format, 'length', { max: bodyDiameter / 2 });
+
+/** Only the motor's mass is allowed on top of the usual limit, since the largest motors weigh 30 kg. */
+export const liftoffMassSchema = (format: Format, motor: Motor): Optional =>
+  optionalMeasure(format, 'mass', { max: MAX_MASS_G + motor.totalMassG }).test(
+    'heavier-than-motor',
+    `Must be more than the motor’s own ${format.show('mass', motor.totalMassG)}.`,
+    (massG) => massG === null || massG > motor.totalMassG,
+  );
+
+export const motorPositionSchema = (format: Format, airframe: Airframe, motor: Motor): Optional =>
+  optionalMeasure(format, 'length', { max: MAX_POSITION_MM }).test('fits', (position, { createError }) => {
+    const misfit = position === null ? null : misfitAt(airframe, motor, position);
+    return !misfit || createError({ message: misfitText(motor, misfit, format) });
+  });
