@@ -38,6 +38,11 @@ test('with no variable set it is a release: no network, microphone, location, ov
       .sort(),
   ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
 
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toEqual({
+    UIWindowSceneSessionRoleApplication: [
+      expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }),
+    ],
+  });
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   expect(android.manifest.manifest.application[0].$).toMatchObject({
     'android:allowBackup': 'true',

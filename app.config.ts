@@ -82,7 +82,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
   // Memoizes components, so that an edit redraws only what it changed.
-  experiments: { reactCompiler: true },
+  experiments: {
+    reactCompiler: true,
+    // Relative addresses let the web build be served from any folder.
+    baseUrl: process.env.WEB_EXPORT ? '.' : undefined,
+  },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -103,8 +107,10 @@ const config: ExpoConfig = {
     },
     blockedPermissions: isDevelopment ? NEVER_NEEDED : [...NEVER_NEEDED, ...ONLY_FOR_METRO],
   },
-  web: { name: 'Rocket Stability Calculator', favicon: './assets/icon.png', lang: 'en' },
+  web: { name: 'Rocket Stability Calculator', lang: 'en' },
   plugins: [
+    // Built with Xcode 27, an app with no scene manifest stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: '#6B2A72' }],
     ['expo-notifications', { icon: './assets/mark.png', color: '#6B2A72' }],
     [

@@ -31,6 +31,19 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*', 'e2e/**', '**/fakes/**', '**/fixtures/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
+  {
+    // React Compiler memoizes. `memo` is for the rows of a list alone, which it cannot cache one by one.
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.name=/^use(Memo|Callback)$/]',
+          message: 'Leave this to React Compiler.',
+        },
+      ],
+    },
+  },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright's fixtures take a callback named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },

@@ -15,6 +15,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Europe/Berlin',
+    // A worker would answer in place of a test's routes. offline.spec.ts has its own browser, which allows one.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     launchOptions: {
       // With neither, Playwright uses the browser that it downloaded itself.

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { spokenVerdict, type Verdict } from '@/services/advice/verdict';
-import { thumbnailOf } from '@/services/build-log/photos';
-import type { Rocket } from '@/services/records';
+import { thumbnailOf, tileAspectOf } from '@/services/build-log/photos';
+import type { LogEntry, Rocket } from '@/services/records';
 import type { Format } from '@/services/units';
 import { StoredPhoto } from './build-log/StoredPhoto';
 import { IconButton } from './buttons';
@@ -14,12 +14,12 @@ import { Text } from './Text';
 import { RADIUS, SPACE, TARGET, themedStyles } from './theme';
 
 const PICTURE_HEIGHT = 84;
-const COVER_WIDTH = 112;
+const COVER_HEIGHT = 112;
 
 interface Props {
   rocket: Rocket;
   verdict: Verdict;
-  coverUri: string | null;
+  cover: LogEntry | undefined;
   format: Format;
   onOpen: () => void;
   onDuplicate: () => void;
@@ -29,7 +29,7 @@ interface Props {
 export function RocketCard({
   rocket,
   verdict,
-  coverUri,
+  cover,
   format,
   onOpen,
   onDuplicate,
@@ -37,7 +37,8 @@ export function RocketCard({
 }: Props): ReactElement {
   const styles = useStyles();
   const { sheet } = useSurfaces();
-  const drawingWidth = useSheetWidth() - (coverUri ? COVER_WIDTH + SPACE.m : 0);
+  const coverWidth = Math.round(COVER_HEIGHT * Math.min(1.2, tileAspectOf(cover?.photoSize ?? null)));
+  const drawingWidth = useSheetWidth() - (cover ? coverWidth + SPACE.m : 0);
   return (
     <View style={styles.card} testID="rocket-card">
       <SwipeToDelete label={`${rocket.name}: ${spokenVerdict(verdict)}`} onPress={onOpen} onDelete={onDelete}>
@@ -52,13 +53,13 @@ export function RocketCard({
             )}
           </View>
           <View style={styles.pictures}>
-            {coverUri && (
+            {cover?.photoUri && (
               <View style={styles.cover}>
                 <StoredPhoto
-                  name={thumbnailOf(coverUri)}
+                  name={thumbnailOf(cover.photoUri)}
                   description={`Cover photo of ${rocket.name}`}
-                  width={COVER_WIDTH}
-                  height={PICTURE_HEIGHT}
+                  width={coverWidth}
+                  height={COVER_HEIGHT}
                 />
               </View>
             )}
@@ -78,7 +79,7 @@ const useStyles = themedStyles(() => ({
   card: { marginTop: SPACE.m },
   words: { padding: SPACE.m, paddingBottom: SPACE.s, gap: SPACE.xs },
   name: { paddingRight: 2 * TARGET - SPACE.m, paddingBottom: 2 },
-  pictures: { flexDirection: 'row', paddingBottom: SPACE.m },
+  pictures: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACE.m },
   cover: { marginLeft: SPACE.m, borderRadius: RADIUS, overflow: 'hidden' },
   actions: { flexDirection: 'row', position: 'absolute', top: 2, right: 2 },
 }));

@@ -47,11 +47,19 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Stays in place above or below the scrolling part. */
-export function Bar({ edge, children }: { edge: 'top' | 'bottom'; children: ReactNode }): ReactElement {
+export function Bar({
+  edge,
+  slim,
+  children,
+}: {
+  edge: 'top' | 'bottom';
+  slim?: boolean;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles[edge]}>
-      <View style={[LAYOUT.column, styles.bar]}>{children}</View>
+      <View style={[LAYOUT.column, !slim && styles.bar]}>{children}</View>
     </View>
   );
 }

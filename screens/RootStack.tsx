@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -16,12 +16,16 @@ import { ComponentScreen } from '@/src/screens/rockets/ComponentScreen';
 import { LogEntryScreen } from '@/src/screens/rockets/LogEntryScreen';
 import { MotorPickerScreen } from '@/src/screens/rockets/MotorPickerScreen';
 import { NewRocketScreen } from '@/src/screens/rockets/NewRocketScreen';
+import { PhotoBatchScreen } from '@/src/screens/rockets/PhotoBatchScreen';
+import { LogSelectionScreen } from '@/src/screens/rockets/LogSelectionScreen';
+import { NotePhotosScreen } from '@/src/screens/rockets/NotePhotosScreen';
 import { PhotoScreen } from '@/src/screens/rockets/PhotoScreen';
 import { WeighInScreen } from '@/src/screens/rockets/WeighInScreen';
 import type { RootRoutes } from '@/src/screens/routes';
 import { RocketSections } from './RocketSections';
 import { STACK_OPTIONS } from './stack-options';
 import { Tabs } from './Tabs';
+import { useBrowserBack } from './useBrowserBack';
 import { withCrashScreen } from './withCrashScreen';
 
 // A browser needs this, or hidden tabs stay within reach of the keyboard.
@@ -36,8 +40,10 @@ const OVER_DRAG_LIST = { detachPreviousScreen: Platform.OS !== 'ios' };
 export function RootStack(): ReactElement {
   const { page } = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } };
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  useBrowserBack(navigation);
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={withCrashScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Rocket" getComponent={() => RocketSections} />
@@ -46,6 +52,9 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="WeighIn" getComponent={() => WeighInScreen} />
         <Stack.Screen name="MotorPicker" getComponent={() => MotorPickerScreen} />
         <Stack.Screen name="LogEntry" getComponent={() => LogEntryScreen} />
+        <Stack.Screen name="PhotoBatch" getComponent={() => PhotoBatchScreen} />
+        <Stack.Screen name="LogSelection" getComponent={() => LogSelectionScreen} />
+        <Stack.Screen name="NotePhotos" getComponent={() => NotePhotosScreen} />
         <Stack.Screen name="Photo" getComponent={() => PhotoScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Motor" getComponent={() => MotorScreen} />
         <Stack.Screen name="MotorForm" getComponent={() => MotorFormScreen} />

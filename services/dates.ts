@@ -31,11 +31,3 @@ export function onSteadyDay(clock: string): WallTime {
     ) ?? 0;
   return atClock(toWallTime(addDays(now, days)), clock);
 }
-
-/** EXIF holds the camera's own clock, as `2026:11:14 23:30:00`. An unset clock writes zeros. */
-export function exifWallTime(exifDate: unknown): WallTime | null {
-  const match = /^((?:19|20)\d\d)[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/.exec(String(exifDate));
-  if (!match) return null;
-  const time = `${match[1]}-${match[2]}-${match[3]}T${match[4]}.000`;
-  return Number.isNaN(toDate(time).getTime()) ? null : time;
-}

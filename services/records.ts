@@ -181,13 +181,18 @@ const logEntry = v.object({
   /** Relative to the document folder, whose path changes with app updates. */
   photoUri: maybe(text),
   photoSize: maybe(pixelSize),
+  /** The note that holds this photo. If there is no such note, the photo stands by itself. */
+  noteId: maybe(text),
+  /** Of the file that was picked, to know it again. */
+  fingerprint: maybe(text),
   stage,
   at: wallTime,
 });
 export type LogEntry = Of<typeof logEntry>;
 
-const noteDraft = v.object({ text, stage, at: maybe(wallTime) });
-export type NoteDraft = Of<typeof noteDraft>;
+/** A new note or an edit that has not been saved, under its entry's id. */
+const draft = v.object({ id: text, isNew: flag, text, stage, at: wallTime });
+export type Draft = Of<typeof draft>;
 
 const step = v.object({ id: text, text, group: v.picklist(STEP_GROUPS), required: flag, order: number });
 export type ChecklistStep = Of<typeof step>;
@@ -238,12 +243,16 @@ const housekeeping = v.object({
   /** Files that are to go. Only what is named here is ever removed. */
   discardedPhotos: v.array(text),
   /** Whose log a photo belongs in, should the system kill the app while a picker is open. */
-  pickingForRocketId: maybe(text),
+  picking: maybe(v.object({ rocketId: text, noteId: maybe(text), isCamera: flag, since: instant })),
+  /** By rocket, while one runs or if it was cut short. `pending` names the files that it had yet to list. */
+  imports: v.record(text, v.object({ total: number, added: number, pending: v.array(text) })),
   reminder: reminderHistory,
   /** The date of the copy that was opened in place of the latest records, until the user has seen it. */
   restoredFrom: maybe(instant),
   /** Format 1's keys, until what replaces them has been read back. */
   superseded: v.array(v.object({ store: number, prefix: text })),
+  /** The user has been told how to stop the browser erasing the records. */
+  knowsHowToKeep: flag,
 });
 export type Housekeeping = Of<typeof housekeeping>;
 
@@ -253,7 +262,7 @@ export const RECORDS = v.strictObject({
   components: v.record(text, v.array(component)),
   weighIns: v.record(text, v.array(weighIn)),
   log: v.record(text, v.array(logEntry)),
-  drafts: v.record(text, noteDraft),
+  drafts: v.record(text, v.array(draft)),
   motors: v.record(text, motor),
   parts: v.record(text, part),
   templates: v.record(text, template),

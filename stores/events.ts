@@ -9,11 +9,17 @@ export const buildSaved = createAction<Build>('buildSaved');
 
 export const partDeleted = createAction<string>('partDeleted');
 
-export const entrySaved = createAction<LogEntry>('entrySaved');
+export const entriesSaved = createAction<{ rocketId: string; entries: LogEntry[] }>('entriesSaved');
 
-export const entriesDeleted = createAction<LogEntry[]>('entriesDeleted');
+/** An entry, and where it stood in its log. */
+export interface Removed {
+  entry: LogEntry;
+  index: number;
+}
 
-export const entriesRestored = createAction<LogEntry[]>('entriesRestored');
+export const entriesDeleted = createAction<{ rocketId: string; removed: Removed[] }>('entriesDeleted');
+
+export const entriesRestored = createAction<{ rocketId: string; deletions: Removed[][] }>('entriesRestored');
 
 export const everythingDeleted = createAction('everythingDeleted');
 

@@ -1,17 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Housekeeping, LogEntry, ReminderHistory } from '@/services/records';
-import { entriesDeleted, entriesRestored, rocketDeleted } from './events';
+import { entriesDeleted, entriesRestored, entriesSaved, rocketDeleted, type Removed } from './events';
 
 const initialState: Housekeeping = {
   discardedPhotos: [],
-  pickingForRocketId: null,
+  picking: null,
+  imports: {},
   reminder: { nextAt: null, lastDay: null },
   restoredFrom: null,
   superseded: [],
+  knowsHowToKeep: false,
 };
 
 export const photoUrisOf = (entries: readonly LogEntry[]): string[] =>
   entries.flatMap((entry) => entry.photoUri ?? []);
+
+export const removedPhotoUris = (removed: readonly Removed[]): string[] =>
+  photoUrisOf(removed.map(({ entry }) => entry));
 
 function forget(state: Housekeeping, photoUris: string[]): void {
   const settled = new Set(photoUris);
@@ -25,19 +30,42 @@ const slice = createSlice({
     photosRemoved: (state, { payload }: PayloadAction<string[]>) => forget(state, payload),
     housekeepingChanged: (state, { payload }: PayloadAction<Partial<Housekeeping>>) =>
       void Object.assign(state, payload),
-    reminderPlanned(state, { payload }: PayloadAction<ReminderHistory>) {
-      Object.assign(state.reminder, payload);
+    reminderPlanned: (state, { payload }: PayloadAction<ReminderHistory>) =>
+      void Object.assign(state.reminder, payload),
+    importRecorded(
+      state,
+      { payload }: PayloadAction<{ rocketId: string; record: Housekeeping['imports'][string] | null }>,
+    ) {
+      if (payload.record) state.imports[payload.rocketId] = payload.record;
+      else delete state.imports[payload.rocketId];
+    },
+    /** Their counts stay, until the user has seen them. */
+    importsInterrupted(state) {
+      for (const { pending } of Object.values(state.imports))
+        if (pending.length > 0) state.discardedPhotos.push(...pending.splice(0));
     },
   },
   extraReducers: (builder) =>
     builder
+      // In the same action as its entry, so that no save can ever hold a listed photo as pending.
+      .addCase(entriesSaved, (state, { payload: { rocketId, entries } }) => {
+        const record = state.imports[rocketId];
+        const at = record?.pending.indexOf(entries[0]?.photoUri ?? '') ?? -1;
+        if (at >= 0) record.added += record.pending.splice(at, 1).length;
+      })
       .addCase(
         entriesDeleted,
-        (state, { payload }) => void state.discardedPhotos.push(...photoUrisOf(payload)),
+        (state, { payload }) => void state.discardedPhotos.push(...removedPhotoUris(payload.removed)),
       )
-      .addCase(entriesRestored, (state, { payload }) => forget(state, photoUrisOf(payload)))
-      .addCase(rocketDeleted, (state, { payload }) => void state.discardedPhotos.push(...payload.photoUris)),
+      .addCase(entriesRestored, (state, { payload }) =>
+        forget(state, removedPhotoUris(payload.deletions.flat())),
+      )
+      .addCase(rocketDeleted, (state, { payload }) => {
+        state.discardedPhotos.push(...payload.photoUris, ...(state.imports[payload.rocketId]?.pending ?? []));
+        delete state.imports[payload.rocketId];
+      }),
 });
 
 export const housekeepingReducer = slice.reducer;
-export const { photosRemoved, housekeepingChanged, reminderPlanned } = slice.actions;
+export const { photosRemoved, housekeepingChanged, reminderPlanned, importRecorded, importsInterrupted } =
+  slice.actions;

@@ -6,6 +6,7 @@ import { FORMAT } from './persistence/migrations';
 import { eraseRecords, saveNow } from './persistence/thunks';
 import { recordsReducer } from './records-reducer';
 import { sessionReducer } from './session';
+import { inTurns } from './turns';
 import type { AppStore, Persistence, RootState } from './types';
 
 const SAVE_DELAY_MS = 200;
@@ -35,6 +36,7 @@ export function createAppStore(): AppStore {
     archive: null,
     blocked: null,
     openGate: (records) => (letThrough(records), rehydrated),
+    inDarkroom: inTurns(),
     purge: () => persistor.purge(),
   };
   const store: AppStore = configureStore({

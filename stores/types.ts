@@ -21,6 +21,8 @@ export interface Persistence {
   /** Lets redux-persist have the records, and start writing. */
   openGate(records: Records): Promise<void>;
   purge(): Promise<unknown>;
+  /** The queue for work on a photo at full size. */
+  inDarkroom<T>(job: () => Promise<T>): Promise<T>;
 }
 
 export type AppThunk<T = void> = ThunkAction<Promise<T>, RootState, Persistence, UnknownAction>;

@@ -1,105 +1,33 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { thumbnailOf } from '@/services/build-log/photos';
-import { GRID_COLUMNS, type LogRow } from '@/services/build-log/timeline';
+import { inThrees, type LogRow } from '@/services/build-log/timeline';
 import type { LogEntry, Stage, WallTime } from '@/services/records';
 import { capitalize } from '@/services/text';
 import type { Format } from '@/services/units';
 import { Badge } from '../Badge';
-import { Tap } from '../buttons';
 import { Icon, type IconName } from '../Icon';
 import { Fill, Row, useSurfaces } from '../layout';
 import { Text } from '../Text';
-import { RADIUS, SPACE, themedStyles } from '../theme';
-import { StoredPhoto } from './StoredPhoto';
+import { SPACE, themedStyles } from '../theme';
+import { MarkedText } from './MarkedText';
+import { EntryTap, TILE_GAP, Tiles, type EntryHandlers } from './Tiles';
 
 const GUTTER = 28;
-const TILE_GAP = 4;
-const MAX_LONE_PHOTO_WIDTH = 420;
+const NOTE_PADDING = SPACE.s;
+const FIRST_ROW_HEIGHT = 260;
+const LATER_ROW_HEIGHT = 150;
 
-interface Shared {
-  format: Format;
-  /** Null unless entries are being selected. */
-  selection: ReadonlySet<string> | null;
-  onPress: (entry: LogEntry) => void;
-  onLongPress: (entry: LogEntry) => void;
-}
+const captionOf = ({ text }: LogEntry): string | null => text;
 
-function Entry({
-  entry,
-  spoken,
-  children,
-  selection,
-  onPress,
-  onLongPress,
-}: Shared & { entry: LogEntry; spoken?: string; children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const selected = selection?.has(entry.id);
-  return (
-    <Tap
-      role={selection ? 'checkbox' : 'button'}
-      aria-checked={selected}
-      aria-label={spoken}
-      onPress={() => onPress(entry)}
-      onLongPress={() => onLongPress(entry)}
-      testID={`entry:${entry.kind}`}
-    >
-      {children}
-      {selection && (
-        <View style={[styles.tick, selected && styles.ticked]}>
-          {selected && <Icon name="check" color="onAccent" size={18} />}
-        </View>
-      )}
-    </Tap>
-  );
-}
-
-function Tiles({
-  entries,
-  width,
-  height,
-  captions,
-  ...shared
-}: Shared & { entries: LogEntry[]; width: number; height: number; captions: boolean }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.tiles}>
-      {entries.map((entry) => (
-        <Entry
-          key={entry.id}
-          entry={entry}
-          spoken={`Photo: ${entry.text ?? shared.format.when('date', entry.at)}`}
-          {...shared}
-        >
-          <View style={styles.tile}>
-            <StoredPhoto
-              name={thumbnailOf(entry.photoUri ?? '')}
-              description={entry.text ?? 'Build photo'}
-              width={width}
-              height={height}
-            />
-          </View>
-          {captions && entry.text ? (
-            <Text variant="note" color="ink" numberOfLines={3} style={[styles.caption, { width }]}>
-              {entry.text}
-            </Text>
-          ) : null}
-        </Entry>
-      ))}
-    </View>
-  );
-}
-
-/** Hangs an item on the timeline's rail. One that continues the item above has no stamp. */
-function OnRail({
-  stamp,
-  format,
-  children,
-}: {
-  stamp?: { icon: IconName; at: WallTime; stage?: Stage | null };
+interface RailProps {
+  /** One that continues the item above has none. */
+  stamp?: { icon: IconName; at: WallTime; stage: Stage | null };
   format: Format;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Hangs an item on the timeline's rail. */
+function OnRail({ stamp, format, children }: RailProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.onRail, !stamp && styles.continued]}>
@@ -117,16 +45,22 @@ function OnRail({
   );
 }
 
+interface Props extends EntryHandlers {
+  row: LogRow;
+  width: number;
+  query?: string;
+}
+
 export const LogRowView = memo(function LogRowView({
   row,
   width,
-  ...shared
-}: Shared & { row: LogRow; width: number }): ReactElement {
+  query = '',
+  ...handlers
+}: Props): ReactElement {
   const styles = useStyles();
   const { sheet } = useSurfaces();
-  const { format } = shared;
-  const tileSide = (room: number, columns: number): number =>
-    Math.floor((room - (columns - 1) * TILE_GAP) / columns);
+  const { format } = handlers;
+  const tiles = { captionOf, query, ...handlers };
 
   switch (row.type) {
     case 'day':
@@ -138,57 +72,56 @@ export const LogRowView = memo(function LogRowView({
     case 'note':
       return (
         <OnRail stamp={{ icon: 'note', ...row.entry }} format={format}>
-          <Entry entry={row.entry} {...shared}>
-            <View style={[sheet, styles.note, shared.selection && styles.clearOfTick]}>
-              <Text numberOfLines={12}>{row.entry.text}</Text>
-            </View>
-          </Entry>
+          <View style={sheet} testID="note">
+            <EntryTap entry={row.entry} {...handlers}>
+              <MarkedText
+                text={row.entry.text ?? ''}
+                query={query}
+                numberOfLines={12}
+                style={[styles.note, handlers.selection && styles.clearOfTick]}
+              />
+            </EntryTap>
+            {inThrees(row.photos).map((entries, at) => (
+              <View key={entries[0].id} style={styles.notePhotos}>
+                <Tiles
+                  entries={entries}
+                  width={width - GUTTER - 2 * NOTE_PADDING - 2}
+                  maxHeight={at ? LATER_ROW_HEIGHT : FIRST_ROW_HEIGHT}
+                  {...tiles}
+                />
+              </View>
+            ))}
+          </View>
         </OnRail>
       );
-    case 'photos': {
-      const { entries, startsSitting } = row;
-      const side = Math.min(
-        MAX_LONE_PHOTO_WIDTH,
-        tileSide(width - GUTTER, startsSitting ? entries.length : GRID_COLUMNS),
-      );
-      const isLone = startsSitting && entries.length === 1;
+    case 'photos':
       return (
-        <OnRail stamp={startsSitting ? { icon: 'camera', ...entries[0] } : undefined} format={format}>
+        <OnRail stamp={row.startsSitting ? { icon: 'camera', ...row.entries[0] } : undefined} format={format}>
           <Tiles
-            entries={entries}
-            width={side}
-            height={isLone ? Math.round(side * 0.62) : side}
-            captions
-            {...shared}
+            entries={row.entries}
+            width={width - GUTTER}
+            maxHeight={row.startsSitting ? FIRST_ROW_HEIGHT : LATER_ROW_HEIGHT}
+            {...tiles}
           />
         </OnRail>
       );
-    }
     case 'grid':
       return (
         <View style={styles.gridRow}>
-          <Tiles
-            entries={row.entries}
-            width={tileSide(width, GRID_COLUMNS)}
-            height={tileSide(width, GRID_COLUMNS)}
-            captions={false}
-            {...shared}
-          />
+          <Tiles entries={row.entries} width={width} {...tiles} captionOf={query ? captionOf : undefined} />
         </View>
       );
-    case 'weigh-in': {
-      const { componentName, massG, previousMassG, at } = row.weighIn;
+    case 'weigh-in':
       return (
-        <OnRail stamp={{ icon: 'scale', at }} format={format}>
+        <OnRail stamp={{ icon: 'scale', ...row.weighIn }} format={format}>
           <Row>
             <Fill>
-              <Text>{`${componentName} weighed ${format.show('mass', massG)}`}</Text>
+              <MarkedText text={row.weighIn.text} query={query} />
             </Fill>
-            <Badge text={format.change('mass', massG - previousMassG)} />
+            {row.weighIn.change !== null && <Badge text={row.weighIn.change} />}
           </Row>
         </OnRail>
       );
-    }
   }
 });
 
@@ -205,24 +138,8 @@ const useStyles = themedStyles((colors) => ({
   continued: { marginTop: TILE_GAP - SPACE.m },
   stamp: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: 22 },
   marker: { position: 'absolute', left: 2 - GUTTER, paddingVertical: 3, backgroundColor: colors.page },
-  note: { padding: SPACE.m },
-  clearOfTick: { paddingRight: 40 },
-  tiles: { flexDirection: 'row', gap: TILE_GAP },
-  tile: { borderRadius: RADIUS, overflow: 'hidden' },
-  caption: { paddingTop: SPACE.xs, paddingRight: SPACE.xs },
+  note: { margin: SPACE.m },
+  notePhotos: { paddingHorizontal: NOTE_PADDING, paddingBottom: NOTE_PADDING },
+  clearOfTick: { marginRight: 40 },
   gridRow: { paddingTop: TILE_GAP },
-  tick: {
-    position: 'absolute',
-    top: SPACE.s,
-    right: SPACE.s,
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 13,
-    borderWidth: 2,
-    borderColor: colors.accent,
-    backgroundColor: colors.sheet,
-  },
-  ticked: { backgroundColor: colors.accent },
 }));

@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { isPng } from '@/services/build-log/photos';
 import { photoFiles } from '@/services/device/photo-files';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { SPACE, themedStyles } from '../theme';
+import { PALETTES, SPACE, themedStyles } from '../theme';
 
 type Found = { name: string; uri: string | null };
 
@@ -35,12 +36,13 @@ export function StoredPhoto({ name, description, width, height }: Props): ReactE
   const styles = useStyles();
   const [uri, giveUp] = usePhotoUri(name);
   return (
-    <View style={[styles.frame, { width, height }]}>
+    <View style={[styles.frame, uri && isPng(name) ? styles.paper : null, { width, height }]}>
       {uri ? (
         // Cached in memory only, or a deleted photo would live on in the disk cache.
         <Image
           source={{ uri }}
           accessibilityLabel={description}
+          contentFit="contain"
           cachePolicy="memory"
           recyclingKey={name}
           onError={giveUp}
@@ -62,6 +64,8 @@ export function StoredPhoto({ name, description, width, height }: Props): ReactE
 
 const useStyles = themedStyles((colors) => ({
   frame: { alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, backgroundColor: colors.well },
+  // A drawing in black ink would vanish on a dark page.
+  paper: { backgroundColor: PALETTES.light.sheet },
   photo: { width: '100%', height: '100%', pointerEvents: 'none' },
   missing: { textAlign: 'center' },
 }));

@@ -71,50 +71,60 @@ export async function seed(page: Page, records) {
     ...entriesOf(snapshot),
     [POINTER, JSON.stringify({ format: 2, head: snapshot.head[0] })],
   ]);
-  const photoUris = Object.values<any>(records.log)
+  const photos = Object.values<any>(records.log)
     .flat()
-    .flatMap((entry) => entry.photoUri ?? []);
-  if (photoUris.length) await drawPhotos(page, photoUris);
+    .filter((entry) => entry.photoUri);
+  const isTall = photos.map(({ photoSize }) => photoSize.height > photoSize.width);
+  if (photos.length)
+    await drawPhotos(
+      page,
+      photos.map((entry) => entry.photoUri),
+      isTall,
+    );
 }
 
 /** Stands in for a camera: rocket parts on a cutting mat, a different view for each. */
-export const drawPhotos = (page: Page, photoUris: string[]) =>
-  page.evaluate(async (uris) => {
-    const draw = (view) => {
-      const canvas = new OffscreenCanvas(640, 480);
-      const pen = canvas.getContext('2d')!;
-      pen.fillStyle = ['#2f5d50', '#a47c52', '#39485c'][view % 3];
-      pen.fillRect(0, 0, 640, 480);
-      pen.strokeStyle = 'rgba(255,255,255,.16)';
-      for (let line = -1; line < 640; line += 32) {
-        pen.strokeRect(line, -1, 700, 700);
-        pen.strokeRect(-1, line, 700, 700);
-      }
-      pen.translate(320, 240);
-      pen.rotate(((view * 37) % 80) / 57 - 0.7);
-      pen.scale(0.9 + (view % 4) * 0.45, 0.9 + (view % 4) * 0.45);
-      pen.translate(view % 4 ? [-200, 190][view % 5 === 0 ? 1 : 0] : 0, 0);
-      Object.assign(pen, { shadowColor: 'rgba(0,0,0,.5)', shadowBlur: 18, shadowOffsetY: 10 });
-      const painted = view > 8;
-      const paint = (path, colour) => ((pen.fillStyle = colour), pen.fill(new Path2D(path)));
-      paint('M170 -28L235 -100H275L262 -28ZM170 28L235 100H275L262 28Z', painted ? '#e8622c' : '#e6cf9f');
-      const shade = pen.createLinearGradient(0, -30, 0, 30);
-      (painted ? ['#ddd', '#fff', '#aaa'] : ['#a9824f', '#d2ab73', '#7d5d35']).forEach((colour, at) =>
-        shade.addColorStop(at / 2.2, colour),
-      );
-      paint('M-170 -30H265V30H-170Z', shade);
-      paint('M-170 -30Q-250 -28 -300 0Q-250 28 -170 30Z', painted ? '#e8622c' : '#f2f0ea');
-      return canvas.convertToBlob({ type: 'image/jpeg' });
-    };
-    const blobs = await Promise.all(Array.from({ length: 16 }, (_, view) => draw(view)));
-    const opening = indexedDB.open('photos');
-    opening.onupgradeneeded = () => opening.result.createObjectStore('photos');
-    await new Promise((resolve) => (opening.onsuccess = resolve));
-    const writing = opening.result.transaction('photos', 'readwrite');
-    uris.forEach((uri, at) => {
-      for (const name of [uri, uri.replace('.jpg', '.thumb.jpg')])
-        writing.objectStore('photos').put(blobs[at % 16], name);
-    });
-    await new Promise((resolve) => (writing.oncomplete = resolve));
-    opening.result.close();
-  }, photoUris);
+export const drawPhotos = (page: Page, photoUris: string[], isTall: boolean[] = []) =>
+  page.evaluate(
+    async ([uris, tall]: any) => {
+      const draw = (view, upright) => {
+        const canvas = upright ? new OffscreenCanvas(480, 640) : new OffscreenCanvas(640, 480);
+        const pen = canvas.getContext('2d')!;
+        if (upright) pen.transform(0, 1, -1, 0, 480, 0);
+        pen.fillStyle = ['#2f5d50', '#a47c52', '#39485c'][view % 3];
+        pen.fillRect(0, 0, 640, 480);
+        pen.strokeStyle = 'rgba(255,255,255,.16)';
+        for (let line = -1; line < 640; line += 32) {
+          pen.strokeRect(line, -1, 700, 700);
+          pen.strokeRect(-1, line, 700, 700);
+        }
+        pen.translate(320, 240);
+        if (!upright) pen.rotate(((view * 37) % 80) / 57 - 0.7);
+        if (!upright) pen.scale(0.9 + (view % 4) * 0.45, 0.9 + (view % 4) * 0.45);
+        if (!upright) pen.translate(view % 4 ? [-200, 190][view % 5 === 0 ? 1 : 0] : 0, 0);
+        Object.assign(pen, { shadowColor: 'rgba(0,0,0,.5)', shadowBlur: 18, shadowOffsetY: 10 });
+        const painted = view > 8;
+        const paint = (path, colour) => ((pen.fillStyle = colour), pen.fill(new Path2D(path)));
+        paint('M170 -28L235 -100H275L262 -28ZM170 28L235 100H275L262 28Z', painted ? '#e8622c' : '#e6cf9f');
+        const shade = pen.createLinearGradient(0, -30, 0, 30);
+        (painted ? ['#ddd', '#fff', '#aaa'] : ['#a9824f', '#d2ab73', '#7d5d35']).forEach((colour, at) =>
+          shade.addColorStop(at / 2.2, colour),
+        );
+        paint('M-170 -30H265V30H-170Z', shade);
+        paint('M-170 -30Q-250 -28 -300 0Q-250 28 -170 30Z', painted ? '#e8622c' : '#f2f0ea');
+        return canvas.convertToBlob({ type: 'image/jpeg' });
+      };
+      const blobs = await Promise.all(Array.from({ length: 32 }, (_, view) => draw(view % 16, view >= 16)));
+      const opening = indexedDB.open('photos');
+      opening.onupgradeneeded = () => opening.result.createObjectStore('photos');
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const writing = opening.result.transaction('photos', 'readwrite');
+      uris.forEach((uri, at) => {
+        for (const name of [uri, uri.replace('.jpg', '.thumb.jpg')])
+          writing.objectStore('photos').put(blobs[(at % 16) + (tall[at] ? 16 : 0)], name);
+      });
+      await new Promise((resolve) => (writing.oncomplete = resolve));
+      opening.result.close();
+    },
+    [photoUris, isTall],
+  );

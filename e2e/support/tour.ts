@@ -24,28 +24,56 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
   );
   await at('unstable', back, press(/^Level 2/));
   await at('breakdown', reveal(app.text(/^Positions run/)));
-  await at('stability', back, () => app.openRocket('Kestrel'));
+  await at('mount', press('Change motor'));
+  await at('stability', back, back, () => app.openRocket('Kestrel'));
   await at('design', tab('Design'), () => app.input('Sweep length').focus());
-  await at('components', tab('Components'));
-  await at('weigh-in', press('Weigh-in: Fins and mount'), reveal(app.text(/^First entered/)));
-  await at('component', press(/^Nose cone/));
+  await at('length-question', () => app.save({ 'Nose length': '150' }));
+  await at('reshaped', () => app.confirm(/^It changed/));
+  await at('components', press('The masses are right'), tab('Components'));
+  await at('weigh-in', press('Weigh-in: Fins and mount'), () => app.fill({ 'Measured mass': '+4' }));
+  await at('history', () => app.fill({ 'Measured mass': '' }), reveal(app.text(/First entered/)));
+  await at('weigh-whole', back, press('Weigh-in: whole rocket'));
+  await at('component', back, press(/^Nose cone/));
   await at('simulation', back, tab('Simulation'));
-  await at('inputs', reveal(app.text(/An override changes/)));
-  await at('picker', press('Change motor'), () =>
-    expect(app.byId('ranking-status')).toContainText('highest first'),
+  await at('drag', reveal(app.text(/^Sanding the fins/)));
+  await at('conditions', press(/^Conditions/));
+  await at('fixed-cd', () => app.choose('Drag', 'Fixed Cd'), reveal(app.button(/^Match an/)));
+  await at('picker', () => app.choose('Drag', 'From the shape'), press('Change motor'));
+  await at(
+    'picker-search',
+    () => app.fill({ 'Search motors': 'f3' }),
+    () => expect(app.byId('ranking-status')).toBeHidden(),
   );
   await at('build-log', back, tab('Build log'));
-  await at('viewer', press('Photo: The crack'));
+  await at('viewer', press('Photo: Glued and touched up'));
   await at('caption', press('Edit caption and date'));
-  await at('note', back, back, press('Note'));
-  await at('log-search', back, press('Search and filter'), () => app.choose('Stage', 'Fins'));
+  await at('note-with-photos', back, back, reveal(app.button('Photo: Back home')));
+  await at('note', press(/^First flight/));
+  await at('attach', press('From the log'));
+  await at('log-search', back, back, press('Search and filter'), () =>
+    app.fill({ 'Search the log': 'crack' }),
+  );
   await at('photo-grid', press('Close search'), press('Photo grid'), press('Select entries'), () =>
     app.checkbox('Photo: The crack').click(),
   );
-  await at('flight-card', tab('Flight card'));
+  await at('stage-and-date', press('Stage, date'));
+  const batch = ['rotated-with-gps.jpg', 'xmp-date-only.jpg', 'panorama.jpg', 'empty.jpg'].map(
+    (name) => `e2e/fixtures/photos/${name}`,
+  );
+  await at(
+    'imported',
+    back,
+    press('Stop selecting'),
+    press('Timeline'),
+    () => app.addPhotos(batch),
+    reveal(app.button('Label these photos')),
+  );
+  await at('batch', press('Label these photos'));
+  await at('flight-card', back, tab('Flight card'));
   await at('motors', back, tab('Motors'));
   await at('motor', press(/^Estes A10/));
   await at('motor-form', press('Duplicate as custom motor'));
+  await at('curve', reveal(app.input('Time 3')));
   await at('inventory', back, back, tab('Inventory'));
   await at('part', press(/^Estes D12-5/));
   await at('checklists', back, tab('Checklists'));

@@ -6,16 +6,18 @@ import {
   aPhoto,
   aRocket,
   ESTES_C6,
+  ESTES_D12,
   nextId,
   recordsWith,
 } from '../../services/fixtures/samples';
 
 const kestrel = aRocket({
   name: 'Kestrel',
-  selectedMotorId: '5f4294d20002310000000020',
+  selectedMotorId: ESTES_D12,
   mountDiameterMm: 24,
   finCount: 4,
   railLength: 1200,
+  delay: '5',
   createdAt: '2026-11-03T10:00:00.000Z',
   lastExportAt: '2026-12-05T09:00:00.000Z',
 });
@@ -98,7 +100,14 @@ const STORY = [
   [aNote, '12-06T10:50', 'Worked epoxy into the crack. Weigh it again before the next flight.', 'repair'],
 ] as const;
 
-const log = STORY.map(([make, at, text, stage]) => make(kestrel, `2026-${at}`, text, stage));
+const PORTRAITS = /laid|sanding|jig|four|base coat|Orange|Ready|home|touched/;
+const entries = STORY.map(([make, at, text, stage]) => make(kestrel, `2026-${at}`, text, stage));
+const log = entries.map((entry, at) => ({
+  ...entry,
+  ...(entry.photoUri && PORTRAITS.test(entry.text ?? '') && { photoSize: { width: 480, height: 640 } }),
+  // The first flight's note holds its three photos.
+  ...(at >= 20 && at <= 22 && { noteId: entries[19].id }),
+}));
 
 const weighIns = [
   ['11-12T21:30', 16, 18.4],
@@ -109,6 +118,8 @@ const weighIns = [
   componentId: components[3].id,
   previousMassG,
   massG,
+  cgPositionMm: null,
+  previousCgPositionMm: 570,
   at: `2026-${at}:00.000`,
 }));
 
@@ -124,3 +135,4 @@ export const WORKSHOP = recordsWith({
     aPart('Wadding sheets', 'wadding', 120, 40),
   ],
 });
+WORKSHOP.housekeeping.knowsHowToKeep = true;

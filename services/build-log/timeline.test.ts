@@ -1,6 +1,8 @@
-import { exifWallTime } from '../dates';
-import { aNote, aPhoto, aRocket } from '../fixtures/samples';
-import { filterLog, NO_FILTER, timelineRows } from './timeline';
+import { aComponent, aNote, aPhoto, aRocket } from '../fixtures/samples';
+import { createFormat } from '../units';
+import { excerptOf } from './excerpt';
+import { exifDateOf, xmpDateOf } from './photo-date';
+import { filterLog, loggedWeighIns, NO_FILTER, photosShown, summaryOf, timelineRows } from './timeline';
 
 const rocket = aRocket();
 const photo = (at, stage = null) => aPhoto(rocket, `2026-11-${at}`, null, stage);
@@ -12,7 +14,7 @@ test('photos share a row within an hour, a stage and a day, three at most', () =
     photo('14T23:59', 'fins'),
     photo('15T00:01', 'fins'),
   ];
-  const rows = timelineRows(filterLog(items, { ...NO_FILTER, oldestFirst: true }));
+  const rows = timelineRows(items, { ...NO_FILTER, oldestFirst: true });
   expect(rows.map((row: any) => row.entries?.length ?? row.key)).toEqual([
     '2026-11-14',
     3,
@@ -44,5 +46,79 @@ test.each([
   ['    :  :  ', null],
   [undefined, null],
 ])('the EXIF date %j is %j', (exifDate, time) => {
-  expect(exifWallTime(exifDate)).toBe(time);
+  expect(exifDateOf(() => exifDate)).toBe(time);
+});
+
+test.each([
+  ['<rdf:Description photoshop:DateCreated="2026-12-03T18:40:00+01:00"', '2026-12-03T18:40:00.000'],
+  [
+    '<xmp:CreateDate>2026-12-05</xmp:CreateDate><photoshop:DateCreated>2026-12-03T18:40<',
+    '2026-12-03T18:40:00.000',
+  ],
+  ['<xmp:CreateDate>2026-12-05</xmp:CreateDate>', '2026-12-05T12:00:00.000'],
+  ['<xmp:ModifyDate>2026-12-05</xmp:ModifyDate>', null],
+])('the XMP %s is %j', (xmp, time) => {
+  expect(xmpDateOf(xmp)).toBe(time);
+});
+
+test('straight, curly and doubled inch marks are alike', () => {
+  const notes = ['1/8" ply', '1/8” ply', "1/8'' ply", '⅛″ ply', '1/8 ply'].map((text) =>
+    aNote(rocket, '2026-11-14T10:00', text),
+  );
+  for (const query of ['1/8"', '1/8”'])
+    expect(filterLog(notes, { ...NO_FILTER, query, oldestFirst: true })).toEqual(notes.slice(0, 4));
+});
+
+test('a weigh-in is found by its part, its mass or its kind', () => {
+  const fins = aComponent(rocket, 'Fins', 21.5, 570);
+  const weighIns: any = [
+    { id: 'w', componentId: fins.id, massG: 21.5, previousMassG: 20, at: '2026-11-14T10:00' },
+  ];
+  const items = loggedWeighIns({ components: [fins], weighIns }, [], createFormat('metric', 'en-US'));
+  expect(
+    ['fins', '21.5', 'weigh-in', 'weighed', 'nose'].map(
+      (query) => filterLog(items, { ...NO_FILTER, query }).length,
+    ),
+  ).toEqual([1, 1, 1, 1, 0]);
+});
+
+test('a note stands for its photos, and without it they stand alone', () => {
+  const note = aNote(rocket, '2026-11-20T10:00', 'Fillets', 'fins');
+  const held = { ...aPhoto(rocket, '2026-11-14T10:00', 'Sagged'), noteId: note.id };
+  expect(timelineRows([held, note], { ...NO_FILTER, query: 'fillets sagged' })).toMatchObject([
+    { key: '2026-11-20' },
+    { entry: note, photos: [held] },
+  ]);
+  expect([
+    photosShown([held, note], { ...NO_FILTER, query: 'fillets' }),
+    filterLog([held], NO_FILTER),
+  ]).toEqual([[held], [held]]);
+  expect(summaryOf([note, held])).toEqual({
+    from: held.at,
+    to: note.at,
+    notes: 1,
+    photos: 1,
+    stages: [{ stage: 'fins', count: 1 }],
+  });
+});
+
+describe('an excerpt', () => {
+  const marked = (text, ...words) =>
+    excerptOf(text, words)
+      .map((each) => (each.isMatch ? `[${each.text}]` : each.text))
+      .join('');
+
+  test('marks the words as they were written', () => {
+    expect(marked("🚀 Épée fins of ⅛” ply, 2'' FIN", 'epee', 'fin', '1/8"', '2"')).toBe(
+      "🚀 [Épée] [fin]s of [⅛”] ply, [2''] [FIN]",
+    );
+    expect(marked('½ done', '1')).toBe('[½] done');
+  });
+
+  test('reaches each word deep in a long note', () => {
+    const filler = 'sanded it again '.repeat(500);
+    const shown = marked(`${filler}epoxy ${filler}crack ${filler}`, 'crack', 'epoxy');
+    expect(shown).toMatch(/^… .*\[epoxy\].*… .*\[crack\].* …$/);
+    expect(shown.length).toBeLessThan(350);
+  });
 });

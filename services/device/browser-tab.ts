@@ -4,5 +4,7 @@ import type { BrowserTab } from './contracts';
 export const browserTab: BrowserTab = {
   claimRecords: () => Promise.resolve(),
   onClosing: () => undefined,
+  keepsData: () => Promise.resolve(true),
+  install: () => undefined,
   guardUnload: () => () => undefined,
 };

@@ -20,6 +20,14 @@ export const browserTab: BrowserTab = {
     await claimed.finally(() => clearTimeout(timer));
   },
   onClosing: (listener) => window.addEventListener('beforeunload', listener),
+  async keepsData(ask) {
+    const isPersistent = await (ask ? navigator.storage.persist() : navigator.storage.persisted());
+    return isPersistent || matchMedia('(display-mode: standalone)').matches;
+  },
+  install() {
+    // The development server has no worker. Without one the app still runs, but only online.
+    if (!__DEV__) navigator.serviceWorker?.register('sw.js').catch(() => undefined);
+  },
   guardUnload() {
     const ask = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);

@@ -1,6 +1,6 @@
 // What a phone's module and its browser twin must both provide.
 import type { PhotoSource, PickedPhoto, PickResult } from '../build-log/photos';
-import type { PixelSize } from '../records';
+import type { Instant, PixelSize } from '../records';
 import type { ReminderSchedule } from '../stock';
 
 export type Entry = [key: string, value: string];
@@ -23,8 +23,10 @@ export interface RecordStores {
 
 export interface PhotoPicker {
   pick(source: PhotoSource): Promise<PickResult>;
-  /** What a picker returned after the system had killed the app. */
-  recover(): Promise<PickedPhoto[]>;
+  /** What a picker returned after Android had destroyed the app's Activity. */
+  undelivered(): Promise<PickedPhoto[]>;
+  /** Temporary copies that a kill left behind, and among them the picture that the camera took since then. */
+  leftovers(cameraOpenedAt: Instant | null): Promise<{ all: PickedPhoto[]; shot: PickedPhoto | null }>;
   /** Lets go of the temporary copy, which still has its GPS tags. */
   release(photo: PickedPhoto): Promise<void>;
 }
@@ -37,6 +39,8 @@ export interface OpenedPhoto {
 export interface PhotoFiles {
   /** Writes the photo and its thumbnail, or nothing. Throws UnreadablePhotoError if the source is no picture. */
   store(sourceUri: string, photoUri: string): Promise<PixelSize>;
+  /** A hash of the file's bytes. */
+  fingerprint(uri: string): Promise<string>;
   /** Null if the file is missing. */
   open(name: string): Promise<OpenedPhoto | null>;
   /** The `photoUri` of every file, whether or not a record names it. */
@@ -65,4 +69,8 @@ export interface BrowserTab {
   guardUnload(): () => void;
   /** Called as the page begins to close or reload, while there is still time to write. */
   onClosing(listener: () => void): void;
+  /** Whether the records are safe from being erased. With `ask`, the browser is first asked to keep them. */
+  keepsData(ask: boolean): Promise<boolean>;
+  /** Has the whole app stored for use with no network. */
+  install(): void;
 }

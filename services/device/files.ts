@@ -4,6 +4,9 @@ export const documentPath = (name: string): string => `${DocumentDirectoryPath}/
 
 export const cachePath = (name: string): string => `${CachesDirectoryPath}/${name}`;
 
+/** Where the picker and the manipulator keep their copies. */
+export const PHOTO_CACHES = ['ImagePicker', 'ImageManipulator'];
+
 // react-native-fs takes plain paths and does not percent-decode; Expo's modules deal in URIs.
 export const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/\//, ''));
 

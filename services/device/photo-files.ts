@@ -1,8 +1,9 @@
-import { copyFile, exists, mkdir, readdir, writeFile } from '@dr.pogodin/react-native-fs';
+import { copyFile, exists, hash, mkdir, readdir } from '@dr.pogodin/react-native-fs';
 import { ImageManipulator, SaveFormat, type ImageRef, type SaveOptions } from 'expo-image-manipulator';
 import {
   fitWithin,
   isPhotoUri,
+  isPng,
   JPEG_QUALITY,
   PHOTO_FOLDER,
   PHOTO_SIDE_PX,
@@ -11,10 +12,7 @@ import {
   UnreadablePhotoError,
 } from '../build-log/photos';
 import type { PhotoFiles } from './contracts';
-import { cachePath, documentPath, pathOf, removePath, uriOf } from './files';
-import { hasTransparency, pngOnWhite } from './png-on-white';
-
-const ALPHA_PROBE_PX = 64;
+import { cachePath, documentPath, pathOf, PHOTO_CACHES, removePath, uriOf } from './files';
 
 /** The bitmaps and temporary files of one photo, to be let go together. */
 class Darkroom {
@@ -33,20 +31,10 @@ class Darkroom {
   }
 
   /** Encoding from bare pixels leaves every EXIF tag behind. */
-  async encode(image: ImageRef, options: SaveOptions): Promise<{ path: string; base64: string }> {
-    const { uri, base64 } = await image.saveAsync(options);
-    this.temporaryPaths.push(pathOf(uri));
-    return { path: pathOf(uri), base64: base64 ?? '' };
-  }
-
-  async onWhite(image: ImageRef): Promise<ImageRef> {
-    const asPng = { format: SaveFormat.PNG, base64: true };
-    const probe = await this.encode(await this.shrink(image, ALPHA_PROBE_PX), asPng);
-    if (!hasTransparency(probe.base64)) return image;
-    const { path, base64 } = await this.encode(image, asPng);
-    await removePath(path);
-    await writeFile(path, pngOnWhite(base64), 'base64');
-    return this.decode(uriOf(path));
+  async encode(image: ImageRef, options: SaveOptions): Promise<string> {
+    const path = pathOf((await image.saveAsync(options)).uri);
+    this.temporaryPaths.push(path);
+    return path;
   }
 
   async close(): Promise<void> {
@@ -64,16 +52,19 @@ export const photoFiles: PhotoFiles = {
   async store(sourceUri, photoUri) {
     const darkroom = new Darkroom();
     const keep = async (image: ImageRef, name: string): Promise<void> => {
-      const { path } = await darkroom.encode(image, { format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-      await copyFile(path, documentPath(name));
+      const options = isPng(name)
+        ? { format: SaveFormat.PNG }
+        : { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
+      await copyFile(await darkroom.encode(image, options), documentPath(name));
     };
     try {
       const original = await darkroom
         .decode(sourceUri)
         .catch(() => Promise.reject(new UnreadablePhotoError()));
-      const shrunk = await darkroom.shrink(original, PHOTO_SIDE_PX);
-      const photo = /\.jpe?g$/i.test(sourceUri) ? shrunk : await darkroom.onWhite(shrunk);
+      const photo = await darkroom.shrink(original, PHOTO_SIDE_PX);
       await mkdir(documentPath(PHOTO_FOLDER));
+      // iOS will not copy onto a thumbnail whose photo has gone missing.
+      await photoFiles.remove(photoUri);
       await keep(photo, photoUri);
       await keep(await darkroom.shrink(photo, THUMBNAIL_SIDE_PX), thumbnailOf(photoUri));
       return { width: photo.width, height: photo.height };
@@ -84,6 +75,7 @@ export const photoFiles: PhotoFiles = {
       await darkroom.close();
     }
   },
+  fingerprint: (uri) => hash(pathOf(uri), 'sha256'),
   async open(name) {
     const path = documentPath(name);
     return (await exists(path)) ? { uri: uriOf(path), close: () => undefined } : null;
@@ -101,7 +93,6 @@ export const photoFiles: PhotoFiles = {
   async removeAll() {
     await removePath(documentPath(PHOTO_FOLDER));
     // An import that was cut short leaves copies in these.
-    await removePath(cachePath('ImagePicker'));
-    await removePath(cachePath('ImageManipulator'));
+    for (const folder of PHOTO_CACHES) await removePath(cachePath(folder));
   },
 };

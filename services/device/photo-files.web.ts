@@ -35,8 +35,6 @@ export const photoFiles: PhotoFiles = {
       .catch(() => Promise.reject(new UnreadablePhotoError()));
     const photo = shrink(original, PHOTO_SIDE_PX);
     original.close();
-    // Asks the browser not to evict this site's data when the disk runs low.
-    void navigator.storage.persist();
     // One transaction: both files, or neither.
     await setMany(
       [
@@ -46,6 +44,10 @@ export const photoFiles: PhotoFiles = {
       database,
     );
     return { width: photo.width, height: photo.height };
+  },
+  async fingerprint(uri) {
+    const digest = await crypto.subtle.digest('SHA-256', await (await fetch(uri)).arrayBuffer());
+    return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
   },
   async open(name) {
     const blob = await get<Blob>(name, database);

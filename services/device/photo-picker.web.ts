@@ -1,7 +1,7 @@
 // expo-image-picker is not used here: in a browser it rejects a whole batch over one file, and reads no EXIF.
 import { load } from 'exifreader';
+import { exifDateOf, TAG_BYTES, xmpDateOf } from '../build-log/photo-date';
 import type { PhotoSource, PickedPhoto } from '../build-log/photos';
-import { exifWallTime } from '../dates';
 import type { PhotoPicker } from './contracts';
 
 function chooseFiles(source: PhotoSource): Promise<File[]> {
@@ -20,11 +20,20 @@ function chooseFiles(source: PhotoSource): Promise<File[]> {
 }
 
 async function describe(file: File): Promise<PickedPhoto> {
-  const tags = await load(file).catch(() => null);
+  // A WebP or a HEIC may keep its tags anywhere, and only a JPEG is sure to have them at its start.
+  const tags = await load(file, file.type === 'image/jpeg' ? { length: TAG_BYTES } : {}).catch(() => null);
   return {
     name: file.name,
     uri: URL.createObjectURL(file),
-    takenAt: exifWallTime(tags?.DateTimeOriginal?.description),
+    takenAt:
+      exifDateOf((name) => tags?.[name]?.description) ??
+      xmpDateOf(
+        await file
+          .slice(0, TAG_BYTES)
+          .text()
+          .catch(() => ''),
+      ),
+    storedAs: 'jpg',
   };
 }
 
@@ -34,6 +43,7 @@ export const photoPicker: PhotoPicker = {
     for (const file of await chooseFiles(source)) photos.push(await describe(file));
     return photos;
   },
-  recover: () => Promise.resolve([]),
+  undelivered: () => Promise.resolve([]),
+  leftovers: () => Promise.resolve({ all: [], shot: null }),
   release: async ({ uri }) => URL.revokeObjectURL(uri),
 };

@@ -35,6 +35,21 @@ export const entrySchema = (kind: LogEntry['kind']): ObjectSchema<EntryValues> =
     at: string().required(),
   });
 
+export interface EntryChangeValues extends Pick<LogEntry, 'at'> {
+  stage: LogEntry['stage'] | 'keep';
+  setsDate: boolean;
+}
+
+export const entryChangesSchema = (): ObjectSchema<EntryChangeValues> =>
+  object({
+    stage: string()
+      .oneOf([...STAGES, 'keep'] as const)
+      .defined()
+      .nullable(),
+    setsDate: boolean().required(),
+    at: string().required(),
+  });
+
 export const templateSchema = (): ObjectSchema<{ name: string }> => object({ name: name() });
 
 export type StepValues = Pick<ChecklistStep, 'text' | 'group' | 'required'>;

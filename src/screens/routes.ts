@@ -18,6 +18,9 @@ export type RootRoutes = {
   WeighIn: { rocketId: string; componentId?: string; weighInId?: string };
   MotorPicker: { rocketId: string };
   LogEntry: { rocketId: string; entryId?: string };
+  NotePhotos: { rocketId: string; noteId: string };
+  PhotoBatch: { rocketId: string; entryIds: string[] };
+  LogSelection: { rocketId: string; entryIds: string[] };
   Photo: { rocketId: string; entryId: string; filter: LogFilter };
   Motor: { motorId: string };
   MotorForm: { motorId?: string };

@@ -1,51 +1,71 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { LogEntry, NoteDraft } from '@/services/records';
-import { entriesDeleted, entriesRestored, entrySaved, rocketDeleted } from '../events';
+import type { Draft, LogEntry, Records } from '@/services/records';
+import { entriesDeleted, entriesRestored, entriesSaved, rocketDeleted, type Removed } from '../events';
 import { upsert } from '../rows';
 
-type Log = Record<string, LogEntry[]>;
+type Log = Records['log'];
 
 // These reducers copy plain arrays: drafting every entry of a long log is what would make an edit slow.
-function withEntry(log: Log, entry: LogEntry): Log {
-  const entries = [...(log[entry.rocketId] ?? [])];
-  upsert(entries, entry);
-  return { ...log, [entry.rocketId]: entries };
+function withSaved(entries: readonly LogEntry[], saved: LogEntry[]): LogEntry[] {
+  const unplaced = new Map(saved.map((entry) => [entry.id, entry]));
+  const replaced = entries.map((entry) => {
+    const edited = unplaced.get(entry.id);
+    return edited && unplaced.delete(entry.id) ? edited : entry;
+  });
+  return [...replaced, ...unplaced.values()];
 }
 
-function withoutEntries(log: Log, deleted: LogEntry[]): Log {
-  const ids = new Set(deleted.map(({ id }) => id));
-  const next = { ...log };
-  for (const rocketId of new Set(deleted.map((entry) => entry.rocketId))) {
-    next[rocketId] = log[rocketId].filter(({ id }) => !ids.has(id));
-  }
-  return next;
+/** Each goes back to its own place, which is what orders the entries of one moment. */
+function withRestored(entries: readonly LogEntry[], deletions: Removed[][]): LogEntry[] {
+  const restored = [...entries];
+  for (const { entry, index } of [...deletions].reverse().flat()) restored.splice(index, 0, entry);
+  return restored;
 }
 
-/** By rocket. */
 export function logReducer(log: Log = {}, action: { type: string }): Log {
-  if (entrySaved.match(action)) return withEntry(log, action.payload);
-  if (entriesRestored.match(action)) return action.payload.reduce(withEntry, log);
-  if (entriesDeleted.match(action)) return withoutEntries(log, action.payload);
+  if (entriesSaved.match(action)) {
+    const { rocketId, entries } = action.payload;
+    return { ...log, [rocketId]: withSaved(log[rocketId] ?? [], entries) };
+  }
+  if (entriesRestored.match(action)) {
+    const { rocketId, deletions } = action.payload;
+    return { ...log, [rocketId]: withRestored(log[rocketId] ?? [], deletions) };
+  }
+  if (entriesDeleted.match(action)) {
+    const { rocketId, removed } = action.payload;
+    const ids = new Set(removed.map(({ entry }) => entry.id));
+    return { ...log, [rocketId]: log[rocketId].filter(({ id }) => !ids.has(id)) };
+  }
   if (!rocketDeleted.match(action)) return log;
   return Object.fromEntries(Object.entries(log).filter(([rocketId]) => rocketId !== action.payload.rocketId));
 }
 
-/** Each rocket's unfinished note. */
+function drop(state: Records['drafts'], rocketId: string, ids: string[]): void {
+  const kept = state[rocketId]?.filter(({ id }) => !ids.includes(id));
+  if (kept?.length === 0) delete state[rocketId];
+  else if (kept && kept.length < state[rocketId].length) state[rocketId] = kept;
+}
+
 const drafts = createSlice({
   name: 'drafts',
-  initialState: {} as Record<string, NoteDraft>,
+  initialState: {} as Records['drafts'],
   reducers: {
-    draftChanged(
-      state,
-      { payload: { rocketId, draft } }: PayloadAction<{ rocketId: string; draft: NoteDraft | null }>,
-    ) {
-      if (draft?.text.trim()) state[rocketId] = draft;
-      else delete state[rocketId];
-    },
+    draftKept: (state, { payload }: PayloadAction<{ rocketId: string; draft: Draft }>) =>
+      upsert((state[payload.rocketId] ??= []), payload.draft),
+    draftDropped: (state, { payload }: PayloadAction<{ rocketId: string; id: string }>) =>
+      drop(state, payload.rocketId, [payload.id]),
   },
   extraReducers: (builder) =>
-    builder.addCase(rocketDeleted, (state, { payload }) => void delete state[payload.rocketId]),
+    builder
+      .addCase(entriesDeleted, (state, { payload }) =>
+        drop(
+          state,
+          payload.rocketId,
+          payload.removed.map(({ entry }) => entry.id),
+        ),
+      )
+      .addCase(rocketDeleted, (state, { payload }) => void delete state[payload.rocketId]),
 });
 
 export const draftsReducer = drafts.reducer;
-export const { draftChanged } = drafts.actions;
+export const { draftKept, draftDropped } = drafts.actions;

@@ -52,7 +52,7 @@ function expectWhole(app) {
   const rockets = JSON.parse(JSON.stringify(kept.rockets), (key, value) =>
     key === 'liftoffMassOverrideG' ? undefined : value,
   );
-  expect(records).toMatchObject({ ...kept, rockets });
+  expect(records).toMatchObject({ ...kept, rockets, drafts: { [SECOND]: [kept.drafts[SECOND]] } });
   // The second rocket was weighed at 130 g, and its Cd is its own.
   expect(selectLoadout(app.getState(), SECOND)).toMatchObject({
     liftoffMassG: 130,

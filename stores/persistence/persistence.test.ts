@@ -5,8 +5,8 @@ import { pickOf } from '@/services/device/fakes/media';
 import { phone } from '@/services/device/fakes/phone';
 import { SEEDED } from '@/services/fixtures/arbitraries';
 import { aFleet, aLongLog, aNote, aRocket, recordsWith } from '@/services/fixtures/samples';
-import { addPhotos } from '../build-log/photo-import';
-import { entrySaved, recordsReplaced } from '../events';
+import { addPhotos } from '../build-log/photo-picking';
+import { entriesSaved, recordsReplaced } from '../events';
 import {
   changeAppState,
   failOn,
@@ -341,7 +341,7 @@ describe('a kill at every step', () => {
       async () => {
         const store = await installed();
         phone.nextPick = pickOf('upright.jpg');
-        await store.dispatch(addPhotos(firstId, 'library'));
+        await store.dispatch(addPhotos({ rocketId: firstId, noteId: null }, 'library'));
         await wait(1000);
         return store;
       },
@@ -391,7 +391,9 @@ test.each([
     const wholeBytes = phone.bytesWritten;
     phone.bytesWritten = 0;
     const encode = jest.spyOn(JSON, 'stringify');
-    store.dispatch(entrySaved(aNote(rocket, '2027-01-01T10:00', 'One more')));
+    store.dispatch(
+      entriesSaved({ rocketId: rocket.id, entries: [aNote(rocket, '2027-01-01T10:00', 'One more')] }),
+    );
     await wait(1000);
     const encodedChars = encode.mock.results.reduce((sum, { value }) => sum + value.length, 0);
     encode.mockRestore();

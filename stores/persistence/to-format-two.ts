@@ -1,4 +1,4 @@
-import { toDate, toWallTime } from '@/services/dates';
+import { instantNow, toDate, toWallTime } from '@/services/dates';
 import { bundledMotor } from '@/services/motors/library';
 import { withFields, type Old } from './old-records';
 
@@ -62,6 +62,15 @@ function rocketOf({ liftoffMassOverrideG, ...rocket }: Old, old: Old): Old {
   };
 }
 
+const housekeepingOf = ({ pickingForRocketId: rocketId, ...kept }: Old): Old => ({
+  ...kept,
+  picking: rocketId && { rocketId, noteId: null, isCamera: false, since: instantNow() },
+  imports: {},
+  restoredFrom: null,
+  superseded: [],
+  knowsHowToKeep: false,
+});
+
 const mapTable = (table: Old, valueOf: (value: Old, key: string) => Old): Old =>
   Object.fromEntries(Object.entries(table).map(([key, value]) => [key, valueOf(value, key)]));
 
@@ -74,8 +83,12 @@ export const toFormatTwo = (old: Old): Old => ({
       : (historyOf(component, old)[0]?.previousMassG ?? component.massG),
   })),
   weighIns: mapTable(old.weighIns, (_, rocketId) => weighInsOf(rocketId, old)),
+  log: withFields(old.log, () => ({ noteId: null, fingerprint: null })),
+  drafts: mapTable(old.drafts, (draft, rocketId) => [
+    { ...draft, id: `${rocketId}-draft`, isNew: true, at: draft.at ?? toWallTime(new Date()) },
+  ]),
   motors: withFields(old.motors, () => ({ isHybrid: false })),
   runs: withFields(old.runs, () => ({ ranWith: null })),
   settings: { ...old.settings, site: { elevationM: 0, temperatureC: null } },
-  housekeeping: { ...old.housekeeping, restoredFrom: null, superseded: [] },
+  housekeeping: housekeepingOf(old.housekeeping),
 });

@@ -1,112 +1,87 @@
-import type { ReactElement } from 'react';
-import { Button } from '@/components/buttons';
-import { Columns, Spread } from '@/components/layout';
-import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Bar } from '@/components/Screen';
-import { openSystemSettings } from '@/services/device/system';
-import { MAX_PHOTOS_PER_PICK } from '@/services/limits';
-import { shorten } from '@/services/text';
-import { addPhotos } from '@/stores/build-log/photo-import';
-import { selectDraft } from '@/stores/build-log/selectors';
-import { photoImportChanged, type PhotoImport } from '@/stores/session';
+import type { ReactElement, ReactNode } from 'react';
+import { Button, IconButton } from '@/components/buttons';
+import { useAsk } from '@/components/Dialog';
+import { Fill, Row, Spread } from '@/components/layout';
+import { Text } from '@/components/Text';
+import type { LogEntry } from '@/services/records';
+import { countOf } from '@/services/text';
+import { deleteEntries } from '@/stores/build-log/entries';
+import type { PhotoTarget } from '@/stores/build-log/photo-import';
+import { addPhotos } from '@/stores/build-log/photo-picking';
+import { selectEntries } from '@/stores/build-log/selectors';
 import { useAppDispatch, useAppSelector } from '../hooks';
+import { useIsImporting } from './LogStatus';
+import { aboutPhotos } from './selection';
 
-const NAMES_SHOWN = 5;
-
-const listed = (names: string[]): string =>
-  names.slice(0, NAMES_SHOWN).join(', ') +
-  (names.length > NAMES_SHOWN ? ` and ${names.length - NAMES_SHOWN} more` : '');
-
-function problemOf(result: Exclude<PhotoImport, { status: 'running' }>): { title: string; text: string } {
-  switch (result.status) {
-    case 'denied':
-      return {
-        title: 'The camera is not allowed',
-        text: 'In your phone’s Settings, find this app and turn on Camera.',
-      };
-    case 'picker-failed':
-      return {
-        title: 'No photos were added',
-        text: 'The camera or the photo library did not answer. Try again.',
-      };
-    case 'too-many':
-      return {
-        title: 'No photos were added',
-        text: `You picked ${result.total}. Pick at most ${MAX_PHOTOS_PER_PICK} at a time.`,
-      };
-    case 'incomplete': {
-      const { added, unreadable, unsaved } = result;
-      const causes = [
-        unreadable.length > 0 && `Not a picture that this device can read: ${listed(unreadable)}.`,
-        unsaved.length > 0 &&
-          `Could not store ${listed(unsaved)}. Storage may be full: free some space and try again.`,
-      ];
-      return {
-        title: `Added ${added} of ${added + unreadable.length + unsaved.length}`,
-        text: causes.filter(Boolean).join('\n'),
-      };
-    }
-  }
-}
-
-function ImportStatus({ photoImport }: { photoImport: PhotoImport }): ReactElement {
+/** The two ways to new photos, between whatever else belongs in their row. */
+export function PhotoButtons({
+  before,
+  after,
+  ...target
+}: PhotoTarget & { before?: ReactNode; after?: ReactNode }): ReactElement {
   const dispatch = useAppDispatch();
-  if (photoImport.status === 'running') {
-    const { done, total } = photoImport;
-    return <ProgressBar label={`Adding photo ${done + 1} of ${total}`} done={done} total={total} />;
-  }
+  const isBusy = useIsImporting(target.rocketId);
   return (
-    <Notice tone="warning" {...problemOf(photoImport)}>
-      <Columns least={110}>
-        <Button label="Dismiss" onPress={() => dispatch(photoImportChanged(null))} />
-        {photoImport.status === 'denied' && (
-          <Button kind="primary" label="Open Settings" onPress={() => void openSystemSettings()} />
-        )}
-      </Columns>
-    </Notice>
+    <Spread>
+      {before}
+      <Button
+        icon="camera"
+        label="Camera"
+        disabled={isBusy}
+        onPress={() => void dispatch(addPhotos(target, 'camera'))}
+      />
+      <Button
+        icon="photos"
+        label="Photos"
+        disabled={isBusy}
+        onPress={() => void dispatch(addPhotos(target, 'library'))}
+      />
+      {after}
+    </Spread>
   );
 }
 
-export function LogActions({
-  rocketId,
-  onWriteNote,
-}: {
+interface SelectionProps {
   rocketId: string;
-  onWriteNote: () => void;
-}): ReactElement {
+  selection: ReadonlySet<string>;
+  /** What the search and the filter leave in view. */
+  shown: readonly LogEntry[];
+  onChange: (entryIds: string[]) => void;
+  onEnd: () => void;
+}
+
+export function SelectionActions({
+  rocketId,
+  selection,
+  shown,
+  onChange,
+  onEnd,
+}: SelectionProps): ReactElement {
   const dispatch = useAppDispatch();
-  const draft = useAppSelector((state) => selectDraft(state, rocketId));
-  const photoImport = useAppSelector((state) => state.session.photoImport);
-  const isBusy = photoImport?.status === 'running';
+  const ask = useAsk();
+  const entries = useAppSelector((state) => selectEntries(state, rocketId));
+  const hidden = selection.size - shown.filter(({ id }) => selection.has(id)).length;
+  const remove = (photoIds: string[]): void => {
+    onEnd();
+    void dispatch(deleteEntries(rocketId, [...selection, ...photoIds]));
+  };
+  const askToRemove = (): void => {
+    const photos = entries.filter(({ id, noteId }) => noteId && selection.has(noteId) && !selection.has(id));
+    if (photos.length > 0)
+      ask(aboutPhotos(`Delete ${countOf(selection.size, 'entry', 'entries')}?`, photos, remove));
+    else remove([]);
+  };
   return (
-    <Bar edge="bottom">
-      {photoImport && (isBusy || photoImport.rocketId === rocketId) && (
-        <ImportStatus photoImport={photoImport} />
-      )}
-      {draft && (
-        <ListRow
-          title="Unfinished note"
-          detail={shorten(draft.text.trim().split('\n')[0], 44)}
-          onPress={onWriteNote}
-        />
-      )}
-      <Spread>
-        <Button kind="primary" icon="edit" label="Note" onPress={onWriteNote} />
-        <Button
-          icon="camera"
-          label="Camera"
-          disabled={isBusy}
-          onPress={() => void dispatch(addPhotos(rocketId, 'camera'))}
-        />
-        <Button
-          icon="photos"
-          label="Photos"
-          disabled={isBusy}
-          onPress={() => void dispatch(addPhotos(rocketId, 'library'))}
-        />
-      </Spread>
-    </Bar>
+    <Row gap="xs">
+      <IconButton icon="close" label="Stop selecting" onPress={onEnd} />
+      <Fill>
+        <Text
+          variant="label"
+          testID="selected"
+        >{`${selection.size} selected${hidden > 0 ? `, ${hidden} not shown` : ''}`}</Text>
+      </Fill>
+      <Button label="Stage, date" disabled={selection.size === 0} onPress={() => onChange([...selection])} />
+      <IconButton icon="delete" label="Delete" disabled={selection.size === 0} onPress={askToRemove} />
+    </Row>
   );
 }

@@ -1,68 +1,53 @@
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '@/components/buttons';
-import { Choice, optionsOf, type Option } from '@/components/fields/Choice';
+import { Choice, type Option } from '@/components/fields/Choice';
 import { TextField } from '@/components/fields/TextField';
 import { Fill, Row, Stack } from '@/components/layout';
+import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import type { LogFilter } from '@/services/build-log/timeline';
-import { STAGES } from '@/services/records';
+import type { LogFilter, LogSummary } from '@/services/build-log/timeline';
+import { dayOf } from '@/services/dates';
+import { capitalize, countOf, shorten } from '@/services/text';
+import { selectDrafts } from '@/stores/build-log/selectors';
+import { useAfterPaint, useAppSelector, useFormat } from '../hooks';
 
-interface ToolbarProps {
-  oldestFirst: boolean;
-  onReverse: () => void;
+export interface LogView extends LogFilter {
   isGrid: boolean;
-  onGridChange: (isGrid: boolean) => void;
   isSearching: boolean;
-  onSearchingChange: (isSearching: boolean) => void;
-  onSelect: () => void;
 }
 
+interface Props {
+  view: LogView;
+  onChange: (changes: Partial<LogView>) => void;
+}
+
+/** A search never stays in force out of sight. */
+export const NO_SEARCH = { isSearching: false, query: '', kind: null };
+
 export const LogToolbar = ({
-  oldestFirst,
-  onReverse,
-  isGrid,
-  onGridChange,
-  isSearching,
-  onSearchingChange,
+  view: { oldestFirst, isGrid, isSearching },
+  onChange,
   onSelect,
-}: ToolbarProps): ReactElement => (
+}: Props & { onSelect: (() => void) | null }): ReactElement => (
   <Row gap="xs" wrap>
     <Button
       kind="plain"
       icon="order"
       label={oldestFirst ? 'Oldest first' : 'Newest first'}
-      onPress={onReverse}
+      onPress={() => onChange({ oldestFirst: !oldestFirst })}
     />
     <Fill />
     <IconButton
       icon={isSearching ? 'close' : 'search'}
       label={isSearching ? 'Close search' : 'Search and filter'}
-      onPress={() => onSearchingChange(!isSearching)}
+      onPress={() => onChange({ ...NO_SEARCH, isSearching: !isSearching })}
     />
     <IconButton
       icon={isGrid ? 'list' : 'grid'}
       label={isGrid ? 'Timeline' : 'Photo grid'}
-      onPress={() => onGridChange(!isGrid)}
+      onPress={() => onChange({ isGrid: !isGrid })}
     />
-    <IconButton icon="ticked" label="Select entries" onPress={onSelect} />
-  </Row>
-);
-
-export const SelectionBar = ({
-  count,
-  onCancel,
-  onDelete,
-}: {
-  count: number;
-  onCancel: () => void;
-  onDelete: () => void;
-}): ReactElement => (
-  <Row>
-    <IconButton icon="close" label="Stop selecting" onPress={onCancel} />
-    <Fill>
-      <Text variant="strong">{`${count} selected`}</Text>
-    </Fill>
-    <Button icon="delete" label="Delete" disabled={count === 0} onPress={onDelete} />
+    <IconButton icon="ticked" label="Select entries" disabled={!onSelect} onPress={() => onSelect?.()} />
   </Row>
 );
 
@@ -73,44 +58,78 @@ const KINDS: Option<LogFilter['kind']>[] = [
   { value: 'weigh-in', label: 'Weigh-ins' },
 ];
 
-const ANY_STAGE = [{ value: null, label: 'Any stage' }, ...optionsOf(STAGES)];
-
-export const LogFilters = ({
-  filter,
-  onChange,
-  withKinds,
-}: {
-  filter: LogFilter;
-  onChange: (filter: LogFilter) => void;
-  withKinds: boolean;
-}): ReactElement => (
+export const LogSearch = ({ view, onChange }: Props): ReactElement => (
   <Stack gap="xs">
     <TextField
-      label="Search notes and captions"
-      placeholder="Search notes and captions"
+      label="Search the log"
+      placeholder="Notes, captions and weigh-ins"
       hideLabel
       icon="search"
       verbatim
-      value={filter.query}
-      onChange={(query) => onChange({ ...filter, query })}
+      value={view.query}
+      onChange={(query) => onChange({ query })}
     />
-    {withKinds && (
+    {!view.isGrid && (
       <Choice
         scrolls
         hideLabel
         label="Kind"
         options={KINDS}
-        value={filter.kind}
-        onChange={(kind) => onChange({ ...filter, kind })}
+        value={view.kind}
+        onChange={(kind) => onChange({ kind })}
       />
     )}
-    <Choice
-      scrolls
-      hideLabel
-      label="Stage"
-      options={ANY_STAGE}
-      value={filter.stage}
-      onChange={(stage) => onChange({ ...filter, stage })}
-    />
   </Stack>
 );
+
+/** The build at a glance. Each stage is also its filter. */
+export function BuildSummary({
+  summary: { from, to, notes, photos, stages },
+  view,
+  onChange,
+}: Props & { summary: LogSummary }): ReactElement {
+  const format = useFormat();
+  const dates =
+    format.when('date', from) + (dayOf(from) === dayOf(to) ? '' : ` to ${format.when('date', to)}`);
+  const options = [
+    { value: null, label: 'All stages' },
+    ...stages.map(({ stage, count }) => ({ value: stage, label: `${capitalize(stage)} ${count}` })),
+  ];
+  return (
+    <Stack gap="xs">
+      <Text
+        variant="note"
+        testID="log-summary"
+      >{`${dates} · ${countOf(notes, 'note')}, ${countOf(photos, 'photo')}`}</Text>
+      {stages.length > 0 && (
+        <Choice
+          scrolls
+          hideLabel
+          label="Stage"
+          options={options}
+          value={view.stage}
+          onChange={(stage) => onChange({ stage })}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function Drafts({
+  rocketId,
+  onOpen,
+}: {
+  rocketId: string;
+  onOpen: (entryId?: string) => void;
+}): ReactElement[] {
+  // These lie hidden under the note that is being typed.
+  const drafts = useAfterPaint(useAppSelector((state) => selectDrafts(state, rocketId)));
+  return drafts.map(({ id, isNew, text }) => (
+    <ListRow
+      key={id}
+      title={isNew ? 'Unfinished note' : 'Unsaved edit'}
+      detail={shorten(text.slice(0, 200).trim().split('\n')[0], 40)}
+      onPress={() => onOpen(isNew ? undefined : id)}
+    />
+  ));
+}

@@ -1,16 +1,15 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { PhotoGallery } from '@/components/build-log/PhotoGallery';
 import { IconButton, Tap } from '@/components/buttons';
 import { Fill, Row } from '@/components/layout';
 import { Bar, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { filterLog, type LogFilter } from '@/services/build-log/timeline';
+import { photosShown, type LogFilter } from '@/services/build-log/timeline';
 import { capitalize } from '@/services/text';
 import { deleteEntries } from '@/stores/build-log/entries';
-import { selectEntries } from '@/stores/build-log/selectors';
-import { changeRocket } from '@/stores/rockets/thunks';
-import { useAppDispatch, useAppSelector, useFormat, useLoadout } from '../hooks';
-import { UndoBar } from './UndoBar';
+import { selectLogItems } from '@/stores/build-log/selectors';
+import { useAppDispatch, useAppSelector, useFormat, useRocketField } from '../hooks';
+import { Undo } from './LogStatus';
 
 interface Props {
   rocketId: string;
@@ -24,10 +23,10 @@ interface Props {
 export function PhotoViewer({ rocketId, entryId, filter, onEdit, onClose }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
   const format = useFormat();
-  const { coverEntryId } = useLoadout(rocketId).rocket;
-  const entries = useAppSelector((state) => selectEntries(state, rocketId));
-  const photos = useMemo(() => filterLog(entries, { ...filter, kind: 'photo' }), [entries, filter]);
-  const order = useMemo(() => photos.map(({ id }) => id), [photos]);
+  const cover = useRocketField(rocketId, 'coverEntryId');
+  const items = useAppSelector((state) => selectLogItems(state, rocketId));
+  const photos = photosShown(items, filter);
+  const order = photos.map(({ id }) => id);
   const [place, setPlace] = useState({ id: entryId, index: order.indexOf(entryId) });
 
   // A photo whose date changed is followed; a deleted one gives way to its neighbour.
@@ -40,7 +39,7 @@ export function PhotoViewer({ rocketId, entryId, filter, onEdit, onClose }: Prop
   if (!photo) return null;
 
   const show = (next: number): void => setPlace({ id: order[next], index: next });
-  const isCover = photo.id === coverEntryId;
+  const isCover = photo.id === cover.value;
   const facts = [
     format.when('day', photo.at),
     format.when('clock', photo.at),
@@ -56,22 +55,23 @@ export function PhotoViewer({ rocketId, entryId, filter, onEdit, onClose }: Prop
             icon="star"
             filled={isCover}
             label={isCover ? 'Remove as cover' : 'Use as cover'}
-            onPress={() => dispatch(changeRocket(rocketId, { coverEntryId: isCover ? null : photo.id }))}
+            onPress={() => cover.onChange(isCover ? null : photo.id)}
           />
           <IconButton icon="edit" label="Edit caption and date" onPress={() => onEdit(photo.id)} />
           <IconButton
             icon="delete"
             label="Delete photo"
-            onPress={() => void dispatch(deleteEntries([photo]))}
+            onPress={() => void dispatch(deleteEntries(rocketId, [photo.id]))}
           />
         </>
       }
     >
       <PhotoGallery key={order.join()} photos={photos} index={index} onIndexChange={show} />
-      <UndoBar />
       <Bar edge="bottom">
+        <Undo rocketId={rocketId} />
         <Row>
           <IconButton
+            repeats
             icon="back"
             label="Previous photo"
             disabled={index === 0}
@@ -86,6 +86,7 @@ export function PhotoViewer({ rocketId, entryId, filter, onEdit, onClose }: Prop
             </Tap>
           </Fill>
           <IconButton
+            repeats
             icon="forward"
             label="Next photo"
             disabled={index === photos.length - 1}

@@ -7,10 +7,11 @@ import { Columns } from '@/components/layout';
 import { RocketCard } from '@/components/RocketCard';
 import { List } from '@/components/List';
 import { Bar } from '@/components/Screen';
-import { selectCoverUri } from '@/stores/build-log/selectors';
+import { selectCover } from '@/stores/build-log/selectors';
 import { selectRocket, selectRockets, selectVerdict } from '@/stores/rockets/selectors';
 import { createExample, deleteRocket, duplicateRocket } from '@/stores/rockets/thunks';
 import { useAfterPaint, useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { KeepingNotice } from '../storage/KeepingNotice';
 
 interface Props {
   onOpen: (rocketId: string) => void;
@@ -27,7 +28,7 @@ const Card = memo(function Card({
   // This card lies hidden under the screen that is being edited.
   const rocket = useAfterPaint(useAppSelector((state) => selectRocket(state, rocketId)));
   const verdict = useAfterPaint(useAppSelector((state) => selectVerdict(state, rocketId)));
-  const coverUri = useAppSelector((state) => selectCoverUri(state, rocketId));
+  const cover = useAppSelector((state) => selectCover(state, rocketId));
   if (!rocket || !verdict) return null;
 
   const askToDelete = (): void =>
@@ -44,7 +45,7 @@ const Card = memo(function Card({
     <RocketCard
       rocket={rocket}
       verdict={verdict}
-      coverUri={coverUri}
+      cover={cover}
       format={format}
       onOpen={() => onOpen(rocketId)}
       onDuplicate={() => onOpen(dispatch(duplicateRocket(rocketId)))}
@@ -70,6 +71,7 @@ export function RocketList({ onOpen, onNew }: Props): ReactElement {
         keyOf={(rocketId) => rocketId}
         renderItem={(item) => <Card rocketId={item} onOpen={onOpen} />}
         firstRows={4}
+        header={rocketIds.length > 0 && <KeepingNotice />}
         empty={
           <EmptyState
             icon="rocket"
@@ -77,6 +79,7 @@ export function RocketList({ onOpen, onNew }: Props): ReactElement {
             text="Measure a rocket to see whether it is stable and how high it will fly."
           >
             {starters}
+            <KeepingNotice />
           </EmptyState>
         }
       />

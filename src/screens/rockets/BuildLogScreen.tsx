@@ -7,12 +7,10 @@ export function BuildLogScreen({ navigation }: ScreenProps<'BuildLog'>): ReactEl
   return (
     <BuildLog
       rocketId={rocketId}
-      onWriteNote={() => navigation.navigate('LogEntry', { rocketId })}
-      onOpen={({ kind, id: entryId }, filter) =>
-        kind === 'photo'
-          ? navigation.navigate('Photo', { rocketId, entryId, filter })
-          : navigation.navigate('LogEntry', { rocketId, entryId })
-      }
+      onEdit={(entryId) => navigation.navigate('LogEntry', { rocketId, entryId })}
+      onView={(entryId, filter) => navigation.navigate('Photo', { rocketId, entryId, filter })}
+      onLabel={(entryIds) => navigation.navigate('PhotoBatch', { rocketId, entryIds })}
+      onChangeSelected={(entryIds) => navigation.navigate('LogSelection', { rocketId, entryIds })}
     />
   );
 }

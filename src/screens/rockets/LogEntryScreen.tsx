@@ -6,7 +6,11 @@ import type { ScreenProps } from '../routes';
 export function LogEntryScreen({ navigation, route }: ScreenProps<'LogEntry'>): ReactElement {
   return (
     <Screen title={route.params.entryId ? 'Edit entry' : 'New note'} onBack={navigation.goBack}>
-      <EntryEditor {...route.params} onDone={navigation.goBack} />
+      <EntryEditor
+        {...route.params}
+        onAttach={(noteId) => navigation.navigate('NotePhotos', { rocketId: route.params.rocketId, noteId })}
+        onDone={navigation.goBack}
+      />
     </Screen>
   );
 }

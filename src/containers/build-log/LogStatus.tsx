@@ -1,0 +1,158 @@
+// One slim line each, since a small phone may show both over the log's buttons.
+import type { ReactElement } from 'react';
+import { Button, IconButton } from '@/components/buttons';
+import { useAsk } from '@/components/Dialog';
+import { Fill, Row } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { openSystemSettings } from '@/services/device/system';
+import { MAX_PHOTOS_PER_PICK } from '@/services/limits';
+import { countOf } from '@/services/text';
+import { undoDeletion } from '@/stores/build-log/entries';
+import { importRecorded } from '@/stores/housekeeping';
+import { photoImportChanged, type ImportResult } from '@/stores/session';
+import { useAppDispatch, useAppSelector } from '../hooks';
+
+export function Undo({ rocketId }: { rocketId: string }): ReactElement | false {
+  const dispatch = useAppDispatch();
+  const count = useAppSelector((state) => state.session.deletions[rocketId]?.flat().length ?? 0);
+  return (
+    count > 0 && (
+      <Row>
+        <Fill>
+          <Text role="alert">{`${countOf(count, 'entry', 'entries')} deleted`}</Text>
+        </Fill>
+        <Button kind="plain" label="Undo" onPress={() => dispatch(undoDeletion(rocketId))} />
+      </Row>
+    )
+  );
+}
+
+function Line({
+  text,
+  isFault,
+  onDismiss,
+  children,
+}: {
+  text: string;
+  isFault: boolean;
+  onDismiss: () => void;
+  children?: ReactElement;
+}): ReactElement {
+  return (
+    <Row gap="xs">
+      <Fill>
+        <Text
+          variant="label"
+          color={isFault ? 'marginal' : 'ink'}
+          role={isFault ? 'alert' : 'status'}
+          testID="import-status"
+        >
+          {text}
+        </Text>
+      </Fill>
+      {children}
+      <IconButton icon="close" label="Dismiss" color="faint" onPress={onDismiss} />
+    </Row>
+  );
+}
+
+interface Props {
+  rocketId: string;
+  /** Offered after a batch. */
+  onSort?: (entryIds: string[]) => void;
+}
+
+function Finished({
+  result,
+  onSort,
+  onDismiss,
+}: { result: ImportResult; onDismiss: () => void } & Pick<Props, 'onSort'>): ReactElement {
+  const ask = useAsk();
+  const { total, addedIds, skipped, unreadable, unsaved } = result;
+  const failed = unreadable.length + unsaved.length;
+  const text = [
+    addedIds.length === total ? `Added ${countOf(total, 'photo')}.` : `Added ${addedIds.length} of ${total}.`,
+    skipped > 0 && `Skipped ${skipped} already in this log.`,
+    unsaved.length > 0 && 'Storage may be full.',
+  ];
+  const causes = [
+    unreadable.length > 0 && `Not a picture that this device can read:\n${unreadable.join('\n')}`,
+    unsaved.length > 0 && `Could not be stored. Free some space and pick them again:\n${unsaved.join('\n')}`,
+  ];
+  const showFailed = (): void =>
+    ask({
+      title: `${countOf(failed, 'file was', 'files were')} not added`,
+      message: causes.filter(Boolean).join('\n\n'),
+      answers: [],
+      cancelLabel: 'Close',
+    });
+  return (
+    <Line text={text.filter(Boolean).join(' ')} isFault={failed > 0} onDismiss={onDismiss}>
+      <>
+        {failed > 0 && (
+          <Button kind="plain" label="Why" spoken="Why some were not added" onPress={showFailed} />
+        )}
+        {onSort && addedIds.length > 1 && (
+          <Button label="Label" spoken="Label these photos" onPress={() => onSort(addedIds)} />
+        )}
+      </>
+    </Line>
+  );
+}
+
+export function ImportStatus({ rocketId, onSort }: Props): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const photoImport = useAppSelector((state) => state.session.photoImports[rocketId]);
+  const unfinished = useAppSelector((state) => state.records.housekeeping.imports[rocketId]);
+  const dismiss = (): void => void dispatch(photoImportChanged({ rocketId, photoImport: null }));
+
+  switch (photoImport?.status) {
+    case 'running':
+      return (
+        <ProgressBar
+          label={`Adding photo ${photoImport.done + 1} of ${photoImport.total}`}
+          done={photoImport.done}
+          total={photoImport.total}
+        />
+      );
+    case 'finished':
+      return <Finished result={photoImport} onSort={onSort} onDismiss={dismiss} />;
+    case 'too-many':
+      return (
+        <Line
+          isFault
+          text={`You picked ${photoImport.total}. Pick at most ${MAX_PHOTOS_PER_PICK} at a time.`}
+          onDismiss={dismiss}
+        />
+      );
+    case 'picker-failed':
+      return (
+        <Line isFault text="The camera or the photo library did not answer. Try again." onDismiss={dismiss} />
+      );
+    case 'denied':
+      return (
+        <Notice
+          tone="warning"
+          title="The camera is not allowed"
+          text="In your phone’s Settings, find this app and turn on Camera."
+          onDismiss={dismiss}
+        >
+          <Button label="Open Settings" onPress={() => void openSystemSettings()} />
+        </Notice>
+      );
+    case undefined:
+      if (!unfinished) return null;
+      return (
+        <Line
+          isFault
+          text={`The app closed after adding ${unfinished.added} of ${countOf(unfinished.total, 'photo')}. Pick them again: those that came in are skipped.`}
+          onDismiss={() => dispatch(importRecorded({ rocketId, record: null }))}
+        />
+      );
+  }
+}
+
+export const useIsImporting = (rocketId: string): boolean =>
+  useAppSelector((state) => state.session.photoImports[rocketId]?.status === 'running');
