@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Verdict } from '@/services/advice/verdict';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
-import { Row } from './layout';
 import { Text } from './Text';
 import { SPACE } from './theme';
 
@@ -14,13 +13,13 @@ interface Props {
 }
 
 /** The gravest finding, which stands beside every chip. */
-export const Alarm = ({ text }: { text: string }): ReactElement => (
-  <Row gap="xs">
+export const Alarm = ({ text, lines }: { text: string; lines?: number }): ReactElement => (
+  <View style={styles.alarm}>
     <Icon name="warning" color="unstable" size={14} />
-    <Text variant="label" color="unstable" maxFontSizeMultiplier={1.4} testID="alarm">
+    <Text variant="label" color="unstable" maxFontSizeMultiplier={1.4} numberOfLines={lines} testID="alarm">
       {text}
     </Text>
-  </Row>
+  </View>
 );
 
 export function MarginChip({ verdict: { label, tone, basis, alarm }, stacked }: Props): ReactElement {
@@ -39,5 +38,6 @@ export function MarginChip({ verdict: { label, tone, basis, alarm }, stacked }: 
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s, rowGap: 2 },
+  alarm: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, flexShrink: 1 },
   stacked: { alignItems: 'flex-end', maxWidth: '50%' },
 });

@@ -3,11 +3,12 @@ import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TARGET } from './theme';
 
-export const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 400;
 
 type Spot = { x: number; y: number } | null;
 
 let spot: Spot = null;
+let lastTap: { control: object; at: number } | null = null;
 const listeners = new Set<() => void>();
 
 function subscribe(listener: () => void): () => void {
@@ -15,9 +16,24 @@ function subscribe(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-export function shield(next: Spot): void {
+function shield(next: Spot): void {
+  if (next === spot) return;
   spot = next;
   listeners.forEach((listener) => listener());
+}
+
+/** False for the second half of a double tap, which on a phone can arrive before the shield is drawn. */
+export function admitTap(control: object, x?: number, y?: number): boolean {
+  const at = performance.now();
+  if (lastTap?.control === control && at - lastTap.at < DOUBLE_TAP_MS) return false;
+  lastTap = { control, at };
+  if (x && y) shield({ x, y });
+  return true;
+}
+
+/** A tap that follows typing is a new one. */
+export function forgetTap(): void {
+  lastTap = null;
 }
 
 /** Covers the last tap's spot for a moment. It goes last in a window, over everything else. */

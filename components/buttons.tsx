@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   Pressable,
   View,
@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { DOUBLE_TAP_MS, shield } from './TapShield';
+import { admitTap } from './TapShield';
 import { Text } from './Text';
 import { RADIUS, SPACE, TARGET, themedStyles, type ColorName } from './theme';
 
@@ -22,15 +22,9 @@ interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** Anything that can be tapped: big enough for a thumb, dimmed while pressed, and a double tap is one tap. */
 export function Tap({ style, role = 'button', onPress, repeats, ...rest }: TapProps): ReactElement {
   const styles = useStyles();
-  const pressedAt = useRef(-Infinity);
+  const [control] = useState({});
   const press = (event?: GestureResponderEvent): void => {
-    if (repeats) return onPress();
-    // On a phone the second tap can arrive before the shield is drawn.
-    if (performance.now() - pressedAt.current < DOUBLE_TAP_MS) return;
-    pressedAt.current = performance.now();
-    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    if (x && y) shield({ x, y });
-    onPress();
+    if (repeats || admitTap(control, event?.nativeEvent?.pageX, event?.nativeEvent?.pageY)) onPress();
   };
   return (
     <Pressable

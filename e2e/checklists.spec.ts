@@ -1,4 +1,6 @@
-import { aRocket, recordsWith } from '../services/fixtures/samples';
+import { DEFAULT_TEMPLATE } from '../services/checklists';
+import { aComponent, aRocket, byId, ESTES_C6, nextId, recordsWith } from '../services/fixtures/samples';
+import { storedRecords } from './support/storage';
 import { expect, test } from './support/test';
 
 async function openChecklists(app, records?) {
@@ -68,4 +70,89 @@ test('a template is built and changed, and a run keeps the steps that it started
   await app.press('Abandon');
   await app.confirm('Abandon');
   await expect(app.byId('run')).toContainText('Abandoned');
+});
+
+const aTemplate = (name, count, required) => ({
+  id: nextId(),
+  name,
+  steps: Array.from({ length: count }, (_, order) => ({
+    id: nextId(),
+    text: `Step ${order + 1}`,
+    group: 'other',
+    required,
+    order,
+  })),
+});
+
+test('the card gives each list’s latest run, with its count and its motor, and says when the rocket has changed', async ({
+  app,
+  page,
+}) => {
+  const rocket = aRocket({ selectedMotorId: ESTES_C6 });
+  const templates = byId([DEFAULT_TEMPLATE, aTemplate('Packing', 2, false)]);
+  await openChecklists(
+    app,
+    recordsWith({ rockets: [rocket], components: [aComponent(rocket, 'Airframe', 75.9, 330)], templates }),
+  );
+  const start = async (name) => (await app.press(`Run ${name}`), app.press('Check rocket'));
+  const expectLines = async (lines) => {
+    await app.tab('Rockets');
+    await app.openRocket('Check rocket');
+    await app.tab('Flight card');
+    await expect(app.byId('checklist-line')).toHaveText(lines);
+  };
+  await start('Pre-flight safety');
+  await page.getByRole('checkbox').first().click();
+  await app.press('Abandon');
+  await app.confirm('Abandon');
+  await start('Packing');
+  await app.press('Finish');
+  // Started by mistake.
+  await start('Packing');
+  await app.press('Back');
+  await expectLines([
+    /^Pre-flight safety: Abandoned, 1 of 19 ticked/,
+    /^Packing: Complete, 0 of 2 ticked, .*, with Estes C6\.$/,
+  ]);
+  expect(Object.keys((await storedRecords(page)).runs)).toHaveLength(2);
+
+  await app.tab('Stability');
+  await app.pickMotor('estes d12', 'Estes D12');
+  await app.press('Back');
+  await app.tab('Checklists');
+  await app.press(/Abandoned/);
+  await app.press('Delete run');
+  await app.confirm('Delete');
+  await expectLines([/^Packing: Complete.*with Estes C6\. The rocket has changed since\.$/]);
+});
+
+test('a double tap does what one tap does', async ({ app, page }) => {
+  await openChecklists(app, recordsWith({ rockets: ['A', 'B', 'C', 'D'].map((name) => aRocket({ name })) }));
+  await app.doubleTap(app.button('Run Pre-flight safety'));
+  await expect(app.text('For which rocket?')).toBeVisible();
+  await app.doubleTap(app.button('C'), 250);
+  await expect(page.getByRole('checkbox', { checked: false })).toHaveCount(19);
+  await app.doubleTap(page.getByRole('checkbox').first());
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
+
+  await app.press('Back');
+  await app.press(/^Pre-flight safety/);
+  await app.press('Add step');
+  await app.fill({ 'What to check': 'Camera is on' });
+  await app.doubleTap(app.button('Save'));
+  await expect(app.text('Camera is on')).toBeInViewport();
+  await expect(app.text('New step')).toBeHidden();
+});
+
+test('in a long checklist a new step comes into view, and the arrows carry it over a page', async ({
+  app,
+}) => {
+  await openChecklists(app, recordsWith({ templates: byId([aTemplate('Long', 200, true)]) }));
+  await app.press(/^Long/);
+  await app.press('Add step');
+  await app.save({ 'What to check': 'One more' });
+  await expect(app.text('201 to 201 of 201 steps')).toBeVisible();
+  await app.press('Move up: One more');
+  await expect(app.byId('step').last()).toContainText('One more');
+  await expect(app.text('One more')).toBeInViewport();
 });

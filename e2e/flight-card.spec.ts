@@ -1,4 +1,12 @@
-import { aComponent, aRocket, byId, ESTES_C6, nextId, recordsWith } from '../services/fixtures/samples';
+import {
+  aComponent,
+  anAirframe,
+  aRocket,
+  byId,
+  ESTES_C6,
+  nextId,
+  recordsWith,
+} from '../services/fixtures/samples';
 import { expect, test } from './support/test';
 
 async function exportCard(app, rocket, components, slices = {}) {
@@ -32,14 +40,19 @@ async function print(context, html) {
 }
 
 test('check 10: one page with the margin and the apogee', async ({ app, context }) => {
-  const { html, fileName } = await exportCard(app, aRocket({ selectedMotorId: ESTES_C6 }), [[75.9, 330]]);
+  const { html, fileName } = await exportCard(
+    app,
+    aRocket({ selectedMotorId: ESTES_C6, dragFrom: 'fixed' }),
+    [[75.9, 330]],
+  );
   expect(fileName).toBe('Check rocket flight card');
   const text = await print(context, html);
   // (467.75 − 386.635) / 41.6, and 4.74 N over 0.98 N
   for (const expected of [
     '1.95 cal',
     'Stable, with C6',
-    'at Cd 0.75',
+    'fixed Cd 0.75',
+    '3 s delay',
     'Estes C6',
     '100 g',
     '4.8 : 1',
@@ -54,7 +67,7 @@ test('check 10: one page with the margin and the apogee', async ({ app, context 
   expect(text).not.toContain('UNSTABLE');
 
   await app.tab('Components');
-  await app.weighIn('Part', '24.1');
+  await app.weighIn('Part', '24.1', '330');
   await app.tab('Flight card');
   await expect(app.text('UNSTABLE')).toBeVisible();
   expect(await print(context, (await app.exportCard()).html)).toContain('UNSTABLE');
@@ -83,7 +96,8 @@ for (const [state, cgMm] of [
       propMassG: 20,
       totalMassG: 50,
       delays: ['1'],
-      availability: 'regular',
+      availability: 'discontinued',
+      isHybrid: false,
       curve: [
         { t: 0, n: 0 },
         { t: 1, n: 600 },
@@ -94,13 +108,16 @@ for (const [state, cgMm] of [
       name: wide,
       selectedMotorId: motor.id,
       railLength: 100,
-      liftoffMassOverrideG: 600,
+      liftoffExtraG: 150,
+      largestClass: 'A',
+      weighedAirframe: anAirframe(),
       finSpan: 200,
       transition: { foreD: 41.6, aftD: 30, length: 40, position: 300 },
     });
-    const run = {
+    const runs = Array.from({ length: 9 }, () => ({
       id: nextId(),
-      templateId: '',
+      templateId: nextId(),
+      ranWith: { motor: wide, fingerprint: 0 },
       rocketId: rocket.id,
       name: wide,
       steps: [],
@@ -108,11 +125,16 @@ for (const [state, cgMm] of [
       state: 'abandoned',
       startedAt: rocket.createdAt,
       finishedAt: rocket.createdAt,
-    };
+    }));
     const { html } = await exportCard(app, rocket, [[400, cgMm]], {
       motors: byId([motor]),
-      runs: byId([run]),
+      runs: byId(runs),
     });
+    const overflowing = await app.page
+      .locator('[dir]')
+      .filter({ visible: true })
+      .evaluateAll((all) => all.filter((each) => each.getBoundingClientRect().right > innerWidth).length);
+    expect(overflowing).toBe(0);
     const text = await print(context, html);
     for (const warning of [
       state,
@@ -121,7 +143,13 @@ for (const [state, cgMm] of [
       'Mach 0.8',
       'before apogee',
       'more than 5 %',
-      'Abandoned, Nov 1, 2026',
+      'Shape changed',
+      'Margin omits',
+      'Out of production',
+      'Larger than class A',
+      'Abandoned, 0 of 0 ticked, Nov 1, 2026',
+      'And 4 more',
+      'safety officer decide',
     ]) {
       expect(text).toContain(warning);
     }
@@ -132,6 +160,6 @@ test('a name stays text, and the card says what is missing', async ({ app, conte
   const { html, fileName } = await exportCard(app, aRocket({ name: '<b>&"Ø/..' }), []);
   expect(fileName).toBe('b & Ø flight card');
   const text = await print(context, html);
-  for (const expected of ['<b>&"Ø/..', 'No motor is chosen', 'No components are entered'])
+  for (const expected of ['<b>&"Ø/..', 'No motor is chosen', 'No mass entered'])
     expect(text).toContain(expected);
 });

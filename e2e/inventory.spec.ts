@@ -39,7 +39,7 @@ test('deleting a part only unlinks its components', async ({ app }) => {
   await app.openRocket('Check rocket');
   await app.tab('Components');
   await app.press('Add component');
-  await app.choose('Inventory part', 'BT-60');
+  await app.choose('Inventory part', 'BT-60 · Tubes');
   await app.save({ Name: 'Tube', Mass: '20', 'CG position': '350' });
   await expect(app.text('20 g at 350 mm · BT-60')).toBeVisible();
 
@@ -53,4 +53,36 @@ test('deleting a part only unlinks its components', async ({ app }) => {
   await app.openRocket('Check rocket');
   await app.tab('Components');
   await expect(app.text('20 g at 350 mm')).toBeVisible();
+});
+
+test('two taps on − take two from the same part, and nothing moves', async ({ app }) => {
+  await app.open(
+    recordsWith({ parts: ['BT-101', 'BT-20', 'BT-5'].map((name) => aPart(name, 'tube', 3, 2)) }),
+  );
+  await app.tab('Inventory');
+  await expect(app.byId('part')).toHaveText([/^BT-5/, /^BT-20/, /^BT-101/]);
+  const before = await app.button('One fewer: BT-101').boundingBox();
+  await app.doubleTap(app.button('One fewer: BT-20'));
+  await expect(app.byId('quantity')).toHaveText(['3', '1', '3']);
+  expect(await app.button('One fewer: BT-101').boundingBox()).toEqual(before);
+});
+
+test('among many parts, a new one is brought into view, and a search finds one to link', async ({ app }) => {
+  await app.open(
+    recordsWith({
+      rockets: [aRocket()],
+      parts: Array.from({ length: 300 }, (_, at) => aPart(`BT-${at}`, 'tube', 3, 0)),
+    }),
+  );
+  await app.tab('Inventory');
+  for (const name of ['BT-20 coupler', 'Zinc weight']) {
+    await app.press('Add part');
+    await app.save({ Name: name, Quantity: '1' });
+    await expect(app.text(name)).toBeInViewport();
+  }
+  await app.tab('Rockets');
+  await app.openRocket('Check rocket');
+  await app.press('Add component');
+  await app.fill({ 'Find an inventory part': 'zinc' });
+  await expect(app.field('Inventory part').getByRole('radio')).toHaveText(['None', 'Zinc weight · Tubes']);
 });

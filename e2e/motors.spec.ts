@@ -16,7 +16,6 @@ const MOTOR = {
 async function addMotor(app, values = {}) {
   await app.tab('Motors');
   await app.press('Add custom motor');
-  await app.choose('Impulse class', 'C');
   await app.save({ ...MOTOR, ...values });
 }
 
@@ -51,7 +50,10 @@ test('check 7: a curve must end at 0 N; then the motor is under Custom', async (
   await app.fill({ 'Time 4': '1.1' });
   // 1.4 + 7.2 + 0.2
   await expect(app.text(/The curve gives 8.8 N·s, more than 5 % off the stated 7 N·s/)).toBeVisible();
-  await app.save({ 'Total impulse': '12' });
+  await app.fill({ 'Total impulse': '12' });
+  await expect(app.field('Impulse class').getByRole('radio', { checked: true })).toHaveText('D');
+  await app.choose('Impulse class', 'C');
+  await app.press('Save');
   await expect(app.field('Impulse class')).toContainText('12 N·s is class D, not C');
   await app.save({ 'Total impulse': '8.8' });
   await expect(app.byId('Average thrust')).toHaveText('8 N');
@@ -66,7 +68,6 @@ test('a curve of two points is refused', async ({ app }) => {
   await app.open();
   await app.tab('Motors');
   await app.press('Add custom motor');
-  await app.choose('Impulse class', 'C');
   await app.fill(MOTOR);
   await app.press('Remove point 2');
   await app.press('Save');
@@ -115,4 +116,40 @@ test('editing a custom motor updates its rockets; deleting it names them and unl
   await app.confirm('Delete');
   await app.tab('Rockets');
   await expect(app.byId('margin-chip')).toContainText('without motor');
+});
+
+test('a motor that is left out says why, and offers a custom one; a point can be inserted', async ({
+  app,
+}) => {
+  await app.open();
+  await app.tab('Motors');
+  await app.fill({ 'Search motors': '1/2A6-2' });
+  await expect(app.text('Estes 1/2A6 is left out: ThrustCurve.org lists no mass for it.')).toBeVisible();
+  await app.press('Add it as a custom motor');
+  await app.fill({ ...MOTOR, 'Delays (optional)': '3 s, 5 s' });
+  await app.press('Insert a point before point 3');
+  await expect(app.input('Time 4')).toHaveValue('1');
+  await app.save({ 'Time 3': '0.5', 'Thrust 3': '8' });
+  await expect(app.byId('Delays')).toHaveText('3, 5');
+  // 1.4 + 3.3 + 2 N·s in 1 s
+  await expect(app.byId('Average thrust')).toHaveText('6.7 N');
+});
+
+test('a new search starts at the top, and a filter goes with its chip', async ({ app, page }) => {
+  await app.open();
+  await addMotor(app, { Diameter: '19' });
+  await expect(app.byId('Source')).toBeVisible();
+  await app.press('Back');
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 1200);
+  await expect(app.byId('motor-count')).not.toBeInViewport();
+  await app.fill({ 'Search motors': 'aero tech' });
+  await expect(app.byId('motor-count')).toBeInViewport();
+
+  await app.fill({ 'Search motors': '' });
+  await app.choose('Diameter', '19 mm');
+  await app.press(/^Bench C7/);
+  await app.press('Delete');
+  await app.confirm('Delete');
+  await expect(app.byId('motor-count')).toHaveText('903 motors');
 });

@@ -11,7 +11,7 @@ async function logCheckAndExport(app, name) {
   await app.tab('Checklists');
   await app.press('Run Pre-flight safety');
   await app.press(name);
-  await expect(app.button('Finish')).toBeVisible();
+  await expect(app.page.getByRole('checkbox')).toHaveCount(19);
   for (const step of await app.page.getByRole('checkbox').all()) await step.click();
   await app.press('Finish');
   await app.tab('Rockets');
@@ -38,11 +38,17 @@ test('a beginner builds a small kit in inches', async ({ app }) => {
   });
   // OpenRocket's 223.26 mm
   expect(Math.abs((await app.numberIn('CP')) - 8.79)).toBeLessThan(0.02);
-  await app.addComponent('Whole rocket', '1.2', '6¼');
+  await app.press('Weigh the whole rocket');
+  await app.record('1.2', '6¼');
+  await app.press('Choose motor');
+  await app.choose('Motor mount diameter', '18 mm');
+  // The kit's maker names the A8-3 for a first flight.
+  await expect(app.byId('motor-trial').first()).toHaveText(/ A\d · 18 mm.*Recommended.*3 s delay/);
+  await app.press('Back');
   await app.pickMotor('estes B6-4', 'Estes B6');
   await expect(app.byId('state')).toHaveText('Stable');
   await app.tab('Components');
-  await app.weighIn('Whole rocket', '1.3 oz');
+  await app.weighIn('whole rocket', '1.3 oz', '6 3/8');
 
   const card = await logCheckAndExport(app, 'Alpha III');
   for (const expected of ['Stable, with B6', ' ft<', 'ft/s', ' oz<', 'Pre-flight safety: Complete'])
@@ -75,9 +81,11 @@ test('a high-power builder enters a 4-inch, 6-fin rocket with a transition', asy
   await app.weighIn('Booster', '1,620');
   await app.tab('Simulation');
   await app.pickMotor('cti j330', 'Cesaroni 765J330-16A');
+  await app.conditions();
+  await app.choose('Drag', 'Fixed Cd');
   await app.fill({ 'Rail length': '2.4', 'Drag coefficient (Cd)': '.6' });
 
   const card = await logCheckAndExport(app, 'Level 2');
-  for (const expected of ['Stable, with J330', '102 mm to 79 mm', '3,922 g', 'at Cd 0.6', 'Complete'])
+  for (const expected of ['Stable, with J330', '102 mm to 79 mm', '3,922 g', 'fixed Cd 0.6', 'Complete'])
     expect(card).toContain(expected);
 });

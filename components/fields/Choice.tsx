@@ -83,6 +83,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.sheet,
   },
-  twoLines: { paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs, flexGrow: 1 },
+  twoLines: { paddingHorizontal: 6, paddingVertical: SPACE.xs },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { forgetTap } from '../TapShield';
 import { Text } from '../Text';
 import { TYPE, useColors } from '../theme';
 import { Labelled, useFieldStyles, type FieldFrame } from './Labelled';
@@ -47,7 +48,10 @@ export function TextField(props: TextFieldProps): ReactElement {
           aria-label={unit ? `${label} (${unit})` : label}
           aria-invalid={error !== undefined}
           accessibilityHint={error ?? help}
-          onChangeText={onChange}
+          onChangeText={(text) => {
+            forgetTap();
+            onChange(text);
+          }}
           onFocus={() => {
             setFocused(true);
             onFocus?.();

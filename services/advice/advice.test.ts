@@ -103,7 +103,7 @@ test.each([
   ['0,3,5,7', 4, 200, '3 s delay, 1.0 s early', []],
   ['0,3,5,7', 0.2, 200, '3 s delay, 2.8 s late', ['delay-off']],
   ['3,5', 7, 200, '5 s delay, 2.0 s early', []],
-  ['3,5,P', 7.125, 200, '5 s delay, 2.2 s early', ['delay-off']],
+  ['3,5,P', 7.01, 200, '5 s delay, 2.1 s early', ['delay-off']],
   // It falls 17.7 m in 1.9 s.
   ['3', 1.125, 15, '3 s delay, 1.9 s late', ['ejects-low']],
   ['P', 4, 200, 'No ejection charge', ['no-ejection']],

@@ -5,7 +5,7 @@ import type { Motor } from '../records';
 import { roundMargin, type StabilityResult } from '../stability';
 import { capitalize, shorten } from '../text';
 import type { Format } from '../units';
-import type { Ejection, TimedDelay } from './delay';
+import { MAX_DELAY_ERROR_S, type Ejection, type TimedDelay } from './delay';
 import { MIN_RAIL_EXIT_MS } from './findings';
 
 export const marginText = (calibers: number, format: Format): string =>
@@ -31,9 +31,11 @@ export function railExitText(railExitMs: number, format: Format): string {
 export const ratioText = (ratio: number, format: Format): string =>
   `${format.fixed(Math.floor(ratio * 10) / 10, 1)} : 1`;
 
-/** Rounded up, for the same reason. */
-export const timingText = ({ lateS }: TimedDelay, format: Format): string =>
-  `${format.fixed(Math.ceil(Math.abs(lateS) * 10) / 10, 1)} s ${lateS > 0 ? 'late' : 'early'}`;
+/** Just past the limit it is rounded up, for the same reason. */
+export function timingText({ lateS }: TimedDelay, format: Format): string {
+  const offS = Math.abs(lateS);
+  return `${format.fixed(offS > MAX_DELAY_ERROR_S ? Math.max(offS, MAX_DELAY_ERROR_S + 0.1) : offS, 1)} s ${lateS > 0 ? 'late' : 'early'}`;
+}
 
 const NO_DELAY = { none: 'No ejection charge', untimed: 'Delay not known', unknown: 'No delay suits it' };
 

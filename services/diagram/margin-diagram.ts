@@ -4,7 +4,17 @@ import { widestDiameter } from '../stability';
 import type { Format } from '../units';
 import { cgSymbol, cpSymbol, massShapes, pointer } from './marks';
 import { outlineShapes, project, reachOf, spanOf, type Projection, type Span } from './outline';
-import { box, label, labelWidth, polyline, roundStep, type Drawing, type Label, type Shape } from './shapes';
+import {
+  box,
+  label,
+  labelWidth,
+  polyline,
+  roundStep,
+  type Drawing,
+  type Label,
+  type Point,
+  type Shape,
+} from './shapes';
 
 const MARGIN = 14;
 const LABEL_SIZE = 13;
@@ -51,25 +61,26 @@ function motorShapes({ placed }: Loadout, { at }: Projection): Shape[] {
 }
 
 const BREEZE = 'in a breeze';
+const KEY_MARK = 10;
 
-/** A hollow pointer on the ruler. Its label shares the CP's row, pushed aside or left out where there is no room. */
+/** A hollow pointer on the ruler. Its key shares the CP's row, on whichever side has room. */
 function breezeShapes(x: number, rulerY: number, cpLabel: Label, width: number): Shape[] {
-  const half = labelWidth(BREEZE, RULER_SIZE) / 2;
-  const apart = half + labelWidth(cpLabel.text, LABEL_SIZE) / 2;
-  const labelX =
-    x <= cpLabel.x
-      ? Math.min(Math.max(x, half), cpLabel.x - apart)
-      : Math.max(Math.min(x, width - half), cpLabel.x + apart);
-  const mark: Shape = { kind: 'path', d: pointer([x, rulerY], 11), fill: 'paper', stroke: 'cp', width: 1.4 };
-  if (labelX < half || labelX > width - half) return [mark];
-  const leader = polyline([
-    [x, rulerY + 22],
-    [labelX + Math.max(-half + 8, Math.min(half - 8, x - labelX)), cpLabel.y - 10],
-  ]);
+  const mark = (tip: Point, size: number): Shape => ({
+    kind: 'path',
+    d: pointer(tip, size),
+    fill: 'paper',
+    stroke: 'cp',
+    width: 1.4,
+  });
+  const keyWidth = KEY_MARK + labelWidth(BREEZE, RULER_SIZE);
+  const cpHalf = labelWidth(cpLabel.text, LABEL_SIZE) / 2;
+  const before = Math.min(Math.max(x - KEY_MARK / 2, 0), cpLabel.x - cpHalf - keyWidth);
+  const left = before >= 0 ? before : cpLabel.x + cpHalf;
+  if (left + keyWidth > width) return [mark([x, rulerY], 11)];
   return [
-    mark,
-    { kind: 'path', d: leader, stroke: 'cp', width: 0.8 },
-    label(BREEZE, [labelX, cpLabel.y], 'cp', RULER_SIZE, width),
+    mark([x, rulerY], 11),
+    mark([left + KEY_MARK - 4, cpLabel.y], 8),
+    label(BREEZE, [left + (keyWidth + KEY_MARK) / 2, cpLabel.y], 'cp', RULER_SIZE, width),
   ];
 }
 

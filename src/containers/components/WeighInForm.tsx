@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/buttons';
+import { Button, IconButton } from '@/components/buttons';
 import { confirmation } from '@/components/Dialog';
-import { Icon } from '@/components/Icon';
 import { Section } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
@@ -50,7 +49,14 @@ function History({
                 (cgPositionMm === null ? '' : ` · balanced at ${format.show('length', cgPositionMm)}`)
               }
               onPress={() => onCorrect(id)}
-              trailing={<Icon name="edit" color="faint" />}
+              trailing={
+                <IconButton
+                  icon="edit"
+                  color="faint"
+                  label={`Correct ${format.show('mass', massG)}`}
+                  onPress={() => onCorrect(id)}
+                />
+              }
             />
           ))}
       </View>
@@ -121,7 +127,7 @@ export function WeighInForm({ rocketId, componentId, weighInId, onCorrect, onDon
     dispatch(editBuild(rocketId, edit));
   };
   const before =
-    beforeG === null ? '' : ` It was ${format.show('mass', beforeG)}; a + or − in front changes that.`;
+    beforeG === null ? '' : ` It was ${format.show('mass', beforeG)}. To add to that, start with +.`;
   const question = {
     title: 'Delete this weigh-in?',
     message: 'The mass goes back to what the others give.',

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { DesignDiagram } from '@/components/drawing/diagrams';
-import { Row } from '@/components/layout';
-import { MarginChip } from '@/components/MarginChip';
+import { Alarm } from '@/components/MarginChip';
 import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { SPACE } from '@/components/theme';
 import { flightOf, verdictOf } from '@/services/advice/verdict';
 import type { Dimension, Marks } from '@/services/diagram/design-drawing';
 import { loadoutOf, type Loadout } from '@/services/loadout';
@@ -35,6 +36,7 @@ export function Preview({ airframe, loadout, focus = null, masses, highlightMm }
   const format = useFormat();
   const cgMm = loadout?.stability?.cgMm;
   const cpMm = loadout?.pressure.cpMm;
+  const verdict = loadout?.stability && verdictOf(loadout, flightOf(loadout), format);
   return (
     <Bar edge="top">
       <DesignDiagram
@@ -43,30 +45,39 @@ export function Preview({ airframe, loadout, focus = null, masses, highlightMm }
         marks={{ cgMm, cpMm, masses, highlightMm }}
         format={format}
       />
-      <View style={styles.figures} testID="preview">
-        <Row gap="m">
+      <View testID="preview">
+        <View style={styles.line}>
           <Text
             variant="label"
             color="cg"
+            style={styles.whole}
           >{`CG ${cgMm === undefined ? '–' : format.show('length', cgMm)}`}</Text>
           <Text
             variant="label"
             color="cp"
+            style={styles.whole}
           >{`CP ${cpMm === undefined ? '–' : format.show('length', cpMm)}`}</Text>
-        </Row>
-        {loadout?.stability ? (
-          <MarginChip verdict={verdictOf(loadout, flightOf(loadout), format)} />
-        ) : (
-          <Text variant="note">
-            {loadout
-              ? 'The margin follows once it is weighed.'
-              : 'The margin follows once the fields are complete.'}
+          <Text variant="note" numberOfLines={1}>
+            {verdict?.basis}
           </Text>
-        )}
+        </View>
+        <View style={styles.line}>
+          {verdict ? (
+            <Badge tone={verdict.tone} text={verdict.label} testID="preview-margin" />
+          ) : (
+            <Text variant="note" numberOfLines={1}>
+              {loadout ? 'No margin until it is weighed.' : 'No margin until the fields are right.'}
+            </Text>
+          )}
+          {verdict?.alarm && <Alarm text={verdict.alarm} lines={1} />}
+        </View>
       </View>
     </Bar>
   );
 }
 
-// Tall enough for what it usually says, so that the fields under it stay put while they are typed in.
-const styles = StyleSheet.create({ figures: { minHeight: 42, gap: 2 } });
+// Two lines whatever they say, so that the fields under them stay put while they are typed in.
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: 22 },
+  whole: { flexShrink: 0 },
+});

@@ -11,7 +11,7 @@ import { selectCover } from '@/stores/build-log/selectors';
 import { selectRocket, selectRockets, selectVerdict } from '@/stores/rockets/selectors';
 import { createExample, deleteRocket, duplicateRocket } from '@/stores/rockets/thunks';
 import { useAfterPaint, useAppDispatch, useAppSelector, useFormat } from '../hooks';
-import { KeepingNotice } from '../storage/KeepingNotice';
+import { KeepingNotice, useIsKeepingDue } from '../storage/KeepingNotice';
 
 interface Props {
   onOpen: (rocketId: string) => void;
@@ -57,6 +57,7 @@ const Card = memo(function Card({
 export function RocketList({ onOpen, onNew }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const rocketIds = useAppSelector((state) => selectRockets(state).map(({ id }) => id), shallowEqual);
+  const keeping = useIsKeepingDue() && <KeepingNotice />;
   const starters = (
     <Columns>
       <Button kind="primary" icon="add" label="New rocket" onPress={onNew} />
@@ -71,7 +72,7 @@ export function RocketList({ onOpen, onNew }: Props): ReactElement {
         keyOf={(rocketId) => rocketId}
         renderItem={(item) => <Card rocketId={item} onOpen={onOpen} />}
         firstRows={4}
-        header={rocketIds.length > 0 && <KeepingNotice />}
+        header={rocketIds.length > 0 && keeping}
         empty={
           <EmptyState
             icon="rocket"
@@ -79,7 +80,7 @@ export function RocketList({ onOpen, onNew }: Props): ReactElement {
             text="Measure a rocket to see whether it is stable and how high it will fly."
           >
             {starters}
-            <KeepingNotice />
+            {keeping}
           </EmptyState>
         }
       />

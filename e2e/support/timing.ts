@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+
+export const median = (values: number[]) => [...values].sort((a, b) => a - b)[values.length >> 1];
+export const report = (work: string, value: number | string, unit = 'ms') =>
+  console.log(`${(typeof value === 'number' ? value.toFixed(0) : value).padStart(8)} ${unit}  ${work}`);
+
+export const slowDown = async (page: Page) =>
+  (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
+
+/**
+ * From the event to the end of the first frame in which `selector` is there with other content.
+ * Nothing else may run in the page meanwhile, so the target is found first and the raw input sent after.
+ */
+export async function timeToChange(
+  page: Page,
+  eventType: string,
+  selector: string,
+  act: () => Promise<unknown>,
+  settleMs = 500,
+) {
+  await page.waitForTimeout(settleMs);
+  const result = await page.evaluateHandle(
+    ([type, target]: any) => {
+      // The last, since the screens underneath come first.
+      const content = () => {
+        const found: any = [...document.querySelectorAll(target)].at(-1);
+        return found?.value ?? found?.innerHTML;
+      };
+      const before = content();
+      let start = 0;
+      addEventListener(type, () => (start = performance.now()), { capture: true, once: true });
+      const timing = new Promise((resolve) => {
+        const check = () => {
+          if (!start || !content() || content() === before) return;
+          changes.disconnect();
+          removeEventListener('input', check);
+          const channel = new MessageChannel();
+          channel.port1.onmessage = () => {
+            resolve({ ms: performance.now() - start });
+          };
+          requestAnimationFrame(() => channel.port2.postMessage(null));
+        };
+        const changes = new MutationObserver(check);
+        // A field's own text changes with no mutation.
+        addEventListener('input', check);
+        changes.observe(document.body, {
+          subtree: true,
+          childList: true,
+          attributes: true,
+          characterData: true,
+        });
+      });
+      return { timing };
+    },
+    [eventType, selector],
+  );
+  await act();
+  return result.evaluate(({ timing }) => timing as Promise<{ ms: number }>);
+}
+
+export async function timeTap(page: Page, target, selector: string, settleMs?) {
+  await target.scrollIntoViewIfNeeded();
+  const box = await target.boundingBox();
+  return timeToChange(
+    page,
+    'pointerup',
+    selector,
+    () => page.mouse.click(box.x + box.width / 2, box.y + box.height / 2),
+    settleMs,
+  );
+}
+
+export async function repeat<T>(rounds: number, run: (round: number) => Promise<T>) {
+  const results: T[] = [];
+  for (let round = 0; round < rounds; round++) results.push(await run(round));
+  return results;
+}
+
+export const medianMs = (results: { ms: number }[]) => median(results.map(({ ms }) => ms));
+
+/** Types a digit and takes it back, over and over. */
+export async function timeTyping(app, label: string, selector: string) {
+  await app.input(label).click();
+  await app.page.keyboard.press('End');
+  return medianMs(
+    await repeat(20, (round) =>
+      timeToChange(
+        app.page,
+        'keydown',
+        selector,
+        () => app.page.keyboard.press(round % 2 ? 'Backspace' : '5'),
+        300,
+      ),
+    ),
+  );
+}
