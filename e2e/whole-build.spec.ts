@@ -89,3 +89,32 @@ test('a high-power builder enters a 4-inch, 6-fin rocket with a transition', asy
   for (const expected of ['Stable, with J330', '102 mm to 79 mm', '3,922 g', 'fixed Cd 0.6', 'Complete'])
     expect(card).toContain(expected);
 });
+
+test('a first high-power flight from a high, hot field is offered a motor that it can fly', async ({
+  app,
+}) => {
+  await app.open();
+  await app.createRocket({
+    'Nose length': '13 in',
+    'Body diameter': '4 in',
+    'Body length': '34 in',
+    'Root chord': '7 in',
+    'Tip chord': '3 in',
+    'Semi-span': '4 1/2 in',
+    'Sweep length': '4 in',
+    'Fin position': '',
+  });
+  await app.press('Weigh the whole rocket');
+  await app.record('2 lb 12 oz', '26 in');
+  await app.press('Choose motor');
+  await app.choose('Motor mount diameter', '38 mm');
+  await app.conditions();
+  await app.fill({ 'Rail length': '6 ft', 'Field elevation': '1500', Temperature: '35' });
+  await app.conditions();
+  await app.byId('motor-trial').first().click();
+  await app.tab('Simulation');
+  await expect(app.byId('loaded-motor')).toContainText(/[GH]\d/);
+  await expect(app.page.getByRole('alert')).toHaveCount(0);
+  expect(await app.numberIn('Rail-exit speed')).toBeGreaterThanOrEqual(15);
+  expect(await app.numberIn('answer')).toBeGreaterThan(100);
+});

@@ -73,9 +73,8 @@ export function Tiles({
     ? entries.map(({ photoSize }) => tileAspectOf(photoSize))
     : Array<number>(GRID_COLUMNS).fill(1);
   const room = width - (aspects.length - 1) * TILE_GAP;
-  const height = Math.floor(
-    Math.min(maxHeight ?? Infinity, room / aspects.reduce((sum, aspect) => sum + aspect)),
-  );
+  const fitting = room / aspects.reduce((sum, aspect) => sum + aspect);
+  const height = Math.min(maxHeight ?? Infinity, fitting);
   return (
     <View style={styles.tiles}>
       {entries.map((entry, at) => {

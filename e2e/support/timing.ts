@@ -24,12 +24,13 @@ export async function timeToChange(
       // The last, since the screens underneath come first.
       const content = () => {
         const found: any = [...document.querySelectorAll(target)].at(-1);
-        return found?.value ?? found?.innerHTML;
+        return found?.matches('input, textarea') ? found.value : found?.innerHTML;
       };
       const before = content();
       let start = 0;
       addEventListener(type, () => (start = performance.now()), { capture: true, once: true });
-      const timing = new Promise((resolve) => {
+      const timing = new Promise((resolve, reject) => {
+        setTimeout(() => reject(new Error(`${target} did not change.`)), 15_000);
         const check = () => {
           if (!start || !content() || content() === before) return;
           changes.disconnect();
@@ -50,6 +51,7 @@ export async function timeToChange(
           characterData: true,
         });
       });
+      timing.catch(() => undefined);
       return { timing };
     },
     [eventType, selector],

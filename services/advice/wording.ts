@@ -34,6 +34,7 @@ export const ratioText = (ratio: number, format: Format): string =>
 /** Just past the limit it is rounded up, for the same reason. */
 export function timingText({ lateS }: TimedDelay, format: Format): string {
   const offS = Math.abs(lateS);
+  if (offS < 0.05) return 'on time';
   return `${format.fixed(offS > MAX_DELAY_ERROR_S ? Math.max(offS, MAX_DELAY_ERROR_S + 0.1) : offS, 1)} s ${lateS > 0 ? 'late' : 'early'}`;
 }
 

@@ -20,7 +20,8 @@ function tabulate(drag: Drag, air: Air): CdAt {
     return layers[layer][column];
   };
   return (speedMs, altitudeM) => {
-    const layer = altitudeM < CEILING_M ? (altitudeM * (1 / LAYER_M)) | 0 : LAST_LAYER;
+    const height = altitudeM * (1 / LAYER_M);
+    const layer = height < LAST_LAYER ? height | 0 : LAST_LAYER;
     const cells = (layers[layer] ??= new Float32Array(LAST_COLUMN + 2));
     const place = speedMs < LAST_COLUMN * COLUMN_MS ? speedMs * (1 / COLUMN_MS) : LAST_COLUMN;
     const column = place | 0;

@@ -10,6 +10,9 @@ import { burnDuration, impulseMeter } from './thrust';
 export const GRAVITY = 9.80665;
 const STEPS_PER_S = 100;
 const STEP_S = 1 / STEPS_PER_S;
+const MAX_STEPS = MAX_FLIGHT_S * STEPS_PER_S;
+// In a coast Cd changes slowly, so it is looked up every eighth step.
+const COAST_CD_MASK = 7;
 
 export interface FlightInput {
   curve: readonly ThrustPoint[];
@@ -69,6 +72,7 @@ export function integrateFlight(input: FlightInput, series?: FlightSample[]): Fl
   let velMs = 0;
   let deliveredNs = 0;
   let perKg = 0;
+  let cd = 0;
   let railExitMs = 0;
   let apogeeM = 0;
   let timeToApogeeS = 0;
@@ -78,7 +82,7 @@ export function integrateFlight(input: FlightInput, series?: FlightSample[]): Fl
   let burnoutVelMs = 0;
   series?.push({ t: 0, altitudeM, velMs });
 
-  for (let step = 0; step < MAX_FLIGHT_S * STEPS_PER_S; step++) {
+  for (let step = 0; step < MAX_STEPS; step++) {
     const startS = step * STEP_S;
     const endS = (step + 1) * STEP_S;
     const isPowered = startS < burnoutS;
@@ -92,7 +96,8 @@ export function integrateFlight(input: FlightInput, series?: FlightSample[]): Fl
     }
     // Drag can stop the rocket within a step, but not turn it round.
     const speedMs = velMs < 0 ? -velMs : velMs;
-    const dragShare = halfAreaM2 * STEP_S * perKg * speedMs * densityAt(altitudeM) * cdAt(speedMs, altitudeM);
+    if (isPowered || (step & COAST_CD_MASK) === 0) cd = cdAt(speedMs, altitudeM);
+    const dragShare = halfAreaM2 * STEP_S * perKg * speedMs * densityAt(altitudeM) * cd;
     let gainMs = thrustGainMs - GRAVITY * STEP_S - (dragShare < 1 ? dragShare * velMs : velMs);
     let climbM = (velMs + gainMs / 2) * STEP_S;
 

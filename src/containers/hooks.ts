@@ -10,6 +10,7 @@ import {
   selectBuild,
   selectFlight,
   selectLoadout,
+  selectResults,
   selectRocket,
   selectVerdict,
 } from '@/stores/rockets/selectors';
@@ -23,15 +24,22 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 export const useFormat = (): Format => useAppSelector(selectFormat);
 
 /** For the screens of an open rocket, which cannot be deleted while they show. */
-function useOfRocket<T>(select: (state: RootState, rocketId: string) => T | undefined, rocketId: string): T {
-  const value = useAppSelector((state) => select(state, rocketId));
+function useOfRocket<T>(
+  select: (state: RootState, rocketId: string) => T | undefined,
+  rocketId: string,
+  isSame?: (a: unknown, b: unknown) => boolean,
+): T {
+  const value = useAppSelector((state) => select(state, rocketId), isSame);
   if (value === undefined) throw new Error('This rocket no longer exists.');
   return value;
 }
 
+// Most edits change no word of the verdict, and then nothing that shows it is redrawn.
+const saysTheSame = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
+
 export const useLoadout = (rocketId: string): Loadout => useOfRocket(selectLoadout, rocketId);
 export const useBuild = (rocketId: string): Build => useOfRocket(selectBuild, rocketId);
-export const useVerdict = (rocketId: string): Verdict => useOfRocket(selectVerdict, rocketId);
+export const useVerdict = (rocketId: string): Verdict => useOfRocket(selectVerdict, rocketId, saysTheSame);
 export const useFlight = (rocketId: string): SimResult | null => useOfRocket(selectFlight, rocketId);
 
 /** One stored field of an open rocket, so that an input is redrawn only when its own value changes. */
@@ -52,6 +60,11 @@ export function useAfterPaint<T>(value: T): T {
     return () => cancelAnimationFrame(frame);
   }, [value]);
   return painted;
+}
+
+/** For detail that can wait a frame, while the answer and its picture are drawn. */
+export function useLateResults(rocketId: string): { loadout: Loadout; flight: SimResult | null } {
+  return useAfterPaint(useOfRocket(selectResults, rocketId));
 }
 
 /** The id of the row last added while this screen was open. Rows are added at the end. */

@@ -4,7 +4,7 @@ import { failOn, hangOn, heal, killedAtEveryStep, launch, wait } from '../fakes/
 import { selectLoadout, selectVerdict } from '../rockets/selectors';
 import { changeRocket } from '../rockets/thunks';
 import formatOne from './fixtures/format-1.json';
-import { POINTER } from './keys';
+import { POINTER, sealed } from './keys';
 import { listSetAside, recoverSetAside } from './set-aside';
 import { openRecords, openSpareCopy } from './thunks';
 
@@ -94,6 +94,26 @@ test('a margin that release 1.0 got wrong is no longer green, and a history that
     { massG: 27.5 },
     { previousMassG: 27.5, massG: 31 },
   ]);
+});
+
+test('a later change of format rewrites every piece, not only those that an edit touches', async () => {
+  // Today's layout holding the shapes of the format before, as the next release will find this one's.
+  const pieces = Object.entries(written).map(
+    ([slice, table], at) => [slice, sealed(`records2.0.5.${at}`, JSON.stringify(table))] as const,
+  );
+  const head = sealed(
+    'records2.0.5.head',
+    JSON.stringify({ format: 1, pieces: pieces.map(([slice, [key]]) => [slice, key]) }),
+  );
+  phone.database = new Map([
+    ...pieces.map(([, entry]) => entry),
+    head,
+    [POINTER, JSON.stringify({ format: 1, head: head[0] })],
+  ]);
+  expectWhole(await launch());
+  fs.rmSync(phone.path(SPARE), { recursive: true });
+  expectWhole(await launch());
+  expect([...phone.database.keys()].filter((key) => key.startsWith('records2.0.5.'))).toEqual([]);
 });
 
 test('release 1.0 would take format 2 for a newer format, and write nothing', async () => {

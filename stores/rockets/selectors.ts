@@ -59,6 +59,12 @@ const rememberedFlight = lruMemoize((loadout: Loadout | undefined): SimResult | 
 export const selectFlight = (state: RootState, rocketId: string): SimResult | null =>
   rememberedFlight(selectLoadout(state, rocketId));
 
+export const selectResults = createSelector(
+  [selectLoadout, selectFlight],
+  (loadout, flight) => loadout && { loadout, flight },
+  { memoize: lruMemoize, argsMemoize: lruMemoize },
+);
+
 /** In steps of the last digit shown, so that the weight on screen is itself enough. */
 export const selectNoseWeightAdvice = createSelector([selectLoadout, selectFormat], (loadout, format) => {
   const { size, digits } = format.unit('mass');

@@ -4,12 +4,11 @@ import { Choice, type Option } from '@/components/fields/Choice';
 import { Text } from '@/components/Text';
 import { ejectionOf } from '@/services/advice/delay';
 import { delayText, timingText } from '@/services/advice/wording';
-import { useFlight, useFormat, useLoadout, useRocketField } from '../hooks';
+import { useFormat, useLateResults, useRocketField } from '../hooks';
 
 function Delays({ rocketId }: { rocketId: string }): ReactElement | null {
   const format = useFormat();
-  const loadout = useLoadout(rocketId);
-  const flight = useFlight(rocketId);
+  const { loadout, flight } = useLateResults(rocketId);
   const { onChange } = useRocketField(rocketId, 'delay');
   const ejection = ejectionOf(loadout, flight);
   if (ejection.sold.length === 0)

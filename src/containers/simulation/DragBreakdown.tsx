@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { apogeeOf, dragOf, meanDrag, totalCd, type DragParts } from '@/services/flight';
 import { MEANINGS } from '@/services/glossary';
 import { flightInputOf } from '@/services/loadout';
-import { useFlight, useFormat, useLoadout } from '../hooks';
+import { useFormat, useLateResults } from '../hooks';
 
 const PART_NAMES: [keyof DragParts, string][] = [
   ['friction', 'Skin friction'],
@@ -17,8 +17,7 @@ const PART_NAMES: [keyof DragParts, string][] = [
 
 export function DragBreakdown({ rocketId }: { rocketId: string }): ReactElement | null {
   const format = useFormat();
-  const loadout = useLoadout(rocketId);
-  const flight = useFlight(rocketId);
+  const { loadout, flight } = useLateResults(rocketId);
   const { rocket, drag, site } = loadout;
   const input = flightInputOf(loadout);
   if (rocket.dragFrom !== 'shape' || flight?.outcome !== 'flies' || !input) return null;

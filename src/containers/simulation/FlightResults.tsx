@@ -6,7 +6,7 @@ import { marginBasis, railExitText, ratioText } from '@/services/advice/wording'
 import { apogeeOf, TEXTBOOK_CD } from '@/services/flight';
 import { flightInputOf, thrustToWeight } from '@/services/loadout';
 import { NeedsMass, type MassRoutes } from '../components/NeedsMass';
-import { useFlight, useFormat, useLoadout } from '../hooks';
+import { useFlight, useFormat, useLateResults, useLoadout } from '../hooks';
 
 /** The apogee, or what it still needs. Why a flight has none is a finding. */
 export function FlightHeadline({ rocketId, ...routes }: { rocketId: string } & MassRoutes): ReactElement {
@@ -35,8 +35,8 @@ export function FlightHeadline({ rocketId, ...routes }: { rocketId: string } & M
 /** What the safety officer asks for. */
 export function PadFigures({ rocketId }: { rocketId: string }): ReactElement | null {
   const format = useFormat();
-  const flight = useFlight(rocketId);
-  const ratio = thrustToWeight(useLoadout(rocketId));
+  const { loadout, flight } = useLateResults(rocketId);
+  const ratio = thrustToWeight(loadout);
   if (flight?.outcome !== 'flies' || ratio === null) return null;
   return (
     <Spread>
@@ -52,8 +52,8 @@ export function PadFigures({ rocketId }: { rocketId: string }): ReactElement | n
 
 export function FlightFigures({ rocketId }: { rocketId: string }): ReactElement | null {
   const format = useFormat();
-  const flight = useFlight(rocketId);
-  const input = flightInputOf(useLoadout(rocketId));
+  const { loadout, flight } = useLateResults(rocketId);
+  const input = flightInputOf(loadout);
   if (flight?.outcome !== 'flies' || !input) return null;
   const textbookM = apogeeOf({ ...input, cd: TEXTBOOK_CD });
   const isFalling = flight.coastS === null;

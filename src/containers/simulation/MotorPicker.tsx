@@ -12,7 +12,7 @@ import type { Motor } from '@/services/records';
 import { countOf } from '@/services/text';
 import { selectMotors } from '@/stores/motors/selectors';
 import { chooseMotor } from '@/stores/rockets/thunks';
-import { useAppDispatch, useAppSelector, useLoadout } from '../hooks';
+import { useAfterPaint, useAppDispatch, useAppSelector, useLoadout } from '../hooks';
 import { MotorSearch, NoMotorsFound } from '../motors/MotorSearch';
 import { Findings } from '../rockets/Findings';
 import { Conditions } from './Conditions';
@@ -43,7 +43,8 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
   const [order, setOrder] = useState<'lowest' | 'highest'>('lowest');
   // It stops following the store once a motor is chosen, or all would be flown again as the screen slides away.
   const [left, setLeft] = useState<Loadout>();
-  const stored = useLoadout(rocketId);
+  // A frame late, so that a key in one of the inputs above shows before every motor is flown again.
+  const stored = useAfterPaint(useLoadout(rocketId));
   const loadout = left ?? stored;
   const { mountDiameterMm, selectedMotorId } = loadout.rocket;
 

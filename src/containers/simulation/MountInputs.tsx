@@ -22,6 +22,8 @@ export function MountDiameter({
     mount.value === null || diameters.includes(mount.value) ? diameters : [...diameters, mount.value];
   return (
     <Choice
+      // Anew once it scrolls, so that the chosen size is in view.
+      key={String(mount.value === null)}
       label="Motor mount diameter"
       scrolls={mount.value !== null}
       options={diameterOptions(offered, useFormat())}

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Facts } from '@/components/figures';
 import { Section } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { useFormat, useLoadout } from '../hooks';
+import { useFormat, useLateResults } from '../hooks';
 
 export function Breakdown({ rocketId }: { rocketId: string }): ReactElement {
   const format = useFormat();
-  const { parts, cpMm, textbookCpMm, corrections } = useLoadout(rocketId).pressure;
+  const { parts, cpMm, textbookCpMm, corrections } = useLateResults(rocketId).loadout.pressure;
   const at = (mm: number): string => format.show('length', mm);
   const facts = parts.map((part): [string, string] => [
     part.name,

@@ -9,7 +9,7 @@ import { MEANINGS } from '@/services/glossary';
 import { overallLength, widestDiameter } from '@/services/stability';
 import { capitalize } from '@/services/text';
 import { NeedsMass, type MassRoutes } from '../components/NeedsMass';
-import { useFormat, useLoadout, useVerdict } from '../hooks';
+import { useFormat, useLateResults, useLoadout, useVerdict } from '../hooks';
 
 export function MarginPanel({ rocketId, ...routes }: { rocketId: string } & MassRoutes): ReactElement {
   const format = useFormat();
@@ -35,7 +35,7 @@ export function MarginPanel({ rocketId, ...routes }: { rocketId: string } & Mass
 
 export function MarginFigures({ rocketId }: { rocketId: string }): ReactElement {
   const format = useFormat();
-  const { rocket, stability, pressure } = useLoadout(rocketId);
+  const { rocket, stability, pressure } = useLateResults(rocketId).loadout;
   const share = stability && (100 * (stability.cpMm - stability.cgMm)) / overallLength(rocket);
   return (
     <>
