@@ -72,9 +72,29 @@ export async function timeTap(page: Page, target, selector: string, settleMs?) {
   );
 }
 
+let waiting: (() => void) | undefined;
+
+/** Hands over to the other of two runs, if there is one, until it hands back. */
+const takeTurns = () =>
+  waiting ? new Promise<void>((resume) => (waiting!(), (waiting = resume))) : undefined;
+
+/** Runs the two a round at a time, in turns, so that a machine's slow minutes fall on both alike. */
+export function inLockstep<T>(first: () => Promise<T>, second: () => Promise<T>) {
+  const finish = () => {
+    const other = waiting;
+    waiting = undefined;
+    other?.();
+  };
+  const secondRun = new Promise<void>((resume) => (waiting = resume)).then(second).finally(finish);
+  return Promise.all([first().finally(finish), secondRun]);
+}
+
 export async function repeat<T>(rounds: number, run: (round: number) => Promise<T>) {
   const results: T[] = [];
-  for (let round = 0; round < rounds; round++) results.push(await run(round));
+  for (let round = 0; round < rounds; round++) {
+    results.push(await run(round));
+    await takeTurns();
+  }
   return results;
 }
 

@@ -171,14 +171,17 @@ test('a motor that will not do says why', () => {
 });
 
 test('nothing is ranked before the mount is known, and then the lowest flight comes first', () => {
-  expect(rankForMount(loaded(330), bundledMotors())).toEqual([]);
+  expect(rankForMount(loaded(330), bundledMotors())).toEqual({ recommended: [], others: [] });
   expect(mountSizes(loaded(330), bundledMotors())).toEqual([6, 13, 18, 20, 24, 29, 32, 38]);
   const apogees = (order?) =>
-    rankForMount(loaded(300, { mountDiameterMm: 24 }), bundledMotors(), order)
-      .filter((trial) => trial.isRecommended)
-      .map(({ flight }: any) => flight.apogeeM);
+    rankForMount(loaded(300, { mountDiameterMm: 24 }), bundledMotors(), order).recommended.map(
+      ({ flight }: any) => flight.apogeeM,
+    );
   expect(apogees().length).toBeGreaterThan(5);
   expect(apogees()).toEqual(apogees().sort((a, b) => a - b));
+  // Ruling motors out on the pad drops none that a flight would have passed.
+  const tried = bundledMotors().map((motor) => tryMotor(loaded(300, { mountDiameterMm: 24 }), motor));
+  expect(apogees()).toHaveLength(tried.filter((trial) => trial.isRecommended).length);
   expect(apogees('highest')).toEqual(apogees().reverse());
 });
 
@@ -216,11 +219,8 @@ test('no recommended motor has a finding against it once chosen, or breaks a rul
       const components = [
         aComponent(rocket, 'Airframe', (heft * d ** 2 * lengthMm) / 400, cgShare * lengthMm),
       ];
-      for (const { motor, delay, isRecommended } of rankForMount(
-        loadoutOf(rocket, components, null, site),
-        bundledMotors(),
-      )) {
-        if (!isRecommended) continue;
+      for (const { motor, delay } of rankForMount(loadoutOf(rocket, components, null, site), bundledMotors())
+        .recommended) {
         recommended++;
         // From what would be stored, not from the trial.
         const chosen = loadoutOf({ ...rocket, selectedMotorId: motor.id, delay }, components, motor, site);

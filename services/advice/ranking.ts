@@ -47,29 +47,34 @@ export function tryMotor(current: Loadout, motor: Motor, askedDelay: string | nu
 
 const apogeeOf = ({ flight }: MotorTrial): number => (flight?.outcome === 'flies' ? flight.apogeeM : 0);
 
-/** Recommended motors, then the others that fly, each by apogee; then the rest. */
-export const rankTrials = (
-  trials: readonly MotorTrial[],
-  order: 'lowest' | 'highest' = 'lowest',
-): MotorTrial[] =>
-  [...trials].sort(
-    (a, b) =>
-      Number(b.isRecommended) - Number(a.isRecommended) ||
-      Number(b.canBeChosen) - Number(a.canBeChosen) ||
-      Math.sign(apogeeOf(b)) - Math.sign(apogeeOf(a)) ||
-      (order === 'lowest' ? 1 : -1) * (apogeeOf(a) - apogeeOf(b)),
-  );
+export interface Ranking {
+  /** By apogee. */
+  recommended: MotorTrial[];
+  /** By impulse, with those that the airframe cannot hold last. They need be flown only when shown. */
+  others: Motor[];
+}
 
 /** Every motor of the mount's size. None until the mount is known. */
 export function rankForMount(
   loadout: Loadout,
   motors: readonly Motor[],
-  order?: 'lowest' | 'highest',
-): MotorTrial[] {
+  order: 'lowest' | 'highest' = 'lowest',
+): Ranking {
   const mountMm = loadout.rocket.mountDiameterMm;
-  const candidates = motors.filter(({ diameterMm }) => mountMm !== null && isSameSize(mountMm, diameterMm));
-  return rankTrials(
-    candidates.map((motor) => tryMotor(loadout, motor)),
-    order,
-  );
+  const direction = order === 'lowest' ? 1 : -1;
+  const recommended: MotorTrial[] = [];
+  const [others, misfits]: Motor[][] = [[], []];
+  for (const motor of motors.filter(
+    ({ diameterMm }) => mountMm !== null && isSameSize(mountMm, diameterMm),
+  )) {
+    const loaded = withMotor(loadout, motor);
+    // What rules a motor out on the pad saves its flight.
+    const trial = findingsOf(loaded, null).some(speaksAgainst) ? null : tryMotor(loadout, motor);
+    if (trial?.isRecommended) recommended.push(trial);
+    else (fitsAirframe(loaded.placed?.misfit) ? others : misfits).push(motor);
+  }
+  return {
+    recommended: recommended.sort((a, b) => direction * (apogeeOf(a) - apogeeOf(b))),
+    others: [...others.sort((a, b) => direction * (a.totalImpulseNs - b.totalImpulseNs)), ...misfits],
+  };
 }

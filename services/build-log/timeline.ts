@@ -54,7 +54,7 @@ export function loggedWeighIns(
 }
 
 /** By note. A photo whose note is unfinished or deleted stands by itself. */
-export const photosByNote = remembered((items: readonly LogItem[]) => {
+const photosByNote = remembered((items: readonly LogItem[]) => {
   const held = items.filter(
     (item): item is LogEntry & { noteId: string } => item.kind === 'photo' && item.noteId !== null,
   );

@@ -11,8 +11,8 @@ export const GRAVITY = 9.80665;
 const STEPS_PER_S = 100;
 const STEP_S = 1 / STEPS_PER_S;
 const MAX_STEPS = MAX_FLIGHT_S * STEPS_PER_S;
-// In a coast Cd changes slowly, so it is looked up every eighth step.
-const COAST_CD_MASK = 7;
+// Cd changes slowly, so it is looked up only this often.
+const STEPS_PER_CD = 8;
 
 export interface FlightInput {
   curve: readonly ThrustPoint[];
@@ -96,7 +96,7 @@ export function integrateFlight(input: FlightInput, series?: FlightSample[]): Fl
     }
     // Drag can stop the rocket within a step, but not turn it round.
     const speedMs = velMs < 0 ? -velMs : velMs;
-    if (isPowered || (step & COAST_CD_MASK) === 0) cd = cdAt(speedMs, altitudeM);
+    if (step % STEPS_PER_CD === 0) cd = cdAt(speedMs, altitudeM);
     const dragShare = halfAreaM2 * STEP_S * perKg * speedMs * densityAt(altitudeM) * cd;
     let gainMs = thrustGainMs - GRAVITY * STEP_S - (dragShare < 1 ? dragShare * velMs : velMs);
     let climbM = (velMs + gainMs / 2) * STEP_S;

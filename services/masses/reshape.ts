@@ -26,7 +26,7 @@ export function movedTransitionPosition(from: Airframe, to: Lengths, lengthMm: n
   );
 }
 
-export function movedMassPosition(from: Airframe, to: Lengths, positionMm: number): number {
+function movedMassPosition(from: Airframe, to: Lengths, positionMm: number): number {
   if (positionMm >= from.finPosition) return Math.max(0, positionMm + tailShiftMm(from, to));
   if (positionMm <= from.noseLength) return (positionMm / from.noseLength) * to.noseLength;
   const share = (positionMm - from.noseLength) / (from.finPosition - from.noseLength);

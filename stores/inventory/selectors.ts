@@ -11,4 +11,7 @@ export const selectParts = createSelector([(state: RootState) => state.records.p
   Object.values(parts).sort(byName),
 );
 
-export const selectLowCount = createSelector([selectParts], (parts) => parts.filter(isLow).length);
+export const selectLowCount = createSelector(
+  [(state: RootState) => state.records.parts],
+  (parts) => Object.values(parts).filter(isLow).length,
+);

@@ -28,13 +28,8 @@ interface Props {
 
 const OTHERS = 'Not recommended';
 
-/** A search's motor is flown only when its row is shown. */
+/** A bare motor is flown only when its row is shown. */
 type Item = MotorTrial | Motor | typeof OTHERS;
-
-function itemsOf(ranked: MotorTrial[]): Item[] {
-  const count = ranked.filter(({ isRecommended }) => isRecommended).length;
-  return count < ranked.length ? [...ranked.slice(0, count), OTHERS, ...ranked.slice(count)] : ranked;
-}
 
 export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: Props): ReactElement {
   const dispatch = useAppDispatch();
@@ -48,9 +43,12 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
   const loadout = left ?? stored;
   const { mountDiameterMm, selectedMotorId } = loadout.rocket;
 
-  const ranked = query ? [] : rankForMount(loadout, motors, order);
+  const { recommended, others } = rankForMount(loadout, motors, order);
+  const count = recommended.length + others.length;
   // A search covers the whole library, so that a motor which does not fit can say why.
-  const items = query ? searchMotors(motors, { query }) : itemsOf(ranked);
+  const items: Item[] = query
+    ? searchMotors(motors, { query })
+    : [...recommended, ...(others.length ? ([OTHERS] as const) : []), ...others];
   const choose = ({ motor, delay }: MotorTrial): void => {
     setLeft(loadout);
     dispatch(chooseMotor(rocketId, motor, delay));
@@ -96,11 +94,11 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
             {!query && !isAsking && <MountLimits rocketId={rocketId} />}
             {!isAsking && <Conditions rocketId={rocketId} />}
             {!isAsking && <Findings rocketId={rocketId} place="picker" onWeighWhole={onWeighWhole} />}
-            {ranked.length > 0 && (
+            {!query && count > 0 && (
               <Row>
                 <Fill>
                   <Text variant="strongFigure" testID="ranking-status">
-                    {`${ranked.filter(({ isRecommended }) => isRecommended).length} of ${countOf(ranked.length, 'motor')} recommended`}
+                    {`${recommended.length} of ${countOf(count, 'motor')} recommended`}
                   </Text>
                 </Fill>
                 <Button
