@@ -36,7 +36,7 @@ import Star from 'lucide-react-native/icons/star';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useColors, type ColorName } from './theme';
 
 const ICONS = {
@@ -89,7 +89,7 @@ interface Props {
   filled?: boolean;
 }
 
-export const Icon = memo(function Icon({ name, color = 'ink', size = 20, filled }: Props): ReactElement {
+export function Icon({ name, color = 'ink', size = 20, filled }: Props): ReactElement {
   const Glyph = ICONS[name];
   const paint = useColors()[color];
   return (
@@ -102,4 +102,4 @@ export const Icon = memo(function Icon({ name, color = 'ink', size = 20, filled 
       style={{ flexShrink: 0 }}
     />
   );
-});
+}

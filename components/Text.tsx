@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { TYPE, useColors, type ColorName } from './theme';
 
@@ -10,9 +10,9 @@ interface Props extends Pick<
   color?: ColorName;
 }
 
-export const Text = memo(function Text({ variant = 'body', color, style, ...rest }: Props): ReactElement {
+export function Text({ variant = 'body', color, style, ...rest }: Props): ReactElement {
   const paint = useColors()[color ?? (variant === 'note' ? 'faint' : 'ink')];
   return (
     <NativeText style={[TYPE[variant], { color: paint, flexShrink: 1, minWidth: 0 }, style]} {...rest} />
   );
-});
+}

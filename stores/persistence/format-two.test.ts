@@ -1,0 +1,29 @@
+import { phone } from '@/services/device/fakes/phone';
+import { launch, wait } from '../fakes/launch';
+import { selectLoadout } from '../rockets/selectors';
+import { changeRocket } from '../rockets/thunks';
+import formatTwo from './fixtures/format-2.json';
+
+// The fixture is what release 1.1 writes. It is never edited: a later format adds its own.
+const FIRST = '3c6ef362-0000-4000-8000-000000000000';
+
+const { head } = JSON.parse(formatTwo['records.999999999999999.0.index']);
+const { housekeeping, ...written } = Object.fromEntries(
+  JSON.parse(formatTwo[head]).pieces.map(([slice, key]) => [slice, JSON.parse(formatTwo[key])]),
+);
+
+test('format 2 opens whole, through open, edit and reopen', async () => {
+  phone.database = new Map(Object.entries(formatTwo));
+  const app = await launch();
+  expect(Object.keys(written)).toHaveLength(10);
+  expect(app.getState().records).toMatchObject(written);
+  // Weighed whole at 90 g, with a C6 of 24.1 g.
+  expect(selectLoadout(app.getState(), FIRST)!.liftoffMassG).toBeCloseTo(114.1);
+
+  app.dispatch(changeRocket(FIRST, { name: 'Edited' }));
+  await wait(1000);
+  const { records } = (await launch()).getState();
+  expect(records.rockets[FIRST].name).toBe('Edited');
+  expect(records).toMatchObject({ ...written, rockets: app.getState().records.rockets });
+  expect(records.housekeeping.restoredFrom).toBeNull();
+});
