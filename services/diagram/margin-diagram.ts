@@ -60,10 +60,10 @@ function motorShapes({ placed }: Loadout, { at }: Projection): Shape[] {
   return [{ kind: 'path', d, fill: 'motor', stroke: 'line', width: 0.8, opacity: 0.8 }];
 }
 
-const BREEZE = 'in a breeze';
+const BREEZE = 'Breeze CP';
 const KEY_MARK = 10;
 
-/** A hollow pointer on the ruler. Its key shares the CP's row, on whichever side has room. */
+/** A hollow pointer on the ruler. Its key takes the far corner of the CP's row, so that the two never read as one. */
 function breezeShapes(x: number, rulerY: number, cpLabel: Label, width: number): Shape[] {
   const mark = (tip: Point, size: number): Shape => ({
     kind: 'path',
@@ -74,9 +74,8 @@ function breezeShapes(x: number, rulerY: number, cpLabel: Label, width: number):
   });
   const keyWidth = KEY_MARK + labelWidth(BREEZE, RULER_SIZE);
   const cpHalf = labelWidth(cpLabel.text, LABEL_SIZE) / 2;
-  const before = Math.min(Math.max(x - KEY_MARK / 2, 0), cpLabel.x - cpHalf - keyWidth);
-  const left = before >= 0 ? before : cpLabel.x + cpHalf;
-  if (left + keyWidth > width) return [mark([x, rulerY], 11)];
+  const left = cpLabel.x > width / 2 ? MARGIN : width - MARGIN - keyWidth;
+  if (Math.abs(left + keyWidth / 2 - cpLabel.x) < keyWidth / 2 + cpHalf) return [mark([x, rulerY], 11)];
   return [
     mark([x, rulerY], 11),
     mark([left + KEY_MARK - 4, cpLabel.y], 8),
