@@ -2,6 +2,7 @@ import { str as crc32 } from 'crc-32';
 import type { Loadout } from './loadout';
 import { motorTitle } from './motors/specs';
 import type { ChecklistRun, ChecklistStep, ChecklistTemplate, Instant, StepGroup } from './records';
+import { roundedJson } from './rounded-json';
 import { airframeOf } from './stability';
 import { capitalize } from './text';
 
@@ -93,7 +94,5 @@ export function readinessOf({
     rocket.delay,
     rocket.electronicEjection,
   ];
-  const rounded = (_: string, value: unknown): unknown =>
-    typeof value === 'number' ? value.toFixed(2) : value;
-  return { motor: placed && motorTitle(placed.motor), fingerprint: crc32(JSON.stringify(facts, rounded)) };
+  return { motor: placed && motorTitle(placed.motor), fingerprint: crc32(roundedJson(facts, 2)) };
 }

@@ -5,6 +5,7 @@ import { MASS_TOLERANCE } from '../masses/build';
 import { isSameSize, type Misfit } from '../motors/placement';
 import { conflictingImpulse } from '../motors/specs';
 import type { ImpulseClass, Motor } from '../records';
+import type { CenterOfPressure } from '../stability';
 import { ejectionOf, MAX_DELAY_ERROR_S, MIN_EJECTION_M, type TimedDelay } from './delay';
 
 export const MIN_RAIL_EXIT_MS = 15;
@@ -46,6 +47,9 @@ export type Finding<Kind extends FindingKind = FindingKind> = {
   [K in Kind]: { kind: K } & FindingFacts[K];
 }[Kind];
 
+export const isUnstableInBreeze = ({ breezeCpMm }: CenterOfPressure, cgMm: number): boolean =>
+  breezeCpMm <= cgMm;
+
 function judgeMargin(
   { rocket, stability, pressure, unbalanced, computedMassG }: Loadout,
   found: Finding[],
@@ -55,7 +59,8 @@ function judgeMargin(
   const { state, cgMm } = stability;
   const extraG = rocket.liftoffExtraG ?? 0;
   if (state !== 'stable') found.push({ kind: state });
-  if (pressure.breezeCpMm <= cgMm) found.push({ kind: 'breeze', breezeCpMm: pressure.breezeCpMm, cgMm });
+  if (isUnstableInBreeze(pressure, cgMm))
+    found.push({ kind: 'breeze', breezeCpMm: pressure.breezeCpMm, cgMm });
   if (rocket.weighedAirframe) found.push({ kind: 'reshaped' });
   if (unbalanced) found.push({ kind: 'unbalanced', name: unbalanced.name });
   if (Math.abs(extraG) > (MASS_TOLERANCE + 1e-9) * computedMassG) found.push({ kind: 'extra-mass', extraG });

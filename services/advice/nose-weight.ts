@@ -2,6 +2,7 @@ import { MAX_MASS_G } from '../limits';
 import { withWeight, type Loadout } from '../loadout';
 import type { Airframe, PointMass } from '../records';
 import { frustumsOf, STABLE_FROM, widestDiameter } from '../stability';
+import { isUnstableInBreeze } from './findings';
 
 export type NoseWeightAdvice = { goal: 'one-caliber' | 'breeze' } & (
   { possible: true; weight: PointMass; weighted: Loadout } | { possible: false }
@@ -27,7 +28,7 @@ const noseCapacityG = (airframe: Airframe): number =>
  */
 export function adviseNoseWeight(loadout: Loadout, stepG: number): NoseWeightAdvice | null {
   const { rocket, total, stability, pressure } = loadout;
-  if (!total || !stability || (stability.state === 'stable' && stability.cgMm < pressure.breezeCpMm))
+  if (!total || !stability || (stability.state === 'stable' && !isUnstableInBreeze(pressure, stability.cgMm)))
     return null;
 
   const cgPositionMm = rocket.noseLength / 2;

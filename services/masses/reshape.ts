@@ -1,6 +1,7 @@
 // Positions are stored from the nose tip, so a change of length must carry them along. docs/method.md has the table.
 import { TOLERANCE_MM } from '../limits';
 import type { Airframe, PointMass } from '../records';
+import { roundedJson } from '../rounded-json';
 import { airframeOf, overallLength } from '../stability';
 import { dryMassOf, type Build } from './build';
 
@@ -33,11 +34,8 @@ function movedMassPosition(from: Airframe, to: Lengths, positionMm: number): num
   return to.noseLength + share * Math.max(0, movedFinPosition(from, to) - to.noseLength);
 }
 
-function sameShape(a: Airframe, b: Airframe): boolean {
-  const rounded = (_: string, value: unknown): unknown =>
-    typeof value === 'number' ? value.toFixed(4) : value;
-  return JSON.stringify(airframeOf(a), rounded) === JSON.stringify(airframeOf(b), rounded);
-}
+const sameShape = (a: Airframe, b: Airframe): boolean =>
+  roundedJson(airframeOf(a), 4) === roundedJson(airframeOf(b), 4);
 
 function withMassesMoved(build: Build, from: Airframe): Build {
   const move = (positionMm: number): number => movedMassPosition(from, build.rocket, positionMm);

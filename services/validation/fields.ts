@@ -4,6 +4,7 @@ import {
   ValidationError,
   type NumberSchema,
   type ObjectSchema,
+  type Schema,
   type StringSchema,
   type TestConfig,
 } from 'yup';
@@ -128,8 +129,8 @@ export function validOrNull<Values extends object>(
 }
 
 /** For a field that stands alone, outside a form. */
-export function checkNumber<Value extends number | null>(
-  schema: NumberSchema<Value>,
+export function checkField<Value>(
+  schema: Schema<Value>,
   typed: string,
 ): { value: Value } | { problem: string } {
   try {

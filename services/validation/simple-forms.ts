@@ -1,5 +1,5 @@
 // The forms that need no rules between their fields.
-import { boolean, object, string, type NumberSchema, type ObjectSchema } from 'yup';
+import { boolean, object, string, type NumberSchema, type ObjectSchema, type StringSchema } from 'yup';
 import { MAX_NOTE_CHARS, MAX_QUANTITY, MAX_STEP_CHARS } from '../limits';
 import {
   PART_CATEGORIES,
@@ -28,9 +28,11 @@ export const partSchema = (format: Format): ObjectSchema<PartValues> =>
 
 export type EntryValues = Pick<LogEntry, 'stage' | 'at'> & { text: string };
 
+export const captionSchema = (): StringSchema<string> => text(MAX_NOTE_CHARS);
+
 export const entrySchema = (kind: LogEntry['kind']): ObjectSchema<EntryValues> =>
   object({
-    text: kind === 'note' ? text(MAX_NOTE_CHARS).required('Write something first.') : text(MAX_NOTE_CHARS),
+    text: kind === 'note' ? text(MAX_NOTE_CHARS).required('Write something first.') : captionSchema(),
     stage: string().oneOf(STAGES).defined().nullable(),
     at: string().required(),
   });

@@ -3,7 +3,7 @@ import { airframes, SEEDED } from '../fixtures/arbitraries';
 import { aComponent, anAirframe, aRocket, ESTES_C6 } from '../fixtures/samples';
 import { bundledMotor, bundledMotors } from '../motors/library';
 import { createFormat } from '../units';
-import { checkNumber, conflictPaths } from './fields';
+import { checkField, conflictPaths } from './fields';
 import { liftoffMassSchema, motorPositionSchema } from './flight-inputs';
 import { motorForm, motorSchema } from './motor';
 import { componentSchema, weighInSchema } from './masses';
@@ -143,7 +143,7 @@ describe('a mass', () => {
 });
 
 test('a liftoff mass must exceed the motor’s', () => {
-  expect(['', '24.2', '24.1'].map((typed) => checkNumber(liftoffMassSchema(metric, C6), typed))).toEqual([
+  expect(['', '24.2', '24.1'].map((typed) => checkField(liftoffMassSchema(metric, C6), typed))).toEqual([
     { value: null },
     { value: 24.2 },
     only('problem', /motor’s own 24.1 g/),
@@ -157,7 +157,7 @@ test.each([
   ['640', /behind the tail/],
 ])('an 18 mm motor at %s mm, ahead of a 15 mm tail', (typed, problem) => {
   const airframe = anAirframe({ transition: { foreD: 41.6, aftD: 15, length: 40, position: 500 } });
-  expect((checkNumber(motorPositionSchema(metric, airframe, C6), typed) as any).problem ?? '').toMatch(
+  expect((checkField(motorPositionSchema(metric, airframe, C6), typed) as any).problem ?? '').toMatch(
     problem,
   );
 });

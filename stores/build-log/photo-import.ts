@@ -11,7 +11,7 @@ import { saveNow } from '../persistence/thunks';
 import { selectRocket } from '../rockets/selectors';
 import { photoImportChanged, type ImportResult } from '../session';
 import type { AppThunk } from '../types';
-import { selectEntries } from './selectors';
+import { selectEntries, selectEntry } from './selectors';
 
 /** A rocket's log, or one of its notes. */
 export interface PhotoTarget {
@@ -108,7 +108,7 @@ export const importPhotos =
             result.addedIds.push(entry.id);
           } else if (entry) {
             result.skipped++;
-            const current = selectEntries(getState(), rocketId).find(({ id }) => id === entry.id);
+            const current = selectEntry(getState(), rocketId, entry.id);
             if (current && noteId) dispatch(entriesSaved({ rocketId, entries: [{ ...current, noteId }] }));
           }
         } catch (error) {

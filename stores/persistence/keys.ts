@@ -8,6 +8,8 @@ export const POINTER = 'records.999999999999999.0.index';
 
 export const prefixOf = (generation: number): string => `records2.${generation}.`;
 
+export const dateOf = (revision: number): string => new Date(revision).toISOString();
+
 const checksumOf = (value: string): string => (crc32(value) >>> 0).toString(16);
 
 export const sealed = (name: string, value: string): Entry => [`${name}.${checksumOf(value)}`, value];

@@ -7,7 +7,7 @@ import type { AppThunk } from '../types';
 import { removeKeys } from './archive';
 import { attempt, isCopy, readLatest, type Found, type ReadProblem } from './copies';
 import { surveyFormatOne } from './format-one';
-import { parseKeys, prefixOf, type Key } from './keys';
+import { dateOf, parseKeys, prefixOf, type Key } from './keys';
 import { saveNow } from './thunks';
 
 export interface SetAside extends Pick<Key, 'prefix' | 'isFormatOne'> {
@@ -27,7 +27,7 @@ export const listSetAside =
       .map(({ prefix, isFormatOne, revision }) => ({
         prefix,
         isFormatOne,
-        savedAt: new Date(revision).toISOString(),
+        savedAt: dateOf(revision),
       }));
   };
 
@@ -78,7 +78,7 @@ export const recoverSetAside =
     const replacedSome = overlaps(records, copy.records);
     if (replacedSome) archive?.startGeneration();
     dispatch(recordsReplaced(joined(records, copy.records)));
-    const savedAt = new Date(copy.revision).toISOString();
+    const savedAt = dateOf(copy.revision);
     // A later save of it that still cannot be read stays aside.
     if ((await dispatch(saveNow())) && savedAt === aside.savedAt) await dispatch(deleteSetAside(aside));
     return { savedAt, replacedSome };

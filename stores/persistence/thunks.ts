@@ -7,14 +7,13 @@ import { sessionChanged, type RecordsStatus } from '../session';
 import type { AppThunk } from '../types';
 import { Archive, removeKeys } from './archive';
 import { attempt, isCopy, readCommitted } from './copies';
+import { dateOf } from './keys';
 import { readRecords, type Reading } from './reading';
 import { InvalidRecordError } from './snapshot';
 
 export const SLOW_READ_MS = 5000;
 
 const NOTHING_READ: Reading = { copy: null, isStandIn: false, problem: 'failed', main: 'unreadable' };
-
-const dateOf = (revision: number): string => new Date(revision).toISOString();
 
 const begin =
   (reading: Reading): AppThunk =>

@@ -10,9 +10,10 @@ import { List } from '@/components/List';
 import { Bar } from '@/components/Screen';
 import { inThrees, NO_FILTER, photosShown } from '@/services/build-log/timeline';
 import { dayOf } from '@/services/dates';
-import { MAX_NOTE_CHARS } from '@/services/limits';
 import type { LogEntry, Stage } from '@/services/records';
 import { capitalize } from '@/services/text';
+import { checkField } from '@/services/validation/fields';
+import { captionSchema } from '@/services/validation/simple-forms';
 import { changeEntries } from '@/stores/build-log/entries';
 import { selectEntries } from '@/stores/build-log/selectors';
 import { photoImportChanged } from '@/stores/session';
@@ -50,8 +51,9 @@ export function BatchLabeller({
   const [caption, setCaption] = useState('');
   const isFinished = useRef(false);
   const hasLabel = stage !== 'keep' || caption.trim() !== '';
-  const isTooLong = [...caption].length > MAX_NOTE_CHARS;
-  const canApply = hasLabel && !isTooLong && selection.size > 0;
+  const checked = checkField(captionSchema(), caption);
+  const problem = 'problem' in checked ? checked.problem : undefined;
+  const canApply = hasLabel && !problem && selection.size > 0;
   useLeaveGuard(hasLabel, isFinished);
 
   const days = [...new Set(photos.map(({ at }) => dayOf(at)))].map((day) =>
@@ -124,7 +126,7 @@ export function BatchLabeller({
           hideLabel
           placeholder="Caption (optional)"
           value={caption}
-          error={isTooLong ? `At most ${MAX_NOTE_CHARS} characters.` : undefined}
+          error={problem}
           onChange={setCaption}
         />
         <Columns least={110}>

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Text } from '@/components/Text';
 import { dayOf, toWallTime } from '@/services/dates';
 import { countOf } from '@/services/text';
@@ -30,7 +31,7 @@ export function SelectionForm({
     setsDate: false,
     at: first?.at ?? toWallTime(new Date()),
   });
-  const [setsDate, setSetsDate] = useState(false);
+  const setsDate = useWatch({ control: form.control, name: 'setsDate' });
   return (
     <Form
       form={form}
@@ -47,12 +48,7 @@ export function SelectionForm({
     >
       <Text variant="heading">{countOf(entryIds.length, 'entry', 'entries')}</Text>
       <FormChoice name="stage" label="Build stage" options={STAGE_OR_KEEP} />
-      <FormCheckbox
-        name="setsDate"
-        label="Move to another date"
-        help="Each keeps its time of day."
-        onToggle={setSetsDate}
-      />
+      <FormCheckbox name="setsDate" label="Move to another date" help="Each keeps its time of day." />
       {setsDate && <FormMoment name="at" mode="date" label="Date" />}
     </Form>
   );

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { NumberSchema } from 'yup';
 import { NumberField, type NumberFieldProps } from '@/components/fields/NumberField';
-import { checkNumber } from '@/services/validation/fields';
+import { checkField } from '@/services/validation/fields';
 import { useFormat } from '../hooks';
 
 interface Props<Value extends number | null> extends Pick<
@@ -31,7 +31,7 @@ export function LiveNumber<Value extends number | null>({
 
   const type = (text: string): void => {
     if (!current || !before.current) before.current = { value };
-    const checked = checkNumber(schema, text);
+    const checked = checkField(schema, text);
     const stored = 'value' in checked ? checked.value : before.current.value;
     const inUse = stored === null ? '' : ` Still using ${format.show(field.quantity, stored)}.`;
     setTyped({ text, stored, problem: 'problem' in checked ? checked.problem + inUse : undefined });

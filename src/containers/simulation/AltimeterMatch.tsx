@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/buttons';
 import { NumberField } from '@/components/fields/NumberField';
 import type { Format } from '@/services/units';
-import { checkNumber } from '@/services/validation/fields';
+import { checkField } from '@/services/validation/fields';
 import { altimeterSchema } from '@/services/validation/flight-inputs';
 import type { CdMatch } from '@/services/flight';
 import { matchAltimeter } from '@/stores/rockets/thunks';
@@ -20,7 +20,7 @@ export function AltimeterMatch({ rocketId }: { rocketId: string }): ReactElement
   const format = useFormat();
   const [typed, setTyped] = useState<{ text: string; problem?: string }>({ text: '' });
   const match = (): void => {
-    const checked = checkNumber(altimeterSchema(format), typed.text);
+    const checked = checkField(altimeterSchema(format), typed.text);
     const problem =
       'problem' in checked
         ? checked.problem
