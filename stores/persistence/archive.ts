@@ -2,6 +2,7 @@ import type { Entry, KeyValueStore, RecordStores } from '@/services/device/contr
 import type { Records } from '@/services/records';
 import { FRESH_RECORDS } from '../records-reducer';
 import { inTurns } from '../turns';
+import { attempt, isCopy, readCommitted } from './copies';
 import { POINTER, prefixOf } from './keys';
 import { FORMAT } from './migrations';
 import type { Reading } from './reading';
@@ -46,6 +47,11 @@ export class Archive {
     await this.mainTurn(() => this.commit());
     // Whatever it misses, it is given after the next save.
     this.backUp().catch(() => undefined);
+  }
+
+  /** In turn with the saves, since each removes keys that the one before it named. */
+  readsBack(): Promise<boolean> {
+    return this.mainTurn(async () => isCopy(await attempt(readCommitted(this.stores.main))));
   }
 
   /** Leaves what has been saved so far where it is, as data set aside. */

@@ -196,3 +196,15 @@ test.each([
   expectWhole(await launch());
   expect(oldKeys()).toEqual([]);
 });
+
+test('an edit while the new keys are being read back is saved, and the old keys still go', async () => {
+  store(formatOne, formatOne);
+  phone.fault = (call, keys) =>
+    call === 'multiGet' && keys.includes('.head.') && new Promise((resolve) => setTimeout(resolve, 500));
+  const app = await launch();
+  app.dispatch(changeRocket(FIRST, { name: 'Edited' }));
+  await wait(2000);
+  expect(oldKeys()).toEqual([]);
+  heal();
+  expect((await launch()).getState().records.rockets[FIRST].name).toBe('Edited');
+});

@@ -6,7 +6,6 @@ import { FRESH_RECORDS } from '../records-reducer';
 import { sessionChanged, type RecordsStatus } from '../session';
 import type { AppThunk } from '../types';
 import { Archive, removeKeys } from './archive';
-import { attempt, isCopy, readCommitted } from './copies';
 import { dateOf } from './keys';
 import { readRecords, type Reading } from './reading';
 import { InvalidRecordError } from './snapshot';
@@ -95,9 +94,9 @@ function takenBack(records: Records, good: Records, { slice, key }: InvalidRecor
 /** Format 1's keys go only once what replaces them has been read back. */
 const removeSuperseded =
   (): AppThunk =>
-  async (dispatch, getState, { stores }) => {
+  async (dispatch, getState, { stores, archive }) => {
     const { superseded } = getState().records.housekeeping;
-    if (superseded.length === 0 || !isCopy(await attempt(readCommitted(stores.main)))) return;
+    if (superseded.length === 0 || !(await archive?.readsBack())) return;
     for (const { store, prefix } of superseded)
       await removeKeys(stores.formatOne[store], (key) => key.startsWith(prefix));
     dispatch(housekeepingChanged({ superseded: [] }));
