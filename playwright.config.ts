@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { sync as which } from 'which';
 
-const baseURL = 'http://localhost:4173';
+const port = process.env.E2E_PORT ?? '4173';
+const baseURL = `http://localhost:${port}`;
 
 export default defineConfig({
   forbidOnly: true,
@@ -9,7 +10,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
-  webServer: { command: 'npm run -s serve', url: baseURL },
+  webServer: { command: `sirv dist --host localhost --port ${port} --dev --quiet`, url: baseURL },
   use: {
     baseURL,
     viewport: { width: 390, height: 844 },

@@ -49,7 +49,7 @@ export function RocketCard({
             </Text>
             <MarginChip verdict={verdict} />
             {rocket.lastExportAt && (
-              <Text variant="note">{`Flight card exported ${format.when('date', rocket.lastExportAt)}`}</Text>
+              <Text variant="note">{`Flight card prepared ${format.when('date', rocket.lastExportAt)}`}</Text>
             )}
           </View>
           <View style={styles.pictures}>

@@ -72,7 +72,7 @@ test('check 10: one page with the margin and the apogee', async ({ app, context 
   await expect(app.text('UNSTABLE')).toBeVisible();
   expect(await print(context, (await app.exportCard()).html)).toContain('UNSTABLE');
   await app.press('Back');
-  await expect(app.byId('rocket-card')).toContainText(/Flight card exported \w+ \d+, 20\d\d/);
+  await expect(app.byId('rocket-card')).toContainText(/Flight card prepared \w+ \d+, 20\d\d/);
 });
 
 for (const [state, cgMm] of [

@@ -125,7 +125,7 @@ test('a 2 m rocket of 25 mm tube at 1.2 calibers is not green, anywhere', async 
   await open(app, [['Airframe', 200, 1720.7]], airframe);
   await expect(app.byId('answer')).toHaveText('1.20 cal');
   expect(Math.abs((await app.numberIn('CP in a breeze')) - 1497.7)).toBeLessThan(0.75);
-  await expect(app.byId('Margin, of length')).toHaveText('1.5 %');
+  await expect(app.byId('Margin as % of length')).toHaveText('1.5 %');
   await expect(app.byId('alarm')).toHaveText('Unstable in a breeze');
   await expect(app.byId('state')).not.toHaveCSS('background-color', GREEN);
   await app.tab('Flight card');

@@ -4,7 +4,8 @@ import { readFileSync } from 'node:fs';
 import { dragOf, integrateFlight, TEXTBOOK_CD, type Ascent, type FlightInput } from '../services/flight';
 import { bundledMotor } from '../services/motors/library';
 import type { Airframe } from '../services/records';
-import { centerOfPressure, widestDiameter } from '../services/stability';
+import { widestDiameter } from '../services/airframe';
+import { centerOfPressure } from '../services/stability';
 
 type Reference = Omit<FlightInput, 'curve'> & Record<string, number> & { airframe: Airframe };
 

@@ -3,7 +3,7 @@ import type { Loadout } from './loadout';
 import { motorTitle } from './motors/specs';
 import type { ChecklistRun, ChecklistStep, ChecklistTemplate, Instant, StepGroup } from './records';
 import { roundedJson } from './rounded-json';
-import { airframeOf } from './stability';
+import { airframeOf } from './airframe';
 import { capitalize } from './text';
 
 export const RANGE_RULES = 'The range’s own rules and its safety officer come first.';

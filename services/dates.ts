@@ -21,7 +21,7 @@ export const atClock = (time: WallTime, clock: string): WallTime => `${dayOf(tim
  * This time of day, on the first day from today with no change of clocks near it.
  * A fixed day will not do: Hermes gives past years today's zone offset, and the system's picker does not.
  */
-export function onSteadyDay(clock: string): WallTime {
+export function onDayWithoutClockChange(clock: string): WallTime {
   const now = new Date();
   const offsetAt = (days: number): number =>
     new Date(now.getFullYear(), now.getMonth(), now.getDate() + days, 0, -1).getTimezoneOffset();

@@ -6,3 +6,6 @@ export const MEANINGS = {
     'A caliber (cal) is one body diameter. To fly straight, the CG must be at least one caliber ahead of the CP.',
   cd: 'Cd (drag coefficient) says how hard the air brakes a shape: the lower, the higher it flies.',
 };
+
+export const NOT_MODELLED =
+  'Stages, clusters, pods, tube fins and sets of fewer than three fins are not modelled.';

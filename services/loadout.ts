@@ -1,20 +1,29 @@
-import { dragOf, GRAVITY, SEA_LEVEL, type Drag, type FlightInput } from './flight';
-import { dryMassOf, unbalancedOf } from './masses/build';
+import { dragOf, GRAVITY, type Drag, type FlightInput } from './flight';
+import { dryMassOf, unbalancedOf, type Build } from './masses/build';
 import { motorChoice, placeMotor, type PlacedMotor } from './motors/placement';
-import type { Component, Motor, PointMass, Rocket, Site } from './records';
+import {
+  DEFAULT_SETTINGS,
+  type Component,
+  type Motor,
+  type PointMass,
+  type Rocket,
+  type Settings,
+} from './records';
+import { widestDiameter } from './airframe';
 import {
   centerOfPressure,
   combinedMass,
   marginOf,
-  widestDiameter,
   type CenterOfPressure,
   type StabilityResult,
 } from './stability';
 
+/** What all of a flier's rockets share. */
+export type Flier = Pick<Settings, 'site' | 'level'>;
+
 /** A rocket as it would stand on the pad. Every screen, the ranking and the flight card start from this. */
-export interface Loadout {
+export interface Loadout extends Flier {
   rocket: Rocket;
-  site: Site;
   pressure: CenterOfPressure;
   drag: Drag;
   /** Without the motor. */
@@ -31,10 +40,10 @@ export interface Loadout {
   liftoffMassG: number | null;
 }
 
-type Unloaded = Pick<Loadout, 'site' | 'pressure' | 'drag' | 'dry' | 'unbalanced'>;
+type Unloaded = Pick<Loadout, keyof Flier | 'pressure' | 'drag' | 'dry' | 'unbalanced'>;
 
 function load(
-  { site, pressure, drag, dry, unbalanced }: Unloaded,
+  { site, level, pressure, drag, dry, unbalanced }: Unloaded,
   rocket: Rocket,
   motor: Motor | null,
 ): Loadout {
@@ -46,6 +55,7 @@ function load(
   return {
     rocket,
     site,
+    level,
     pressure,
     drag,
     dry,
@@ -59,14 +69,14 @@ function load(
 }
 
 export const loadoutOf = (
-  rocket: Rocket,
-  components: readonly Component[],
+  { rocket, components }: Build,
   motor: Motor | null,
-  site: Site = SEA_LEVEL,
+  { site, level }: Flier = DEFAULT_SETTINGS,
 ): Loadout =>
   load(
     {
       site,
+      level,
       pressure: centerOfPressure(rocket),
       drag: dragOf(rocket),
       dry: dryMassOf(rocket, components),
@@ -83,6 +93,18 @@ export const withMotor = (loadout: Loadout, motor: Motor, delay: string | null =
     { ...loadout.rocket, ...motorChoice(loadout.rocket, loadout.placed?.motor ?? null, motor), delay },
     motor,
   );
+
+/** As it would be with other flight inputs, or for another flier. */
+export const withChanges = (
+  loadout: Loadout,
+  inputs: Partial<
+    Pick<
+      Rocket,
+      'railLength' | 'electronicEjection' | 'delay' | 'largestClass' | 'mountDiameterMm' | 'mountLengthMm'
+    >
+  >,
+  flier: Partial<Flier> = {},
+): Loadout => load({ ...loadout, ...flier }, { ...loadout.rocket, ...inputs }, loadout.placed?.motor ?? null);
 
 export const withWeight = (loadout: Loadout, weight: PointMass): Loadout =>
   load(

@@ -1,7 +1,7 @@
+import { weakMapMemoize } from 'reselect';
 import { addDays } from 'date-fns/addDays';
 import { atClock, clockOf, dayOf, toDate, toWallTime } from './dates';
 import type { Part, PartCategory, ReminderHistory, WallTime } from './records';
-import { remembered } from './remembered';
 import { fold, wordsIn } from './text';
 
 export const CATEGORY_NAMES: Record<PartCategory, string> = {
@@ -16,7 +16,9 @@ export const CATEGORY_NAMES: Record<PartCategory, string> = {
 
 export const isLow = (part: Part): boolean => part.minQuantity > 0 && part.quantity <= part.minQuantity;
 
-const searchTextOf = remembered(({ name, category }: Part) => fold(`${name} ${CATEGORY_NAMES[category]}`));
+const searchTextOf = weakMapMemoize(({ name, category }: Part) =>
+  fold(`${name} ${CATEGORY_NAMES[category]}`),
+);
 
 export function searchParts(parts: Part[], query: string): Part[] {
   const words = wordsIn(query);

@@ -1,4 +1,4 @@
-import { remembered } from './remembered';
+import { weakMapMemoize } from 'reselect';
 
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -18,7 +18,7 @@ export const fold = (text: string): string =>
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 // Padding the digits puts BT-5 before BT-20.
-const sortKeyOf = remembered(({ name }: { name: string }) =>
+const sortKeyOf = weakMapMemoize(({ name }: { name: string }) =>
   fold(name).replace(/\d+/g, (digits) => digits.padStart(12, '0')),
 );
 

@@ -1,16 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Housekeeping, LogEntry, ReminderHistory } from '@/services/records';
+import { NO_HOUSEKEEPING, type Housekeeping, type LogEntry, type ReminderHistory } from '@/services/records';
 import { entriesDeleted, entriesRestored, entriesSaved, rocketDeleted, type Removed } from './events';
-
-const initialState: Housekeeping = {
-  discardedPhotos: [],
-  picking: null,
-  imports: {},
-  reminder: { nextAt: null, lastDay: null },
-  restoredFrom: null,
-  superseded: [],
-  knowsHowToKeep: false,
-};
 
 export const photoUrisOf = (entries: readonly LogEntry[]): string[] =>
   entries.flatMap((entry) => entry.photoUri ?? []);
@@ -25,7 +15,7 @@ function forget(state: Housekeeping, photoUris: string[]): void {
 
 const slice = createSlice({
   name: 'housekeeping',
-  initialState,
+  initialState: NO_HOUSEKEEPING,
   reducers: {
     photosRemoved: (state, { payload }: PayloadAction<string[]>) => forget(state, payload),
     housekeepingChanged: (state, { payload }: PayloadAction<Partial<Housekeeping>>) =>

@@ -2,6 +2,7 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type PersistConfig } from 'redux-persist';
 import { recordStores } from '@/services/device/record-stores';
 import type { Records } from '@/services/records';
+import { logActivityReducer } from './build-log/activity';
 import { FORMAT } from './persistence/migrations';
 import { eraseRecords, saveNow } from './persistence/thunks';
 import { recordsReducer } from './records-reducer';
@@ -36,11 +37,14 @@ export function createAppStore(): AppStore {
     archive: null,
     blocked: null,
     openGate: (records) => (letThrough(records), rehydrated),
-    inDarkroom: inTurns(),
+    inPhotoQueue: inTurns(),
     purge: () => persistor.purge(),
   };
   const store: AppStore = configureStore({
-    reducer: persistReducer(config, combineReducers({ records: recordsReducer, session: sessionReducer })),
+    reducer: persistReducer(
+      config,
+      combineReducers({ records: recordsReducer, session: sessionReducer, logActivity: logActivityReducer }),
+    ),
     devTools: false,
     // These two checks walk the whole state on every action, which a long build log makes slow.
     middleware: (defaults) =>

@@ -2,6 +2,7 @@ import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/
 import type { PersistState } from 'redux-persist/es/types';
 import type { RecordStores } from '@/services/device/contracts';
 import type { Records } from '@/services/records';
+import type { LogActivity } from './build-log/activity';
 import type { Archive } from './persistence/archive';
 import type { Reading } from './persistence/reading';
 import type { SessionState } from './session';
@@ -9,6 +10,7 @@ import type { SessionState } from './session';
 export interface RootState {
   records: Records;
   session: SessionState;
+  logActivity: LogActivity;
   _persist: PersistState;
 }
 
@@ -22,7 +24,7 @@ export interface Persistence {
   openGate(records: Records): Promise<void>;
   purge(): Promise<unknown>;
   /** The queue for work on a photo at full size. */
-  inDarkroom<T>(job: () => Promise<T>): Promise<T>;
+  inPhotoQueue<T>(job: () => Promise<T>): Promise<T>;
 }
 
 export type AppThunk<T = void> = ThunkAction<Promise<T>, RootState, Persistence, UnknownAction>;

@@ -11,7 +11,7 @@ import {
 import { marginDiagram } from '@/services/diagram/margin-diagram';
 import type { Loadout } from '@/services/loadout';
 import type { Airframe, PointMass } from '@/services/records';
-import { overallLength } from '@/services/stability';
+import { overallLength } from '@/services/airframe';
 import type { Format } from '@/services/units';
 import { useContentWidth, useSheetWidth } from '../layout';
 import { GraphPaper } from './GraphPaper';

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { atClock, clockOf, onSteadyDay, toDate, toWallTime } from '@/services/dates';
+import { atClock, clockOf, onDayWithoutClockChange, toDate, toWallTime } from '@/services/dates';
 import { Tap } from '../buttons';
 import { Text } from '../Text';
 import { TARGET, useColors } from '../theme';
@@ -15,7 +15,7 @@ export function MomentField({ label, mode, value, onChange, format }: MomentFiel
   const picker = {
     mode,
     // Noon is on the same day whatever the offset.
-    value: toDate(mode === 'date' ? atClock(value, '12:00') : onSteadyDay(clockOf(value))),
+    value: toDate(mode === 'date' ? atClock(value, '12:00') : onDayWithoutClockChange(clockOf(value))),
     onValueChange: (_: unknown, picked: Date) => onChange(write(value, read(toWallTime(picked)))),
   };
   const shown = format.when(mode === 'date' ? 'date' : 'clock', value);

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { exportCard } from './printing';
 import { seed } from './storage';
 
 /** The rocket of the specification's acceptance checks. */
@@ -126,18 +127,5 @@ export class App {
     await this.page.mouse.up();
   }
 
-  /** Exports the flight card, and gives the page that the browser was asked to print. */
-  async exportCard() {
-    await this.page.evaluate(() => {
-      const catchPrint = ({ target }: any) => {
-        if (target.tagName !== 'IFRAME') return;
-        target.contentWindow.print = () =>
-          ((window as any).printed = { html: target.srcdoc, fileName: document.title });
-      };
-      (window as any).printed = null;
-      document.addEventListener('load', catchPrint, { capture: true });
-    });
-    await this.press('Export PDF');
-    return (await this.page.waitForFunction(() => (window as any).printed)).jsonValue();
-  }
+  exportCard = () => exportCard(this);
 }

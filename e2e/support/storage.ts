@@ -1,6 +1,7 @@
 // Reads and writes the browser's stores from outside the app, by the layout in docs/data.md.
 import type { Page } from '@playwright/test';
 import { POINTER } from '../../stores/persistence/keys';
+import { FORMAT } from '../../stores/persistence/migrations';
 import { entriesOf, nextSnapshot } from '../../stores/persistence/snapshot';
 
 /** A page on the app's origin that does not run the app. */
@@ -69,7 +70,7 @@ export async function seed(page: Page, records) {
   await visitOrigin(page);
   await putRecords(page, [
     ...entriesOf(snapshot),
-    [POINTER, JSON.stringify({ format: 2, head: snapshot.head[0] })],
+    [POINTER, JSON.stringify({ format: FORMAT, head: snapshot.head[0] })],
   ]);
   const photos = Object.values<any>(records.log)
     .flat()

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import type { App } from './app';
+import { tourTheLog } from './tour-the-log';
 import { WORKSHOP } from './workshop';
 
 /** Walks through every screen, and stops at each. */
@@ -44,31 +45,7 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
     () => app.fill({ 'Search motors': 'f3' }),
     () => expect(app.byId('ranking-status')).toBeHidden(),
   );
-  await at('build-log', back, tab('Build log'));
-  await at('viewer', press('Photo: Glued and touched up'));
-  await at('caption', press('Edit caption and date'));
-  await at('note-with-photos', back, back, reveal(app.button('Photo: Back home')));
-  await at('note', press(/^First flight/));
-  await at('attach', press('From the log'));
-  await at('log-search', back, back, press('Search and filter'), () =>
-    app.fill({ 'Search the log': 'crack' }),
-  );
-  await at('photo-grid', press('Close search'), press('Photo grid'), press('Select entries'), () =>
-    app.checkbox('Photo: The crack').click(),
-  );
-  await at('stage-and-date', press('Stage, date'));
-  const batch = ['rotated-with-gps.jpg', 'xmp-date-only.jpg', 'panorama.jpg', 'empty.jpg'].map(
-    (name) => `e2e/fixtures/photos/${name}`,
-  );
-  await at(
-    'imported',
-    back,
-    press('Stop selecting'),
-    press('Timeline'),
-    () => app.addPhotos(batch),
-    reveal(app.button('Label these photos')),
-  );
-  await at('batch', press('Label these photos'));
+  await tourTheLog(app, at);
   await at('flight-card', back, tab('Flight card'));
   await at('motors', back, tab('Motors'));
   await at('motor', press(/^Estes A10/));

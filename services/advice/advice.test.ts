@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { airframes, between, SEEDED } from '../fixtures/arbitraries';
-import { aComponent, aRocket, ESTES_C6, ESTES_D12 } from '../fixtures/samples';
+import { aLoadout, aComponent, aRocket, ESTES_C6, ESTES_D12 } from '../fixtures/samples';
 import { simulateFlight } from '../flight';
-import { flightInputOf, loadoutOf, withMotor } from '../loadout';
+import { flightInputOf, withMotor } from '../loadout';
 import { bundledMotor, bundledMotors } from '../motors/library';
 import { centerOfPressure, stabilityOf } from '../stability';
 import { createFormat } from '../units';
@@ -20,7 +20,7 @@ const named = (designation) => bundledMotors().find((motor) => motor.designation
 
 function loaded(cgPositionMm, changes = {}, motor: any = C6, massG = 75.9) {
   const rocket = aRocket(changes);
-  return loadoutOf(rocket, [aComponent(rocket, 'Airframe', massG, cgPositionMm)], motor);
+  return aLoadout(rocket, [aComponent(rocket, 'Airframe', massG, cgPositionMm)], motor);
 }
 
 const kindsOf = (loadout) => findingsOf(loadout, flightOf(loadout)).map(({ kind }) => kind);
@@ -219,11 +219,13 @@ test('no recommended motor has a finding against it once chosen, or breaks a rul
       const components = [
         aComponent(rocket, 'Airframe', (heft * d ** 2 * lengthMm) / 400, cgShare * lengthMm),
       ];
-      for (const { motor, delay } of rankForMount(loadoutOf(rocket, components, null, site), bundledMotors())
-        .recommended) {
+      for (const { motor, delay } of rankForMount(
+        aLoadout(rocket, components, null, { site }),
+        bundledMotors(),
+      ).recommended) {
         recommended++;
         // From what would be stored, not from the trial.
-        const chosen = loadoutOf({ ...rocket, selectedMotorId: motor.id, delay }, components, motor, site);
+        const chosen = aLoadout({ ...rocket, selectedMotorId: motor.id, delay }, components, motor, { site });
         const flight: any = simulateFlight(flightInputOf(chosen)!);
         const { tone, alarm, findings } = verdictOf(chosen, flight, metric);
         expect([tone, alarm, findings.filter(({ level }) => level !== 'note')]).toEqual(['stable', null, []]);

@@ -1,6 +1,8 @@
 // How each finding is worded, how much it weighs and where it is shown. The flight card prints them all.
 import { MAX_FLIGHT_S } from '../limits';
 import type { Format } from '../units';
+import { BUILD_FINDINGS } from './build-findings';
+import type { Place, Row, Severity } from './finding-row';
 import {
   MAX_MODELLED_MACH,
   MIN_RAIL_EXIT_MS,
@@ -10,44 +12,12 @@ import {
 } from './findings';
 import { impulseText, misfitText, railExitText, ratioText, timingText } from './wording';
 
-/** A grave finding stands beside every chip. A motor is recommended only with nothing but notes. */
-export type Level = 'grave' | 'caution' | 'note';
-export type Place = 'components' | 'stability' | 'simulation' | 'picker';
-export type Remedy = 'weigh' | 'confirm';
-
-interface Row<Kind extends FindingKind> {
-  level: Level;
-  places: Place[];
-  /** The margin may not be the rocket's, or not the whole story, so its chip is never green. */
-  doubtsMargin?: true;
-  /** The chip's own word already says it. */
-  isOnChip?: true;
-  remedies?: Remedy[];
-  /** A few words, for a chip or a row. */
-  brief: string | ((finding: Finding<Kind>, format: Format) => string);
-  detail: string | ((finding: Finding<Kind>, format: Format) => string);
-}
-
-const OF_MASSES: Place[] = ['components', 'stability', 'simulation', 'picker'];
 const BOTH: Place[] = ['stability', 'simulation'];
 const FLIGHT: Place[] = ['simulation'];
 const STRONGER = 'Choose a stronger motor.';
 
 const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
-  'no-mass': {
-    level: 'caution',
-    places: ['picker'],
-    remedies: ['weigh'],
-    brief: 'No mass entered',
-    detail: 'There is no CG and no margin until the rocket or its parts are weighed.',
-  },
-  'impossible-mass': {
-    level: 'grave',
-    places: OF_MASSES,
-    remedies: ['weigh'],
-    brief: 'Masses do not add up',
-    detail: 'More has been removed than the whole-rocket weigh-in can hold. Weigh the rocket again.',
-  },
+  ...BUILD_FINDINGS,
   unstable: {
     level: 'grave',
     places: FLIGHT,
@@ -69,32 +39,6 @@ const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
     brief: 'Unstable in a breeze',
     detail: ({ breezeCpMm, cgMm }, format) =>
       `In a light wind the tube’s own lift moves the CP to ${format.show('length', breezeCpMm)}, ahead of the CG at ${format.show('length', cgMm)}.`,
-  },
-  reshaped: {
-    level: 'grave',
-    places: OF_MASSES,
-    doubtsMargin: true,
-    remedies: ['weigh', 'confirm'],
-    brief: 'Shape changed since weighing',
-    detail: 'The margin uses the masses of the old shape, and a resized part weighs something else.',
-  },
-  unbalanced: {
-    level: 'grave',
-    places: OF_MASSES,
-    doubtsMargin: true,
-    remedies: ['weigh'],
-    brief: 'Balance point is out of date',
-    detail: ({ name }) =>
-      `“${name}” is most of the rocket, and its mass has changed by over 5 % since it was balanced.`,
-  },
-  'extra-mass': {
-    level: 'grave',
-    places: OF_MASSES,
-    doubtsMargin: true,
-    remedies: ['weigh'],
-    brief: 'Margin omits weighed mass',
-    detail: ({ extraG }, format) =>
-      `The liftoff mass is ${format.show('mass', Math.abs(extraG))} ${extraG > 0 ? 'more' : 'less'} than the parts and motor add up to, and the margin does not include that.`,
   },
   overstable: {
     level: 'note',
@@ -253,10 +197,10 @@ function worded<Kind extends FindingKind>(finding: Finding<Kind>, format: Format
   return { ...row, kind: finding.kind, brief: say(brief), detail: say(detail) };
 }
 
-const LEVELS: Level[] = ['grave', 'caution', 'note'];
+const SEVERITIES: Severity[] = ['grave', 'caution', 'note'];
 
 /** The gravest first. */
 export const wordFindings = (findings: readonly Finding[], format: Format): WordedFinding[] =>
-  LEVELS.flatMap((level) => findings.filter(({ kind }) => TABLE[kind].level === level)).map((finding) =>
+  SEVERITIES.flatMap((level) => findings.filter(({ kind }) => TABLE[kind].level === level)).map((finding) =>
     worded(finding, format),
   );

@@ -1,11 +1,11 @@
 // The one judge. The chips, the screens, the motor picker and the flight card all say what this finds.
 import type { FailedFlight, FlightSummary } from '../flight';
 import { thrustToWeight, type Loadout } from '../loadout';
-import { MASS_TOLERANCE } from '../masses/build';
 import { isSameSize, type Misfit } from '../motors/placement';
 import { conflictingImpulse } from '../motors/specs';
 import type { ImpulseClass, Motor } from '../records';
 import type { CenterOfPressure } from '../stability';
+import { judgeBuild, type BuildFacts } from './build-findings';
 import { ejectionOf, MAX_DELAY_ERROR_S, MIN_EJECTION_M, type TimedDelay } from './delay';
 
 export const MIN_RAIL_EXIT_MS = 15;
@@ -13,15 +13,10 @@ export const MIN_THRUST_TO_WEIGHT = 3;
 export const MAX_MODELLED_MACH = 0.8;
 
 /** Each kind of finding, with the facts that its wording needs. */
-export interface FindingFacts extends Record<FailedFlight['outcome'], object> {
-  'no-mass': object;
-  'impossible-mass': object;
+export interface FindingFacts extends BuildFacts, Record<FailedFlight['outcome'], object> {
   unstable: object;
   marginal: object;
   breeze: { breezeCpMm: number; cgMm: number };
-  reshaped: object;
-  unbalanced: { name: string };
-  'extra-mass': { extraG: number };
   overstable: object;
   'no-motor': object;
   misfit: { motor: Motor; misfit: Misfit };
@@ -50,20 +45,12 @@ export type Finding<Kind extends FindingKind = FindingKind> = {
 export const isUnstableInBreeze = ({ breezeCpMm }: CenterOfPressure, cgMm: number): boolean =>
   breezeCpMm <= cgMm;
 
-function judgeMargin(
-  { rocket, stability, pressure, unbalanced, computedMassG }: Loadout,
-  found: Finding[],
-): void {
-  if (!stability)
-    return void found.push({ kind: rocket.wholeWeighIns.length ? 'impossible-mass' : 'no-mass' });
+function judgeMargin({ stability, pressure }: Loadout, found: Finding[]): void {
+  if (!stability) return;
   const { state, cgMm } = stability;
-  const extraG = rocket.liftoffExtraG ?? 0;
   if (state !== 'stable') found.push({ kind: state });
   if (isUnstableInBreeze(pressure, cgMm))
     found.push({ kind: 'breeze', breezeCpMm: pressure.breezeCpMm, cgMm });
-  if (rocket.weighedAirframe) found.push({ kind: 'reshaped' });
-  if (unbalanced) found.push({ kind: 'unbalanced', name: unbalanced.name });
-  if (Math.abs(extraG) > (MASS_TOLERANCE + 1e-9) * computedMassG) found.push({ kind: 'extra-mass', extraG });
   if (stability.overstable) found.push({ kind: 'overstable' });
 }
 
@@ -112,6 +99,7 @@ function judgeEjection(loadout: Loadout, flight: FlightSummary | null, found: Fi
 export function findingsOf(loadout: Loadout, flight: FlightSummary | null): Finding[] {
   const found: Finding[] = [];
   judgeMargin(loadout, found);
+  judgeBuild(loadout, found);
   judgeMotor(loadout, found);
   if (flight) judgeAscent(loadout, flight, found);
   if (loadout.placed) judgeEjection(loadout, flight, found);

@@ -1,7 +1,8 @@
 import { MAX_MASS_G } from '../limits';
 import { withWeight, type Loadout } from '../loadout';
 import type { Airframe, PointMass } from '../records';
-import { frustumsOf, STABLE_FROM, widestDiameter } from '../stability';
+import { frustumsOf, widestDiameter } from '../airframe';
+import { STABLE_FROM } from '../stability';
 import { isUnstableInBreeze } from './findings';
 
 export type NoseWeightAdvice = { goal: 'one-caliber' | 'breeze' } & (

@@ -1,8 +1,7 @@
-import { aComponent, aNote, aPhoto, aRocket } from '../fixtures/samples';
-import { createFormat } from '../units';
+import { aNote, aPhoto, aRocket } from '../fixtures/samples';
 import { excerptOf } from './excerpt';
 import { exifDateOf, xmpDateOf } from './photo-date';
-import { filterLog, loggedWeighIns, NO_FILTER, photosShown, summaryOf, timelineRows } from './timeline';
+import { filterLog, NO_FILTER, photosShown, summaryOf, timelineRows } from './timeline';
 
 const rocket = aRocket();
 const photo = (at, stage = null) => aPhoto(rocket, `2026-11-${at}`, null, stage);
@@ -70,11 +69,16 @@ test('straight, curly and doubled inch marks are alike', () => {
 });
 
 test('a weigh-in is found by its part, its mass or its kind', () => {
-  const fins = aComponent(rocket, 'Fins', 21.5, 570);
-  const weighIns: any = [
-    { id: 'w', componentId: fins.id, massG: 21.5, previousMassG: 20, at: '2026-11-14T10:00' },
+  const items: any = [
+    {
+      kind: 'weigh-in',
+      id: 'w',
+      at: '2026-11-14T10:00',
+      stage: null,
+      text: 'Fins weighed 21.5 g',
+      change: '+1.5 g',
+    },
   ];
-  const items = loggedWeighIns({ components: [fins], weighIns }, [], createFormat('metric', 'en-US'));
   expect(
     ['fins', '21.5', 'weigh-in', 'weighed', 'nose'].map(
       (query) => filterLog(items, { ...NO_FILTER, query }).length,

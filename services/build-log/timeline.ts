@@ -1,24 +1,14 @@
+import { weakMapMemoize } from 'reselect';
 import { dayOf } from '../dates';
-import type { Build } from '../masses/build';
+import type { LoggedWeighIn } from '../masses/logged-weigh-ins';
 import { STAGES, type LogEntry, type Stage, type WallTime } from '../records';
-import { remembered } from '../remembered';
 import { compareText, fold, wordsIn } from '../text';
-import type { Format } from '../units';
 
 export interface LogFilter {
   query: string;
   stage: Stage | null;
   kind: LogItem['kind'] | null;
   oldestFirst: boolean;
-}
-
-export interface LoggedWeighIn {
-  kind: 'weigh-in';
-  id: string;
-  at: WallTime;
-  stage: null;
-  text: string;
-  change: string | null;
 }
 
 export type LogItem = LogEntry | LoggedWeighIn;
@@ -36,25 +26,8 @@ export const GRID_COLUMNS = 3;
 const SITTING_GAP_MINUTES = 60;
 const NO_PHOTOS: readonly LogEntry[] = [];
 
-export function loggedWeighIns(
-  { components, weighIns }: Omit<Build, 'rocket'>,
-  wholes: Build['rocket']['wholeWeighIns'],
-  format: Format,
-): LoggedWeighIn[] {
-  const names = new Map(components.map(({ id, name }) => [id, name]));
-  return [...weighIns, ...wholes.filter(({ isCopied }) => !isCopied)].map((weighIn) => ({
-    kind: 'weigh-in',
-    id: weighIn.id,
-    at: weighIn.at,
-    stage: null,
-    text: `${'componentId' in weighIn ? names.get(weighIn.componentId) : 'Whole rocket'} weighed ${format.show('mass', weighIn.massG)}`,
-    change:
-      weighIn.previousMassG === null ? null : format.change('mass', weighIn.massG - weighIn.previousMassG),
-  }));
-}
-
 /** By note. A photo whose note is unfinished or deleted stands by itself. */
-const photosByNote = remembered((items: readonly LogItem[]) => {
+const photosByNote = weakMapMemoize((items: readonly LogItem[]) => {
   const held = items.filter(
     (item): item is LogEntry & { noteId: string } => item.kind === 'photo' && item.noteId !== null,
   );
@@ -65,12 +38,12 @@ const photosByNote = remembered((items: readonly LogItem[]) => {
   return byNote;
 });
 
-const searchTextOf = remembered((item: LogItem) =>
+const searchTextOf = weakMapMemoize((item: LogItem) =>
   fold(item.kind === 'weigh-in' ? `weigh-ins ${item.text} ${item.change ?? ''}` : (item.text ?? '')),
 );
 
 /** Items of one moment keep the order that they were added in. */
-const inOrderOfTime = remembered((items: readonly LogItem[]) =>
+const inOrderOfTime = weakMapMemoize((items: readonly LogItem[]) =>
   [...items].sort((a, b) => compareText(a.at, b.at)),
 );
 

@@ -15,7 +15,7 @@ import type { PhotoFiles } from './contracts';
 import { cachePath, documentPath, pathOf, PHOTO_CACHES, removePath, uriOf } from './files';
 
 /** The bitmaps and temporary files of one photo, to be let go together. */
-class Darkroom {
+class PhotoWork {
   private readonly bitmaps: { release(): void }[] = [];
   private readonly temporaryPaths: string[] = [];
 
@@ -50,29 +50,27 @@ class Darkroom {
 
 export const photoFiles: PhotoFiles = {
   async store(sourceUri, photoUri) {
-    const darkroom = new Darkroom();
+    const work = new PhotoWork();
     const keep = async (image: ImageRef, name: string): Promise<void> => {
       const options = isPng(name)
         ? { format: SaveFormat.PNG }
         : { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
-      await copyFile(await darkroom.encode(image, options), documentPath(name));
+      await copyFile(await work.encode(image, options), documentPath(name));
     };
     try {
-      const original = await darkroom
-        .decode(sourceUri)
-        .catch(() => Promise.reject(new UnreadablePhotoError()));
-      const photo = await darkroom.shrink(original, PHOTO_SIDE_PX);
+      const original = await work.decode(sourceUri).catch(() => Promise.reject(new UnreadablePhotoError()));
+      const photo = await work.shrink(original, PHOTO_SIDE_PX);
       await mkdir(documentPath(PHOTO_FOLDER));
       // iOS will not copy onto a thumbnail whose photo has gone missing.
       await photoFiles.remove(photoUri);
       await keep(photo, photoUri);
-      await keep(await darkroom.shrink(photo, THUMBNAIL_SIDE_PX), thumbnailOf(photoUri));
+      await keep(await work.shrink(photo, THUMBNAIL_SIDE_PX), thumbnailOf(photoUri));
       return { width: photo.width, height: photo.height };
     } catch (error) {
       await photoFiles.remove(photoUri);
       throw error;
     } finally {
-      await darkroom.close();
+      await work.close();
     }
   },
   fingerprint: (uri) => hash(pathOf(uri), 'sha256'),

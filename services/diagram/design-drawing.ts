@@ -1,5 +1,5 @@
 import type { Airframe, PointMass, Transition } from '../records';
-import { diameterAt, overallLength } from '../stability';
+import { diameterAt, overallLength } from '../airframe';
 import { cgSymbol, cpSymbol, massShapes } from './marks';
 import { finRootRadius, finSpanOf, outlineShapes, project, reachOf, spanOf, type Span } from './outline';
 import { label, polyline, type Drawing, type Point, type Shape } from './shapes';

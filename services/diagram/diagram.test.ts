@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import { airframes, masses, SEEDED } from '../fixtures/arbitraries';
-import { aRocket } from '../fixtures/samples';
-import { loadoutOf } from '../loadout';
+import { aLoadout, aRocket } from '../fixtures/samples';
 import { bundledMotors } from '../motors/library';
 import { centerOfPressure } from '../stability';
 import { createFormat } from '../units';
@@ -38,7 +37,7 @@ test.each([
   const rocket = aRocket(changes);
   expectLegible(
     marginDiagram(
-      loadoutOf(rocket, [{ massG: 1, cgPositionMm: centerOfPressure(rocket).cpMm }], null),
+      aLoadout(rocket, [{ massG: 1, cgPositionMm: centerOfPressure(rocket).cpMm }], null),
       format,
       286,
       240,
@@ -55,7 +54,7 @@ test('and on any valid rocket, with any dimension marked', () => {
       motors,
       fc.constantFrom(...Object.keys(DIMENSION_NAMES)),
       (airframe, all, motor, focus) => {
-        expectLegible(marginDiagram(loadoutOf(aRocket(airframe), all, motor), format, 286, 240));
+        expectLegible(marginDiagram(aLoadout(aRocket(airframe), all, motor), format, 286, 240));
         expectLegible(designDrawing(airframe, focus, 286, 90));
       },
     ),
@@ -64,7 +63,7 @@ test('and on any valid rocket, with any dimension marked', () => {
 });
 
 test('the drawing has one scale in both directions', () => {
-  const [body] = marginDiagram(loadoutOf(aRocket(), [], null), format, 700, 320).shapes as any;
+  const [body] = marginDiagram(aLoadout(aRocket(), [], null), format, 700, 320).shapes as any;
   const points = body.d.match(/[\d.]+ [\d.]+/g).map((point) => point.split(' ').map(Number));
   const extent = (axis) =>
     Math.max(...points.map((point) => point[axis])) - Math.min(...points.map((point) => point[axis]));

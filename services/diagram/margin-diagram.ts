@@ -1,6 +1,6 @@
 import type { Loadout } from '../loadout';
 import type { PointMass } from '../records';
-import { widestDiameter } from '../stability';
+import { widestDiameter } from '../airframe';
 import type { Format } from '../units';
 import { cgSymbol, cpSymbol, massShapes, pointer } from './marks';
 import { outlineShapes, project, reachOf, spanOf, type Projection, type Span } from './outline';

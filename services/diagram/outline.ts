@@ -1,5 +1,5 @@
 import type { Airframe } from '../records';
-import { diameterAt, jointsOf, overallLength, stationsOf, widestDiameter } from '../stability';
+import { diameterAt, jointsOf, overallLength, stationsOf, widestDiameter } from '../airframe';
 import { polygon, polyline, type Point, type Shape } from './shapes';
 
 /** Millimetres along and out from the rocket's axis, to pixels. */

@@ -1,16 +1,16 @@
 import { ejectionOf } from '../advice/delay';
 import { verdictOf, type Verdict } from '../advice/verdict';
 import { conditionsText, delayText, marginText, railExitText, ratioText } from '../advice/wording';
-import { readinessOf, runDate, runStatus } from '../checklists';
 import type { FlightSummary } from '../flight';
+import { NOT_MODELLED } from '../glossary';
 import { thrustToWeight, type Loadout } from '../loadout';
 import { motorTitle } from '../motors/specs';
 import type { ChecklistRun, Instant } from '../records';
-import { overallLength, widestDiameter } from '../stability';
-import { capitalize, shorten, truncate } from '../text';
+import { capitalize, truncate } from '../text';
 import type { Format } from '../units';
-
-export type Fact = [label: string, value: string];
+import { checklistLines } from './checklist-lines';
+import { designFacts } from './design-facts';
+import { UNKNOWN, type Fact } from './facts';
 
 export interface Headline {
   label: string;
@@ -40,10 +40,7 @@ export const PEN_LINES = [
   'Safety officer’s sign-off',
 ];
 
-export const CARD_FOOTNOTE =
-  'Barrowman CP; vertical flight in still air. These are estimates: the range’s own rules and its safety officer decide.';
-
-const UNKNOWN = '–';
+export const CARD_FOOTNOTE = `Barrowman CP; vertical flight in still air. ${NOT_MODELLED} These are estimates: the range’s own rules and its safety officer decide.`;
 
 function headlinesOf(
   loadout: Loadout,
@@ -64,24 +61,6 @@ function headlinesOf(
       value: flight?.outcome === 'flies' ? format.show('altitude', flight.apogeeM) : UNKNOWN,
       detail: conditionsText(loadout, format),
     },
-  ];
-}
-
-function designFacts({ rocket, stability, pressure }: Loadout, format: Format): Fact[] {
-  const length = (mm: number): string => format.show('length', mm);
-  const { transition } = rocket;
-  const transitionFacts: Fact[] = transition
-    ? [['Transition', `${length(transition.foreD)} to ${length(transition.aftD)}`]]
-    : [];
-  return [
-    ['Length', length(overallLength(rocket))],
-    ['Diameter', length(widestDiameter(rocket))],
-    ['Nose', `${capitalize(rocket.noseType)}, ${length(rocket.noseLength)}`],
-    ...transitionFacts,
-    ['Fins', `${rocket.finCount}, semi-span ${length(rocket.finSpan)}`],
-    ['Root / tip chord', `${length(rocket.finRoot)} / ${length(rocket.finTip)}`],
-    ['CG from nose tip', stability ? length(stability.cgMm) : UNKNOWN],
-    ['CP from nose tip', length(pressure.cpMm)],
   ];
 }
 
@@ -107,33 +86,6 @@ function flightFacts(loadout: Loadout, flight: FlightSummary | null, format: For
     ['Max velocity', ascent ? format.show('speed', ascent.maxVelMs) : UNKNOWN],
     ['Coast to apogee', ascent?.coastS != null ? format.show('time', ascent.coastS) : UNKNOWN],
   ];
-}
-
-const MAX_CHECKLISTS = 5;
-
-/** Those that do not vouch for this rocket come first, so that one page always has room for them. */
-function checklistLines(loadout: Loadout, runs: readonly ChecklistRun[], format: Format): string[] {
-  if (runs.length === 0) return ['Not run for this rocket'];
-  const { fingerprint } = readinessOf(loadout);
-  const vouches = (run: ChecklistRun): boolean =>
-    run.state === 'complete' && run.ranWith?.fingerprint === fingerprint;
-  const circumstances = ({ ranWith }: ChecklistRun): string => {
-    if (!ranWith) return '. Its motor was not noted, and the rocket may have changed since.';
-    return `, ${ranWith.motor ? `with ${shorten(ranWith.motor, 30)}` : 'with no motor'}.${ranWith.fingerprint === fingerprint ? '' : ' The rocket has changed since.'}`;
-  };
-  const ordered = [...runs].sort((a, b) => Number(vouches(a)) - Number(vouches(b)));
-  const lines = ordered
-    .slice(0, MAX_CHECKLISTS)
-    .map(
-      (run) => `${run.name}: ${runStatus(run)}, ${format.when('date', runDate(run))}${circumstances(run)}`,
-    );
-  const rest = ordered.slice(MAX_CHECKLISTS);
-  return rest.length
-    ? [
-        ...lines,
-        `And ${rest.length} more, of which ${rest.filter(vouches).length} complete for the rocket as it is now.`,
-      ]
-    : lines;
 }
 
 export function flightCardOf(

@@ -1,7 +1,7 @@
 // Drag built up from the shape, at no angle of attack. The terms are Barrowman's, Hoerner's and Fleeman's, as
 // collected in section 3.4 of Niskanen's OpenRocket technical documentation. docs/method.md lists them.
 import type { Airframe, Finish, Rocket } from '../records';
-import { diameterAt, frustumsOf, noseBaseDiameter, overallLength, widestDiameter } from '../stability';
+import { diameterAt, frustumsOf, noseBaseDiameter, overallLength, widestDiameter } from '../airframe';
 
 export type Surfaces = Pick<Rocket, 'finThicknessMm' | 'finEdge' | 'finish'>;
 

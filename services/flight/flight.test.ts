@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { between, SEEDED } from '../fixtures/arbitraries';
 import references from '../fixtures/flights.json';
-import { aComponent, aRocket, ESTES_C6 } from '../fixtures/samples';
-import { flightInputOf, loadoutOf } from '../loadout';
+import { aLoadout, aComponent, aRocket, ESTES_C6 } from '../fixtures/samples';
+import { flightInputOf } from '../loadout';
 import { bundledMotor, bundledMotors } from '../motors/library';
 import { integrateFlight, simulateFlight } from '.';
 import { airAt } from './atmosphere';
@@ -80,7 +80,7 @@ test('huge drag never turns the rocket round under thrust', () => {
 
 test('frontal area uses the widest diameter, and the motor sits flush by default', () => {
   const rocket = aRocket({ transition: { foreD: 41.6, aftD: 60, length: 40, position: 300 } });
-  const loadout = loadoutOf(rocket, [aComponent(rocket, 'Airframe', 75.9, 300)], bundledMotor(ESTES_C6)!);
+  const loadout = aLoadout(rocket, [aComponent(rocket, 'Airframe', 75.9, 300)], bundledMotor(ESTES_C6)!);
   expect(flightInputOf(loadout)).toMatchObject({ diameterMm: 60, liftoffMassG: 100, railLengthM: 1 });
   expect(loadout.placed?.cgPositionMm).toBe(565);
 });

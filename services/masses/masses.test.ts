@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 import { findingsOf } from '../advice/findings';
 import { airframes, between, SEEDED } from '../fixtures/arbitraries';
-import { aComponent, anAirframe, aRocket, ESTES_C6, nextId } from '../fixtures/samples';
-import { loadoutOf } from '../loadout';
+import { aLoadout, aComponent, anAirframe, aRocket, ESTES_C6, nextId } from '../fixtures/samples';
 import { bundledMotor } from '../motors/library';
 import { createFormat } from '../units';
 import { designForm, designOf, designSchema } from '../validation/rocket';
@@ -41,7 +40,7 @@ const near = (massG, cgPositionMm) => point(expect.closeTo(massG, 6), expect.clo
 const part = (massG, at, name = 'Part') => ({ name, partId: null, ...point(massG, at) });
 const dry = ({ rocket, components }) => dryMassOf(rocket, components);
 const kinds = ({ rocket, components }) =>
-  findingsOf(loadoutOf(rocket, components, null), null).map(({ kind }) => kind);
+  findingsOf(aLoadout(rocket, components, null), null).map(({ kind }) => kind);
 const positions = ({ components }) => components.map(({ cgPositionMm }) => cgPositionMm);
 const onFirst =
   (edit, ...values) =>
@@ -290,7 +289,7 @@ test('nose weight taken twice is one component', () => {
 test('a weighed liftoff mass follows parts and motors, and past 5 % is a finding', () => {
   const loadout = (extraG, ...parts) => {
     const { rocket, components } = built([[75.9, 330], ...parts], { ...anAirframe(), liftoffExtraG: extraG });
-    return loadoutOf(rocket, components, bundledMotor(ESTES_C6)!);
+    return aLoadout(rocket, components, bundledMotor(ESTES_C6)!);
   };
   expect(loadout(20, [80, 100]).liftoffMassG).toBeCloseTo(200);
   expect(loadout(-80).liftoffMassG).toBeCloseTo(100);

@@ -2,7 +2,7 @@
 import { TOLERANCE_MM } from '../limits';
 import type { Airframe, PointMass } from '../records';
 import { roundedJson } from '../rounded-json';
-import { airframeOf, overallLength } from '../stability';
+import { airframeOf, overallLength } from '../airframe';
 import { dryMassOf, type Build } from './build';
 
 type Lengths = Pick<Airframe, 'noseLength' | 'bodyLength'>;

@@ -1,6 +1,6 @@
 import { TOLERANCE_MM } from '../limits';
 import type { Airframe, Motor, PointMass, Rocket } from '../records';
-import { diameterAt, overallLength } from '../stability';
+import { diameterAt, overallLength } from '../airframe';
 
 export interface PlacedMotor extends PointMass {
   motor: Motor;

@@ -1,5 +1,5 @@
+import { weakMapMemoize } from 'reselect';
 import type { ImpulseClass, Motor } from '../records';
-import { remembered } from '../remembered';
 import { fold } from '../text';
 
 export interface MotorFilter {
@@ -41,7 +41,7 @@ interface SearchTerms {
 
 const compact = (text: string): string => text.replace(/[\s_-]/g, '');
 
-const termsOf = remembered((motor: Named): SearchTerms => {
+const termsOf = weakMapMemoize((motor: Named): SearchTerms => {
   const designation = fold(motor.designation);
   const words = fold(
     `${motor.manufacturer} ${MAKER_NICKNAMES[motor.manufacturer] ?? ''} ${motor.diameterMm}mm`,

@@ -1,7 +1,7 @@
 // Barrowman's method: a slender rocket, well below the speed of sound, at a small angle of attack.
 // Every CNα is per radian and refers to the body diameter. docs/method.md gives the reasons for the corrections.
 import type { Airframe, NoseType, Transition } from '../records';
-import { diameterAt, frustumsOf, noseBaseDiameter } from './airframe';
+import { diameterAt, frustumsOf, noseBaseDiameter } from '../airframe';
 
 export interface PartPressure {
   name: 'Nose' | 'Transition' | 'Fins';

@@ -1,3 +1,2 @@
-export * from './airframe';
 export * from './barrowman';
 export * from './margin';

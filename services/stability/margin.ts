@@ -1,5 +1,5 @@
 import type { Airframe, PointMass } from '../records';
-import { widestDiameter } from './airframe';
+import { widestDiameter } from '../airframe';
 import { centerOfPressure, type CenterOfPressure } from './barrowman';
 
 export type StabilityState = 'stable' | 'marginal' | 'unstable';

@@ -3,7 +3,8 @@ import { airframes, masses, SEEDED } from '../fixtures/arbitraries';
 import breezes from '../fixtures/breeze.json';
 import references from '../fixtures/center-of-pressure.json';
 import { anAirframe } from '../fixtures/samples';
-import { centerOfPressure, diameterAt, roundMargin, stabilityOf, widestDiameter } from '.';
+import { diameterAt, widestDiameter } from '../airframe';
+import { centerOfPressure, roundMargin, stabilityOf } from '.';
 
 const partOf = (airframe, name) => centerOfPressure(airframe).parts.find((part) => part.name === name)!;
 const withTransition = (foreD, aftD, position = 250) =>

@@ -3,7 +3,7 @@ import { MAX_MASS_G, TOLERANCE_MM } from '../limits';
 import { needsBalancePoint, type Build } from '../masses/build';
 import type { ComponentValues, Measurement } from '../masses/edits';
 import type { Airframe, Component } from '../records';
-import { overallLength } from '../stability';
+import { overallLength } from '../airframe';
 import type { Format } from '../units';
 import {
   mass,

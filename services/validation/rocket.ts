@@ -3,7 +3,7 @@ import { MAX_LENGTH_MM, MAX_POSITION_MM, TOLERANCE_MM } from '../limits';
 import { movedFinPosition, movedTransitionPosition } from '../masses/reshape';
 import type { Design } from '../new-rocket';
 import { NOSE_TYPES, type Airframe, type Transition } from '../records';
-import { overallLength } from '../stability';
+import { overallLength } from '../airframe';
 import type { Format } from '../units';
 import {
   length,

@@ -23,7 +23,7 @@ export type RootRoutes = {
   LogSelection: { rocketId: string; entryIds: string[] };
   Photo: { rocketId: string; entryId: string; filter: LogFilter };
   Motor: { motorId: string };
-  MotorForm: { motorId?: string };
+  MotorForm: { motorId?: string; designation?: string };
   Part: { partId?: string };
   Template: { templateId: string };
   TemplateName: { templateId?: string };

@@ -3,7 +3,7 @@ import type { LogEntry, Stage } from '@/services/records';
 import type { EntryValues } from '@/services/validation/simple-forms';
 import { entriesDeleted, entriesRestored, entriesSaved } from '../events';
 import { changeRocket } from '../rockets/thunks';
-import { undoExpired } from '../session';
+import { undoExpired } from './activity';
 import type { AppThunk, SyncThunk } from '../types';
 import { removeDiscardedPhotos } from './photo-removal';
 import { selectEntries, selectEntry, selectPhotosOf } from './selectors';
@@ -94,7 +94,7 @@ export const deleteEntries =
     dispatch(entriesDeleted({ rocketId, removed }));
 
     await new Promise((resolve) => setTimeout(resolve, UNDO_MS));
-    if (getState().session.deletions[rocketId]?.at(-1) !== removed) return;
+    if (getState().logActivity.deletions[rocketId]?.at(-1) !== removed) return;
     dispatch(undoExpired(rocketId));
     await dispatch(removeDiscardedPhotos());
   };
@@ -102,5 +102,5 @@ export const deleteEntries =
 export const undoDeletion =
   (rocketId: string): SyncThunk =>
   (dispatch, getState) => {
-    dispatch(entriesRestored({ rocketId, deletions: getState().session.deletions[rocketId] ?? [] }));
+    dispatch(entriesRestored({ rocketId, deletions: getState().logActivity.deletions[rocketId] ?? [] }));
   };

@@ -9,7 +9,7 @@ import { entriesSaved } from '../events';
 import { importRecorded } from '../housekeeping';
 import { saveNow } from '../persistence/thunks';
 import { selectRocket } from '../rockets/selectors';
-import { photoImportChanged, type ImportResult } from '../session';
+import { photoImportChanged, type ImportResult } from './activity';
 import type { AppThunk } from '../types';
 import { selectEntries, selectEntry } from './selectors';
 
@@ -69,7 +69,7 @@ const entryFor =
 
 export const importPhotos =
   (target: PhotoTarget, photos: PickedPhoto[]): AppThunk =>
-  async (dispatch, getState, { inDarkroom }) => {
+  async (dispatch, getState, { inPhotoQueue }) => {
     const { rocketId, noteId } = target;
     const total = photos.length;
     const ids = photos.map(() => newId());
@@ -102,7 +102,7 @@ export const importPhotos =
         await record(done);
         try {
           // One at a time in the whole app: each is decoded at full size.
-          const entry = await inDarkroom(() => dispatch(entryFor(target, photo, ids[done])));
+          const entry = await inPhotoQueue(() => dispatch(entryFor(target, photo, ids[done])));
           if (entry?.id === ids[done]) {
             dispatch(entriesSaved({ rocketId, entries: [entry] }));
             result.addedIds.push(entry.id);

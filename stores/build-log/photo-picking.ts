@@ -4,7 +4,7 @@ import { instantNow } from '@/services/dates';
 import { photoPicker } from '@/services/device/photo-picker';
 import { housekeepingChanged, importsInterrupted } from '../housekeeping';
 import { saveNow } from '../persistence/thunks';
-import { photoImportChanged } from '../session';
+import { photoImportChanged } from './activity';
 import type { AppThunk, SyncThunk } from '../types';
 import { importPhotos, type PhotoTarget } from './photo-import';
 

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 const entries = () => store.getState().records.log[rocket.id] ?? [];
-const outcome = () => store.getState().session.photoImports[rocket.id] ?? null;
+const outcome = () => store.getState().logActivity.photoImports[rocket.id] ?? null;
 const idsOf = (some) => some.map(({ id }) => id);
 const files = () => phone.list('Documents/photos');
 const picture = (name) => JSON.parse(fs.readFileSync(phone.path(`Documents/${name}`), 'utf8'));
@@ -276,7 +276,7 @@ describe('deleting', () => {
     void store.dispatch(deleteEntries(rocket.id, idsOf(entries())));
     await store.dispatch(deleteRocket(store.dispatch(createExample())));
     await wait(UNDO_MS);
-    expect([store.getState().session.deletions, files()]).toEqual([{}, []]);
+    expect([store.getState().logActivity.deletions, files()]).toEqual([{}, []]);
   });
 
   test('removes them at the next launch if the app was closed', async () => {

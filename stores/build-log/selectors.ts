@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { loggedWeighIns, type LogItem } from '@/services/build-log/timeline';
-import type { Draft, LogEntry, WholeWeighIn } from '@/services/records';
-import { selectComponents, selectRocket, selectWeighIns } from '../rockets/selectors';
+import type { LogItem } from '@/services/build-log/timeline';
+import type { Draft, LogEntry } from '@/services/records';
+import { removedPhotoUris } from '../housekeeping';
+import { selectLoggedWeighIns, selectRocket } from '../rockets/selectors';
 import { NONE } from '../rows';
-import { selectFormat } from '../settings/selectors';
 import type { RootState } from '../types';
 
 export const selectEntries = (state: RootState, rocketId: string): readonly LogEntry[] =>
@@ -28,13 +28,11 @@ export const selectDrafts = (state: RootState, rocketId: string): readonly Draft
 export const selectCover = (state: RootState, rocketId: string): LogEntry | undefined =>
   selectEntry(state, rocketId, selectRocket(state, rocketId)?.coverEntryId);
 
-const selectWholeWeighIns = (state: RootState, rocketId: string): WholeWeighIn[] | undefined =>
-  selectRocket(state, rocketId)?.wholeWeighIns;
-
 export const selectLogItems = createSelector(
-  [selectEntries, selectWeighIns, selectComponents, selectWholeWeighIns, selectFormat],
-  (entries, weighIns, components, wholes, format): LogItem[] => [
-    ...entries,
-    ...loggedWeighIns({ weighIns, components }, wholes ?? [], format),
-  ],
+  [selectEntries, selectLoggedWeighIns],
+  (entries, weighIns): LogItem[] => [...entries, ...weighIns],
 );
+
+/** Photos whose deletion can still be undone, so that their files must stay. */
+export const selectUndoablePhotoUris = ({ logActivity }: RootState): string[] =>
+  removedPhotoUris(Object.values(logActivity.deletions).flatMap((each) => each?.flat() ?? []));

@@ -3,8 +3,10 @@ import { bundledMotor, bundledMotors } from '@/services/motors/library';
 import type { Motor, Rocket } from '@/services/records';
 import type { RootState } from '../types';
 
-export const selectMotor = (state: RootState, motorId: string | null | undefined): Motor | null =>
-  motorId ? (state.records.motors[motorId] ?? bundledMotor(motorId) ?? null) : null;
+export const selectMotor = (
+  state: Pick<RootState, 'records'>,
+  motorId: string | null | undefined,
+): Motor | null => (motorId ? (state.records.motors[motorId] ?? bundledMotor(motorId) ?? null) : null);
 
 /** The user's own first, each kind by impulse. */
 export const selectMotors = createSelector(

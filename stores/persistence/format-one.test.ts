@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import { phone } from '@/services/device/fakes/phone';
+import { expectWhole, FIRST, written } from '../fakes/format-one';
 import { failOn, hangOn, heal, killedAtEveryStep, launch, wait } from '../fakes/launch';
-import { selectLoadout, selectVerdict } from '../rockets/selectors';
+import { selectVerdict } from '../rockets/selectors';
 import { changeRocket } from '../rockets/thunks';
 import formatOne from './fixtures/format-1.json';
 import { POINTER, sealed } from './keys';
@@ -10,15 +11,7 @@ import { openRecords, openSpareCopy } from './thunks';
 
 // The fixture is what a released version wrote. It is never edited: a later format adds its own.
 const REVISION = 1799229600000;
-const FIRST = '3c6ef362-0000-4000-8000-000000000000';
-const SECOND = 'daa66d13-0000-4000-8000-000000000000';
 const SPARE = 'Documents/records';
-
-const written: any = {};
-for (const [key, json] of Object.entries(formatOne)) {
-  const slice = /\.(\w+)-\d+\.0$/.exec(key)?.[1];
-  if (slice) written[slice] = { ...written[slice], ...JSON.parse(json) };
-}
 
 /** The same records, saved a second later with another quantity. */
 const laterSave = (generation = 0) =>
@@ -42,28 +35,6 @@ const oldKeys = () =>
   );
 const quantityIn = (app) => Object.values<any>(app.getState().records.parts)[0].quantity;
 const restoredFrom = (app) => app.getState().records.housekeeping.restoredFrom;
-
-function expectWhole(app) {
-  const { records, session } = app.getState();
-  // Starting up finishes the unfinished business.
-  const { housekeeping, ...kept } = written;
-  expect(session.records).toEqual({ status: 'ready' });
-  expect(Object.keys(written)).toHaveLength(11);
-  const rockets = JSON.parse(JSON.stringify(kept.rockets), (key, value) =>
-    key === 'liftoffMassOverrideG' ? undefined : value,
-  );
-  expect(records).toMatchObject({ ...kept, rockets, drafts: { [SECOND]: [kept.drafts[SECOND]] } });
-  // The second rocket was weighed at 130 g, and its Cd is its own.
-  expect(selectLoadout(app.getState(), SECOND)).toMatchObject({
-    liftoffMassG: 130,
-    rocket: { dragFrom: 'fixed' },
-  });
-  expect(records.rockets[FIRST].dragFrom).toBe('shape');
-  const motors = Object.keys(records.rockets).map(
-    (id) => selectLoadout(app.getState(), id)?.placed?.motor.designation,
-  );
-  expect(motors.sort()).toEqual(['Bench C7', 'C6']);
-}
 
 test('format 1 opens whole, through open, edit and reopen', async () => {
   store(formatOne, formatOne);
@@ -116,11 +87,11 @@ test('a later change of format rewrites every piece, not only those that an edit
   expect([...phone.database.keys()].filter((key) => key.startsWith('records2.0.5.'))).toEqual([]);
 });
 
-test('release 1.0 would take format 2 for a newer format, and write nothing', async () => {
+test('release 1.0 would take today’s format for a newer one, and write nothing', async () => {
   store(formatOne, formatOne);
   await launch();
   const indexes = [...phone.database].filter(([key]) => /^records\.\d+\.\d+\.index$/.test(key));
-  expect(indexes.map(([, json]) => JSON.parse(json).format)).toEqual([2]);
+  expect(indexes.map(([, json]) => JSON.parse(json).format)).toEqual([3]);
 });
 
 test('a kill at every step of the migration loses nothing', () =>

@@ -2,12 +2,13 @@ import { createMigrate, type MigrationManifest } from 'redux-persist';
 import { is } from 'valibot';
 import { RECORDS, type Records } from '@/services/records';
 import type { Old } from './old-records';
+import { toFormatThree } from './to-format-three';
 import { toFormatTwo } from './to-format-two';
 
-export const FORMAT = 2;
+export const FORMAT = 3;
 
 /** Each turns the format before it into its own, without changing what it is given. */
-const STEPS: Record<number, (old: Old) => Old> = { 2: toFormatTwo };
+const STEPS: Record<number, (old: Old) => Old> = { 2: toFormatTwo, 3: toFormatThree };
 
 const migrate = createMigrate(
   Object.fromEntries(

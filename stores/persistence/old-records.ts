@@ -9,3 +9,6 @@ export const withFields = (table: Old, fieldsOf: (row: Old) => Old): Old =>
       return [key, Array.isArray(value) ? value.map(filled) : filled(value)];
     }),
   );
+
+export const mapTable = (table: Old, valueOf: (value: Old, key: string) => Old): Old =>
+  Object.fromEntries(Object.entries(table).map(([key, value]) => [key, valueOf(value, key)]));

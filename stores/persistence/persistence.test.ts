@@ -64,7 +64,7 @@ const UNREADABLE = [
   ['a rejected listing', 'failed', () => failOn('getAllKeys')],
   ['a rejected read', 'failed', () => failOn('multiGet')],
   ['a read that never ends', 'slow', () => hangOn('multiGet')],
-  ['a newer format', 'newer', () => edit(POINTER, (json) => json.replace('"format":2', '"format":3'))],
+  ['a newer format', 'newer', () => edit(POINTER, (json) => json.replace(/"format":\d+/, '"format":99'))],
 ] as [string, string, () => void][];
 
 test('a fresh install writes nothing until something changes', async () => {
@@ -188,7 +188,7 @@ test('a slow read opens by itself in the end', async () => {
 
 test('newer data is not replaced by an older backup', async () => {
   await install(fleet);
-  edit(POINTER, (json) => json.replace('"format":2', '"format":3'));
+  edit(POINTER, (json) => json.replace(/"format":\d+/, '"format":99'));
   expect(statusOf(await launch())).toEqual({ status: 'unreadable', cause: 'newer', spareFrom: null });
 });
 

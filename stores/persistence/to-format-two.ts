@@ -1,6 +1,6 @@
 import { instantNow, toDate, toWallTime } from '@/services/dates';
 import { bundledMotor } from '@/services/motors/library';
-import { withFields, type Old } from './old-records';
+import { mapTable, withFields, type Old } from './old-records';
 
 /** Format 1 kept the weighed liftoff mass itself. */
 function liftoffExtraOf({ id, selectedMotorId, liftoffMassOverrideG }: Old, old: Old): number | null {
@@ -70,9 +70,6 @@ const housekeepingOf = ({ pickingForRocketId: rocketId, ...kept }: Old): Old => 
   superseded: [],
   knowsHowToKeep: false,
 });
-
-const mapTable = (table: Old, valueOf: (value: Old, key: string) => Old): Old =>
-  Object.fromEntries(Object.entries(table).map(([key, value]) => [key, valueOf(value, key)]));
 
 export const toFormatTwo = (old: Old): Old => ({
   ...old,

@@ -4,7 +4,8 @@ import { flightOf, verdictOf, type Verdict } from '@/services/advice/verdict';
 import { simulateFlight, type SimResult } from '@/services/flight';
 import { flightInputOf, loadoutOf, type Loadout } from '@/services/loadout';
 import type { Build } from '@/services/masses/build';
-import type { Component, Rocket, WeighIn } from '@/services/records';
+import { loggedWeighIns } from '@/services/masses/logged-weigh-ins';
+import type { Component, Level, Motor, Rocket, Site, WeighIn } from '@/services/records';
 import { compareText } from '@/services/text';
 import { selectMotor } from '../motors/selectors';
 import { NONE } from '../rows';
@@ -30,20 +31,37 @@ export const selectBuild = createSelector(
   (rocket, components, weighIns): Build | undefined => rocket && { rocket, components, weighIns },
 );
 
-const rememberedLoadout = weakMapMemoize(loadoutOf);
+const rememberedLoadout = weakMapMemoize(
+  (rocket: Rocket, components: readonly Component[], motor: Motor | null, site: Site, level: Level) =>
+    loadoutOf({ rocket, components, weighIns: NONE }, motor, { site, level }),
+);
 
-export function selectLoadout(state: RootState, rocketId: string): Loadout | undefined {
-  const rocket = selectRocket(state, rocketId);
+export function selectLoadout(
+  { records }: Pick<RootState, 'records'>,
+  rocketId: string,
+): Loadout | undefined {
+  const rocket = records.rockets[rocketId];
   return (
     rocket &&
     rememberedLoadout(
       rocket,
-      selectComponents(state, rocketId),
-      selectMotor(state, rocket.selectedMotorId),
-      state.records.settings.site,
+      records.components[rocketId] ?? NONE,
+      selectMotor({ records }, rocket.selectedMotorId),
+      records.settings.site,
+      records.settings.level,
     )
   );
 }
+
+export const selectLoggedWeighIns = createSelector(
+  [
+    selectWeighIns,
+    selectComponents,
+    (state: RootState, rocketId: string) => selectRocket(state, rocketId)?.wholeWeighIns,
+    selectFormat,
+  ],
+  (weighIns, components, wholes, format) => loggedWeighIns({ weighIns, components }, wholes ?? [], format),
+);
 
 export const selectVerdict = createSelector(
   [selectLoadout, selectFormat],

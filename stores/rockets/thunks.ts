@@ -1,9 +1,7 @@
 import { instantNow } from '@/services/dates';
 import { newId } from '@/services/device/system';
 import { EXAMPLE_ROCKET } from '@/services/example-rocket';
-import { matchApogee, type CdMatch } from '@/services/flight';
 import { MAX_NAME_CHARS } from '@/services/limits';
-import { flightInputOf } from '@/services/loadout';
 import { addComponent, addNoseWeight, type BuildEdit } from '@/services/masses/edits';
 import { motorChoice } from '@/services/motors/placement';
 import { newRocket, type Design } from '@/services/new-rocket';
@@ -16,7 +14,7 @@ import { photoUrisOf } from '../housekeeping';
 import { selectMotor } from '../motors/selectors';
 import { changesNothing } from '../rows';
 import type { AppThunk, SyncThunk } from '../types';
-import { selectBuild, selectLoadout, selectNoseWeightAdvice, selectRocket } from './selectors';
+import { selectBuild, selectNoseWeightAdvice, selectRocket } from './selectors';
 import { rocketSaved } from './slices';
 
 export const createRocket =
@@ -63,17 +61,6 @@ export const addAdvisedNoseWeight =
   (dispatch, getState) => {
     const advice = selectNoseWeightAdvice(getState(), rocketId);
     if (advice?.possible) dispatch(editBuild(rocketId, addNoseWeight(advice.weight)));
-  };
-
-/** Null if there is no flight to match. */
-export const matchAltimeter =
-  (rocketId: string, apogeeM: number): SyncThunk<CdMatch | null> =>
-  (dispatch, getState) => {
-    const loadout = selectLoadout(getState(), rocketId);
-    const input = loadout && flightInputOf(loadout);
-    const match = input ? matchApogee(input, apogeeM) : null;
-    if (match?.cd) dispatch(changeRocket(rocketId, { cd: match.cd }));
-    return match;
   };
 
 export const createExample = (): SyncThunk<string> => (dispatch, getState) => {

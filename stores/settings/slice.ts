@@ -1,16 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Settings } from '@/services/records';
-
-const initialState: Settings = {
-  site: { elevationM: 0, temperatureC: null },
-  units: 'metric',
-  remindersOn: false,
-  reminderTime: '18:00',
-};
+import { DEFAULT_SETTINGS, type Settings } from '@/services/records';
 
 const slice = createSlice({
   name: 'settings',
-  initialState,
+  initialState: DEFAULT_SETTINGS,
   reducers: {
     settingsChanged: (settings, { payload }: PayloadAction<Partial<Settings>>) =>
       void Object.assign(settings, payload),

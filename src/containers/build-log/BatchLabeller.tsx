@@ -16,7 +16,7 @@ import { checkField } from '@/services/validation/fields';
 import { captionSchema } from '@/services/validation/simple-forms';
 import { changeEntries } from '@/stores/build-log/entries';
 import { selectEntries } from '@/stores/build-log/selectors';
-import { photoImportChanged } from '@/stores/session';
+import { photoImportChanged } from '@/stores/build-log/activity';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
 import { toggled } from './selection';

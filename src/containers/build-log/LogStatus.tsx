@@ -11,12 +11,12 @@ import { MAX_PHOTOS_PER_PICK } from '@/services/limits';
 import { countOf } from '@/services/text';
 import { undoDeletion } from '@/stores/build-log/entries';
 import { importRecorded } from '@/stores/housekeeping';
-import { photoImportChanged, type ImportResult } from '@/stores/session';
+import { photoImportChanged, type ImportResult } from '@/stores/build-log/activity';
 import { useAppDispatch, useAppSelector } from '../hooks';
 
 export function Undo({ rocketId }: { rocketId: string }): ReactElement | false {
   const dispatch = useAppDispatch();
-  const count = useAppSelector((state) => state.session.deletions[rocketId]?.flat().length ?? 0);
+  const count = useAppSelector((state) => state.logActivity.deletions[rocketId]?.flat().length ?? 0);
   return (
     count > 0 && (
       <Row>
@@ -104,7 +104,7 @@ function Finished({
 
 export function ImportStatus({ rocketId, onSort }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
-  const photoImport = useAppSelector((state) => state.session.photoImports[rocketId]);
+  const photoImport = useAppSelector((state) => state.logActivity.photoImports[rocketId]);
   const unfinished = useAppSelector((state) => state.records.housekeeping.imports[rocketId]);
   const dismiss = (): void => void dispatch(photoImportChanged({ rocketId, photoImport: null }));
 
@@ -155,4 +155,4 @@ export function ImportStatus({ rocketId, onSort }: Props): ReactElement | null {
 }
 
 export const useIsImporting = (rocketId: string): boolean =>
-  useAppSelector((state) => state.session.photoImports[rocketId]?.status === 'running');
+  useAppSelector((state) => state.logActivity.photoImports[rocketId]?.status === 'running');

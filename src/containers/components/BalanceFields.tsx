@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { needsBalancePoint, type Build } from '@/services/masses/build';
 import type { Airframe, Component } from '@/services/records';
-import { overallLength } from '@/services/stability';
+import { overallLength } from '@/services/airframe';
 import type { Format } from '@/services/units';
 import type { Typed } from '@/services/validation/fields';
 import { readWeighedMass } from '@/services/validation/masses';

@@ -45,7 +45,7 @@ function Watch({
     isSubmitted &&
     Object.keys(errors).length > 0 && (
       <Text variant="label" color="unstable">
-        Not saved. Mend the fields marked in red.
+        Not saved. Correct the fields marked in red.
       </Text>
     )
   );

@@ -20,8 +20,8 @@ export function useLoadoutOf(rocketId: string | undefined): (build: Build) => Lo
   const motor = useAppSelector((state) =>
     selectMotor(state, selectRocket(state, rocketId ?? '')?.selectedMotorId),
   );
-  const site = useAppSelector((state) => state.records.settings.site);
-  return ({ rocket, components }) => loadoutOf(rocket, components, motor, site);
+  const settings = useAppSelector((state) => state.records.settings);
+  return (build) => loadoutOf(build, motor, settings);
 }
 
 interface Props extends Pick<Marks, 'masses' | 'highlightMm'> {

@@ -6,7 +6,7 @@ import { MomentField } from '@/components/fields/MomentField';
 import { Facts } from '@/components/figures';
 import { Section } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import { clockOf, onSteadyDay } from '@/services/dates';
+import { clockOf, onDayWithoutClockChange } from '@/services/dates';
 import { openSystemSettings } from '@/services/device/system';
 import { MARGINAL_FROM, OVERSTABLE_ABOVE, STABLE_FROM } from '@/services/stability';
 import { setRemindersOn } from '@/stores/inventory/reminder';
@@ -51,7 +51,7 @@ export function ReminderSetting(): ReactElement {
           mode="time"
           label="Reminder time"
           format={format}
-          value={onSteadyDay(reminderTime)}
+          value={onDayWithoutClockChange(reminderTime)}
           onChange={(time) => dispatch(settingsChanged({ reminderTime: clockOf(time) }))}
         />
       )}

@@ -5,7 +5,7 @@ import type { Format } from '@/services/units';
 import { checkField } from '@/services/validation/fields';
 import { altimeterSchema } from '@/services/validation/flight-inputs';
 import type { CdMatch } from '@/services/flight';
-import { matchAltimeter } from '@/stores/rockets/thunks';
+import { matchAltimeter } from '@/stores/build-log/flights';
 import { useAppDispatch, useFormat } from '../hooks';
 
 function problemOf(match: CdMatch | null, format: Format): string | undefined {

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { Disclosure } from '@/components/Disclosure';
-import { Choice, optionsOf } from '@/components/fields/Choice';
+import { Choice } from '@/components/fields/Choice';
 import { Columns } from '@/components/layout';
 import { conditionsText } from '@/services/advice/wording';
-import { defaultFinThicknessMm, standardTemperatureC } from '@/services/flight';
+import { standardTemperatureC } from '@/services/flight';
 import { MEANINGS } from '@/services/glossary';
-import { FIN_EDGES, FINISHES } from '@/services/records';
 import {
   cdSchema,
   elevationSchema,
-  finThicknessSchema,
   railLengthSchema,
   temperatureSchema,
 } from '@/services/validation/flight-inputs';
@@ -19,6 +17,7 @@ import { settingsChanged } from '@/stores/settings/slice';
 import { LiveNumber } from '../forms/LiveNumber';
 import { useAppDispatch, useAppSelector, useFormat, useRocketField } from '../hooks';
 import { AltimeterMatch } from './AltimeterMatch';
+import { Finish } from './Finish';
 
 type Props = { rocketId: string };
 
@@ -65,24 +64,6 @@ function Field(): ReactElement {
   );
 }
 
-function Surfaces({ rocketId }: Props): ReactElement {
-  const format = useFormat();
-  const bodyDiameter = useRocketField(rocketId, 'bodyDiameter').value;
-  return (
-    <>
-      <LiveNumber
-        label="Fin thickness"
-        quantity="length"
-        help={`Empty is ${format.show('length', defaultFinThicknessMm({ bodyDiameter }))}, which is usual for this tube.`}
-        schema={finThicknessSchema(format, { bodyDiameter })}
-        {...useRocketField(rocketId, 'finThicknessMm')}
-      />
-      <Choice label="Fin edges" options={optionsOf(FIN_EDGES)} {...useRocketField(rocketId, 'finEdge')} />
-      <Choice label="Finish" options={optionsOf(FINISHES)} {...useRocketField(rocketId, 'finish')} />
-    </>
-  );
-}
-
 function FixedCd({ rocketId }: Props): ReactElement {
   return (
     <LiveNumber
@@ -100,7 +81,7 @@ function Drag({ rocketId }: Props): ReactElement {
     <>
       <Choice label="Drag" help={MEANINGS.cd} options={DRAG_SOURCES} {...dragFrom} />
       {dragFrom.value === 'shape' ? (
-        <Surfaces rocketId={rocketId} />
+        <Finish rocketId={rocketId} />
       ) : (
         <>
           <FixedCd rocketId={rocketId} />

@@ -6,7 +6,7 @@ import { Columns } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { marginText } from '@/services/advice/wording';
 import { MEANINGS } from '@/services/glossary';
-import { overallLength, widestDiameter } from '@/services/stability';
+import { overallLength, widestDiameter } from '@/services/airframe';
 import { capitalize } from '@/services/text';
 import { NeedsMass, type MassRoutes } from '../components/NeedsMass';
 import { useFormat, useLateResults, useLoadout, useVerdict } from '../hooks';
@@ -45,7 +45,7 @@ export function MarginFigures({ rocketId }: { rocketId: string }): ReactElement 
         <Figure label="Diameter" value={format.show('length', widestDiameter(rocket))} />
       </Columns>
       <Columns least={88}>
-        <Figure label="Margin, of length" value={share === null ? '–' : `${format.fixed(share, 1)} %`} />
+        <Figure label="Margin as % of length" value={share === null ? '–' : `${format.fixed(share, 1)} %`} />
         <Figure label="CP in a breeze" value={format.show('length', pressure.breezeCpMm)} />
       </Columns>
       <Text variant="note">{`${MEANINGS.cg} ${MEANINGS.cp} ${MEANINGS.caliber}`}</Text>

@@ -1,0 +1,3 @@
+export type Fact = [label: string, value: string];
+
+export const UNKNOWN = '–';

@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+import { flag, instant, maybe, number, text, type Of } from './fields';
+import { airframe, FIN_EDGES, FINISHES } from './airframe';
+import { stage } from './log';
+import { wholeWeighIn } from './masses';
+import { IMPULSE_CLASSES } from './motor';
+
+export const rocket = v.object({
+  id: text,
+  name: text,
+  ...airframe.entries,
+  /** Null is the default for the body's diameter. */
+  finThicknessMm: maybe(number),
+  finEdge: v.picklist(FIN_EDGES),
+  finish: v.picklist(FINISHES),
+  selectedMotorId: maybe(text),
+  /** The motor's own CG; with no motor, where the last one's nozzle was. Null is flush with the tail. */
+  motorPosition: maybe(number),
+  /** One of the motor's delays. Null is whichever is best. */
+  delay: maybe(text),
+  electronicEjection: flag,
+  mountDiameterMm: maybe(number),
+  mountLengthMm: maybe(number),
+  largestClass: maybe(v.picklist(IMPULSE_CLASSES)),
+  dragFrom: v.picklist(['shape', 'fixed']),
+  cd: number,
+  railLength: number,
+  /** What the flier's scale showed at liftoff, less the computed mass. */
+  liftoffExtraG: maybe(number),
+  /** Oldest first. */
+  wholeWeighIns: v.array(wholeWeighIn),
+  /** The shape that the masses belong to, if it is no longer this one. */
+  weighedAirframe: maybe(airframe),
+  coverEntryId: maybe(text),
+  lastStage: stage,
+  lastExportAt: maybe(instant),
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type Rocket = Of<typeof rocket>;
