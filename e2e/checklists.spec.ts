@@ -31,6 +31,7 @@ test('check 9: a dragged step stays on top, and a run completes once all is tick
   await app.press(/In progress, 18 of 19 ticked/);
   await steps.first().click();
   await app.press('Finish');
+  await app.press('Done');
   await expect(app.byId('run')).toContainText('Complete');
 });
 
@@ -107,6 +108,7 @@ test('the card gives each list’s latest run, with its count and its motor, and
   await app.confirm('Abandon');
   await start('Packing');
   await app.press('Finish');
+  await app.press('Done');
   // Started by mistake.
   await start('Packing');
   await app.press('Back');

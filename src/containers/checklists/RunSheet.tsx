@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { Button, IconButton } from '@/components/buttons';
 import { useConfirm } from '@/components/Dialog';
 import { Checkbox } from '@/components/fields/Checkbox';
@@ -63,12 +63,13 @@ const DELETE = {
   confirmLabel: 'Delete',
 };
 
-export function RunSheet({
-  templateId,
-  rocketId,
-  runId,
-  onEnded,
-}: RunRoute & { onEnded: () => void }): ReactElement {
+interface Props extends RunRoute {
+  /** What to offer next, in the bottom bar of a complete run. */
+  whenComplete?: ReactNode;
+  onEnded: () => void;
+}
+
+export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const format = useFormat();
@@ -82,8 +83,8 @@ export function RunSheet({
   const run = stored ?? blank;
   const isOpen = run.state === 'in_progress';
   const left = requiredStepsLeft(run).length;
-  const end = (state: 'complete' | 'abandoned'): void => {
-    dispatch(endRun(blank, state));
+  const abandon = (): void => {
+    dispatch(endRun(blank, 'abandoned'));
     onEnded();
   };
   const remove = (): void => {
@@ -126,11 +127,23 @@ export function RunSheet({
           <Columns>
             <Button
               label="Abandon"
-              onPress={() =>
-                run.ticked.length ? confirm(ABANDON, () => end('abandoned')) : end('abandoned')
-              }
+              onPress={() => (run.ticked.length ? confirm(ABANDON, abandon) : abandon())}
             />
-            <Button kind="primary" label="Finish" disabled={left > 0} onPress={() => end('complete')} />
+            <Button
+              kind="primary"
+              label="Finish"
+              disabled={left > 0}
+              onPress={() => dispatch(endRun(blank, 'complete'))}
+            />
+          </Columns>
+        </Bar>
+      )}
+      {run.state === 'complete' && (
+        <Bar edge="bottom">
+          <ProgressBar label="Checklist complete" done={run.ticked.length} total={run.steps.length} />
+          <Columns>
+            {whenComplete}
+            <Button label="Done" onPress={onEnded} />
           </Columns>
         </Bar>
       )}

@@ -13,7 +13,7 @@ export function FlightHeadline({ rocketId, ...routes }: { rocketId: string } & M
   const format = useFormat();
   const loadout = useLoadout(rocketId);
   const flight = useFlight(rocketId);
-  const { placed, rocket, liftoffMassG } = loadout;
+  const { placed, computedMassG, liftoffMassG } = loadout;
   if (!placed)
     return (
       <Notice
@@ -23,7 +23,7 @@ export function FlightHeadline({ rocketId, ...routes }: { rocketId: string } & M
       />
     );
   if (!flight || liftoffMassG === null) return <NeedsMass {...routes} />;
-  const weighed = rocket.liftoffExtraG === null ? '' : `, at ${format.show('mass', liftoffMassG)}`;
+  const weighed = liftoffMassG === computedMassG ? '' : `, at ${format.show('mass', liftoffMassG)}`;
   return (
     <Answer
       label={`Predicted apogee ${marginBasis(loadout)}${weighed}`}
