@@ -36,12 +36,7 @@ test('the picker asks for the mount, ranks lowest first, and each row agrees wit
   app,
   page,
 }) => {
-  await openRocket(
-    app,
-    { motorPosition: 560, liftoffExtraG: 3, dragFrom: 'shape', railLength: 1500 },
-    75.9,
-    340,
-  );
+  await openRocket(app, { motorPosition: 560, dragFrom: 'shape', railLength: 1500 }, 75.9, 340);
   await app.press('Change motor');
   await expect(app.text('What size is the motor mount?')).toBeVisible();
   await expect(app.byId('motor-trial')).toHaveCount(0);

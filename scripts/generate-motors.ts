@@ -3,7 +3,10 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import type { TCMotor } from '../node_modules/thrustcurve-db/thrustcurve-db';
 import { curveImpulse, GRAVITY } from '../services/flight';
 import type { Motor, ThrustPoint } from '../services/records';
+import { oddReloads } from '../services/motors/case-check';
+import { corrected } from '../services/motors/corrections';
 import type { LeftOutMotor } from '../services/motors/library';
+import { motorTitle } from '../services/motors/specs';
 import { compareText } from '../services/text';
 
 const MAX_IMPULSE_ERROR = 0.2;
@@ -24,7 +27,10 @@ function repairCurve(samples: [number, number][]): ThrustPoint[] {
   return end && end.n !== 0 ? [...curve, { t: nudged(end.t), n: 0 }] : curve;
 }
 
-const toMotor = (motor: TCMotor): Motor => ({
+// The package's types leave out the case.
+type Listed = TCMotor & { caseInfo?: string };
+
+const toMotor = (motor: Listed): Motor => ({
   id: motor.motorId,
   source: 'bundled',
   manufacturer: motor.manufacturerAbbrev,
@@ -41,6 +47,9 @@ const toMotor = (motor: TCMotor): Motor => ({
   delays: motor.delays?.split(',').filter(Boolean) ?? [],
   availability: motor.availability === 'OOP' ? 'discontinued' : 'regular',
   isHybrid: motor.type === 'hybrid',
+  isReload: motor.type === 'reload',
+  isSparky: motor.sparky === true,
+  caseName: motor.type === 'reload' ? motor.caseInfo : undefined,
   curve: repairCurve(motor.samples ?? []),
 });
 
@@ -60,15 +69,15 @@ function write(path: string, rows: object[]): void {
   console.log(`${rows.length} motors written to ${path}`);
 }
 
-const listed: TCMotor[] = JSON.parse(readFileSync('node_modules/thrustcurve-db/thrustcurve-db.json', 'utf8'));
+const listed: Listed[] = JSON.parse(readFileSync('node_modules/thrustcurve-db/thrustcurve-db.json', 'utf8'));
 const motors = listed
   .map(toMotor)
+  .map((motor) => corrected(motor, motorTitle(motor)))
   .sort((a, b) => a.totalImpulseNs - b.totalImpulseNs || compareText(a.id, b.id));
 
-write(
-  'assets/motors.json',
-  motors.filter((motor) => !flawOf(motor)),
-);
+const kept = motors.filter((motor) => !flawOf(motor));
+
+write('assets/motors.json', kept);
 write(
   'assets/motors-left-out.json',
   motors.flatMap((motor): LeftOutMotor | [] => {
@@ -77,3 +86,8 @@ write(
     return flaw ? { manufacturer, designation, commonName, diameterMm, flaw } : [];
   }),
 );
+
+for (const { motor, figure, value, usual } of oddReloads(kept))
+  console.log(
+    `Check ${motorTitle(motor)}: ${figure} ${value.toFixed(0)}, where the others for the ${motor.caseName} have ${usual.toFixed(0)}`,
+  );

@@ -16,40 +16,70 @@ export interface TimedDelay {
   altitudeM: number;
 }
 
-export type Ejection =
-  | { kind: 'timed'; sold: TimedDelay[]; best: TimedDelay; chosen: TimedDelay }
+export type Ejection = {
+  /** Each delay that the motor is sold with, timed against this flight. */
+  sold: TimedDelay[];
+  /** The one in use, as it is listed. Null where the motor lists none, or none is chosen and none is best. */
+  delay: string | null;
+} & (
+  | { kind: 'timed'; chosen: TimedDelay }
   /** `untimed` is a delay that is lettered or not listed; `unknown` is one with no coast to time it against. */
-  | { kind: 'none' | 'untimed' | 'unknown'; sold: TimedDelay[] };
+  | { kind: 'none' | 'untimed' | 'unknown' }
+);
 
 // "L1350-P", "K1050W-PS", and the glider reloads "E7RC" and "E7-RCT".
 const PLUGGED_NAME = /-PS?$|RC$|-RC/i;
 
-export const hasNoEjectionCharge = ({ designation, delays, isHybrid }: Motor): boolean =>
-  isHybrid || PLUGGED_NAME.test(designation) || (delays.length > 0 && delays.every((delay) => delay === 'P'));
+/** The source lists no delays for some plugged motors, so their names count too. A custom motor's does not. */
+export const hasNoEjectionCharge = ({ source, designation, delays, isHybrid }: Motor): boolean =>
+  (source === 'bundled' && (isHybrid || PLUGGED_NAME.test(designation))) ||
+  (delays.length > 0 && delays.every((delay) => delay === 'P'));
 
-/** A 0 is a booster's. Then the nearest that opens high enough; of two equally near, the earlier. */
-const bestFirst = (a: TimedDelay, b: TimedDelay): number =>
-  Number(a.delayS === 0) - Number(b.delayS === 0) ||
-  Number(!isGood(a)) - Number(!isGood(b)) ||
-  Math.abs(a.lateS) - Math.abs(b.lateS) ||
-  a.delayS - b.delayS;
+const delaysInSeconds = ({ delays }: Motor): string[] => delays.filter((delay) => Number(delay) >= 0);
 
-const isGood = ({ lateS, altitudeM }: TimedDelay): boolean =>
+// Only delays that are drilled to length are sold this long.
+const ADJUSTABLE_FROM_S = 10;
+
+/** The longest that its delay may be as sold, if the flier has to shorten it; otherwise null. */
+export function adjustableFromS(motor: Motor): number | null {
+  const named = /-(\d+)A\b/i.exec(motor.designation)?.[1];
+  const longestS = Math.max(Number(named ?? 0), ...delaysInSeconds(motor).map(Number));
+  return named || motor.isReload || longestS >= ADJUSTABLE_FROM_S ? longestS : null;
+}
+
+const opensSafely = ({ lateS, altitudeM }: TimedDelay): boolean =>
   Math.abs(lateS) <= MAX_DELAY_ERROR_S && altitudeM >= MIN_EJECTION_M;
+
+/** Behind electronics the charge is a backup, which should not fire first. */
+const backsUp = ({ lateS }: TimedDelay): boolean => lateS >= 0;
+
+/** A 0 is a booster's, and comes last. Of those that suit, the nearest wins; of two equally near, the shorter. */
+const bestOf = (sold: TimedDelay[], suits: (delay: TimedDelay) => boolean): TimedDelay =>
+  [...sold].sort(
+    (a, b) =>
+      Number(a.delayS === 0) - Number(b.delayS === 0) ||
+      Number(suits(b)) - Number(suits(a)) ||
+      Math.abs(a.lateS) - Math.abs(b.lateS) ||
+      a.delayS - b.delayS,
+  )[0];
 
 /** A delay that the motor is not sold with, as after an edit to a custom one, gives way to the best. */
 export function ejectionOf({ rocket, placed }: Loadout, flight: FlightSummary | null): Ejection {
-  if (!placed) return { kind: 'unknown', sold: [] };
-  if (hasNoEjectionCharge(placed.motor)) return { kind: 'none', sold: [] };
-  const { delays } = placed.motor;
-  const timed = delays.filter((delay) => Number(delay) >= 0);
+  if (!placed) return { kind: 'unknown', sold: [], delay: null };
+  const { motor } = placed;
+  if (hasNoEjectionCharge(motor)) return { kind: 'none', sold: [], delay: null };
+  const timed = delaysInSeconds(motor);
   const sold = timed.flatMap((delay): TimedDelay | [] => {
     if (flight?.outcome !== 'flies' || flight.coastS === null) return [];
     const lateS = Number(delay) - flight.coastS;
     return { delay, delayS: Number(delay), lateS, altitudeM: flight.apogeeM - (GRAVITY / 2) * lateS ** 2 };
   });
-  if (rocket.delay === 'P' && delays.includes('P')) return { kind: 'none', sold };
-  if (sold.length === 0) return { kind: timed.length ? 'unknown' : 'untimed', sold };
-  const [best] = [...sold].sort(bestFirst);
-  return { kind: 'timed', sold, best, chosen: sold.find(({ delay }) => delay === rocket.delay) ?? best };
+  const asked = motor.delays.find((delay) => delay === rocket.delay) ?? null;
+  if (asked === 'P' || (asked === null && rocket.electronicEjection && motor.delays.includes('P')))
+    return { kind: 'none', sold, delay: 'P' };
+  if (sold.length === 0) return { kind: timed.length ? 'unknown' : 'untimed', sold, delay: asked };
+  const chosen =
+    sold.find(({ delay }) => delay === asked) ??
+    bestOf(sold, rocket.electronicEjection ? backsUp : opensSafely);
+  return { kind: 'timed', sold, delay: chosen.delay, chosen };
 }

@@ -33,12 +33,11 @@ export function tryMotor(current: Loadout, motor: Motor, askedDelay: string | nu
   const loadout = withMotor(current, motor, asked);
   const canBeChosen = fitsAirframe(loadout.placed?.misfit);
   const flight = canBeChosen ? flightOf(loadout) : null;
-  const ejection = ejectionOf(loadout, flight);
   return {
     motor,
     loadout,
     flight,
-    delay: ejection.kind === 'timed' ? ejection.chosen.delay : asked,
+    delay: ejectionOf(loadout, flight).delay,
     canBeChosen,
     isRecommended:
       loadout.rocket.mountDiameterMm !== null && !findingsOf(loadout, flight).some(speaksAgainst),

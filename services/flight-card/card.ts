@@ -1,10 +1,10 @@
 import { ejectionOf } from '../advice/delay';
+import { loadedMotorTitle } from '../advice/motor-name';
 import { verdictOf, type Verdict } from '../advice/verdict';
 import { conditionsText, delayText, marginText, railExitText, ratioText } from '../advice/wording';
 import type { FlightSummary } from '../flight';
 import { NOT_MODELLED } from '../glossary';
 import { thrustToWeight, type Loadout } from '../loadout';
-import { motorTitle } from '../motors/specs';
 import type { ChecklistRun, Instant } from '../records';
 import { capitalize, truncate } from '../text';
 import type { Format } from '../units';
@@ -71,13 +71,13 @@ function ejectionText(loadout: Loadout, flight: FlightSummary | null, format: Fo
 }
 
 function flightFacts(loadout: Loadout, flight: FlightSummary | null, format: Format): Fact[] {
-  const { rocket, placed, liftoffMassG, total } = loadout;
+  const { placed, liftoffMassG, computedMassG } = loadout;
   const ascent = flight?.outcome === 'flies' ? flight : null;
   const ratio = thrustToWeight(loadout);
-  const computedFacts: Fact[] =
-    rocket.liftoffExtraG !== null && total ? [['Computed mass', format.show('mass', total.massG)]] : [];
+  const isOverridden = liftoffMassG !== null && Math.abs(liftoffMassG - computedMassG) > 1e-6;
+  const computedFacts: Fact[] = isOverridden ? [['Computed mass', format.show('mass', computedMassG)]] : [];
   return [
-    ['Motor', placed ? motorTitle(placed.motor) : 'None chosen'],
+    ['Motor', loadedMotorTitle(loadout, flight) ?? 'None chosen'],
     ['Ejection', placed ? ejectionText(loadout, flight, format) : UNKNOWN],
     ['Liftoff mass', liftoffMassG === null ? UNKNOWN : format.show('mass', liftoffMassG)],
     ...computedFacts,

@@ -1,5 +1,5 @@
 import { curveImpulse } from '../flight';
-import { IMPULSE_CLASSES, type ImpulseClass, type Motor } from '../records';
+import { IMPULSE_CLASSES, type ImpulseClass, type Motor, type ThrustPoint } from '../records';
 
 const CLASS_A_TOP_NS = 2.5;
 const IMPULSE_TOLERANCE = 0.05;
@@ -16,6 +16,43 @@ export function conflictingImpulse(motor: Pick<Motor, 'curve' | 'totalImpulseNs'
   const impulse = curveImpulse(motor.curve);
   return Math.abs(impulse / motor.totalImpulseNs - 1) > IMPULSE_TOLERANCE + 1e-9 ? impulse : null;
 }
+
+/** A bundled motor's is certified. A custom one's is that of the curve which is flown. */
+export const flownImpulseNs = (motor: Motor): number =>
+  motor.source === 'bundled' ? motor.totalImpulseNs : curveImpulse(motor.curve);
+
+/** The class that limits go by: the motor's own letter, or its impulse's if that is higher. Past O it is P. */
+export function limitingClass(motor: Motor): ImpulseClass | 'P' {
+  // A curve that was typed to add up to a class's very top must not spill over by rounding.
+  const flown = impulseClassOf(flownImpulseNs(motor) * (1 - 1e-9)) ?? 'P';
+  return flown > motor.impulseClass ? flown : motor.impulseClass;
+}
+
+const BURNING_SHARE = 0.05;
+
+/**
+ * Motors are certified by the time that they spend above 5 % of their peak thrust.
+ * Going by the curve's last point, a long, faint tail would hide a high-power motor's average.
+ */
+export function burnOf(curve: readonly ThrustPoint[]): Pick<Motor, 'burnTimeS' | 'avgThrustN'> {
+  const points = [{ t: 0, n: 0 }, ...curve];
+  const floorN = BURNING_SHARE * Math.max(...points.map(({ n }) => n));
+  const burning = points.flatMap(({ n }, at) => (n > floorN ? at : []));
+  const crossing = (from: ThrustPoint, to: ThrustPoint): number =>
+    from.t + ((to.t - from.t) * (floorN - from.n)) / (to.n - from.n);
+  const [first, last] = [burning[0], burning[burning.length - 1]];
+  const burnTimeS = crossing(points[last], points[last + 1]) - crossing(points[first - 1], points[first]);
+  return { burnTimeS, avgThrustN: curveImpulse(curve) / burnTimeS };
+}
+
+export const isSameCurve = (a: readonly ThrustPoint[], b: readonly ThrustPoint[]): boolean =>
+  a.length === b.length && a.every(({ t, n }, at) => t === b[at].t && n === b[at].n);
+
+export const MOTOR_TYPES = ['single-use', 'reload', 'hybrid'] as const;
+export type MotorType = (typeof MOTOR_TYPES)[number];
+
+export const motorTypeOf = ({ isHybrid, isReload }: Motor): MotorType =>
+  isHybrid ? 'hybrid' : isReload ? 'reload' : 'single-use';
 
 export const motorTitle = (motor: Pick<Motor, 'manufacturer' | 'designation'>): string =>
   `${motor.manufacturer} ${motor.designation}`.trim();

@@ -27,6 +27,11 @@ export const motor = v.object({
   delays: v.array(text),
   availability: v.picklist(['regular', 'discontinued']),
   isHybrid: flag,
+  isReload: flag,
+  /** Its propellant throws sparks, which makes it high power at any size. */
+  isSparky: flag,
+  /** The case that a bundled reload goes in, such as `Pro38-3G`. */
+  caseName: v.optional(text),
   curve: v.array(thrustPoint),
 });
 export type Motor = Of<typeof motor>;

@@ -1,8 +1,15 @@
-import { array, object, string, type NumberSchema, type ObjectSchema, type StringSchema } from 'yup';
+import { array, boolean, object, string, type NumberSchema, type ObjectSchema, type StringSchema } from 'yup';
 import { hasNoEjectionCharge } from '../advice/delay';
-import { burnDuration, curveImpulse } from '../flight';
 import { MAX_CURVE_POINTS, MAX_FLIGHT_S, MAX_LENGTH_MM, MAX_NAME_CHARS } from '../limits';
-import { classTopNs, impulseClassOf } from '../motors/specs';
+import {
+  burnOf,
+  classTopNs,
+  impulseClassOf,
+  isSameCurve,
+  MOTOR_TYPES,
+  motorTypeOf,
+  type MotorType,
+} from '../motors/specs';
 import { IMPULSE_CLASSES, type Motor, type ThrustPoint } from '../records';
 import { copyName } from '../text';
 import type { Format } from '../units';
@@ -35,7 +42,9 @@ export interface MotorValues extends Pick<
   | 'propMassG'
   | 'totalMassG'
   | 'curve'
+  | 'isSparky'
 > {
+  type: MotorType;
   delays: string;
 }
 
@@ -43,10 +52,13 @@ export type MotorForm = FormOf<MotorValues>;
 
 export const blankPoint = (): { t: Typed; n: Typed } => ({ t: '', n: '' });
 
-export const motorForm = (motor?: Motor): MotorForm => ({
+/** `designation` starts a new motor's name. */
+export const motorForm = (motor?: Motor, designation = ''): MotorForm => ({
   manufacturer: motor?.manufacturer ?? '',
   designation:
-    motor?.source === 'bundled' ? copyName(motor.designation, MAX_NAME_CHARS) : (motor?.designation ?? ''),
+    motor?.source === 'bundled'
+      ? copyName(motor.designation, MAX_NAME_CHARS)
+      : (motor?.designation ?? designation),
   // A few certified motors carry the letter of a neighbouring class.
   impulseClass: (motor && impulseClassOf(motor.totalImpulseNs)) ?? 'A',
   diameterMm: motor?.diameterMm ?? '',
@@ -54,34 +66,28 @@ export const motorForm = (motor?: Motor): MotorForm => ({
   totalImpulseNs: motor?.totalImpulseNs ?? '',
   propMassG: motor?.propMassG ?? '',
   totalMassG: motor?.totalMassG ?? '',
-  // A copy's name no longer ends in the -P that said so.
+  type: motor ? motorTypeOf(motor) : 'single-use',
+  isSparky: motor?.isSparky ?? false,
+  // A custom motor goes by its delays alone, so a copy must list what the original's name said.
   delays: motor && hasNoEjectionCharge(motor) ? 'P' : (motor?.delays.join(LISTED) ?? ''),
   curve: motor?.curve ?? [{ t: 0, n: 0 }, blankPoint(), blankPoint()],
 });
 
 /** While the curve is the original's, so are the certified figures that a form cannot set. */
-export function customMotorOf(id: string, values: MotorValues, original?: Motor): Motor {
-  const { curve } = values;
-  const isSameCurve =
-    original?.curve.length === curve.length &&
-    original.curve.every(({ t, n }, at) => t === curve[at].t && n === curve[at].n);
-  const { burnTimeS, avgThrustN, availability, isHybrid } = isSameCurve
-    ? original
-    : {
-        burnTimeS: burnDuration(curve),
-        avgThrustN: curveImpulse(curve) / burnDuration(curve),
-        availability: 'regular' as const,
-        isHybrid: false,
-      };
-  const delays = values.delays.split(LISTED).filter(Boolean);
+export function customMotorOf(id: string, { type, ...values }: MotorValues, original?: Motor): Motor {
+  const { burnTimeS, avgThrustN, availability } =
+    original && isSameCurve(original.curve, values.curve)
+      ? original
+      : { ...burnOf(values.curve), availability: 'regular' as const };
   return {
     ...values,
     id,
     source: 'custom',
     commonName: values.designation,
-    delays,
+    delays: values.delays.split(LISTED).filter(Boolean),
     availability,
-    isHybrid,
+    isHybrid: type === 'hybrid',
+    isReload: type === 'reload',
     burnTimeS,
     avgThrustN,
   };
@@ -148,6 +154,8 @@ export const motorSchema = (format: Format): ObjectSchema<MotorValues> =>
     totalImpulseNs: impulse(format),
     propMassG: mass(format),
     totalMassG: mass(format),
+    type: string().required().oneOf(MOTOR_TYPES),
+    isSparky: boolean().required(),
     delays: delays(format),
     curve: array(point(format)).required(),
   }).test(noConflicts((values: MotorValues) => conflictsIn(values, format)));
