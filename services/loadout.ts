@@ -1,4 +1,4 @@
-import { dragOf, GRAVITY, type Drag, type FlightInput } from './flight';
+import { dragOn, GRAVITY, type Drag, type FlightInput } from './flight';
 import { dryMassOf, unbalancedOf, type Build } from './masses/build';
 import { motorChoice, placeMotor, type PlacedMotor } from './motors/placement';
 import {
@@ -9,14 +9,8 @@ import {
   type Rocket,
   type Settings,
 } from './records';
-import { widestDiameter } from './airframe';
-import {
-  centerOfPressure,
-  combinedMass,
-  marginOf,
-  type CenterOfPressure,
-  type StabilityResult,
-} from './stability';
+import { geometryOf, type Geometry } from './airframe';
+import { combinedMass, marginOf, pressureOn, type CenterOfPressure, type StabilityResult } from './stability';
 
 /** What all of a flier's rockets share. */
 export type Flier = Pick<Settings, 'site' | 'level'>;
@@ -24,6 +18,7 @@ export type Flier = Pick<Settings, 'site' | 'level'>;
 /** A rocket as it would stand on the pad. Every screen, the ranking and the flight card start from this. */
 export interface Loadout extends Flier {
   rocket: Rocket;
+  geometry: Geometry;
   pressure: CenterOfPressure;
   drag: Drag;
   /** Without the motor. */
@@ -40,14 +35,14 @@ export interface Loadout extends Flier {
   liftoffMassG: number | null;
 }
 
-type Unloaded = Pick<Loadout, keyof Flier | 'pressure' | 'drag' | 'dry' | 'unbalanced'>;
+type Unloaded = Pick<Loadout, keyof Flier | 'geometry' | 'pressure' | 'drag' | 'dry' | 'unbalanced'>;
 
 function load(
-  { site, level, pressure, drag, dry, unbalanced }: Unloaded,
+  { site, level, geometry, pressure, drag, dry, unbalanced }: Unloaded,
   rocket: Rocket,
   motor: Motor | null,
 ): Loadout {
-  const placed = motor && placeMotor(rocket, motor);
+  const placed = motor && placeMotor(rocket, motor, geometry);
   const total = dry && placed ? combinedMass([dry, placed]) : dry;
   const dryG = dry?.massG ?? 0;
   const weighedG = dryG + (rocket.liftoffExtraG ?? 0);
@@ -56,35 +51,39 @@ function load(
     rocket,
     site,
     level,
+    geometry,
     pressure,
     drag,
     dry,
     unbalanced,
     placed,
     total,
-    stability: total && marginOf(rocket, pressure, total),
+    stability: total && marginOf(pressure, total, geometry.widestMm),
     computedMassG: dryG + (placed?.massG ?? 0),
     liftoffMassG: placed && liftedG > 0 ? liftedG + placed.massG : null,
   };
 }
 
-export const loadoutOf = (
+export function loadoutOf(
   { rocket, components }: Build,
   motor: Motor | null,
   { site, level }: Flier = DEFAULT_SETTINGS,
-): Loadout =>
-  load(
+): Loadout {
+  const geometry = geometryOf(rocket);
+  return load(
     {
       site,
       level,
-      pressure: centerOfPressure(rocket),
-      drag: dragOf(rocket),
+      geometry,
+      pressure: pressureOn(geometry),
+      drag: dragOn(geometry, rocket.finish),
       dry: dryMassOf(rocket, components),
       unbalanced: unbalancedOf(rocket, components),
     },
     rocket,
     motor,
   );
+}
 
 /** Exactly as it would be after choosing this motor. What the shape alone decides is shared, drag table and all. */
 export const withMotor = (loadout: Loadout, motor: Motor, delay: string | null = null): Loadout =>
@@ -113,13 +112,20 @@ export const withWeight = (loadout: Loadout, weight: PointMass): Loadout =>
     loadout.placed?.motor ?? null,
   );
 
-export function flightInputOf({ rocket, site, drag, placed, liftoffMassG }: Loadout): FlightInput | null {
+export function flightInputOf({
+  rocket,
+  site,
+  geometry,
+  drag,
+  placed,
+  liftoffMassG,
+}: Loadout): FlightInput | null {
   if (!placed || liftoffMassG === null) return null;
   return {
     curve: placed.motor.curve,
     propMassG: placed.motor.propMassG,
     liftoffMassG,
-    diameterMm: widestDiameter(rocket),
+    diameterMm: geometry.widestMm,
     cd: rocket.dragFrom === 'shape' ? drag : rocket.cd,
     railLengthM: rocket.railLength / 1000,
     site,

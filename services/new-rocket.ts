@@ -1,12 +1,14 @@
-import { DEFAULT_SURFACES, TEXTBOOK_CD } from './flight';
+import { airframeOf } from './airframe';
+import { DEFAULT_FINISH, TEXTBOOK_CD } from './flight';
 import type { Airframe, Rocket } from './records';
 
 export type Design = Airframe & Pick<Rocket, 'name'>;
 
 export const newRocket = (design: Design, id = '', createdAt = ''): Rocket => ({
   id,
-  ...design,
-  ...DEFAULT_SURFACES,
+  name: design.name,
+  ...airframeOf(design),
+  finish: DEFAULT_FINISH,
   selectedMotorId: null,
   motorPosition: null,
   delay: null,

@@ -2,16 +2,12 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Svg from 'react-native-svg';
 import { spokenVerdict, type Verdict } from '@/services/advice/verdict';
-import {
-  designDrawing,
-  DIMENSION_NAMES,
-  type Dimension,
-  type Marks,
-} from '@/services/diagram/design-drawing';
+import { dimensionOf, type Focus } from '@/services/airframe/dimensions';
+import { designDrawing, type Marks } from '@/services/diagram/design-drawing';
 import { marginDiagram } from '@/services/diagram/margin-diagram';
 import type { Loadout } from '@/services/loadout';
 import type { Airframe, PointMass } from '@/services/records';
-import { overallLength } from '@/services/airframe';
+import { geometryOf, type Geometry } from '@/services/airframe';
 import type { Format } from '@/services/units';
 import { useContentWidth, useSheetWidth } from '../layout';
 import { GraphPaper } from './GraphPaper';
@@ -25,13 +21,13 @@ interface MarginProps {
 }
 
 function summaryOf({
-  loadout: { rocket, stability, pressure },
+  loadout: { geometry, stability, pressure },
   verdict,
   format,
   masses,
 }: MarginProps): string {
   const at = (mm: number): string => format.show('length', mm);
-  const view = `Side view of the rocket, ${at(overallLength(rocket))} long${masses?.length ? ', with a pointer at each mass' : ''}.`;
+  const view = `Side view of the rocket, ${at(geometry.lengthMm)} long${masses?.length ? ', with a pointer at each mass' : ''}.`;
   if (!stability) return view;
   return `${view} CG at ${at(stability.cgMm)} and CP at ${at(stability.cpMm)} from the nose tip, or ${at(pressure.breezeCpMm)} in a breeze: ${spokenVerdict(verdict)}.`;
 }
@@ -53,18 +49,18 @@ export function MarginDiagram(props: MarginProps): ReactElement {
 }
 
 interface DesignProps {
-  airframe: Airframe;
-  focus: Dimension | null;
+  geometry: Geometry;
+  focus: Focus | null;
   marks: Marks;
   format: Format;
 }
 
-export function DesignDiagram({ airframe, focus, marks, format }: DesignProps): ReactElement {
+export function DesignDiagram({ geometry, focus, marks, format }: DesignProps): ReactElement {
   // Low on a small phone, where it shares the screen with the keyboard.
   const room = Math.round(Math.min(200, useWindowDimensions().height * 0.14));
-  const { width, height, shapes } = designDrawing(airframe, focus, useSheetWidth(), room, marks);
+  const { width, height, shapes } = designDrawing(geometry, focus, useSheetWidth(), room, marks);
   const marked = focus
-    ? `the ${DIMENSION_NAMES[focus].toLowerCase()}`
+    ? `the ${dimensionOf(focus).label.toLowerCase()}`
     : marks.highlightMm != null && `a mass at ${format.show('length', marks.highlightMm)}`;
   return (
     <GraphPaper
@@ -88,7 +84,7 @@ export function Silhouette({
 }): ReactElement {
   return (
     <Svg width={width} height={height} aria-hidden>
-      <Shapes shapes={designDrawing(airframe, null, width, height).shapes} />
+      <Shapes shapes={designDrawing(geometryOf(airframe), null, width, height).shapes} />
     </Svg>
   );
 }

@@ -104,7 +104,7 @@ export class App {
     await this.press(/^(Choose|Change) motor$/);
     await this.fill({ 'Search motors': query });
     await expect(this.field('Motor mount diameter')).toBeHidden();
-    await this.press(new RegExp(`^${title} `));
+    await this.press(new RegExp(`^${title}[ -]`));
     await expect(this.byId('loaded-motor')).toContainText(title);
   }
 

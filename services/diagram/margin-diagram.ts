@@ -1,9 +1,9 @@
 import type { Loadout } from '../loadout';
 import type { PointMass } from '../records';
-import { widestDiameter } from '../airframe';
+import { extentOf, spanOver } from '../airframe';
 import type { Format } from '../units';
 import { cgSymbol, cpSymbol, massShapes, pointer } from './marks';
-import { outlineShapes, project, reachOf, spanOf, type Projection, type Span } from './outline';
+import { outlineShapes, project, reachOf, type Projection } from './outline';
 import {
   box,
   label,
@@ -91,28 +91,29 @@ export function marginDiagram(
   maxHeight: number,
   masses: readonly PointMass[] = [],
 ): Drawing {
-  const { rocket, placed, stability } = loadout;
+  const { geometry, placed, stability } = loadout;
   const { cpMm, breezeCpMm } = loadout.pressure;
   const motorEnds = placed ? [-0.5, 0.5].map((end) => placed.cgPositionMm + end * placed.motor.lengthMm) : [];
-  const shown = [
-    ...spanOf(rocket),
+  const { fromMm, toMm } = extentOf(geometry);
+  const span = spanOver([
+    fromMm,
+    toMm,
     ...motorEnds,
     cpMm,
     breezeCpMm,
     stability?.cgMm ?? cpMm,
     ...masses.map((mass) => mass.cgPositionMm),
-  ];
-  const span: Span = [Math.min(...shown), Math.max(...shown)];
-  const reach = Math.max(reachOf(rocket), (placed?.motor.diameterMm ?? 0) / 2);
+  ]);
+  const reach = Math.max(reachOf(geometry), (placed?.motor.diameterMm ?? 0) / 2);
 
-  const fullHeight = (2 * reach * (width - 2 * MARGIN)) / (span[1] - span[0]);
+  const fullHeight = (2 * reach * (width - 2 * MARGIN)) / (span.toMm - span.fromMm);
   const height = Math.min(maxHeight, Math.ceil(Math.max(fullHeight, 24)) + ROOM_ABOVE + ROOM_BELOW);
   const projection = project(span, reach, [MARGIN, ROOM_ABOVE], [width - MARGIN, height - ROOM_BELOW]);
   const rulerY = height - ROOM_BELOW + 18;
   const cp = projection.at(cpMm);
 
   const shapes: Shape[] = [
-    ...outlineShapes(rocket, projection),
+    ...outlineShapes(geometry, projection),
     ...motorShapes(loadout, projection),
     ...massShapes(masses, projection),
   ];
@@ -128,7 +129,7 @@ export function marginDiagram(
   });
   if (stability) {
     const cg = projection.at(stability.cgMm);
-    const caliberWidth = widestDiameter(rocket) * projection.pixelsPerMm;
+    const caliberWidth = geometry.widestMm * projection.pixelsPerMm;
     shapes.push(
       {
         kind: 'path',

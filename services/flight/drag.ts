@@ -1,11 +1,9 @@
 // Drag built up from the shape, at no angle of attack. The terms are Barrowman's, Hoerner's and Fleeman's, as
 // collected in section 3.4 of Niskanen's OpenRocket technical documentation. docs/method.md lists them.
-import type { Airframe, Finish, Rocket } from '../records';
-import { diameterAt, frustumsOf, noseBaseDiameter, overallLength, widestDiameter } from '../airframe';
+import { geometryOf, type Fins, type Frustum, type Geometry } from '../airframe';
+import type { Airframe, Finish } from '../records';
 
-export type Surfaces = Pick<Rocket, 'finThicknessMm' | 'finEdge' | 'finish'>;
-
-export const DEFAULT_SURFACES: Surfaces = { finThicknessMm: null, finEdge: 'square', finish: 'painted' };
+export const DEFAULT_FINISH: Finish = 'painted';
 
 /** The specification's fixed Cd. */
 export const TEXTBOOK_CD = 0.75;
@@ -23,9 +21,6 @@ export interface Drag {
 
 export const totalCd = ({ friction, base, finEdges, nose, guide }: DragParts): number =>
   friction + base + finEdges + nose + guide;
-
-export const defaultFinThicknessMm = ({ bodyDiameter }: Pick<Airframe, 'bodyDiameter'>): number =>
-  Math.max(2.4, 0.035 * bodyDiameter);
 
 function skinFriction(mach: number, reynolds: number, roughLimit: number): number {
   const turbulent = 1 / (1.5 * Math.log(Math.max(reynolds, 1e4)) - 5.6) ** 2;
@@ -55,57 +50,69 @@ function coneCd(mach: number, sine: number, isConical: boolean): number {
   return subsonic + (supersonic - subsonic) * Math.min(1, (mach - 0.8) / 0.3);
 }
 
-const halfAngleSine = (widensByMm: number, lengthMm: number): number =>
-  widensByMm / Math.hypot(widensByMm, 2 * lengthMm);
+const halfAngleSine = ({ fromMm, toMm, foreD, aftD }: Frustum): number =>
+  (aftD - foreD) / Math.hypot(aftD - foreD, 2 * (toMm - fromMm));
 
-export function dragOf(shape: Airframe & Partial<Surfaces>): Drag {
-  const { finCount, finSpan, finSweep, transition } = shape;
-  const thicknessMm = shape.finThicknessMm ?? defaultFinThicknessMm(shape);
-  const isRounded = (shape.finEdge ?? DEFAULT_SURFACES.finEdge) === 'rounded';
-  const lengthMm = overallLength(shape);
-  const diameterMm = widestDiameter(shape);
-  const roughLimit = 0.032 * (ROUGHNESS_MM[shape.finish ?? DEFAULT_SURFACES.finish] / lengthMm) ** 0.2;
+/** The share of a reducer's step on which the flow breaks away, as it does at the tail. */
+const separatedShare = ({ fromMm, toMm, foreD, aftD }: Frustum): number =>
+  Math.min(1, Math.max(0, (3 - (toMm - fromMm) / (foreD - aftD)) / 2));
+
+const skinMm2 = ({ fromMm, toMm, foreD, aftD }: Frustum): number =>
+  (Math.PI / 2) * (foreD + aftD) * Math.hypot(toMm - fromMm, (aftD - foreD) / 2);
+
+/** Both sides, times 1 + 2 · thickness / mean chord. */
+const finSkinMm2 = ({ count, areaMm2, spanMm, thicknessMm }: Fins): number =>
+  2 * count * (areaMm2 + 2 * thicknessMm * spanMm);
+
+function finEdgeCd({ edge, leadingSweepRad }: Fins, mach: number): number {
+  const facing = Math.cos(leadingSweepRad) ** 2;
+  return edge === 'rounded'
+    ? facing * roundedEdgeCd(mach) + baseCd(mach) / 2
+    : facing * squareEdgeCd(mach) + baseCd(mach);
+}
+
+const sumOf = <Part>(parts: readonly Part[], valueOf: (part: Part) => number): number =>
+  parts.reduce((sum, part) => sum + valueOf(part), 0);
+
+export function dragOn(geometry: Geometry, finish: Finish): Drag {
+  const { lengthMm, widestMm, segments, frustums, finSets, noseType } = geometry;
+  const [nose] = segments;
+  const roughLimit = 0.032 * (ROUGHNESS_MM[finish] / lengthMm) ** 0.2;
 
   // From here on, an area is a share of the frontal area.
-  const share = (mm2: number): number => mm2 / ((Math.PI / 4) * diameterMm ** 2);
-  const disc = (acrossMm: number): number => (acrossMm / diameterMm) ** 2;
-  const bodyMm2 = frustumsOf(shape).reduce(
-    (sum, { length, foreD, aftD }) =>
-      sum + (Math.PI / 2) * (foreD + aftD) * Math.hypot(length, (aftD - foreD) / 2),
-    0,
-  );
-  const meanChordMm = (shape.finRoot + shape.finTip) / 2;
-  const finsMm2 = 2 * finCount * meanChordMm * finSpan;
+  const share = (mm2: number): number => mm2 / ((Math.PI / 4) * widestMm ** 2);
+  const disc = (acrossMm: number): number => (acrossMm / widestMm) ** 2;
+  const step = ({ foreD, aftD }: Frustum): number => Math.abs(disc(aftD) - disc(foreD));
   const wetted = share(
-    bodyMm2 * (1 + diameterMm / (2 * lengthMm)) + finsMm2 * (1 + (2 * thicknessMm) / meanChordMm),
+    sumOf(frustums, skinMm2) * (1 + widestMm / (2 * lengthMm)) + sumOf(finSets, finSkinMm2),
   );
-  const edges = share(finCount * thicknessMm * finSpan);
-  const sweepCos2 = finSpan ** 2 / (finSpan ** 2 + finSweep ** 2);
-
-  const { foreD, aftD, length } = transition ?? { foreD: 1, aftD: 1, length: 1 };
-  const step = disc(aftD) - disc(foreD);
-  const separated = step < 0 ? Math.min(1, Math.max(0, (3 - length / (foreD - aftD)) / 2)) : 0;
-  const base = disc(diameterAt(shape, lengthMm)) - step * separated;
-  const flare = Math.max(0, step);
-  const flareSine = halfAngleSine(Math.max(0, aftD - foreD), length);
-  const noseBase = disc(noseBaseDiameter(shape));
-  const noseSine = halfAngleSine(noseBaseDiameter(shape), shape.noseLength);
-  const guide = disc(Math.max(4.5, 0.09 * diameterMm));
+  const reducers = segments.filter(({ foreD, aftD }) => aftD < foreD);
+  const base =
+    disc(segments[segments.length - 1].aftD) + sumOf(reducers, (each) => step(each) * separatedShare(each));
+  // A flare counts as a conical nose on its step.
+  const cones = segments
+    .filter(({ foreD, aftD }) => aftD > foreD)
+    .map((each) => ({
+      area: step(each),
+      sine: halfAngleSine(each),
+      isConical: each !== nose || noseType === 'conical',
+    }));
+  const guide = disc(Math.max(4.5, 0.09 * widestMm));
 
   return {
     lengthM: lengthMm / 1000,
     partsAt: (mach, reynolds) => ({
       friction: wetted * skinFriction(mach, reynolds, roughLimit),
       base: base * baseCd(mach),
-      finEdges:
-        edges *
-        (isRounded
-          ? sweepCos2 * roundedEdgeCd(mach) + baseCd(mach) / 2
-          : sweepCos2 * squareEdgeCd(mach) + baseCd(mach)),
-      nose:
-        noseBase * coneCd(mach, noseSine, shape.noseType === 'conical') +
-        flare * coneCd(mach, flareSine, true),
+      finEdges: sumOf(
+        finSets,
+        (fins) => share(fins.count * fins.thicknessMm * fins.spanMm) * finEdgeCd(fins, mach),
+      ),
+      nose: sumOf(cones, ({ area, sine, isConical }) => area * coneCd(mach, sine, isConical)),
       guide,
     }),
   };
 }
+
+export const dragOf = (shape: Airframe & { finish?: Finish }): Drag =>
+  dragOn(geometryOf(shape), shape.finish ?? DEFAULT_FINISH);

@@ -1,6 +1,6 @@
 import { TOLERANCE_MM } from '../limits';
-import type { Airframe, Motor, PointMass, Rocket } from '../records';
-import { diameterAt, overallLength } from '../airframe';
+import type { Motor, PointMass, Rocket } from '../records';
+import { diameterAt, geometryOf, narrowestAlong, type Geometry } from '../airframe';
 
 export interface PlacedMotor extends PointMass {
   motor: Motor;
@@ -19,19 +19,17 @@ export const fitsAirframe = (misfit: Misfit | null | undefined): boolean => !mis
 export const isSameSize = (aMm: number, bMm: number): boolean =>
   Math.abs(aMm - bMm) <= Math.max(0.5, aMm / 70);
 
-export const flushPosition = (airframe: Airframe, motor: Motor): number =>
-  overallLength(airframe) - motor.lengthMm / 2;
+export const flushPosition = ({ lengthMm }: Geometry, motor: Motor): number => lengthMm - motor.lengthMm / 2;
 
-export function misfitAt(airframe: Airframe, motor: Motor, positionMm: number): Misfit | null {
+export function misfitAt({ lengthMm, segments }: Geometry, motor: Motor, positionMm: number): Misfit | null {
   const frontMm = positionMm - motor.lengthMm / 2;
-  if (frontMm >= overallLength(airframe)) return { cause: 'outside' };
-  // The airframe is narrowest at one end of any stretch, since its outline has no waist.
-  const airframeMm = Math.min(
-    diameterAt(airframe, Math.max(frontMm, airframe.noseLength)),
-    diameterAt(airframe, frontMm + motor.lengthMm),
-  );
+  if (frontMm >= lengthMm) return { cause: 'outside' };
+  const airframeMm = narrowestAlong(segments, {
+    fromMm: Math.max(frontMm, segments[0].toMm),
+    toMm: frontMm + motor.lengthMm,
+  });
   if (motor.diameterMm > airframeMm + TOLERANCE_MM) return { cause: 'too-wide', airframeMm };
-  return motor.diameterMm > diameterAt(airframe, frontMm) + TOLERANCE_MM ? { cause: 'too-long' } : null;
+  return motor.diameterMm > diameterAt(segments, frontMm) + TOLERANCE_MM ? { cause: 'too-long' } : null;
 }
 
 function misfitInMount(
@@ -46,13 +44,13 @@ function misfitInMount(
     : null;
 }
 
-export function placeMotor(rocket: Rocket, motor: Motor): PlacedMotor {
-  const cgPositionMm = rocket.motorPosition ?? flushPosition(rocket, motor);
+export function placeMotor(rocket: Rocket, motor: Motor, geometry = geometryOf(rocket)): PlacedMotor {
+  const cgPositionMm = rocket.motorPosition ?? flushPosition(geometry, motor);
   return {
     motor,
     massG: motor.totalMassG,
     cgPositionMm,
-    misfit: misfitAt(rocket, motor, cgPositionMm) ?? misfitInMount(rocket, motor),
+    misfit: misfitAt(geometry, motor, cgPositionMm) ?? misfitInMount(rocket, motor),
   };
 }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { flag, instant, maybe, number, text, type Of } from './fields';
-import { airframe, FIN_EDGES, FINISHES } from './airframe';
+import { airframe, FINISHES } from './airframe';
 import { stage } from './log';
 import { wholeWeighIn } from './masses';
 import { IMPULSE_CLASSES } from './motor';
@@ -9,9 +9,6 @@ export const rocket = v.object({
   id: text,
   name: text,
   ...airframe.entries,
-  /** Null is the default for the body's diameter. */
-  finThicknessMm: maybe(number),
-  finEdge: v.picklist(FIN_EDGES),
   finish: v.picklist(FINISHES),
   selectedMotorId: maybe(text),
   /** The motor's own CG; with no motor, where the last one's nozzle was. Null is flush with the tail. */

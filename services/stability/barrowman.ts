@@ -1,15 +1,18 @@
 // Barrowman's method: a slender rocket, well below the speed of sound, at a small angle of attack.
 // Every CNα is per radian and refers to the body diameter. docs/method.md gives the reasons for the corrections.
+import { finsAround, geometryOf, type Fins, type Geometry } from '../airframe';
+import { TOLERANCE_MM } from '../limits';
 import type { Airframe, NoseType, Transition } from '../records';
-import { diameterAt, frustumsOf, noseBaseDiameter } from '../airframe';
+import { finCnAlpha, shareInDownwash, shareUnshaded } from './fin-lift';
 
-export interface PartPressure {
-  name: 'Nose' | 'Transition' | 'Fins';
+interface Lift {
   cnAlpha: number;
   cpMm: number;
 }
 
-type Lift = Omit<PartPressure, 'name'>;
+export interface PartPressure extends Lift {
+  name: string;
+}
 
 export interface CenterOfPressure {
   cpMm: number;
@@ -22,10 +25,9 @@ export interface CenterOfPressure {
   corrections: string[];
 }
 
-interface Assumptions {
-  noseBaseDiameter: number;
-  diameterAtFins: number;
-  finEfficiency: number;
+interface Part extends PartPressure {
+  textbookCnAlpha: number;
+  corrections: (string | false)[];
 }
 
 const NOSE_CP_SHARE: Record<NoseType, number> = {
@@ -33,57 +35,59 @@ const NOSE_CP_SHARE: Record<NoseType, number> = {
   ogive: 0.466,
   parabolic: 0.5,
   elliptical: 0.333,
+  vonKarman: 0.5,
 };
 
-// Crowded fins shade each other. These are OpenRocket's factors for fin-fin interference, in its FinSetCalc.
-const FIN_EFFICIENCY: Partial<Record<number, number>> = { 5: 0.948, 6: 0.913, 7: 0.854, 8: 0.81 };
+const differ = (aMm: number, bMm: number): boolean => Math.abs(aMm - bMm) > TOLERANCE_MM;
 
-const nosePressure = (airframe: Airframe, baseDiameter: number): PartPressure => ({
+const nosePart = ({ noseType, bodyDiameterMm, segments: [nose] }: Geometry): Part => ({
   name: 'Nose',
-  cnAlpha: 2 * (baseDiameter / airframe.bodyDiameter) ** 2,
-  cpMm: NOSE_CP_SHARE[airframe.noseType] * airframe.noseLength,
+  cnAlpha: 2 * (nose.aftD / bodyDiameterMm) ** 2,
+  cpMm: NOSE_CP_SHARE[noseType] * nose.toMm,
+  textbookCnAlpha: 2,
+  corrections: [differ(nose.aftD, bodyDiameterMm) && 'the nose stands on a tube of another diameter'],
 });
 
-const transitionPressure = (
-  { foreD, aftD, length, position }: Transition,
-  diameter: number,
-): PartPressure => ({
-  name: 'Transition',
-  cnAlpha: 2 * ((aftD / diameter) ** 2 - (foreD / diameter) ** 2),
-  cpMm: position + (length / 3) * (1 + 1 / (1 + foreD / aftD)),
-});
-
-function finPressure(airframe: Airframe, { diameterAtFins, finEfficiency }: Assumptions): PartPressure {
-  const { finCount, finRoot: root, finTip: tip, finSpan: span, finSweep: sweep } = airframe;
-  const radius = diameterAtFins / 2;
-  const chords = root + tip;
-  const midChordLine = Math.hypot(span, sweep + (tip - root) / 2);
-  const finsAlone =
-    (4 * finCount * (span / airframe.bodyDiameter) ** 2) / (1 + Math.hypot(1, (2 * midChordLine) / chords));
-  return {
-    name: 'Fins',
-    cnAlpha: finEfficiency * (1 + radius / (span + radius)) * finsAlone,
-    cpMm:
-      airframe.finPosition + (sweep * (root + 2 * tip)) / (3 * chords) + (chords - (root * tip) / chords) / 6,
-  };
+/** (aftD² − mean D²) / (aftD² − foreD²), worked out so that equal diameters do not divide 0 by 0. */
+function transitionCpShare({ foreD, aftD, curved }: Transition): number {
+  if (!curved) return (1 + 1 / (1 + foreD / aftD)) / 3;
+  return (foreD > aftD ? 8 * foreD + 12 * aftD : 3 * foreD + 7 * aftD) / (15 * (foreD + aftD));
 }
 
-const partsOf = (airframe: Airframe, assumptions: Assumptions): PartPressure[] => [
-  nosePressure(airframe, assumptions.noseBaseDiameter),
-  ...(airframe.transition ? [transitionPressure(airframe.transition, airframe.bodyDiameter)] : []),
-  finPressure(airframe, assumptions),
-];
+function transitionPart(transition: Transition & { name: string }, { bodyDiameterMm }: Geometry): Part {
+  const { name, foreD, aftD, length, position } = transition;
+  const cnAlpha = 2 * ((aftD / bodyDiameterMm) ** 2 - (foreD / bodyDiameterMm) ** 2);
+  const cpMm = position + length * transitionCpShare(transition);
+  return { name, cnAlpha, cpMm, textbookCnAlpha: cnAlpha, corrections: [] };
+}
+
+function finPart(fins: Fins, { finSets, bodyDiameterMm }: Geometry): Part {
+  const [unshaded, inDownwash] = [shareUnshaded(fins, finSets), shareInDownwash(fins, finSets)];
+  return {
+    name: fins.name,
+    cnAlpha: unshaded * inDownwash * finCnAlpha(fins, fins.bodyRadiusMm, bodyDiameterMm),
+    cpMm: fins.fromMm + fins.quarterChordMm,
+    textbookCnAlpha: finCnAlpha(fins, bodyDiameterMm / 2, bodyDiameterMm),
+    corrections: [
+      unshaded < 1 && `${finsAround(fins, finSets)} fins shade each other`,
+      inDownwash < 1 &&
+        `${fins.name.toLowerCase()} flies in air that the fins ahead have turned, which takes ${Math.round(100 * (1 - inDownwash))} % of its lift`,
+      differ(2 * fins.bodyRadiusMm, bodyDiameterMm) && 'the fins stand on a tube of another diameter',
+    ],
+  };
+}
 
 const BREEZE_RAD = (5 * Math.PI) / 180;
 const GALEJS_K = 1.1;
 
 /** Galejs's body lift, which grows with the side view's area and acts at its centroid: a share from each stretch. */
-const bodyLift = (airframe: Airframe): Lift[] =>
-  frustumsOf(airframe).map(({ position, length, foreD, aftD }) => {
-    const areaRatio = (length * (foreD + aftD)) / 2 / ((Math.PI / 4) * airframe.bodyDiameter ** 2);
+const bodyLift = ({ frustums, bodyDiameterMm }: Geometry): Lift[] =>
+  frustums.map(({ fromMm, toMm, foreD, aftD }) => {
+    const length = toMm - fromMm;
+    const areaRatio = (length * (foreD + aftD)) / 2 / ((Math.PI / 4) * bodyDiameterMm ** 2);
     return {
       cnAlpha: (GALEJS_K * areaRatio * Math.sin(BREEZE_RAD) ** 2) / BREEZE_RAD,
-      cpMm: position + (length * (foreD + 2 * aftD)) / (3 * (foreD + aftD) || 1),
+      cpMm: fromMm + (length * (foreD + 2 * aftD)) / (3 * (foreD + aftD) || 1),
     };
   });
 
@@ -91,31 +95,19 @@ const combinedCp = (parts: Lift[]): number =>
   parts.reduce((sum, part) => sum + part.cnAlpha * part.cpMm, 0) /
   parts.reduce((sum, part) => sum + part.cnAlpha, 0);
 
-export function centerOfPressure(airframe: Airframe): CenterOfPressure {
-  const { bodyDiameter, finCount } = airframe;
-  const textbook: Assumptions = {
-    noseBaseDiameter: bodyDiameter,
-    diameterAtFins: bodyDiameter,
-    finEfficiency: 1,
-  };
-  const actual: Assumptions = {
-    noseBaseDiameter: noseBaseDiameter(airframe),
-    diameterAtFins: diameterAt(airframe, airframe.finPosition + airframe.finRoot / 2),
-    finEfficiency: FIN_EFFICIENCY[finCount] ?? 1,
-  };
-  const reasons: [keyof Assumptions, string][] = [
-    ['finEfficiency', `${finCount} fins shade each other`],
-    ['diameterAtFins', 'the fins stand on a tube of another diameter'],
-    ['noseBaseDiameter', 'the nose’s base has the transition’s fore diameter'],
+export function pressureOn(geometry: Geometry): CenterOfPressure {
+  const parts = [
+    nosePart(geometry),
+    ...geometry.transitions.map((transition) => transitionPart(transition, geometry)),
+    ...geometry.finSets.map((fins) => finPart(fins, geometry)),
   ];
-  const parts = partsOf(airframe, actual);
   return {
     cpMm: combinedCp(parts),
-    breezeCpMm: combinedCp([...parts, ...bodyLift(airframe)]),
-    parts,
-    textbookCpMm: combinedCp(partsOf(airframe, textbook)),
-    corrections: reasons
-      .filter(([key]) => Math.abs(actual[key] - textbook[key]) > 1e-6)
-      .map(([, why]) => why),
+    breezeCpMm: combinedCp([...parts, ...bodyLift(geometry)]),
+    parts: parts.map(({ name, cnAlpha, cpMm }) => ({ name, cnAlpha, cpMm })),
+    textbookCpMm: combinedCp(parts.map(({ textbookCnAlpha, cpMm }) => ({ cnAlpha: textbookCnAlpha, cpMm }))),
+    corrections: [...new Set(parts.flatMap(({ corrections }) => corrections))].filter((why) => why !== false),
   };
 }
+
+export const centerOfPressure = (airframe: Airframe): CenterOfPressure => pressureOn(geometryOf(airframe));

@@ -33,8 +33,8 @@ export function combinedMass(masses: readonly PointMass[]): PointMass | null {
   return massG > 0 ? { massG, cgPositionMm: moment / massG } : null;
 }
 
-export function marginOf(airframe: Airframe, { cpMm }: CenterOfPressure, total: PointMass): StabilityResult {
-  const calibers = (cpMm - total.cgPositionMm) / widestDiameter(airframe);
+export function marginOf({ cpMm }: CenterOfPressure, total: PointMass, caliberMm: number): StabilityResult {
+  const calibers = (cpMm - total.cgPositionMm) / caliberMm;
   return {
     cpMm,
     cgMm: total.cgPositionMm,
@@ -46,7 +46,7 @@ export function marginOf(airframe: Airframe, { cpMm }: CenterOfPressure, total: 
 
 export function stabilityOf(airframe: Airframe, masses: readonly PointMass[]): StabilityResult | null {
   const total = combinedMass(masses);
-  return total && marginOf(airframe, centerOfPressure(airframe), total);
+  return total && marginOf(centerOfPressure(airframe), total, widestDiameter(airframe));
 }
 
 /** To two decimals, but never across a threshold: an amber 0.996 must not read 1.00. */

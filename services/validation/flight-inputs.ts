@@ -1,9 +1,10 @@
 // The fields that stand alone, outside a form.
 import type { NumberSchema } from 'yup';
 import { misfitText } from '../advice/wording';
+import type { Geometry } from '../airframe';
 import { MAX_CD, MAX_LENGTH_MM, MAX_MASS_G, MAX_POSITION_MM, MIN_CD } from '../limits';
 import { misfitAt } from '../motors/placement';
-import type { Airframe, Motor } from '../records';
+import type { Motor } from '../records';
 import type { Format } from '../units';
 import { measure, optionalMeasure } from './fields';
 
@@ -25,12 +26,6 @@ export const altimeterSchema = (format: Format): Required => measure(format, 'al
 export const mountLengthSchema = (format: Format): Optional =>
   optionalMeasure(format, 'length', { max: MAX_LENGTH_MM });
 
-/** A fin thicker than half the tube is a slip. */
-export const finThicknessSchema = (
-  format: Format,
-  { bodyDiameter }: Pick<Airframe, 'bodyDiameter'>,
-): Optional => optionalMeasure(format, 'length', { max: bodyDiameter / 2 });
-
 /** Only the motor's mass is allowed on top of the usual limit, since the largest motors weigh 30 kg. */
 export const liftoffMassSchema = (format: Format, motor: Motor): Optional =>
   optionalMeasure(format, 'mass', { max: MAX_MASS_G + motor.totalMassG }).test(
@@ -39,8 +34,8 @@ export const liftoffMassSchema = (format: Format, motor: Motor): Optional =>
     (massG) => massG === null || massG > motor.totalMassG,
   );
 
-export const motorPositionSchema = (format: Format, airframe: Airframe, motor: Motor): Optional =>
+export const motorPositionSchema = (format: Format, geometry: Geometry, motor: Motor): Optional =>
   optionalMeasure(format, 'length', { max: MAX_POSITION_MM }).test('fits', (position, { createError }) => {
-    const misfit = position === null ? null : misfitAt(airframe, motor, position);
+    const misfit = position === null ? null : misfitAt(geometry, motor, position);
     return !misfit || createError({ message: misfitText(motor, misfit, format) });
   });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { Answer } from '@/components/Dialog';
 import { marginBasis, marginLabel } from '@/services/advice/wording';
-import type { Dimension } from '@/services/diagram/design-drawing';
+import type { Focus } from '@/services/airframe/dimensions';
 import { dryMassOf, type Build } from '@/services/masses/build';
 import { lengthsDiffer, reshape } from '@/services/masses/reshape';
 import { newRocket, type Design } from '@/services/new-rocket';
@@ -31,7 +31,7 @@ function LiveDrawing({
 }: {
   form: CheckedForm<DesignValues>;
   build: Build | undefined;
-  focus: Dimension | null;
+  focus: Focus | null;
 }): ReactElement {
   const format = useFormat();
   const loadoutOf = useLoadoutOf(build?.rocket.id);
@@ -55,7 +55,7 @@ export function DesignEditor({ rocketId, onSaved }: Props): ReactElement {
   // As it was on opening, since the form's untouched positions belong to that shape.
   const [build] = useState(useAppSelector((state) => selectBuild(state, rocketId ?? '')));
   const form = useCheckedForm(designSchema(format, build?.rocket), designForm(build?.rocket));
-  const [focus, setFocus] = useState<Dimension | null>(null);
+  const [focus, setFocus] = useState<Focus | null>(null);
 
   const saving = (values: DesignValues): Outcome => {
     const design = designOf(values, build?.rocket);

@@ -3,31 +3,31 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { optionsOf } from '@/components/fields/Choice';
 import { Columns, Section } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { DIMENSION_NAMES, type Dimension } from '@/services/diagram/design-drawing';
+import {
+  dimensionOf,
+  type BodyDimension,
+  type FinDimension,
+  type Focus,
+  type TransitionDimension,
+} from '@/services/airframe/dimensions';
 import { MEANINGS } from '@/services/glossary';
 import { NOSE_TYPES, type Airframe } from '@/services/records';
 import { FIN_COUNTS, withPositionsMoved, type DesignForm } from '@/services/validation/rocket';
 import { FormCheckbox, FormChoice, FormNumber, FormText } from '../forms/fields';
 import { useFormat } from '../hooks';
 
-const HELP: Record<Dimension, string> = {
-  noseLength: 'From the tip to the tube, without the shoulder that slides inside.',
-  bodyDiameter: 'Outside of the tube.',
-  bodyLength: 'Nose’s base to tail.',
-  'transition.foreD': 'Of the tube ahead.',
-  'transition.aftD': 'Of the tube behind.',
-  'transition.length': 'Part of the body length.',
-  'transition.position': 'Nose tip to its front.',
-  finRoot: 'The edge on the tube.',
-  finTip: 'The outer edge; 0 if pointed.',
-  finSpan: 'From tube to tip.',
-  finSweep: 'How far back the tip starts; negative if forward.',
-  finPosition: 'From the nose tip to the front of the root. Leave empty if the root ends at the tail.',
-};
+type Dimension = BodyDimension | FinDimension | `transition.${TransitionDimension}`;
+
+const focusOn = (name: Dimension): Focus =>
+  ({
+    part: /^(transition|fin)/.exec(name)?.[0].replace('fin', 'fins') ?? 'body',
+    index: 0,
+    dimension: name.split('.').at(-1),
+  }) as Focus;
 
 interface Props {
   stored: Airframe | undefined;
-  onFocus: (dimension: Dimension | null) => void;
+  onFocus: (focus: Focus | null) => void;
 }
 
 function DimensionField({ name, stored, onFocus }: Props & { name: Dimension }): ReactElement {
@@ -46,10 +46,10 @@ function DimensionField({ name, stored, onFocus }: Props & { name: Dimension }):
       name={name}
       shown={typeof shown === 'number' ? shown : undefined}
       quantity="length"
-      label={DIMENSION_NAMES[name]}
-      help={HELP[name]}
+      label={dimensionOf(focusOn(name)).label}
+      help={dimensionOf(focusOn(name)).help}
       placeholder={name === 'finPosition' ? 'Flush with the tail' : undefined}
-      onFocus={() => onFocus(name)}
+      onFocus={() => onFocus(focusOn(name))}
     />
   );
 }

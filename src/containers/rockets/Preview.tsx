@@ -7,7 +7,9 @@ import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme';
 import { flightOf, verdictOf } from '@/services/advice/verdict';
-import type { Dimension, Marks } from '@/services/diagram/design-drawing';
+import { geometryOf } from '@/services/airframe';
+import type { Focus } from '@/services/airframe/dimensions';
+import type { Marks } from '@/services/diagram/design-drawing';
 import { loadoutOf, type Loadout } from '@/services/loadout';
 import type { Build } from '@/services/masses/build';
 import type { Airframe } from '@/services/records';
@@ -28,7 +30,7 @@ interface Props extends Pick<Marks, 'masses' | 'highlightMm'> {
   airframe: Airframe;
   /** What saving would give. Null while the form would be refused, so that no figure is ever of half an entry. */
   loadout: Loadout | null;
-  focus?: Dimension | null;
+  focus?: Focus | null;
 }
 
 /** Pinned over a form: the drawing and the margin of what is being typed. */
@@ -40,7 +42,7 @@ export function Preview({ airframe, loadout, focus = null, masses, highlightMm }
   return (
     <Bar edge="top">
       <DesignDiagram
-        airframe={airframe}
+        geometry={loadout?.geometry ?? geometryOf(airframe)}
         focus={focus}
         marks={{ cgMm, cpMm, masses, highlightMm }}
         format={format}

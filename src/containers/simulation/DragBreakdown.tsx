@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Facts } from '@/components/figures';
 import { Section } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { apogeeOf, dragOf, meanDrag, totalCd, type DragParts } from '@/services/flight';
+import { apogeeOf, dragOn, meanDrag, totalCd, type DragParts } from '@/services/flight';
 import { MEANINGS } from '@/services/glossary';
 import { flightInputOf } from '@/services/loadout';
 import { useFormat, useLateResults } from '../hooks';
@@ -18,15 +18,15 @@ const PART_NAMES: [keyof DragParts, string][] = [
 export function DragBreakdown({ rocketId }: { rocketId: string }): ReactElement | null {
   const format = useFormat();
   const { loadout, flight } = useLateResults(rocketId);
-  const { rocket, drag, site } = loadout;
+  const { rocket, geometry, drag, site } = loadout;
   const input = flightInputOf(loadout);
   if (rocket.dragFrom !== 'shape' || flight?.outcome !== 'flies' || !input) return null;
 
   const parts = meanDrag(drag, flight.series, site);
-  const gainM =
-    rocket.finEdge === 'square'
-      ? apogeeOf({ ...input, cd: dragOf({ ...rocket, finEdge: 'rounded' }) }) - flight.apogeeM
-      : 0;
+  const finSets = geometry.finSets.map((fins) => ({ ...fins, edge: 'rounded' as const }));
+  const gainM = geometry.finSets.some(({ edge }) => edge === 'square')
+    ? apogeeOf({ ...input, cd: dragOn({ ...geometry, finSets }, rocket.finish) }) - flight.apogeeM
+    : 0;
   return (
     <Section title="Where the drag comes from">
       <Facts

@@ -8,7 +8,7 @@ import { useAppDispatch, useFormat, useLoadout } from '../hooks';
 export function MotorPosition({ rocketId }: { rocketId: string }): ReactElement | null {
   const dispatch = useAppDispatch();
   const format = useFormat();
-  const { rocket, placed } = useLoadout(rocketId);
+  const { rocket, geometry, placed } = useLoadout(rocketId);
   return (
     placed && (
       <LiveNumber
@@ -16,8 +16,8 @@ export function MotorPosition({ rocketId }: { rocketId: string }): ReactElement 
         label="Motor position"
         quantity="length"
         placeholder="Flush with the tail"
-        help={`From the nose tip to the motor’s middle. Flush is ${format.show('length', flushPosition(rocket, placed.motor))}.`}
-        schema={motorPositionSchema(format, rocket, placed.motor)}
+        help={`From the nose tip to the motor’s middle. Flush is ${format.show('length', flushPosition(geometry, placed.motor))}.`}
+        schema={motorPositionSchema(format, geometry, placed.motor)}
         value={rocket.motorPosition}
         onChange={(motorPosition) => dispatch(changeRocket(rocketId, { motorPosition }))}
       />

@@ -1,0 +1,138 @@
+// The airframe's record as lists of parts, and back.
+import type { Airframe, FinSet, Transition } from '../records';
+import { cornersOf, rootLengthOf } from './fin-outline';
+
+export type NoseAndBody = Pick<Airframe, 'noseType' | 'noseLength' | 'bodyDiameter' | 'bodyLength'>;
+
+/** A stretch of the rocket's length. */
+export interface Span {
+  fromMm: number;
+  toMm: number;
+}
+
+/** With its defaults filled in, and 0 for each dimension that its outline does not use. */
+function finSetOf(set: FinSet): Required<FinSet> {
+  const { finCount, finPosition, finOutline = null, finThicknessMm = null, finEdge = 'square' } = set;
+  const hasCorners = Array.isArray(finOutline);
+  return {
+    finCount,
+    finRoot: hasCorners ? 0 : set.finRoot,
+    finTip: finOutline ? 0 : set.finTip,
+    finSpan: hasCorners ? 0 : set.finSpan,
+    finSweep: finOutline ? 0 : set.finSweep,
+    finPosition,
+    finOutline,
+    finThicknessMm,
+    finEdge,
+  };
+}
+
+export const finSetsOf = (airframe: Airframe): Required<FinSet>[] =>
+  [airframe, ...(airframe.moreFins ?? [])].map(finSetOf);
+
+export const transitionsOf = ({ transition, moreTransitions = [] }: Airframe): Required<Transition>[] =>
+  [...(transition ? [transition] : []), ...moreTransitions].map(
+    ({ foreD, aftD, length, position, curved = false }) => ({ foreD, aftD, length, position, curved }),
+  );
+
+export function airframeFrom(
+  { noseType, noseLength, bodyDiameter, bodyLength }: NoseAndBody,
+  [transition, ...moreTransitions]: Transition[],
+  finSets: FinSet[],
+): Airframe {
+  const [fins, ...moreFins] = finSets.map(finSetOf);
+  return {
+    noseType,
+    noseLength,
+    bodyDiameter,
+    bodyLength,
+    ...fins,
+    moreFins,
+    transition: transition ?? null,
+    moreTransitions,
+  };
+}
+
+/** The shape alone, out of a record that has more. Every field is set, so it can be spread over another shape. */
+export const airframeOf = (shape: Airframe): Airframe =>
+  airframeFrom(shape, transitionsOf(shape), finSetsOf(shape));
+
+export const overallLength = (airframe: Pick<Airframe, 'noseLength' | 'bodyLength'>): number =>
+  airframe.noseLength + airframe.bodyLength;
+
+/** The diameter that calibers and frontal area refer to. */
+export const widestDiameter = (airframe: Airframe): number =>
+  Math.max(airframe.bodyDiameter, ...transitionsOf(airframe).flatMap(({ foreD, aftD }) => [foreD, aftD]));
+
+export const usualFinThicknessMm = (bodyDiameter: number): number => Math.max(2.4, 0.035 * bodyDiameter);
+
+export const finSetName = (index: number, count: number): string =>
+  count > 1 ? `Fin set ${index + 1}` : 'Fins';
+
+export const transitionName = (index: number, count: number): string =>
+  count > 1 ? `Transition ${index + 1}` : 'Transition';
+
+/** What stands on the body: the transitions, then the fin roots, each in the order of entry. */
+export const placedPartsOf = (airframe: Airframe): (Span & { name: string })[] => [
+  ...transitionsOf(airframe).map(({ position, length }, index, all) => ({
+    name: transitionName(index, all.length),
+    fromMm: position,
+    toMm: position + length,
+  })),
+  ...finSetsOf(airframe).map((set, index, all) => ({
+    name: finSetName(index, all.length),
+    fromMm: set.finPosition,
+    toMm: set.finPosition + rootLengthOf(set),
+  })),
+];
+
+/** `positions` are in the order of `placedPartsOf`. */
+export function withPositions(airframe: Airframe, positions: number[]): Airframe {
+  const transitions = transitionsOf(airframe).map((each, at) => ({ ...each, position: positions[at] }));
+  const finSets = finSetsOf(airframe).map((set, at) => ({
+    ...set,
+    finPosition: positions[transitions.length + at],
+  }));
+  return airframeFrom(airframe, transitions, finSets);
+}
+
+// A field in inches shows four decimals, so a figure that is typed again can be this far off.
+const SAME_WITHIN_MM = 0.002;
+
+function measurementsOf(airframe: Airframe): number[] {
+  const { noseLength, bodyDiameter, bodyLength } = airframe;
+  const transitions = transitionsOf(airframe).map(({ position, length, foreD, aftD, curved }) => [
+    position,
+    length,
+    foreD,
+    aftD,
+    Number(curved),
+  ]);
+  const finSets = finSetsOf(airframe).map((set) => [
+    set.finPosition,
+    set.finCount,
+    set.finThicknessMm ?? usualFinThicknessMm(bodyDiameter),
+    Number(set.finEdge === 'rounded'),
+    ...cornersOf(set).flatMap(({ x, y }) => [x, y]),
+  ]);
+  const inOrder = (parts: number[][]): number[] =>
+    parts.sort((a, b) => a.map((value, at) => value - b[at]).find(Boolean) ?? 0).flat();
+  return [
+    noseLength,
+    bodyDiameter,
+    bodyLength,
+    transitions.length,
+    ...inOrder(transitions),
+    ...inOrder(finSets),
+  ];
+}
+
+/** Whether they describe one rocket, however its parts were ordered and its fins given. */
+export function isSameShape(a: Airframe, b: Airframe): boolean {
+  const [these, those] = [measurementsOf(a), measurementsOf(b)];
+  return (
+    a.noseType === b.noseType &&
+    these.length === those.length &&
+    these.every((value, at) => Math.abs(value - those[at]) <= SAME_WITHIN_MM)
+  );
+}
