@@ -1,19 +1,15 @@
-import { str as crc32 } from 'crc-32';
-import type { Loadout } from './loadout';
-import { motorTitle } from './motors/specs';
 import type { ChecklistRun, ChecklistStep, ChecklistTemplate, Instant, StepGroup } from './records';
-import { roundedJson } from './rounded-json';
-import { airframeOf } from './airframe';
 import { capitalize } from './text';
 
 export const RANGE_RULES = 'The range’s own rules and its safety officer come first.';
 
-const DEFAULT_STEPS: [StepGroup, string][] = [
+// A step that does not apply to a small rocket is optional, since having to tick it would teach blind ticking.
+const DEFAULT_STEPS: [StepGroup, string, 'optional'?][] = [
   ['recovery', 'Flame-resistant wadding, or a protector, lies between the motor and the parachute.'],
   ['recovery', 'The parachute is freshly packed and slides out easily.'],
   ['recovery', 'The shock cord is sound and holds at both ends when tugged.'],
   ['recovery', 'The nose fits snugly, but comes off without force.'],
-  ['recovery', 'Any ejection charges stay disarmed until the rocket is on the pad.'],
+  ['recovery', 'Any ejection charges stay disarmed until the rocket is on the pad.', 'optional'],
   ['igniter', 'The motor is certified and unaltered, and has the right delay.'],
   ['igniter', 'The motor is retained, so that it cannot move either way.'],
   ['range', 'Stability is checked with the rocket fully loaded.'],
@@ -21,7 +17,7 @@ const DEFAULT_STEPS: [StepGroup, string][] = [
   ['igniter', 'The safety key is out while anyone is at the pad.'],
   ['range', 'The pad has a blast deflector, and no dry grass around it.'],
   ['range', 'The launcher points close to vertical.'],
-  ['igniter', 'A high-power motor gets its igniter only at the pad.'],
+  ['igniter', 'A high-power motor gets its igniter only at the pad.', 'optional'],
   ['igniter', 'The clips are clean, and touch neither each other nor the deflector.'],
   ['range', 'The wind is at most 20 mph (32 km/h).'],
   ['range', 'The sky is clear of aircraft, and the flight stays out of cloud.'],
@@ -36,11 +32,11 @@ const fixedId = (serial: number): string => `c4ec0000-0000-4000-8000-${String(se
 export const DEFAULT_TEMPLATE: ChecklistTemplate = {
   id: fixedId(0),
   name: 'Pre-flight safety',
-  steps: DEFAULT_STEPS.map(([group, text], order) => ({
+  steps: DEFAULT_STEPS.map(([group, text, optional], order) => ({
     id: fixedId(order + 1),
     text,
     group,
-    required: true,
+    required: !optional,
     order,
   })),
 };
@@ -75,24 +71,3 @@ export const blankRun = (
   startedAt: '',
   finishedAt: null,
 });
-
-/** What a run vouches for: the shape, the masses, the motor and how it ejects. The rail and the field are not the rocket. */
-export function readinessOf({
-  rocket,
-  placed,
-  total,
-  liftoffMassG,
-}: Loadout): NonNullable<ChecklistRun['ranWith']> {
-  const { id, curve, delays } = placed?.motor ?? {};
-  const facts = [
-    airframeOf(rocket),
-    total,
-    liftoffMassG,
-    id,
-    curve,
-    delays,
-    rocket.delay,
-    rocket.electronicEjection,
-  ];
-  return { motor: placed && motorTitle(placed.motor), fingerprint: crc32(roundedJson(facts, 2)) };
-}

@@ -1,5 +1,6 @@
-import { readinessOf, runDate, runStatus } from '../checklists';
+import { runDate, runStatus } from '../checklists';
 import type { Loadout } from '../loadout';
+import { isUnchanged } from '../ran-with';
 import type { ChecklistRun } from '../records';
 import { shorten } from '../text';
 import type { Format } from '../units';
@@ -9,12 +10,12 @@ const MAX_CHECKLISTS = 5;
 /** Those that do not vouch for this rocket come first, so that one page always has room for them. */
 export function checklistLines(loadout: Loadout, runs: readonly ChecklistRun[], format: Format): string[] {
   if (runs.length === 0) return ['Not run for this rocket'];
-  const { fingerprint } = readinessOf(loadout);
   const vouches = (run: ChecklistRun): boolean =>
-    run.state === 'complete' && run.ranWith?.fingerprint === fingerprint;
+    run.state === 'complete' && isUnchanged(run.ranWith, loadout);
   const circumstances = ({ ranWith }: ChecklistRun): string => {
     if (!ranWith) return '. Its motor was not noted, and the rocket may have changed since.';
-    return `, ${ranWith.motor ? `with ${shorten(ranWith.motor, 30)}` : 'with no motor'}.${ranWith.fingerprint === fingerprint ? '' : ' The rocket has changed since.'}`;
+    const motor = `, with ${shorten(ranWith.motor ?? 'no motor', 40)}.`;
+    return isUnchanged(ranWith, loadout) ? motor : `${motor} The rocket has changed since.`;
   };
   const ordered = [...runs].sort((a, b) => Number(vouches(a)) - Number(vouches(b)));
   const lines = ordered

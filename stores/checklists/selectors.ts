@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { runDate } from '@/services/checklists';
+import { isUnchanged, ranWithOf } from '@/services/ran-with';
 import type { ChecklistRun, ChecklistTemplate } from '@/services/records';
 import { byName, compareText } from '@/services/text';
+import { selectLoadout } from '../rockets/selectors';
 import type { RootState } from '../types';
 
 export const selectTemplate = (
@@ -15,6 +17,18 @@ export const selectTemplates = createSelector([(state: RootState) => state.recor
 
 export const selectRun = (state: RootState, runId: string): ChecklistRun | undefined =>
   state.records.runs[runId];
+
+/** Whether a run is open, and its ticks were made on a rocket that is not known to be this one. */
+export function selectNeedsRecheck(state: RootState, runId: string): boolean {
+  const run = selectRun(state, runId);
+  const loadout = run?.state === 'in_progress' && selectLoadout(state, run.rocketId);
+  return !!loadout && !isUnchanged(run.ranWith, loadout);
+}
+
+export function selectLoadedMotorName(state: RootState, rocketId: string): string | null {
+  const loadout = selectLoadout(state, rocketId);
+  return loadout ? ranWithOf(loadout).motor : null;
+}
 
 /** The latest to start or end first. */
 export const selectRuns = createSelector([(state: RootState) => state.records.runs], (runs) =>

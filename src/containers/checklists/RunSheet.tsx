@@ -18,11 +18,12 @@ import {
 import { hapticTick, newId } from '@/services/device/system';
 import type { ChecklistRun, ChecklistStep } from '@/services/records';
 import { countOf } from '@/services/text';
-import { selectRun, selectTemplate } from '@/stores/checklists/selectors';
+import { selectNeedsRecheck, selectRun, selectTemplate } from '@/stores/checklists/selectors';
 import { runDeleted } from '@/stores/checklists/slices';
-import { endRun, toggleStep } from '@/stores/checklists/thunks';
+import { abandonRun, confirmRecheck, finishRun, toggleStep } from '@/stores/checklists/thunks';
 import { selectRocket } from '@/stores/rockets/selectors';
 import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { RecheckNotice } from './RecheckNotice';
 
 export interface RunRoute {
   templateId: string;
@@ -35,12 +36,12 @@ const Step = memo(function Step({
   blank,
   step,
   isTicked,
-  isOpen,
+  canTick,
 }: {
   blank: ChecklistRun;
   step: ChecklistStep;
   isTicked: boolean;
-  isOpen: boolean;
+  canTick: boolean;
 }): ReactElement {
   const dispatch = useAppDispatch();
   const tick = (ticked: boolean): void => {
@@ -48,7 +49,13 @@ const Step = memo(function Step({
     if (ticked) void hapticTick();
   };
   return (
-    <Checkbox label={step.text} help={stepDetail(step)} value={isTicked} disabled={!isOpen} onChange={tick} />
+    <Checkbox
+      label={step.text}
+      help={stepDetail(step)}
+      value={isTicked}
+      disabled={!canTick}
+      onChange={tick}
+    />
   );
 });
 
@@ -79,12 +86,13 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
   const [blank] = useState(() => blankRun(runId ?? newId(), templateId, rocketId, source));
   const stored = useAppSelector((state) => selectRun(state, blank.id));
   const rocketName = useAppSelector((state) => selectRocket(state, rocketId)?.name);
+  const needsRecheck = useAppSelector((state) => selectNeedsRecheck(state, blank.id));
 
   const run = stored ?? blank;
   const isOpen = run.state === 'in_progress';
   const left = requiredStepsLeft(run).length;
   const abandon = (): void => {
-    dispatch(endRun(blank, 'abandoned'));
+    dispatch(abandonRun(blank));
     onEnded();
   };
   const remove = (): void => {
@@ -98,7 +106,12 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
         data={run.steps}
         keyOf={({ id }) => id}
         renderItem={(step) => (
-          <Step blank={blank} step={step} isTicked={run.ticked.includes(step.id)} isOpen={isOpen} />
+          <Step
+            blank={blank}
+            step={step}
+            isTicked={run.ticked.includes(step.id)}
+            canTick={isOpen && !needsRecheck}
+          />
         )}
         firstRows={20}
         header={
@@ -119,22 +132,30 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
       />
       {isOpen && (
         <Bar edge="bottom">
-          <ProgressBar
-            label={left ? `${countOf(left, 'required step')} left` : 'No required steps are left'}
-            done={run.ticked.length}
-            total={run.steps.length}
-          />
+          {needsRecheck ? (
+            <RecheckNotice run={run} />
+          ) : (
+            <ProgressBar
+              label={left ? `${countOf(left, 'required step')} left` : 'No required steps are left'}
+              done={run.ticked.length}
+              total={run.steps.length}
+            />
+          )}
           <Columns>
             <Button
               label="Abandon"
               onPress={() => (run.ticked.length ? confirm(ABANDON, abandon) : abandon())}
             />
-            <Button
-              kind="primary"
-              label="Finish"
-              disabled={left > 0}
-              onPress={() => dispatch(endRun(blank, 'complete'))}
-            />
+            {needsRecheck ? (
+              <Button kind="primary" label="Checked again" onPress={() => dispatch(confirmRecheck(run))} />
+            ) : (
+              <Button
+                kind="primary"
+                label="Finish"
+                disabled={left > 0}
+                onPress={() => dispatch(finishRun(blank))}
+              />
+            )}
           </Columns>
         </Bar>
       )}
