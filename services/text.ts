@@ -17,9 +17,18 @@ export const fold = (text: string): string =>
 
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
-// Padding the digits puts BT-5 before BT-20.
+// Only the fractions of a ruler, so that a 29/180 motor case stays two numbers.
+const FRACTION = /(?:(\d+)[ -])?(\d+)\/(2|3|4|8|16|32|64)(?!\d)/g;
+const THOUSANDS = /\b[1-9]\d{0,2}(,\d{3})+(?!\d)/g;
+const DECIMAL = /\d+(?:[.,]\d+)?|\B\.\d+/g;
+
+/** Each number is written out to one width, so that BT-5 comes before BT-20, and 1.25 and 1 3/8 before 1.5. */
 const sortKeyOf = weakMapMemoize(({ name }: { name: string }) =>
-  fold(name).replace(/\d+/g, (digits) => digits.padStart(12, '0')),
+  // Folding alone would turn 1½ into 11/2.
+  fold(name.replace(/(\d)([¼-¾⅓-⅞])/g, '$1 $2'))
+    .replace(FRACTION, (_, whole = 0, above, below) => String(Number(whole) + above / below))
+    .replace(THOUSANDS, (digits) => digits.replace(/,/g, ''))
+    .replace(DECIMAL, (digits) => Number(digits.replace(',', '.')).toFixed(6).padStart(19, '0')),
 );
 
 export const byName = (a: { name: string }, b: { name: string }): number =>
