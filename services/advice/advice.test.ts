@@ -127,7 +127,7 @@ test('the flier’s own delay is judged, and electronics waive that', () => {
   expect(kindsOf(loaded(330, { railLength, delay: '9' }))).toEqual([]);
 });
 
-test('a name can say that there is no ejection charge', () => {
+test('a bundled motor’s name can say that there is no ejection charge', () => {
   const plugged = (designation) => hasNoEjectionCharge({ ...C6, designation, delays: [] });
   expect(['L1350-P', 'M2700W-PS', 'E6RC', 'E7-RCT', 'SCR-B6', 'G130-PVC'].map(plugged)).toEqual([
     true,
@@ -156,7 +156,7 @@ test('a motor that will not do says why', () => {
   };
   const railLength = 2000;
   const D12 = bundledMotor(ESTES_D12)!;
-  expect(why(loaded(330), C6)).toEqual(['Too slow off the rail']);
+  expect(why(loaded(330), C6)).toEqual(['A little slow off the rail']);
   expect(why(loaded(410, { railLength }), C6)).toEqual(['Unstable']);
   expect(why(loaded(330), named('K550W'))).toContain('Too wide: a 54 mm motor in a 41.6 mm airframe.');
   expect(why(loaded(330, { mountDiameterMm: 18 }), D12)).toEqual([
@@ -171,7 +171,11 @@ test('a motor that will not do says why', () => {
 });
 
 test('nothing is ranked before the mount is known, and then the lowest flight comes first', () => {
-  expect(rankForMount(loaded(330), bundledMotors())).toEqual({ recommended: [], others: [] });
+  expect(rankForMount(loaded(330), bundledMotors())).toMatchObject({
+    recommended: [],
+    nearMisses: [],
+    others: [],
+  });
   expect(mountSizes(loaded(330), bundledMotors())).toEqual([6, 13, 18, 20, 24, 29, 32, 38]);
   const apogees = (order?) =>
     rankForMount(loaded(300, { mountDiameterMm: 24 }), bundledMotors(), order).recommended.map(
@@ -196,12 +200,13 @@ test('no recommended motor has a finding against it once chosen, or breaks a rul
     cgShare: between(0.35, 0.7),
     railLength: between(900, 3000),
     electronicEjection: fc.boolean(),
+    level: fc.constantFrom(0, 1, 2, 3),
     dragFrom: fc.constantFrom('shape', 'fixed'),
     largestClass: fc.constantFrom(null, 'D', 'I'),
     site: fc.record({ elevationM: fc.nat(3000), temperatureC: fc.option(fc.integer({ min: -20, max: 45 })) }),
   });
   fc.assert(
-    fc.property(rockets, ({ wider, slender, spanShare, heft, cgShare, site, ...inputs }) => {
+    fc.property(rockets, ({ wider, slender, spanShare, heft, cgShare, site, level, ...inputs }) => {
       const d = inputs.mountDiameterMm * wider;
       const lengthMm = (3 + slender) * d;
       const rocket = aRocket({
@@ -219,15 +224,19 @@ test('no recommended motor has a finding against it once chosen, or breaks a rul
         aComponent(rocket, 'Airframe', (heft * d ** 2 * lengthMm) / 400, cgShare * lengthMm),
       ];
       for (const { motor, delay } of rankForMount(
-        aLoadout(rocket, components, null, { site }),
+        aLoadout(rocket, components, null, { site, level }),
         bundledMotors(),
       ).recommended) {
         recommended++;
         // From what would be stored, not from the trial.
-        const chosen = aLoadout({ ...rocket, selectedMotorId: motor.id, delay }, components, motor, { site });
+        const chosen = aLoadout({ ...rocket, selectedMotorId: motor.id, delay }, components, motor, {
+          site,
+          level,
+        });
         const flight: any = simulateFlight(flightInputOf(chosen)!);
         const { tone, alarm, findings } = verdictOf(chosen, flight, metric);
-        expect([tone, alarm, findings.filter(({ level }) => level !== 'note')]).toEqual(['stable', null, []]);
+        expect([tone, alarm, findings.filter((each) => each.level !== 'note')]).toEqual(['stable', null, []]);
+        const lateS = motor.curve.at(-1)!.t + Number(delay ?? NaN) - flight.timeToApogeeS;
         const broken = Object.entries({
           breeze: chosen.stability!.cgMm < centerOfPressure(rocket).breezeCpMm,
           rail: flight.railExitMs >= 15,
@@ -237,14 +246,29 @@ test('no recommended motor has a finding against it once chosen, or breaks a rul
             motor.availability === 'regular' &&
             !motor.isHybrid &&
             motor.impulseClass <= (rocket.largestClass ?? 'O'),
-          delay:
-            rocket.electronicEjection ||
-            Math.abs(motor.curve.at(-1)!.t + Number(delay ?? NaN) - flight.timeToApogeeS) <= 2,
+          level:
+            level >= 3 ||
+            (level === 2 && motor.impulseClass <= 'L') ||
+            (level === 1 && motor.impulseClass <= 'I') ||
+            (motor.impulseClass <= 'G' &&
+              motor.avgThrustN <= 80 &&
+              motor.propMassG <= 125 &&
+              !motor.isSparky &&
+              chosen.liftoffMassG! <= 1500),
+          booster: delay !== '0',
+          delay: rocket.electronicEjection
+            ? (delay === 'P') === (motor.delays.includes('P') && !hasNoEjectionCharge(motor)) &&
+              (!(lateS < -2) ||
+                motor.isReload ||
+                motor.impulseClass > 'G' ||
+                motor.avgThrustN > 80 ||
+                motor.isSparky)
+            : Math.abs(lateS) <= 2,
         }).filter(([, holds]) => !holds);
         expect(broken).toEqual([]);
       }
     }),
-    { ...SEEDED, numRuns: 80 },
+    { ...SEEDED, numRuns: 200 },
   );
   expect(recommended).toBeGreaterThan(300);
 });

@@ -35,6 +35,9 @@ export const hasNoEjectionCharge = ({ source, designation, delays, isHybrid }: M
   (source === 'bundled' && (isHybrid || PLUGGED_NAME.test(designation))) ||
   (delays.length > 0 && delays.every((delay) => delay === 'P'));
 
+export const isSoldWith = (motor: Motor, delay: string): boolean =>
+  hasNoEjectionCharge(motor) ? delay === 'P' : motor.delays.includes(delay);
+
 const delaysInSeconds = ({ delays }: Motor): string[] => delays.filter((delay) => Number(delay) >= 0);
 
 // Only delays that are drilled to length are sold this long.

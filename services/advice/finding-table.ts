@@ -1,29 +1,59 @@
 // How each finding is worded, how much it weighs and where it is shown. The flight card prints them all.
 import { MAX_FLIGHT_S } from '../limits';
+import { flightInputOf } from '../loadout';
 import type { Format } from '../units';
 import { BUILD_FINDINGS } from './build-findings';
-import type { Place, Row, Severity } from './finding-row';
+import { EJECTION_FINDINGS } from './ejection-findings';
+import type { Place, Row, Severity, Words } from './finding-row';
 import {
   MAX_MODELLED_MACH,
-  MIN_RAIL_EXIT_MS,
   MIN_THRUST_TO_WEIGHT,
   type Finding,
   type FindingKind,
+  type RailFacts,
 } from './findings';
-import { impulseText, misfitText, railExitText, ratioText, timingText } from './wording';
+import { levelReasonsText } from './level';
+import { MIN_RAIL_EXIT_MS, railText, shortestRailMm } from './rail';
+import { impulseText, misfitText, railExitText, ratioText } from './wording';
 
 const BOTH: Place[] = ['stability', 'simulation'];
 const FLIGHT: Place[] = ['simulation'];
 const STRONGER = 'Choose a stronger motor.';
 
+/** "1.08 m", or null if no rail would do. */
+function railNeeded({ loadout }: RailFacts, format: Format): string | null {
+  const input = flightInputOf(loadout);
+  const railMm = input && shortestRailMm(input);
+  return railMm === null ? null : railText(railMm, format);
+}
+
+const railRow = (level: Severity, brief: string): Row<'slow-rail' | 'slowish-rail'> => ({
+  level,
+  places: FLIGHT,
+  brief,
+  detail(finding, format) {
+    const rail = railNeeded(finding, format);
+    const wayOut = rail
+      ? `Use a rail of ${rail} or more, or a stronger motor.`
+      : `No rail is long enough. ${STRONGER}`;
+    return `Leaves the rail at ${railExitText(finding.railExitMs, format)}, below ${format.show('speed', MIN_RAIL_EXIT_MS)}. ${wayOut}`;
+  },
+  onRow(finding, format) {
+    const rail = railNeeded(finding, format);
+    return rail ? `${brief}: it needs one of ${rail}.` : `${brief}.`;
+  },
+});
+
 const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
   ...BUILD_FINDINGS,
+  ...EJECTION_FINDINGS,
   unstable: {
     level: 'grave',
     places: FLIGHT,
     isOnChip: true,
     brief: 'Unstable',
     detail: 'It will not fly the straight path predicted here.',
+    onRow: 'Unstable when loaded.',
   },
   marginal: {
     level: 'caution',
@@ -31,6 +61,7 @@ const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
     isOnChip: true,
     brief: 'Marginal',
     detail: 'The margin is under one caliber.',
+    onRow: 'Marginal when loaded.',
   },
   breeze: {
     level: 'grave',
@@ -58,6 +89,7 @@ const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
     doubtsMargin: true,
     brief: 'The motor does not fit',
     detail: ({ motor, misfit }, format) => misfitText(motor, misfit, format),
+    onRow: ({ motor, misfit }, format) => misfitText(motor, misfit, format),
   },
   adapter: {
     level: 'caution',
@@ -70,7 +102,26 @@ const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
     level: 'caution',
     places: FLIGHT,
     brief: ({ largestClass }) => `Larger than class ${largestClass}`,
-    detail: 'That is the largest you set for this rocket.',
+    detail: ({ flownClass }) =>
+      `Its impulse is class ${flownClass}, over the limit that you set for this rocket.`,
+  },
+  'over-level': {
+    level: 'grave',
+    places: FLIGHT,
+    remedies: ['level'],
+    brief: ({ needed }) => `Needs Level ${needed}`,
+    detail: ({ reasons, motor }, format) =>
+      `This is a high-power flight (${levelReasonsText(reasons, motor, format)}), above the certification that you have set.`,
+    onRow: ({ needed, reasons, motor }, format) =>
+      `Needs Level ${needed}: ${levelReasonsText(reasons, motor, format)}.`,
+  },
+  'high-power': {
+    level: 'note',
+    places: FLIGHT,
+    brief: ({ needed }) => `A Level ${needed} flight`,
+    detail: ({ reasons, motor }, format) => `It is high power: ${levelReasonsText(reasons, motor, format)}.`,
+    onRow: ({ needed, reasons, motor }, format) =>
+      `Level ${needed}: ${levelReasonsText(reasons, motor, format)}.`,
   },
   hybrid: {
     level: 'caution',
@@ -114,87 +165,51 @@ const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
     brief: 'Falls under power',
     detail: `It turns over while the motor still burns, so no delay suits it. ${STRONGER}`,
   },
-  'slow-rail': {
-    level: 'grave',
-    places: FLIGHT,
-    brief: 'Too slow off the rail',
-    detail: ({ railExitMs }, format) =>
-      `Leaves the rail at ${railExitText(railExitMs, format)}, below ${format.show('speed', MIN_RAIL_EXIT_MS)}. Use a longer rail or a motor with more thrust.`,
-  },
+  'slow-rail': railRow('grave', 'Too slow off the rail'),
+  'slowish-rail': railRow('caution', 'A little slow off the rail'),
   'low-thrust': {
     level: 'grave',
     places: FLIGHT,
     brief: 'Too little thrust',
     detail: ({ ratio }, format) =>
-      `Thrust-to-weight is ${ratioText(ratio, format)}, under ${MIN_THRUST_TO_WEIGHT} : 1.`,
+      `Thrust-to-weight is ${ratioText(ratio, format)}, under ${MIN_THRUST_TO_WEIGHT} : 1. ${STRONGER}`,
   },
   transonic: {
     level: 'grave',
     places: BOTH,
     doubtsMargin: true,
     brief: (_, format) => `Over Mach ${format.fixed(MAX_MODELLED_MACH, 1)}`,
-    detail: ({ mach }, format) =>
-      `At Mach ${format.fixed(Math.ceil(mach * 100) / 100, 2)}, Barrowman’s CP and a fixed Cd no longer hold.`,
-  },
-  'no-ejection': {
-    level: 'grave',
-    places: FLIGHT,
-    brief: 'No ejection charge',
-    detail: 'The motor is plugged, so only electronics can open the parachute.',
-  },
-  'untimed-ejection': {
-    level: 'caution',
-    places: FLIGHT,
-    brief: 'Delay not known',
-    detail: 'No delay is listed in seconds, and the motor may have no ejection charge at all.',
-  },
-  booster: {
-    level: 'grave',
-    places: FLIGHT,
-    brief: 'Booster motor',
-    detail: 'With no delay it fires at burnout, at full speed.',
-  },
-  'delay-off': {
-    level: 'grave',
-    places: FLIGHT,
-    brief: (delay, format) => `Ejects ${timingText(delay, format)}`,
-    detail: ({ delayS, lateS }, format) =>
-      `The ${format.show('time', delayS)} delay fires well ${lateS > 0 ? 'after' : 'before'} apogee, at speed.`,
-  },
-  'ejects-low': {
-    level: 'grave',
-    places: FLIGHT,
-    brief: ({ altitudeM }) => (altitudeM > 0 ? 'Ejects too low' : 'Hits the ground first'),
-    detail: ({ altitudeM }, format) =>
-      altitudeM > 0
-        ? `At about ${format.show('altitude', altitudeM)}, the parachute has no room to open.`
-        : 'The rocket is down before the delay fires.',
-  },
-  electronic: {
-    level: 'note',
-    places: FLIGHT,
-    brief: 'Electronic ejection',
-    detail: ({ early, isPlugged }, format) => {
-      if (early) return `Remove the motor’s own charge, which would fire ${timingText(early, format)}.`;
-      return isPlugged
-        ? 'The motor is plugged: it has no ejection charge to back them up.'
-        : 'The motor’s delay is not judged.';
-    },
+    detail: ({ mach, hasFixedCd }, format) =>
+      `At Mach ${format.fixed(Math.ceil(mach * 100) / 100, 2)}, Barrowman’s CP ${hasFixedCd ? 'and a fixed Cd no longer hold' : 'no longer holds'}. Choose a milder motor.`,
   },
 };
 
-export interface WordedFinding extends Omit<Row<FindingKind>, 'brief' | 'detail'> {
+export interface WordedFinding extends Omit<Row<FindingKind>, 'brief' | 'detail' | 'onRow'> {
   kind: FindingKind;
   brief: string;
   detail: string;
+  onRow: string | null;
 }
 
 export const speaksAgainst = ({ kind }: Finding): boolean => TABLE[kind].level !== 'note';
 
+/** It stands beside every chip. */
+export const raisesAlarm = ({ level, isOnChip }: Pick<WordedFinding, 'level' | 'isOnChip'>): boolean =>
+  level === 'grave' && !isOnChip;
+
+export const isShownAt = (place: Place, finding: WordedFinding): boolean =>
+  finding.places.includes(place) || (place === 'stability' && raisesAlarm(finding));
+
 function worded<Kind extends FindingKind>(finding: Finding<Kind>, format: Format): WordedFinding {
-  const { brief, detail, ...row } = TABLE[finding.kind];
-  const say = (words: typeof brief): string => (typeof words === 'string' ? words : words(finding, format));
-  return { ...row, kind: finding.kind, brief: say(brief), detail: say(detail) };
+  const { brief, detail, onRow, ...row } = TABLE[finding.kind];
+  const say = (words: Words<Kind>): string => (typeof words === 'string' ? words : words(finding, format));
+  return {
+    ...row,
+    kind: finding.kind,
+    brief: say(brief),
+    detail: say(detail),
+    onRow: onRow ? say(onRow) : row.level === 'note' ? null : `${say(brief)}.`,
+  };
 }
 
 const SEVERITIES: Severity[] = ['grave', 'caution', 'note'];

@@ -1,19 +1,22 @@
 // The one judge. The chips, the screens, the motor picker and the flight card all say what this finds.
-import type { FailedFlight, FlightSummary } from '../flight';
+import type { Ascent, FailedFlight, FlightSummary } from '../flight';
 import { thrustToWeight, type Loadout } from '../loadout';
 import { isSameSize, type Misfit } from '../motors/placement';
-import { conflictingImpulse } from '../motors/specs';
+import { conflictingImpulse, limitingClass } from '../motors/specs';
 import type { ImpulseClass, Motor } from '../records';
 import type { CenterOfPressure } from '../stability';
 import { judgeBuild, type BuildFacts } from './build-findings';
-import { ejectionOf, MAX_DELAY_ERROR_S, MIN_EJECTION_M, type TimedDelay } from './delay';
+import { judgeEjection, type EjectionFacts } from './ejection-findings';
+import { flightLevelOf, type LevelNeed } from './level';
+import { LEAST_RAIL_EXIT_MS, MIN_RAIL_EXIT_MS } from './rail';
 
-export const MIN_RAIL_EXIT_MS = 15;
 export const MIN_THRUST_TO_WEIGHT = 3;
 export const MAX_MODELLED_MACH = 0.8;
 
+export type RailFacts = { railExitMs: number; loadout: Loadout };
+
 /** Each kind of finding, with the facts that its wording needs. */
-export interface FindingFacts extends BuildFacts, Record<FailedFlight['outcome'], object> {
+export interface FindingFacts extends BuildFacts, EjectionFacts, Record<FailedFlight['outcome'], object> {
   unstable: object;
   marginal: object;
   breeze: { breezeCpMm: number; cgMm: number };
@@ -21,20 +24,17 @@ export interface FindingFacts extends BuildFacts, Record<FailedFlight['outcome']
   'no-motor': object;
   misfit: { motor: Motor; misfit: Misfit };
   adapter: { mountMm: number };
-  'over-class': { largestClass: ImpulseClass };
+  'over-class': { largestClass: ImpulseClass; flownClass: string };
+  'over-level': LevelNeed & { motor: Motor };
+  'high-power': LevelNeed & { motor: Motor };
   hybrid: object;
   discontinued: object;
   impulse: { curveNs: number; statedNs: number };
   'falls-under-power': object;
-  'slow-rail': { railExitMs: number };
+  'slow-rail': RailFacts;
+  'slowish-rail': RailFacts;
   'low-thrust': { ratio: number };
-  transonic: { mach: number };
-  'no-ejection': object;
-  'untimed-ejection': object;
-  booster: object;
-  'delay-off': TimedDelay;
-  'ejects-low': { altitudeM: number };
-  electronic: { early: TimedDelay | null; isPlugged: boolean };
+  transonic: { mach: number; hasFixedCd: boolean };
 }
 
 export type FindingKind = keyof FindingFacts;
@@ -51,7 +51,7 @@ function judgeMargin({ stability, pressure }: Loadout, found: Finding[]): void {
   if (state !== 'stable') found.push({ kind: state });
   if (isUnstableInBreeze(pressure, cgMm))
     found.push({ kind: 'breeze', breezeCpMm: pressure.breezeCpMm, cgMm });
-  if (stability.overstable) found.push({ kind: 'overstable' });
+  else if (stability.overstable) found.push({ kind: 'overstable' });
 }
 
 function judgeMotor({ rocket, placed }: Loadout, found: Finding[]): void {
@@ -61,47 +61,48 @@ function judgeMotor({ rocket, placed }: Loadout, found: Finding[]): void {
   if (misfit) found.push({ kind: 'misfit', motor, misfit });
   else if (mountMm !== null && !isSameSize(mountMm, motor.diameterMm))
     found.push({ kind: 'adapter', mountMm });
-  if (largestClass && motor.impulseClass > largestClass) found.push({ kind: 'over-class', largestClass });
+  const flownClass = limitingClass(motor);
+  if (largestClass && flownClass > largestClass) found.push({ kind: 'over-class', largestClass, flownClass });
   if (motor.isHybrid) found.push({ kind: 'hybrid' });
   if (motor.availability === 'discontinued') found.push({ kind: 'discontinued' });
   const curveNs = motor.source === 'custom' ? conflictingImpulse(motor) : null;
   if (curveNs !== null) found.push({ kind: 'impulse', curveNs, statedNs: motor.totalImpulseNs });
 }
 
-function judgeAscent(loadout: Loadout, flight: FlightSummary, found: Finding[]): void {
-  if (flight.outcome !== 'flies') return void found.push({ kind: flight.outcome });
+function judgeAscent(loadout: Loadout, flight: Ascent, found: Finding[]): void {
   const { railExitMs, machAtMaxVel: mach } = flight;
-  const ratio = thrustToWeight(loadout) ?? 0;
   if (flight.coastS === null) found.push({ kind: 'falls-under-power' });
-  if (railExitMs < MIN_RAIL_EXIT_MS) found.push({ kind: 'slow-rail', railExitMs });
-  if (ratio < MIN_THRUST_TO_WEIGHT) found.push({ kind: 'low-thrust', ratio });
-  if (mach > MAX_MODELLED_MACH) found.push({ kind: 'transonic', mach });
+  if (railExitMs < MIN_RAIL_EXIT_MS)
+    found.push({ kind: railExitMs < LEAST_RAIL_EXIT_MS ? 'slow-rail' : 'slowish-rail', railExitMs, loadout });
+  if (mach > MAX_MODELLED_MACH)
+    found.push({ kind: 'transonic', mach, hasFixedCd: loadout.rocket.dragFrom === 'fixed' });
 }
 
-function judgeEjection(loadout: Loadout, flight: FlightSummary | null, found: Finding[]): void {
-  const ejection = ejectionOf(loadout, flight);
-  const timed = ejection.kind === 'timed' ? ejection.chosen : null;
-  if (loadout.rocket.electronicEjection) {
-    const early = timed && timed.lateS < -MAX_DELAY_ERROR_S ? timed : null;
-    found.push({ kind: 'electronic', early, isPlugged: ejection.kind === 'none' });
-    if (flight?.outcome === 'flies' && flight.apogeeM < MIN_EJECTION_M)
-      found.push({ kind: 'ejects-low', altitudeM: flight.apogeeM });
-  } else if (ejection.kind === 'none') found.push({ kind: 'no-ejection' });
-  else if (ejection.kind === 'untimed') found.push({ kind: 'untimed-ejection' });
-  else if (timed?.delayS === 0) found.push({ kind: 'booster' });
-  else if (timed) {
-    if (Math.abs(timed.lateS) > MAX_DELAY_ERROR_S) found.push({ kind: 'delay-off', ...timed });
-    if (timed.altitudeM < MIN_EJECTION_M && (timed.lateS > 0 || timed.lateS >= -MAX_DELAY_ERROR_S))
-      found.push({ kind: 'ejects-low', altitudeM: timed.altitudeM });
-  }
+function judgeFlight(loadout: Loadout, flight: FlightSummary | null, found: Finding[]): void {
+  if (flight && flight.outcome !== 'flies') return void found.push({ kind: flight.outcome });
+  if (flight) judgeAscent(loadout, flight, found);
+  const ratio = thrustToWeight(loadout);
+  if (ratio !== null && ratio < MIN_THRUST_TO_WEIGHT) found.push({ kind: 'low-thrust', ratio });
 }
 
+function judgeLevel(loadout: Loadout, found: Finding[]): void {
+  const need = flightLevelOf(loadout);
+  if (loadout.placed && need.needed > 0)
+    found.push({
+      kind: need.needed > loadout.level ? 'over-level' : 'high-power',
+      ...need,
+      motor: loadout.placed.motor,
+    });
+}
+
+/** With no flight, it finds what can be told on the pad. */
 export function findingsOf(loadout: Loadout, flight: FlightSummary | null): Finding[] {
   const found: Finding[] = [];
   judgeMargin(loadout, found);
   judgeBuild(loadout, found);
   judgeMotor(loadout, found);
-  if (flight) judgeAscent(loadout, flight, found);
-  if (loadout.placed) judgeEjection(loadout, flight, found);
+  judgeFlight(loadout, flight, found);
+  judgeEjection(loadout, flight, found);
+  judgeLevel(loadout, found);
   return found;
 }

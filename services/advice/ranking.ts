@@ -1,11 +1,12 @@
+import { weakMapMemoize } from 'reselect';
 import type { FlightSummary } from '../flight';
 import { withMotor, type Loadout } from '../loadout';
-import { fitsAirframe, isSameSize, motorChoice, placeMotor } from '../motors/placement';
+import { fitsAirframe, isSameSize } from '../motors/placement';
 import { diametersOf } from '../motors/specs';
 import type { Motor } from '../records';
-import { ejectionOf } from './delay';
+import { ejectionOf, isSoldWith } from './delay';
 import { speaksAgainst } from './finding-table';
-import { findingsOf } from './findings';
+import { findingsOf, type FindingKind } from './findings';
 import { flightOf } from './verdict';
 
 export interface MotorTrial {
@@ -15,43 +16,65 @@ export interface MotorTrial {
   flight: FlightSummary | null;
   /** What choosing it stores: the delay that was asked for, or else the best. */
   delay: string | null;
+  /** A delay that was asked for, and that it is not sold with. */
+  unsoldDelay: string | null;
   canBeChosen: boolean;
+  objections: FindingKind[];
   isRecommended: boolean;
 }
 
-const wouldFit = ({ rocket, placed }: Loadout, motor: Motor): boolean =>
-  fitsAirframe(placeMotor({ ...rocket, ...motorChoice(rocket, placed?.motor ?? null, motor) }, motor).misfit);
+/** What speaks against a loading. With no flight, only what can be told on the pad. */
+export const objectionsTo = (loadout: Loadout, flight: FlightSummary | null): FindingKind[] =>
+  findingsOf(loadout, flight)
+    .filter(speaksAgainst)
+    .map(({ kind }) => kind);
+
+export const motorsForMount = (mountMm: number | null, motors: readonly Motor[]): Motor[] =>
+  mountMm === null ? [] : motors.filter(({ diameterMm }) => isSameSize(mountMm, diameterMm));
+
+const shortestOfEachSize = weakMapMemoize((motors: readonly Motor[]): [number, Motor][] =>
+  diametersOf(motors).map((size) => [
+    size,
+    motorsForMount(size, motors).reduce((a, b) => (b.lengthMm < a.lengthMm ? b : a)),
+  ]),
+);
 
 /** The mounts that this airframe could hold, by the motors that there are for them. */
 export const mountSizes = (loadout: Loadout, motors: readonly Motor[]): number[] =>
-  diametersOf(motors)
-    .filter((size) => motors.some((motor) => motor.diameterMm === size && wouldFit(loadout, motor)))
-    .filter((size, at, sizes) => at === 0 || !isSameSize(sizes[at - 1], size));
+  shortestOfEachSize(motors).flatMap(([size, motor]) =>
+    fitsAirframe(withMotor(loadout, motor).placed?.misfit) ? size : [],
+  );
 
 export function tryMotor(current: Loadout, motor: Motor, askedDelay: string | null = null): MotorTrial {
-  const asked = askedDelay !== null && motor.delays.includes(askedDelay) ? askedDelay : null;
-  const loadout = withMotor(current, motor, asked);
+  const loadout = withMotor(current, motor, askedDelay);
   const canBeChosen = fitsAirframe(loadout.placed?.misfit);
   const flight = canBeChosen ? flightOf(loadout) : null;
+  const objections = objectionsTo(loadout, flight);
   return {
     motor,
     loadout,
     flight,
     delay: ejectionOf(loadout, flight).delay,
+    unsoldDelay: askedDelay === null || isSoldWith(motor, askedDelay) ? null : askedDelay,
     canBeChosen,
-    isRecommended:
-      loadout.rocket.mountDiameterMm !== null && !findingsOf(loadout, flight).some(speaksAgainst),
+    objections,
+    isRecommended: loadout.rocket.mountDiameterMm !== null && objections.length === 0,
   };
 }
-
-const apogeeOf = ({ flight }: MotorTrial): number => (flight?.outcome === 'flies' ? flight.apogeeM : 0);
 
 export interface Ranking {
   /** By apogee. */
   recommended: MotorTrial[];
+  /** Only a little slow off the rail, or marginal. By apogee. */
+  nearMisses: MotorTrial[];
   /** By impulse, with those that the airframe cannot hold last. They need be flown only when shown. */
   others: Motor[];
+  /** For each motor that is not recommended, what ruled it out. */
+  objections: FindingKind[][];
 }
+
+const isNearMiss = (objections: FindingKind[]): boolean =>
+  objections.every((kind) => kind === 'slowish-rail' || kind === 'marginal');
 
 /** Every motor of the mount's size. None until the mount is known. */
 export function rankForMount(
@@ -59,21 +82,25 @@ export function rankForMount(
   motors: readonly Motor[],
   order: 'lowest' | 'highest' = 'lowest',
 ): Ranking {
-  const mountMm = loadout.rocket.mountDiameterMm;
   const direction = order === 'lowest' ? 1 : -1;
-  const recommended: MotorTrial[] = [];
+  const flown: { trial: MotorTrial; apogeeM: number }[] = [];
   const [others, misfits]: Motor[][] = [[], []];
-  for (const motor of motors.filter(
-    ({ diameterMm }) => mountMm !== null && isSameSize(mountMm, diameterMm),
-  )) {
+  const objections: FindingKind[][] = [];
+  for (const motor of motorsForMount(loadout.rocket.mountDiameterMm, motors)) {
     const loaded = withMotor(loadout, motor);
+    const onPad = objectionsTo(loaded, null);
     // What rules a motor out on the pad saves its flight.
-    const trial = findingsOf(loaded, null).some(speaksAgainst) ? null : tryMotor(loadout, motor);
-    if (trial?.isRecommended) recommended.push(trial);
+    const trial = isNearMiss(onPad) ? tryMotor(loadout, motor) : null;
+    if (trial?.flight?.outcome === 'flies' && isNearMiss(trial.objections))
+      flown.push({ trial, apogeeM: trial.flight.apogeeM });
     else (fitsAirframe(loaded.placed?.misfit) ? others : misfits).push(motor);
+    if (!trial?.isRecommended) objections.push(trial?.objections ?? onPad);
   }
+  const trials = flown.sort((a, b) => direction * (a.apogeeM - b.apogeeM)).map(({ trial }) => trial);
   return {
-    recommended: recommended.sort((a, b) => direction * (apogeeOf(a) - apogeeOf(b))),
+    recommended: trials.filter(({ isRecommended }) => isRecommended),
+    nearMisses: trials.filter(({ isRecommended }) => !isRecommended),
     others: [...others.sort((a, b) => direction * (a.totalImpulseNs - b.totalImpulseNs)), ...misfits],
+    objections,
   };
 }

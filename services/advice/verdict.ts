@@ -2,7 +2,7 @@ import { integrateFlight, type FlightSummary } from '../flight';
 import { flightInputOf, type Loadout } from '../loadout';
 import type { StabilityState } from '../stability';
 import type { Format } from '../units';
-import { wordFindings, type WordedFinding } from './finding-table';
+import { raisesAlarm, wordFindings, type WordedFinding } from './finding-table';
 import { findingsOf } from './findings';
 import { marginBasis, marginLabel } from './wording';
 
@@ -25,7 +25,7 @@ export interface Verdict {
 export function verdictOf(loadout: Loadout, flight: FlightSummary | null, format: Format): Verdict {
   const { stability } = loadout;
   const findings = wordFindings(findingsOf(loadout, flight), format);
-  const [gravest, ...others] = findings.filter(({ level, isOnChip }) => level === 'grave' && !isOnChip);
+  const [gravest, ...others] = findings.filter(raisesAlarm);
   const isInDoubt = stability?.state === 'stable' && findings.some(({ doubtsMargin }) => doubtsMargin);
   return {
     label: stability ? marginLabel(stability, format) : 'No mass yet',

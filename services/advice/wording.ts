@@ -6,7 +6,7 @@ import { roundMargin, type StabilityResult } from '../stability';
 import { capitalize, shorten } from '../text';
 import type { Format } from '../units';
 import { MAX_DELAY_ERROR_S, type Ejection, type TimedDelay } from './delay';
-import { MIN_RAIL_EXIT_MS } from './findings';
+import { LEAST_RAIL_EXIT_MS, MIN_RAIL_EXIT_MS } from './rail';
 
 export const marginText = (calibers: number, format: Format): string =>
   format.fixed(roundMargin(calibers), 2);
@@ -17,14 +17,11 @@ export const marginLabel = ({ calibers, state }: StabilityResult, format: Format
 export const marginBasis = ({ placed }: Loadout): string =>
   placed ? `with ${shorten(placed.motor.commonName, 24)}` : 'without motor';
 
-/** A speed just under the limit is rounded down, so that it never reads as the limit itself. */
+/** A speed just under a limit is rounded down, so that it never reads as the limit itself. */
 export function railExitText(railExitMs: number, format: Format): string {
   const tenth = format.unit('speed').size / 10;
-  const justUnderLimit = (Math.round(MIN_RAIL_EXIT_MS / tenth) - 1) * tenth;
-  return format.show(
-    'speed',
-    railExitMs < MIN_RAIL_EXIT_MS ? Math.min(railExitMs, justUnderLimit) : railExitMs,
-  );
+  const limit = [LEAST_RAIL_EXIT_MS, MIN_RAIL_EXIT_MS].find((each) => railExitMs < each) ?? Infinity;
+  return format.show('speed', Math.min(railExitMs, (Math.round(limit / tenth) - 1) * tenth));
 }
 
 /** Rounded down, for the same reason. */

@@ -1,11 +1,13 @@
 import { ejectionOf } from '../advice/delay';
+import type { FindingKind } from '../advice/findings';
 import { loadedMotorTitle } from '../advice/motor-name';
 import { verdictOf, type Verdict } from '../advice/verdict';
 import { conditionsText, delayText, marginText, railExitText, ratioText } from '../advice/wording';
 import type { FlightSummary } from '../flight';
 import { NOT_MODELLED } from '../glossary';
 import { thrustToWeight, type Loadout } from '../loadout';
-import type { ChecklistRun, Instant } from '../records';
+import { flownImpulseNs, limitingClass } from '../motors/specs';
+import type { ChecklistRun, Instant, Motor } from '../records';
 import { capitalize, truncate } from '../text';
 import type { Format } from '../units';
 import { checklistLines } from './checklist-lines';
@@ -64,13 +66,29 @@ function headlinesOf(
   ];
 }
 
-function ejectionText(loadout: Loadout, flight: FlightSummary | null, format: Format): string {
+function ejectionText(
+  loadout: Loadout,
+  flight: FlightSummary | null,
+  { findings }: Verdict,
+  format: Format,
+): string {
+  const finds = (kind: FindingKind): boolean => findings.some((finding) => finding.kind === kind);
+  if (finds('leave-charge-out')) return 'Electronic; charge left out';
   const ejection = ejectionOf(loadout, flight);
-  const byMotor = flight || ejection.kind !== 'unknown' ? delayText(ejection, format) : UNKNOWN;
+  const timing = flight || ejection.kind !== 'unknown' ? delayText(ejection, format) : UNKNOWN;
+  const byMotor = finds('set-delay') ? `Set to ${timing}` : timing;
   return loadout.rocket.electronicEjection ? `Electronic; ${byMotor.toLowerCase()}` : byMotor;
 }
 
-function flightFacts(loadout: Loadout, flight: FlightSummary | null, format: Format): Fact[] {
+const impulseFact = (motor: Motor, format: Format): string =>
+  `${format.show('impulse', flownImpulseNs(motor))}, class ${limitingClass(motor)}`;
+
+function flightFacts(
+  loadout: Loadout,
+  flight: FlightSummary | null,
+  verdict: Verdict,
+  format: Format,
+): Fact[] {
   const { placed, liftoffMassG, computedMassG } = loadout;
   const ascent = flight?.outcome === 'flies' ? flight : null;
   const ratio = thrustToWeight(loadout);
@@ -78,7 +96,8 @@ function flightFacts(loadout: Loadout, flight: FlightSummary | null, format: For
   const computedFacts: Fact[] = isOverridden ? [['Computed mass', format.show('mass', computedMassG)]] : [];
   return [
     ['Motor', loadedMotorTitle(loadout, flight) ?? 'None chosen'],
-    ['Ejection', placed ? ejectionText(loadout, flight, format) : UNKNOWN],
+    ['Total impulse', placed ? impulseFact(placed.motor, format) : UNKNOWN],
+    ['Ejection', placed ? ejectionText(loadout, flight, verdict, format) : UNKNOWN],
     ['Liftoff mass', liftoffMassG === null ? UNKNOWN : format.show('mass', liftoffMassG)],
     ...computedFacts,
     ['Thrust-to-weight', ratio === null ? UNKNOWN : ratioText(ratio, format)],
@@ -105,7 +124,7 @@ export function flightCardOf(
     verdict,
     sections: [
       { title: 'Design', facts: designFacts(loadout, format) },
-      { title: 'Flight', facts: flightFacts(loadout, flight, format) },
+      { title: 'Flight', facts: flightFacts(loadout, flight, verdict, format) },
     ],
     checklists: checklistLines(loadout, latestRuns, format),
   };

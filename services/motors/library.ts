@@ -1,6 +1,7 @@
+import { weakMapMemoize } from 'reselect';
 import leftOutData from '../../assets/motors-left-out.json';
 import motorData from '../../assets/motors.json';
-import type { Motor } from '../records';
+import type { Motor, ThrustPoint } from '../records';
 
 export const bundledMotors = (): readonly Motor[] => motorData as Motor[];
 
@@ -20,3 +21,20 @@ export function bundledMotor(id: string): Motor | undefined {
   motorsById ??= new Map(bundledMotors().map((motor) => [motor.id, motor]));
   return motorsById.get(id);
 }
+
+const isSameCurve = (a: readonly ThrustPoint[], b: readonly ThrustPoint[]): boolean =>
+  a.length === b.length && a.every(({ t, n }, at) => t === b[at].t && n === b[at].n);
+
+const bundledWithCurve = weakMapMemoize((curve: readonly ThrustPoint[]): Motor[] =>
+  bundledMotors().filter((motor) => isSameCurve(motor.curve, curve)),
+);
+
+/** The bundled motor that a custom one has the very curve of. The source gives a few motors one between them. */
+export function originalOf({ designation, curve }: Pick<Motor, 'designation' | 'curve'>): Motor | undefined {
+  const twins = bundledWithCurve(curve);
+  return twins.find((twin) => `${designation} `.startsWith(`${twin.designation} `)) ?? twins[0];
+}
+
+/** The motor whose certified figures hold for this one, if there is any. */
+export const certifiedAs = (motor: Motor): Motor | undefined =>
+  motor.source === 'bundled' ? motor : originalOf(motor);

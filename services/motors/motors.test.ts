@@ -1,6 +1,7 @@
+import { oddReloads } from './case-check';
 import { bundledMotors, leftOutMotors } from './library';
 import { delayIn, searchMotors, searchNames } from './search';
-import { conflictingImpulse, motorTitle } from './specs';
+import { conflictingImpulse, diametersOf, motorTitle } from './specs';
 
 const motors = bundledMotors();
 const find = (query) => searchMotors(motors, { query }).map(motorTitle);
@@ -18,6 +19,10 @@ test.each([
   ['C6–5 Estes', 'Estes C6'],
   ['estes c 6', 'Estes C6'],
   ['estes C6 5', 'Estes C6'],
+  ['Estes-C6', 'Estes C6'],
+  ['estes-c6-5', 'Estes C6'],
+  ['cti-j330', 'Cesaroni 765J330-16A'],
+  ['Pro38 h225', 'Cesaroni 273H225-14A'],
   ['h128', 'AeroTech H128W'],
   ['H128W-14A', 'AeroTech H128W'],
   ['G80-7T', 'AeroTech G80T'],
@@ -51,7 +56,7 @@ test('a search can name a delay', () => {
     '7',
     '5',
     '7',
-    '14',
+    null,
     'P',
     null,
     null,
@@ -92,4 +97,44 @@ test('a curve conflicts when it is more than 5 % off', () => {
     10.5,
     10.5,
   ]);
+});
+
+test.each([
+  ['Pro38', /^Pro38-/],
+  ['pro 38', /^Pro38-/],
+  ['Pro38-2G', /^Pro38-2G/],
+  ['29/40-120', /^RMS-29\/40-120/],
+  ['RMS-29/40-120', /^RMS-29\/40-120/],
+])('%s finds every reload for that case', (query, caseName) => {
+  const reloads = motors.filter((motor) => caseName.test(motor.caseName ?? ''));
+  expect(reloads.length).toBeGreaterThan(3);
+  expect(find(query)).toEqual(reloads.map(motorTitle));
+});
+
+test('75 and 76 mm are one filter', () => {
+  expect(diametersOf(motors).filter((size) => size > 70 && size < 80)).toEqual([75]);
+  const sizes = searchMotors(motors, { diameterMm: 75 }).map(({ diameterMm }) => diameterMm);
+  expect(new Set(sizes)).toEqual(new Set([75, 76]));
+});
+
+const titled = (title) => motors.find((motor) => motorTitle(motor) === title)!;
+
+test.each([
+  ['Cesaroni 273H225-14A', { totalMassG: 293 }],
+  ['Estes 1/2A6', { totalMassG: 13.8 }],
+  ['Klima B2', { totalMassG: 18.7, propMassG: 8.7 }],
+  ['Cesaroni 25E75-17A', { propMassG: 16 }],
+  ['Cesaroni 658J357-17A', { lengthMm: 367 }],
+])('%s is corrected', (title, figures) => {
+  expect(titled(title)).toMatchObject(figures);
+});
+
+test('a reload that is far from the others for its case is reported', () => {
+  const H225 = titled('Cesaroni 273H225-14A');
+  const others = motors.filter((motor) => motor !== H225 && motor.caseName === H225.caseName);
+  const reported = (changes) =>
+    oddReloads([{ ...H225, ...changes }, ...others]).map(({ motor, figure }) => [motor.id, figure]);
+  expect(reported({})).toEqual([]);
+  expect(reported({ totalMassG: 193 })).toEqual([[H225.id, 'empty mass (g)']]);
+  expect(reported({ lengthMm: 120 })).toEqual([[H225.id, 'length (mm)']]);
 });

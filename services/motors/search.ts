@@ -1,6 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 import type { ImpulseClass, Motor } from '../records';
 import { fold } from '../text';
+import { isSameSize } from './placement';
 
 export interface MotorFilter {
   query?: string;
@@ -9,7 +10,7 @@ export interface MotorFilter {
   source?: Motor['source'] | null;
 }
 
-type Named = Pick<Motor, 'manufacturer' | 'designation' | 'commonName' | 'diameterMm'>;
+type Named = Pick<Motor, 'manufacturer' | 'designation' | 'commonName' | 'diameterMm' | 'caseName'>;
 
 const MAKER_NICKNAMES: Partial<Record<string, string>> = { AeroTech: 'at', Cesaroni: 'cti', Quest: 'qjet' };
 
@@ -20,6 +21,10 @@ const BEFORE_THE_CLASS = /^(\d+(?=[a-o]\d)|hp-)/;
 const SPELLINGS: [RegExp, string][] = [
   // "aero tech" is "aerotech", and "q-jet" is "qjet".
   [/\b(aero|hyper|road|q)[ -](?=te|run|jet)/g, '$1'],
+  // "estes-c6" and "cti-j330" are a maker and a motor.
+  [/\b([a-z]{3,}|at)-(?=(\d\/\d|\d*)[a-o]\d)/g, '$1 '],
+  // "pro 38" is "pro38", and "rms 29/40" is "rms29/40".
+  [/\b(pro|rms)[ -](?=\d)/g, '$1'],
   // "c 6" is "c6", but "c 18 mm" is a class and a diameter.
   [/(^|\s)([a-o])[ -](?=\d+(?!\d* ?mm))/g, '$1$2'],
   // "38 mm" is "38mm", and "1/2 a3" is "1/2a3".
@@ -43,12 +48,14 @@ const compact = (text: string): string => text.replace(/[\s_-]/g, '');
 
 const termsOf = weakMapMemoize((motor: Named): SearchTerms => {
   const designation = fold(motor.designation);
+  // "RMS-29/40-120" is also known as the 29/40-120.
+  const caseName = fold(motor.caseName ?? '').replace(/^rms-(.*)/, 'rms$1 $1');
   const words = fold(
     `${motor.manufacturer} ${MAKER_NICKNAMES[motor.manufacturer] ?? ''} ${motor.diameterMm}mm`,
   );
   return {
     names: [fold(motor.commonName), designation, designation.replace(BEFORE_THE_CLASS, '')].map(compact),
-    words: `${words} ${designation}`.split(/[\s_]+/),
+    words: `${words} ${designation} ${caseName}`.split(/[\s_]+/),
   };
 });
 
@@ -75,11 +82,16 @@ function wordsOf(query: string): QueryWord[] {
       // Without its dash, "c6-5" would read as a C65. In "38-640" the dash is only a dash.
       const whole = /\d-\d/.test(word) && !/^\d+-/.test(word) ? word : compact(word);
       if (!code || (!before && after === undefined)) return { whole };
-      return { whole, code, delay, withPropellant: before || after ? code + (before || after) : undefined };
+      return {
+        whole,
+        code,
+        delay: after === 'a' ? undefined : delay,
+        withPropellant: before || after ? code + (before || after) : undefined,
+      };
     });
 }
 
-/** The delay that a search names, as motors list it: "7" of "C6-7". */
+/** The delay that a search names, as motors list it: "7" of "C6-7". A "-14A" is to be adjusted, and names none. */
 export const delayIn = (query: string): string | null =>
   wordsOf(query)
     .find(({ delay }) => delay)
@@ -115,7 +127,7 @@ export const searchMotors = (
     motors.filter(
       (motor) =>
         (!impulseClass || motor.impulseClass === impulseClass) &&
-        (!diameterMm || motor.diameterMm === diameterMm) &&
+        (!diameterMm || isSameSize(diameterMm, motor.diameterMm)) &&
         (!source || motor.source === source),
     ),
     query,

@@ -1,5 +1,7 @@
 import { curveImpulse } from '../flight';
 import { IMPULSE_CLASSES, type ImpulseClass, type Motor, type ThrustPoint } from '../records';
+import { certifiedAs } from './library';
+import { isSameSize } from './placement';
 
 const CLASS_A_TOP_NS = 2.5;
 const IMPULSE_TOLERANCE = 0.05;
@@ -17,14 +19,15 @@ export function conflictingImpulse(motor: Pick<Motor, 'curve' | 'totalImpulseNs'
   return Math.abs(impulse / motor.totalImpulseNs - 1) > IMPULSE_TOLERANCE + 1e-9 ? impulse : null;
 }
 
-/** A bundled motor's is certified. A custom one's is that of the curve which is flown. */
+/** A certified motor's own figure, or else that of the curve which is flown. */
 export const flownImpulseNs = (motor: Motor): number =>
-  motor.source === 'bundled' ? motor.totalImpulseNs : curveImpulse(motor.curve);
+  certifiedAs(motor)?.totalImpulseNs ?? curveImpulse(motor.curve);
 
-/** The class that limits go by: the motor's own letter, or its impulse's if that is higher. Past O it is P. */
+/** The class that limits go by: the motor's own letter, or its curve's if that is higher. Past O it is P. */
 export function limitingClass(motor: Motor): ImpulseClass | 'P' {
   // A curve that was typed to add up to a class's very top must not spill over by rounding.
-  const flown = impulseClassOf(flownImpulseNs(motor) * (1 - 1e-9)) ?? 'P';
+  const flown =
+    certifiedAs(motor)?.impulseClass ?? impulseClassOf(curveImpulse(motor.curve) * (1 - 1e-9)) ?? 'P';
   return flown > motor.impulseClass ? flown : motor.impulseClass;
 }
 
@@ -45,9 +48,6 @@ export function burnOf(curve: readonly ThrustPoint[]): Pick<Motor, 'burnTimeS' |
   return { burnTimeS, avgThrustN: curveImpulse(curve) / burnTimeS };
 }
 
-export const isSameCurve = (a: readonly ThrustPoint[], b: readonly ThrustPoint[]): boolean =>
-  a.length === b.length && a.every(({ t, n }, at) => t === b[at].t && n === b[at].n);
-
 export const MOTOR_TYPES = ['single-use', 'reload', 'hybrid'] as const;
 export type MotorType = (typeof MOTOR_TYPES)[number];
 
@@ -57,5 +57,8 @@ export const motorTypeOf = ({ isHybrid, isReload }: Motor): MotorType =>
 export const motorTitle = (motor: Pick<Motor, 'manufacturer' | 'designation'>): string =>
   `${motor.manufacturer} ${motor.designation}`.trim();
 
+/** Smallest first. Sizes that take the same mount, such as 75 and 76 mm, are one. */
 export const diametersOf = (motors: readonly Motor[]): number[] =>
-  [...new Set(motors.map((motor) => motor.diameterMm))].sort((a, b) => a - b);
+  [...new Set(motors.map((motor) => motor.diameterMm))]
+    .sort((a, b) => a - b)
+    .filter((size, at, sizes) => at === 0 || !isSameSize(sizes[at - 1], size));

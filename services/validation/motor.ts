@@ -1,11 +1,11 @@
 import { array, boolean, object, string, type NumberSchema, type ObjectSchema, type StringSchema } from 'yup';
 import { hasNoEjectionCharge } from '../advice/delay';
 import { MAX_CURVE_POINTS, MAX_FLIGHT_S, MAX_LENGTH_MM, MAX_NAME_CHARS } from '../limits';
+import { originalOf } from '../motors/library';
 import {
   burnOf,
   classTopNs,
   impulseClassOf,
-  isSameCurve,
   MOTOR_TYPES,
   motorTypeOf,
   type MotorType,
@@ -73,12 +73,12 @@ export const motorForm = (motor?: Motor, designation = ''): MotorForm => ({
   curve: motor?.curve ?? [{ t: 0, n: 0 }, blankPoint(), blankPoint()],
 });
 
-/** While the curve is the original's, so are the certified figures that a form cannot set. */
-export function customMotorOf(id: string, { type, ...values }: MotorValues, original?: Motor): Motor {
-  const { burnTimeS, avgThrustN, availability } =
-    original && isSameCurve(original.curve, values.curve)
-      ? original
-      : { ...burnOf(values.curve), availability: 'regular' as const };
+/** While the curve is a bundled motor's, so are the certified figures that a form cannot set. */
+export function customMotorOf(id: string, { type, ...values }: MotorValues): Motor {
+  const { burnTimeS, avgThrustN, availability } = originalOf(values) ?? {
+    ...burnOf(values.curve),
+    availability: 'regular' as const,
+  };
   return {
     ...values,
     id,

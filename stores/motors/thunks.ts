@@ -1,16 +1,18 @@
+import type { Change } from '@/services/advice/remedies';
 import { newId } from '@/services/device/system';
-import type { Motor } from '@/services/records';
+import { addNoseWeight } from '@/services/masses/edits';
 import { customMotorOf, type MotorValues } from '@/services/validation/motor';
-import { chooseMotor } from '../rockets/thunks';
+import { changeRocket, chooseMotor, editBuild } from '../rockets/thunks';
+import { settingsChanged } from '../settings/slice';
 import type { SyncThunk } from '../types';
 import { selectRocketsUsing } from './selectors';
 import { motorDeleted, motorSaved } from './slice';
 
-/** `original` is a custom motor that is edited, or a bundled one that is copied. */
+/** With no id, it is a new one. */
 export const saveCustomMotor =
-  (values: MotorValues, original?: Motor): SyncThunk<string> =>
+  (values: MotorValues, motorId: string = newId()): SyncThunk<string> =>
   (dispatch, getState) => {
-    const motor = customMotorOf(original?.source === 'custom' ? original.id : newId(), values, original);
+    const motor = customMotorOf(motorId, values);
     // To its rockets, an edited motor is a change of motor.
     for (const { id, delay } of selectRocketsUsing(getState(), motor.id))
       dispatch(chooseMotor(id, motor, delay));
@@ -23,4 +25,12 @@ export const deleteCustomMotor =
   (dispatch, getState) => {
     for (const rocket of selectRocketsUsing(getState(), motorId)) dispatch(chooseMotor(rocket.id, null));
     dispatch(motorDeleted(motorId));
+  };
+
+export const applyRemedy =
+  (rocketId: string, { weight, level, ...inputs }: Change): SyncThunk =>
+  (dispatch) => {
+    dispatch(changeRocket(rocketId, inputs));
+    if (weight) dispatch(editBuild(rocketId, addNoseWeight(weight)));
+    if (level) dispatch(settingsChanged({ level }));
   };

@@ -1,5 +1,5 @@
 import { createContext, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { FormProvider, useFormState, type Path } from 'react-hook-form';
+import { FormProvider, useFormState, type FieldErrors, type Path } from 'react-hook-form';
 import { Button } from '@/components/buttons';
 import { useAsk, type Fork } from '@/components/Dialog';
 import { Fill, Row } from '@/components/layout';
@@ -17,6 +17,8 @@ export const FormEvents = createContext<{ save(): void; showConflicts(): void }>
   showConflicts: () => undefined,
 });
 
+type Explain = (errors: FieldErrors) => string | undefined;
+
 interface Props<Values extends object> {
   form: CheckedForm<Values>;
   saving: (values: Values) => Outcome;
@@ -27,15 +29,19 @@ interface Props<Values extends object> {
   keepsDraft?: boolean;
   /** Leaves the screen after a save or a deletion, unless those do so themselves. */
   onDone?: () => void;
+  /** Says why a save was refused, where the field at fault may be out of sight. */
+  explain?: Explain;
   children: ReactNode;
 }
 
 function Watch({
   keepsDraft,
   isFinished,
+  explain,
 }: {
   keepsDraft?: boolean;
   isFinished: RefObject<boolean>;
+  explain?: Explain;
 }): ReactElement | false {
   // react-hook-form changes its errors in place, which memoizing would miss.
   'use no memo';
@@ -45,7 +51,7 @@ function Watch({
     isSubmitted &&
     Object.keys(errors).length > 0 && (
       <Text variant="label" color="unstable">
-        Not saved. Correct the fields marked in red.
+        {`Not saved. ${explain?.(errors) ?? 'Correct the fields marked in red.'}`}
       </Text>
     )
   );
@@ -58,6 +64,7 @@ export function Form<Values extends object>({
   deleting,
   keepsDraft,
   onDone,
+  explain,
   children,
 }: Props<Values>): ReactElement {
   const ask = useAsk();
@@ -89,7 +96,7 @@ export function Form<Values extends object>({
         <Page>{children}</Page>
       </FormEvents>
       <Bar edge="bottom">
-        <Watch keepsDraft={keepsDraft} isFinished={isFinished} />
+        <Watch keepsDraft={keepsDraft} isFinished={isFinished} explain={explain} />
         <Row>
           {deleting && <Button icon="delete" label="Delete" onPress={() => carryOut(deleting)} />}
           <Fill>

@@ -1,5 +1,5 @@
-import { memo, useState, type ReactElement } from 'react';
-import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { memo, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useFieldArray, useFormContext, useFormState, useWatch, type FieldErrors } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/buttons';
 import { Fill, Section } from '@/components/layout';
@@ -68,18 +68,53 @@ const PointRow = memo(function PointRow({
   );
 });
 
+// A phone's first screen of the form ends above the curve, so the rest of its rows can follow a moment later.
+const FIRST_ROWS = 1;
+
+type CurveErrors = FieldErrors<MotorForm>['curve'];
+
+function firstFault(errors: CurveErrors): { index: number; field: 't' | 'n'; message?: string } | null {
+  const index = Array.isArray(errors) ? errors.findIndex(Boolean) : -1;
+  const point = errors?.[index];
+  if (!point) return null;
+  const field = point.t ? 't' : 'n';
+  return { index, field, message: point[field]?.message };
+}
+
+const wholeCurveFault = (errors: CurveErrors): string | undefined => errors?.root?.message ?? errors?.message;
+
+/** For the Save bar, since the point at fault may be behind it or on another page. */
+export function curveRefusal({ curve }: FieldErrors<MotorForm>): string | undefined {
+  const fault = firstFault(curve);
+  return fault
+    ? `${fault.field === 't' ? 'Time' : 'Thrust'} ${fault.index + 1}: ${fault.message}`
+    : wholeCurveFault(curve);
+}
+
 export function CurveTable(): ReactElement {
   // react-hook-form changes its errors in place, which memoizing would miss.
   'use no memo';
   const { fields, append, insert, remove } = useFieldArray<MotorForm, 'curve'>({ name: 'curve' });
-  const problems = useFormState<MotorForm>({ name: 'curve' }).errors.curve;
+  const { errors, submitCount } = useFormState<MotorForm>({ name: 'curve' });
+  const { setFocus } = useFormContext<MotorForm>();
   const [wantedPage, setPage] = useState(0);
   const page = Math.min(wantedPage, pageOf(fields.length - 1));
   const first = page * PAGE_ROWS;
-  const shown = fields.slice(first, first + PAGE_ROWS);
-  const faultyElsewhere = fields.findIndex((_, index) => problems?.[index] && pageOf(index) !== page);
-  const curveProblem = problems?.root?.message ?? problems?.message;
+  const shown = fields.slice(first, first + useDeferredValue(PAGE_ROWS, FIRST_ROWS));
+  const fault = firstFault(errors.curve);
+  const curveProblem = wholeCurveFault(errors.curve);
   const isFull = fields.length >= MAX_CURVE_POINTS;
+
+  // A refused save turns to the page of the first point at fault, and then puts the cursor in it.
+  const [refusal, setRefusal] = useState({ submitCount, turnedTo: fault });
+  if (refusal.submitCount !== submitCount) {
+    const turnedTo = fault && pageOf(fault.index) !== page ? fault : null;
+    setRefusal({ submitCount, turnedTo });
+    if (turnedTo) setPage(pageOf(turnedTo.index));
+  }
+  useEffect(() => {
+    if (refusal.turnedTo) setFocus(`curve.${refusal.turnedTo.index}.${refusal.turnedTo.field}`);
+  }, [refusal, setFocus]);
 
   const addPoint = (): void => {
     append(blankPoint());
@@ -94,13 +129,6 @@ export function CurveTable(): ReactElement {
       ))}
       <Pager noun="points" count={fields.length} page={page} onChange={setPage} />
       {curveProblem !== undefined && <Notice tone="danger" text={curveProblem} />}
-      {faultyElsewhere >= 0 && (
-        <Button
-          kind="danger"
-          label={`Mend point ${faultyElsewhere + 1}`}
-          onPress={() => setPage(pageOf(faultyElsewhere))}
-        />
-      )}
       <Button
         icon="add"
         label={isFull ? `At most ${MAX_CURVE_POINTS} points` : 'Add point'}

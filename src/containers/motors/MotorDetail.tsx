@@ -8,14 +8,20 @@ import { Columns } from '@/components/layout';
 import { Bar, Page } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { hasNoEjectionCharge } from '@/services/advice/delay';
+import { levelReasonsText, motorLevelOf } from '@/services/advice/level';
 import { burnDuration } from '@/services/flight';
-import { motorTitle } from '@/services/motors/specs';
+import { motorTitle, motorTypeOf } from '@/services/motors/specs';
 import type { Motor } from '@/services/records';
 import { capitalize } from '@/services/text';
 import type { Format } from '@/services/units';
 import { selectMotor, selectRocketsUsing } from '@/stores/motors/selectors';
 import { deleteCustomMotor } from '@/stores/motors/thunks';
 import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+
+function levelFact(motor: Motor, format: Format): string {
+  const { needed, reasons } = motorLevelOf(motor);
+  return needed === 0 ? 'None needed' : `Level ${needed}: ${levelReasonsText(reasons, motor, format)}`;
+}
 
 const specsOf = (motor: Motor, format: Format): [string, string][] => [
   ['Class', motor.impulseClass],
@@ -27,12 +33,9 @@ const specsOf = (motor: Motor, format: Format): [string, string][] => [
   ['Loaded mass', format.show('mass', motor.totalMassG)],
   ['Propellant mass', format.show('mass', motor.propMassG)],
   ['Delays', hasNoEjectionCharge(motor) ? 'No ejection charge' : motor.delays.join(', ') || 'Not listed'],
-  [
-    'Source',
-    capitalize(motor.source) +
-      (motor.isHybrid ? ', hybrid' : '') +
-      (motor.availability === 'discontinued' ? ', discontinued' : ''),
-  ],
+  ['Type', capitalize(motorTypeOf(motor)) + (motor.caseName ? `, ${motor.caseName}` : '')],
+  ['Certification', levelFact(motor, format)],
+  ['Source', capitalize(motor.source) + (motor.availability === 'discontinued' ? ', discontinued' : '')],
 ];
 
 interface Props {

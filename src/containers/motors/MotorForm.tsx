@@ -1,29 +1,32 @@
 import { useEffect, type ReactElement } from 'react';
 import { optionsOf } from '@/components/fields/Choice';
 import { Columns } from '@/components/layout';
-import { impulseClassOf } from '@/services/motors/specs';
+import { impulseClassOf, MOTOR_TYPES } from '@/services/motors/specs';
 import { IMPULSE_CLASSES } from '@/services/records';
 import { readTyped } from '@/services/validation/fields';
 import { motorForm, motorSchema } from '@/services/validation/motor';
 import { selectMotor } from '@/stores/motors/selectors';
 import { saveCustomMotor } from '@/stores/motors/thunks';
-import { FormChoice, FormNumber, FormText } from '../forms/fields';
+import { FormCheckbox, FormChoice, FormNumber, FormText } from '../forms/fields';
 import { Form } from '../forms/Form';
 import { useCheckedForm } from '../forms/useCheckedForm';
 import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
-import { CurveTable } from './CurveTable';
+import { curveRefusal, CurveTable } from './CurveTable';
 
 interface Props {
   /** A custom motor to edit, or a bundled one to copy. */
   motorId?: string;
+  /** Starts a new motor's name. */
+  designation?: string;
   onSaved: (motorId: string) => void;
 }
 
-export function MotorForm({ motorId, onSaved }: Props): ReactElement {
+export function MotorForm({ motorId, designation, onSaved }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const motor = useAppSelector((state) => selectMotor(state, motorId)) ?? undefined;
   const format = useFormat();
-  const form = useCheckedForm(motorSchema(format), motorForm(motor));
+  const form = useCheckedForm(motorSchema(format), motorForm(motor, designation));
+  const editedId = motor?.source === 'custom' ? motor.id : undefined;
   const { subscribe, setValue } = form;
   useEffect(
     () =>
@@ -38,7 +41,11 @@ export function MotorForm({ motorId, onSaved }: Props): ReactElement {
     [subscribe, setValue, format],
   );
   return (
-    <Form form={form} saving={(values) => () => onSaved(dispatch(saveCustomMotor(values, motor)))}>
+    <Form
+      form={form}
+      saving={(values) => () => onSaved(dispatch(saveCustomMotor(values, editedId)))}
+      explain={curveRefusal}
+    >
       <Columns>
         <FormText name="designation" label="Designation" verbatim />
         <FormText name="manufacturer" label="Maker (optional)" />
@@ -62,6 +69,8 @@ export function MotorForm({ motorId, onSaved }: Props): ReactElement {
         help="In seconds, as in 3, 5, 7. P is plugged."
         verbatim
       />
+      <FormChoice name="type" label="Type" options={optionsOf(MOTOR_TYPES)} />
+      <FormCheckbox name="isSparky" label="Sparky propellant" help="It is high power at any size." />
       <CurveTable />
     </Form>
   );

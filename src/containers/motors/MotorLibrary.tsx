@@ -1,10 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
+import { Button } from '@/components/buttons';
 import { Choice, optionsOf } from '@/components/fields/Choice';
 import { Stack } from '@/components/layout';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
 import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { motorLevelOf } from '@/services/advice/level';
 import { searchMotors, type MotorFilter } from '@/services/motors/search';
 import { diametersOf, motorTitle } from '@/services/motors/specs';
 import { IMPULSE_CLASSES, type Motor } from '@/services/records';
@@ -15,6 +18,7 @@ import { diameterOptions, MotorSearch, NoMotorsFound } from './MotorSearch';
 
 type Filter = Required<Omit<MotorFilter, 'query'>>;
 
+const NO_FILTER: Filter = { source: null, impulseClass: null, diameterMm: null };
 const SOURCES = [{ value: null, label: 'All motors' }, ...optionsOf(['bundled', 'custom'] as const)];
 const CLASSES = [{ value: null, label: 'Any class' }, ...optionsOf(IMPULSE_CLASSES)];
 
@@ -65,10 +69,12 @@ const MotorRow = memo(function MotorRow({
   onOpen: (motorId: string) => void;
 }): ReactElement {
   const format = useFormat();
+  const level = motorLevelOf(motor).needed;
   const details = [
     `Class ${motor.impulseClass}`,
     format.show('motorDiameter', motor.diameterMm),
     format.show('impulse', motor.totalImpulseNs),
+    ...(level > 0 ? [`Level ${level}`] : []),
     ...(motor.source === 'custom' ? ['custom'] : []),
     ...(motor.availability === 'discontinued' ? ['discontinued'] : []),
   ];
@@ -87,16 +93,17 @@ export function MotorLibrary({
   onAddCustom,
 }: {
   onOpen: (motorId: string) => void;
-  onAddCustom: () => void;
+  onAddCustom: (designation: string) => void;
 }): ReactElement {
   const motors = useAppSelector(selectMotors);
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<Filter>({ source: null, impulseClass: null, diameterMm: null });
+  const [filter, setFilter] = useState(NO_FILTER);
   const diameters = diametersOf(motors);
   // A diameter's chip goes with the last motor of that size, and its filter with it.
   if (filter.diameterMm !== null && !diameters.includes(filter.diameterMm))
     setFilter({ ...filter, diameterMm: null });
   const found = searchMotors(motors, { ...filter, query });
+  const hiddenCount = query || found.length === 0 ? searchMotors(motors, { query }).length - found.length : 0;
   return (
     <>
       <Bar edge="top">
@@ -115,7 +122,13 @@ export function MotorLibrary({
             <Text variant="note" testID="motor-count">
               {countOf(found.length, 'motor')}
             </Text>
-            <NoMotorsFound query={query} found={found.length} onAddCustom={onAddCustom} />
+            {hiddenCount > 0 ? (
+              <Notice tone="info" text={`The filters hide ${countOf(hiddenCount, 'motor')}.`}>
+                <Button label="Clear the filters" onPress={() => setFilter(NO_FILTER)} />
+              </Notice>
+            ) : (
+              <NoMotorsFound query={query} found={found.length} onAddCustom={onAddCustom} />
+            )}
           </Stack>
         }
       />

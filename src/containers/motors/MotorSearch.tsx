@@ -47,7 +47,7 @@ interface Props {
   query: string;
   /** How many motors the search did find. */
   found: number;
-  onAddCustom: () => void;
+  onAddCustom: (designation: string) => void;
 }
 
 /** Says so when nothing was found, or when the motor that was meant may be one that is left out. */
@@ -57,7 +57,8 @@ export function NoMotorsFound({ query, found, onAddCustom }: Props): ReactElemen
     .slice(0, NAMED)
     .map((motor) => `${motorTitle(motor)} is left out: ThrustCurve.org ${FLAWS[motor.flaw]}.`)
     .join(' ');
-  const add = <Button icon="add" label="Add it as a custom motor" onPress={onAddCustom} />;
+  const designation = leftOut.length === 1 ? leftOut[0].designation : query;
+  const add = <Button icon="add" label="Add it as a custom motor" onPress={() => onAddCustom(designation)} />;
   if (found > 0)
     return (
       why !== '' && (
@@ -67,7 +68,11 @@ export function NoMotorsFound({ query, found, onAddCustom }: Props): ReactElemen
       )
     );
   return (
-    <EmptyState icon="search" title="No motors found" text={why || 'Shorten the search, or clear a filter.'}>
+    <EmptyState
+      icon="search"
+      title="No motors found"
+      text={why || 'Check the spelling, or shorten the search.'}
+    >
       {add}
     </EmptyState>
   );

@@ -14,7 +14,7 @@ function Delays({ rocketId }: { rocketId: string }): ReactElement | null {
   if (ejection.sold.length === 0)
     return flight && <Text variant="figure">{delayText(ejection, format)}</Text>;
 
-  const options: Option<string>[] = ejection.sold.map((each) => ({
+  const options: Option<string | null>[] = ejection.sold.map((each) => ({
     value: each.delay,
     label: format.show('time', each.delayS),
     detail: each.delayS === 0 ? 'booster' : timingText(each, format),
@@ -25,7 +25,7 @@ function Delays({ rocketId }: { rocketId: string }): ReactElement | null {
     <Choice
       label="Ejection delay, against apogee"
       options={options}
-      value={ejection.kind === 'timed' ? ejection.chosen.delay : 'P'}
+      value={ejection.delay}
       onChange={onChange}
     />
   );

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button, IconButton } from '@/components/buttons';
 import { Fill, Row, Sheet } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { motorTitle } from '@/services/motors/specs';
+import { loadedMotorTitle } from '@/services/advice/motor-name';
 import { selectMotor } from '@/stores/motors/selectors';
-import { selectRocket } from '@/stores/rockets/selectors';
+import { selectFlight, selectLoadout, selectRocket } from '@/stores/rockets/selectors';
 import { chooseMotor } from '@/stores/rockets/thunks';
 import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
 
@@ -21,12 +21,16 @@ export function LoadedMotor({
   const dispatch = useAppDispatch();
   const format = useFormat();
   const motor = useAppSelector((state) => selectMotor(state, selectRocket(state, rocketId)?.selectedMotorId));
+  const title = useAppSelector((state) => {
+    const loadout = selectLoadout(state, rocketId);
+    return loadout && loadedMotorTitle(loadout, selectFlight(state, rocketId));
+  });
   return (
     <Sheet gap="s" testID="loaded-motor">
       {motor ? (
         <Row gap="xs">
           <Fill>
-            <Text variant="strong">{motorTitle(motor)}</Text>
+            <Text variant="strong">{title}</Text>
             <Text variant="note">{`${format.show('motorDiameter', motor.diameterMm)} · ${format.show('mass', motor.totalMassG)} loaded`}</Text>
           </Fill>
           <Button label="Change" spoken="Change motor" onPress={onChoose} />

@@ -3,11 +3,8 @@ import { Badge } from '@/components/Badge';
 import { Row } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { ejectionOf } from '@/services/advice/delay';
 import type { MotorTrial } from '@/services/advice/ranking';
-import { verdictOf } from '@/services/advice/verdict';
-import { delayText, railExitText } from '@/services/advice/wording';
-import { motorTitle } from '@/services/motors/specs';
+import { trialText } from '@/services/advice/trial-text';
 import { useFormat } from '../hooks';
 
 interface Props {
@@ -17,41 +14,26 @@ interface Props {
 }
 
 export const TrialRow = memo(function TrialRow({ trial, isLoaded, onChoose }: Props): ReactElement {
-  const format = useFormat();
-  const { motor, loadout, flight, canBeChosen, isRecommended } = trial;
-  const { label, tone, findings } = verdictOf(loadout, flight, format);
-  const ejection = ejectionOf(loadout, flight);
-  const delay = flight || ejection.kind === 'none' ? delayText(ejection, format) : null;
-  const objections = findings.filter(({ level, kind }) =>
-    canBeChosen ? level !== 'note' : kind === 'misfit',
-  );
-  const reasons = objections.map(({ kind, brief, detail, isOnChip }) =>
-    kind === 'misfit' ? detail : `${brief}${isOnChip ? ' when loaded' : ''}.`,
-  );
-  const color = objections.some(({ level }) => level === 'grave') ? 'unstable' : 'marginal';
-  // Where the delay's own words are the objection, they are said once.
-  const isDelayFault = reasons.includes(`${delay}.`);
+  const { canBeChosen, isRecommended, loadout } = trial;
+  const { title, margin, tone, lines, cautions, grave } = trialText(trial, useFormat());
   return (
-    <ListRow
-      testID="motor-trial"
-      title={`${motorTitle(motor)} · ${format.show('motorDiameter', motor.diameterMm)}`}
-      disabled={!canBeChosen}
-      onPress={() => onChoose(trial)}
-    >
+    <ListRow testID="motor-trial" title={title} disabled={!canBeChosen} onPress={() => onChoose(trial)}>
       {canBeChosen && (
         <Row wrap>
-          {loadout.stability && <Badge variant="strongFigure" tone={tone} text={label} />}
+          {loadout.stability && <Badge variant="strongFigure" tone={tone} text={margin} />}
           {isRecommended && <Badge variant="strongFigure" tone="accent" text="Recommended" />}
           {isLoaded && <Badge variant="strongFigure" text="Loaded" />}
         </Row>
       )}
-      {flight?.outcome === 'flies' && (
-        <Text variant="figure">{`${format.show('altitude', flight.apogeeM)} · ${railExitText(flight.railExitMs, format)} off the rail`}</Text>
+      {lines.length > 0 && <Text variant="figure">{lines.join('\n')}</Text>}
+      {grave !== '' && (
+        <Text variant="strongFigure" color={canBeChosen ? 'unstable' : 'faint'}>
+          {grave}
+        </Text>
       )}
-      {canBeChosen && delay && !isDelayFault && <Text variant="figure">{delay}</Text>}
-      {reasons.length > 0 && (
-        <Text variant="strongFigure" color={canBeChosen ? color : 'faint'}>
-          {reasons.join(' ')}
+      {cautions !== '' && (
+        <Text variant="strongFigure" color="marginal">
+          {cautions}
         </Text>
       )}
     </ListRow>

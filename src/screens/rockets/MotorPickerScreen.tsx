@@ -10,7 +10,7 @@ export function MotorPickerScreen({ navigation, route }: ScreenProps<'MotorPicke
         {...route.params}
         onChosen={navigation.goBack}
         onWeighWhole={() => navigation.navigate('WeighIn', route.params)}
-        onAddCustom={() => navigation.navigate('MotorForm', {})}
+        onAddCustom={(designation) => navigation.navigate('MotorForm', { designation })}
       />
     </Screen>
   );

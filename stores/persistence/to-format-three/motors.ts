@@ -1,20 +1,21 @@
 import { hasNoEjectionCharge } from '@/services/advice/delay';
 import { corrected } from '@/services/motors/corrections';
-import { bundledMotors } from '@/services/motors/library';
-import { isSameCurve, motorTitle } from '@/services/motors/specs';
+import { bundledMotors, originalOf } from '@/services/motors/library';
+import { motorTitle } from '@/services/motors/specs';
 import type { Motor } from '@/services/records';
 import { mapTable, type Old } from '../old-records';
 
 /** Format 2 did not note what a motor was copied from. A copy keeps the curve, the name, or both. */
-function originalOf(custom: Motor): Motor | undefined {
+function copiedFrom(custom: Motor): Motor | undefined {
   const title = motorTitle(custom).replace(/( copy)+$/, '');
-  const sameCurve = bundledMotors().filter(({ curve }) => isSameCurve(curve, custom.curve));
-  const named = (motor: Motor): boolean => motorTitle(motor) === title || motor.designation === title;
-  return sameCurve.find(named) ?? sameCurve[0] ?? bundledMotors().find(named);
+  return (
+    originalOf(custom) ??
+    bundledMotors().find((motor) => motorTitle(motor) === title || motor.designation === title)
+  );
 }
 
 function customMotorOf(custom: Motor): Motor {
-  const original = originalOf(custom);
+  const original = copiedFrom(custom);
   // In format 2 a name such as "L1350-P" was enough to say that a custom motor is plugged.
   const isPlugged = custom.delays.length === 0 && hasNoEjectionCharge({ ...custom, source: 'bundled' });
   return {

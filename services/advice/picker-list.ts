@@ -1,0 +1,40 @@
+// What the motor picker lists, in order.
+import type { Loadout } from '../loadout';
+import { delayIn, searchMotors } from '../motors/search';
+import type { Motor } from '../records';
+import { tryMotor, type MotorTrial, type Ranking } from './ranking';
+
+export type PickerHeading = 'Loaded now' | 'Recommended' | 'Near misses' | 'Not recommended';
+
+/** A motor that is not yet a trial is flown only when its row is shown. */
+export type PickerItem = PickerHeading | MotorTrial | { motor: Motor; askedDelay: string | null };
+
+/** The loaded motor, with the delay that is loaded. */
+export const loadedTrial = (loadout: Loadout): MotorTrial | null =>
+  loadout.placed && tryMotor(loadout, loadout.placed.motor, loadout.rocket.delay);
+
+const section = (heading: PickerHeading, items: PickerItem[]): PickerItem[] =>
+  items.length > 0 ? [heading, ...items] : [];
+
+/** Each motor is ranked with its best delay, so one that is loaded with another gets a row of its own. */
+export function rankedItems(loadout: Loadout, { recommended, nearMisses, others }: Ranking): PickerItem[] {
+  const loaded = loadedTrial(loadout);
+  const ranked = [
+    ...section('Near misses', nearMisses),
+    ...section(
+      'Not recommended',
+      others.map((motor) => ({ motor, askedDelay: null })),
+    ),
+  ];
+  if (!loaded || loaded.delay === tryMotor(loadout, loaded.motor).delay) return [...recommended, ...ranked];
+  return ['Loaded now', loaded, ...section('Recommended', recommended), ...ranked];
+}
+
+/** A search covers the whole library, so that a motor which does not fit can say why. */
+export function foundItems({ rocket }: Loadout, motors: readonly Motor[], query: string): PickerItem[] {
+  const asked = delayIn(query);
+  return searchMotors(motors, { query }).map((motor) => ({
+    motor,
+    askedDelay: asked ?? (motor.id === rocket.selectedMotorId ? rocket.delay : null),
+  }));
+}

@@ -1,0 +1,40 @@
+import { integrateFlight, type FlightInput, type FlightSample } from '../flight';
+import type { Format } from '../units';
+
+export const MIN_RAIL_EXIT_MS = 15;
+/** 44 ft/s, the other limit in common use. Between the two, a flight is a near miss. */
+export const LEAST_RAIL_EXIT_MS = 13.4;
+const LONGEST_RAIL_M = 6;
+
+/** The rail has no friction, so one flight tells where the rocket is first fast enough. Null past 6 m. */
+export function shortestRailMm(input: FlightInput): number | null {
+  const series: FlightSample[] = [];
+  integrateFlight(input, series);
+  const at = series.findIndex(
+    ({ altitudeM, velMs }) => velMs >= MIN_RAIL_EXIT_MS && altitudeM >= input.railLengthM,
+  );
+  if (at < 1) return null;
+  const [from, to] = [series[at - 1], series[at]];
+  const accelerationMs2 = (to.velMs - from.velMs) / (to.t - from.t);
+  const railM = from.altitudeM + (MIN_RAIL_EXIT_MS ** 2 - from.velMs ** 2) / (2 * accelerationMs2);
+  return railM <= LONGEST_RAIL_M ? railM * 1000 : null;
+}
+
+/** Rounded up, so that the length on screen is itself enough. */
+export function railText(railMm: number, format: Format): string {
+  const { size, digits } = format.unit('rail');
+  const stepMm = size / 10 ** digits;
+  return format.show('rail', Math.ceil(railMm / stepMm) * stepMm);
+}
+
+const USUAL_RAILS: Record<string, number[]> = {
+  m: [0.9, 1, 1.2, 1.5, 1.8, 2.4, 3, 3.6],
+  ft: [3, 4, 5, 6, 8, 10, 12],
+};
+
+/** The rods and rails that fields have, shortest first. The long ones stand on pads for large motors only. */
+export function usualRailsMm(mountMm: number | null, format: Format): number[] {
+  const { size, symbol } = format.unit('rail');
+  const longestMm = mountMm === null || mountMm < 29 ? 1850 : mountMm < 54 ? 2450 : Infinity;
+  return USUAL_RAILS[symbol].map((length) => length * size).filter((railMm) => railMm <= longestMm);
+}
