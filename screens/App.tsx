@@ -8,10 +8,11 @@ import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-nati
 import { Provider } from 'react-redux';
 import { DialogHost } from '@/components/Dialog';
 import { AboveKeyboard } from '@/components/keyboard';
-import { useSurfaces } from '@/components/layout';
+import { Fill, useSurfaces } from '@/components/layout';
 import { TapShield } from '@/components/TapShield';
 import { FONT_FILES, SchemeContext } from '@/components/theme';
 import { useAppSelector } from '@/src/containers/hooks';
+import { SaveWarning } from '@/src/containers/storage/SaveWarning';
 import { StorageNotices } from '@/src/containers/storage/StorageNotices';
 import { RecoveryScreen } from '@/src/screens/recovery/RecoveryScreen';
 import { startApp } from '@/stores/lifecycle';
@@ -29,7 +30,10 @@ function Shell(): ReactElement {
       {(fontsLoaded || fontError) && (
         <DialogHost>
           <StorageNotices />
-          {withCrashScreen({ children: isReady ? <RootStack /> : <RecoveryScreen /> })}
+          <Fill>
+            {withCrashScreen({ children: isReady ? <RootStack /> : <RecoveryScreen /> })}
+            <SaveWarning />
+          </Fill>
         </DialogHost>
       )}
     </SafeAreaView>

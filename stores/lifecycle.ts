@@ -36,7 +36,7 @@ export function startApp({ dispatch, getState, subscribe }: AppStore): void {
     hasAskedToKeep ||= asks;
     if (justOpened || asks) checkKeeping(asks);
     if (justOpened) dispatch(recoverPickedPhotos()).catch(() => undefined);
-    if (justOpened || (before.session.saveFailed && !state.session.saveFailed))
+    if (justOpened || (before.session.saveFailure && !state.session.saveFailure))
       void dispatch(removeDiscardedPhotos());
     if (justOpened || reminderInputsChanged(before, state)) {
       void dispatch(reconcileReminder());

@@ -3,17 +3,23 @@ import type { ReminderAccess } from '@/services/device/contracts';
 import { deviceRegion, type Region } from '@/services/device/system';
 import type { Instant, Records } from '@/services/records';
 import { everythingDeleted } from './events';
-import type { ReadProblem } from './persistence/copies';
+import type { ReadProblem } from './persistence/read-save';
 
 export type RecordsStatus =
   | { status: 'loading' | 'ready' | 'in-other-tab' | 'no-access' }
-  | { status: 'unreadable'; cause: ReadProblem | 'slow'; spareFrom: Instant | null };
+  | {
+      status: 'unreadable';
+      cause: ReadProblem | 'slow';
+      offer: { savedAt: Instant; isBackup: boolean } | null;
+    };
 
 /** What is true only while the app runs. None of it is stored. */
 export interface SessionState {
   records: RecordsStatus;
   region: Region;
-  saveFailed: boolean;
+  /** Why the last save failed, if it did. */
+  saveFailure: 'full' | 'unknown' | null;
+  /** A change was undone because it held a value that cannot be stored. */
   changeRefused: boolean;
   /** The browser has not promised to keep the records. */
   mayBeErased: boolean;
@@ -25,7 +31,7 @@ export interface SessionState {
 const initialState = (): SessionState => ({
   records: { status: 'loading' },
   region: deviceRegion(),
-  saveFailed: false,
+  saveFailure: null,
   changeRefused: false,
   mayBeErased: false,
   emptied: null,

@@ -4,7 +4,7 @@ import { recordStores } from '@/services/device/record-stores';
 import type { Records } from '@/services/records';
 import { logActivityReducer } from './build-log/activity';
 import { FORMAT } from './persistence/migrations';
-import { eraseRecords, saveNow } from './persistence/thunks';
+import { finishErasing, saveNow } from './persistence/thunks';
 import { recordsReducer } from './records-reducer';
 import { sessionReducer } from './session';
 import { inTurns } from './turns';
@@ -13,9 +13,10 @@ import type { AppStore, Persistence, RootState } from './types';
 const SAVE_DELAY_MS = 200;
 
 export function createAppStore(): AppStore {
-  // redux-persist overwrites whatever it fails to read or migrate, so its read waits here for a good one.
-  let letThrough: (records: Records) => void;
-  const gate = new Promise<Records>((resolve) => (letThrough = resolve));
+  // redux-persist would write empty records over any that it failed to read. So `openRecords` does the
+  // reading, and hands the records over only when it is safe to start saving.
+  let handOver: (records: Records) => void;
+  const opened = new Promise<Records>((resolve) => (handOver = resolve));
 
   const config: PersistConfig<Omit<RootState, '_persist'>> & { deserialize: false } = {
     key: 'records',
@@ -26,17 +27,17 @@ export function createAppStore(): AppStore {
     serialize: false,
     deserialize: false,
     storage: {
-      getItem: async () => ({ records: await gate }),
+      getItem: async () => ({ records: await opened }),
       setItem: () => store.dispatch(saveNow()),
       // It is called from inside the reducer, where nothing may be dispatched.
-      removeItem: () => Promise.resolve().then(() => store.dispatch(eraseRecords())),
+      removeItem: () => Promise.resolve().then(() => store.dispatch(finishErasing())),
     },
   };
   const persistence: Persistence = {
     stores: recordStores,
-    archive: null,
-    blocked: null,
-    openGate: (records) => (letThrough(records), rehydrated),
+    writer: null,
+    offered: null,
+    rehydrate: (records) => (handOver(records), rehydrated),
     inPhotoQueue: inTurns(),
     purge: () => persistor.purge(),
   };

@@ -3,8 +3,8 @@ import type { PersistState } from 'redux-persist/es/types';
 import type { RecordStores } from '@/services/device/contracts';
 import type { Records } from '@/services/records';
 import type { LogActivity } from './build-log/activity';
-import type { Archive } from './persistence/archive';
-import type { Reading } from './persistence/reading';
+import type { Opening } from './persistence/opening';
+import type { Writer } from './persistence/writer';
 import type { SessionState } from './session';
 
 export interface RootState {
@@ -17,11 +17,11 @@ export interface RootState {
 export interface Persistence {
   stores: RecordStores;
   /** Null until the records have been read. */
-  archive: Archive | null;
-  /** The last reading that met a problem. */
-  blocked: Reading | null;
-  /** Lets redux-persist have the records, and start writing. */
-  openGate(records: Records): Promise<void>;
+  writer: Writer | null;
+  /** What the user may choose to open, after a read that met a problem. */
+  offered: Opening | null;
+  /** Gives the records to redux-persist, which from then on saves each change. */
+  rehydrate(records: Records): Promise<void>;
   purge(): Promise<unknown>;
   /** The queue for work on a photo at full size. */
   inPhotoQueue<T>(job: () => Promise<T>): Promise<T>;

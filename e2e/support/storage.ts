@@ -1,8 +1,7 @@
 // Reads and writes the browser's stores from outside the app, by the layout in docs/data.md.
 import type { Page } from '@playwright/test';
 import { POINTER } from '../../stores/persistence/keys';
-import { FORMAT } from '../../stores/persistence/migrations';
-import { entriesOf, nextSnapshot } from '../../stores/persistence/snapshot';
+import { entriesOf, nextSave, pointerTo } from '../../stores/persistence/pieces';
 
 /** A page on the app's origin that does not run the app. */
 export async function visitOrigin(page: Page) {
@@ -46,12 +45,15 @@ export async function mainStore(page: Page): Promise<Record<string, string>> {
   return Object.fromEntries(entries);
 }
 
+export const piecesIn = (stored: Record<string, string>): string[][] =>
+  JSON.parse(stored[JSON.parse(stored[POINTER]).head]).pieces;
+
 export async function storedRecords(page: Page) {
   // A change is written within half a second.
   await page.waitForTimeout(500);
   const stored = await mainStore(page);
   const records: any = {};
-  for (const [slice, ...keys] of JSON.parse(stored[JSON.parse(stored[POINTER]).head]).pieces) {
+  for (const [slice, ...keys] of piecesIn(stored)) {
     const table = (records[slice] ??= {});
     for (const [key, value] of Object.entries(JSON.parse(keys.map((each) => stored[each]).join(''))))
       table[key] = Array.isArray(value) ? [...(table[key] ?? []), ...value] : value;
@@ -66,12 +68,9 @@ export const putRecords = (page: Page, entries: string[][]) =>
   inDatabase(page, 'records', 'put', ...entries.map(([key, value]) => [value, key]));
 
 export async function seed(page: Page, records) {
-  const snapshot = nextSnapshot(null, records, 0);
+  const save = nextSave(null, records, 0);
   await visitOrigin(page);
-  await putRecords(page, [
-    ...entriesOf(snapshot),
-    [POINTER, JSON.stringify({ format: FORMAT, head: snapshot.head[0] })],
-  ]);
+  await putRecords(page, [...entriesOf(save), pointerTo(save)]);
   const photos = Object.values<any>(records.log)
     .flat()
     .filter((entry) => entry.photoUri);

@@ -9,19 +9,29 @@ export const reminderHistory = v.object({
 });
 export type ReminderHistory = Of<typeof reminderHistory>;
 
-/** Unfinished business that must outlive the app being closed. */
+/** What a damaged piece took with it. */
+export const loss = v.object({
+  slice: text,
+  /** The names of the rockets that it may have held rows of. */
+  rockets: v.array(text),
+});
+export type Loss = Of<typeof loss>;
+
+/** The app's own unfinished tasks and unread notices, which must outlast it being closed. */
 export const housekeeping = v.object({
   /** Files that are to go. Only what is named here is ever removed. */
   discardedPhotos: v.array(text),
   /** Whose log a photo belongs in, should the system kill the app while a picker is open. */
   picking: maybe(v.object({ rocketId: text, noteId: maybe(text), isCamera: flag, since: instant })),
-  /** By rocket, while one runs or if it was cut short. `pending` names the files that it had yet to list. */
+  /** Photo imports by rocket, while one runs or if it was cut short. `pending` names the files that it had yet to list. */
   imports: v.record(text, v.object({ total: number, added: number, pending: v.array(text) })),
   reminder: reminderHistory,
-  /** The date of the copy that was opened in place of the latest records, until the user has seen it. */
+  /** The date of the backup that was opened in place of the latest records, until the user has seen it. */
   restoredFrom: maybe(instant),
-  /** Format 1's keys, until what replaces them has been read back. */
-  superseded: v.array(v.object({ store: number, prefix: text })),
+  /** What could not be read when the records were opened, until the user has seen it. */
+  losses: v.array(loss),
+  /** The generation that "Delete all data" began. Each launch removes whatever is left of earlier ones. */
+  erasedBefore: maybe(number),
   /** The user has been told how to stop the browser erasing the records. */
   knowsHowToKeep: flag,
 });
@@ -33,6 +43,7 @@ export const NO_HOUSEKEEPING: Housekeeping = {
   imports: {},
   reminder: { nextAt: null, lastDay: null },
   restoredFrom: null,
-  superseded: [],
+  losses: [],
+  erasedBefore: null,
   knowsHowToKeep: false,
 };

@@ -1,17 +1,19 @@
 import fs from 'node:fs';
 import { phone } from '@/services/device/fakes/phone';
+import { aFleet } from '@/services/fixtures/samples';
 import { expectWhole, FIRST, written } from '../fakes/format-one';
-import { failOn, hangOn, heal, killedAtEveryStep, launch, wait } from '../fakes/launch';
+import { failOn, hangOn, heal, install, killedAtEveryStep, launch, wait } from '../fakes/launch';
+import { lossesOf, restoredFrom, setAsideIn } from '../fakes/stored';
 import { selectVerdict } from '../rockets/selectors';
 import { changeRocket } from '../rockets/thunks';
+import { bringBack } from './bring-back';
 import formatOne from './fixtures/format-1.json';
-import { POINTER, sealed } from './keys';
-import { listSetAside, recoverSetAside } from './set-aside';
-import { openRecords, openSpareCopy } from './thunks';
+import { POINTER, withChecksum } from './keys';
+import { openOffered, openRecords } from './thunks';
 
 // The fixture is what a released version wrote. It is never edited: a later format adds its own.
 const REVISION = 1799229600000;
-const SPARE = 'Documents/records';
+const FILES = 'Documents/records';
 
 /** The same records, saved a second later with another quantity. */
 const laterSave = (generation = 0) =>
@@ -22,19 +24,18 @@ const laterSave = (generation = 0) =>
       .replace('quantity\\":2', 'quantity\\":7'),
   );
 
-function store(main, spare) {
+function store(main, files) {
   phone.database = new Map(Object.entries(main));
-  fs.mkdirSync(phone.path(SPARE), { recursive: true });
-  for (const [key, value] of Object.entries<string>(spare))
-    fs.writeFileSync(phone.path(`${SPARE}/${key}`), value);
+  fs.mkdirSync(phone.path(FILES), { recursive: true });
+  for (const [key, value] of Object.entries<string>(files))
+    fs.writeFileSync(phone.path(`${FILES}/${key}`), value);
 }
 
 const oldKeys = () =>
-  [...phone.database.keys(), ...phone.list(SPARE)].filter(
+  [...phone.database.keys(), ...phone.list(FILES)].filter(
     (key) => key.startsWith('records.') && key !== POINTER,
   );
 const quantityIn = (app) => Object.values<any>(app.getState().records.parts)[0].quantity;
-const restoredFrom = (app) => app.getState().records.housekeeping.restoredFrom;
 
 test('format 1 opens whole, through open, edit and reopen', async () => {
   store(formatOne, formatOne);
@@ -47,7 +48,7 @@ test('format 1 opens whole, through open, edit and reopen', async () => {
   await wait(1000);
   const third = await launch();
   expect(third.getState().records).toEqual(second.getState().records);
-  expect([restoredFrom(third), await third.dispatch(listSetAside())]).toEqual([null, []]);
+  expect([restoredFrom(third), await setAsideIn(third)]).toEqual([null, []]);
 });
 
 test('a margin that release 1.0 got wrong is no longer green, and a history that it left behind catches up', async () => {
@@ -70,9 +71,9 @@ test('a margin that release 1.0 got wrong is no longer green, and a history that
 test('a later change of format rewrites every piece, not only those that an edit touches', async () => {
   // Today's layout holding the shapes of the format before, as the next release will find this one's.
   const pieces = Object.entries(written).map(
-    ([slice, table], at) => [slice, sealed(`records2.0.5.${at}`, JSON.stringify(table))] as const,
+    ([slice, table], at) => [slice, withChecksum(`records2.0.5.${at}`, JSON.stringify(table))] as const,
   );
-  const head = sealed(
+  const head = withChecksum(
     'records2.0.5.head',
     JSON.stringify({ format: 1, pieces: pieces.map(([slice, [key]]) => [slice, key]) }),
   );
@@ -82,7 +83,7 @@ test('a later change of format rewrites every piece, not only those that an edit
     [POINTER, JSON.stringify({ format: 1, head: head[0] })],
   ]);
   expectWhole(await launch());
-  fs.rmSync(phone.path(SPARE), { recursive: true });
+  fs.rmSync(phone.path(FILES), { recursive: true });
   expectWhole(await launch());
   expect([...phone.database.keys()].filter((key) => key.startsWith('records2.0.5.'))).toEqual([]);
 });
@@ -101,20 +102,20 @@ test('a kill at every step of the migration loses nothing', () =>
     async () => {
       const app = await launch();
       expectWhole(app);
-      expect([oldKeys(), restoredFrom(app), await app.dispatch(listSetAside())]).toEqual([[], null, []]);
+      expect([oldKeys(), restoredFrom(app), await setAsideIn(app)]).toEqual([[], null, []]);
     },
   ));
 
 test.each([
   ['main', () => store(laterSave(), formatOne)],
-  ['spare', () => store(formatOne, laterSave())],
-])('the later replica is taken: the %s', async (_, prepare) => {
+  ['backup', () => store(formatOne, laterSave())],
+])('the later copy is taken: the %s', async (_, prepare) => {
   prepare();
   const app = await launch();
   expect([quantityIn(app), restoredFrom(app), oldKeys()]).toEqual([7, null, []]);
 });
 
-test('a spare that fails to read once is not passed over', async () => {
+test('a backup that fails to read once is not passed over', async () => {
   store(formatOne, laterSave());
   failOn('readFile');
   const app = await launch();
@@ -124,25 +125,67 @@ test('a spare that fails to read once is not passed over', async () => {
   expect(quantityIn(app)).toBe(7);
 });
 
-test('past a spare that hangs, the main copy opens with its date, and the spare can be tried again', async () => {
+test('past a backup that hangs, the main copy opens with its date, and the backup can be tried again', async () => {
   store(formatOne, laterSave());
   hangOn('getInfo');
   const app = await launch();
   await wait(10_000);
   heal();
-  await app.dispatch(openSpareCopy());
+  await app.dispatch(openOffered());
   expect([quantityIn(app), restoredFrom(app)]).toEqual([2, new Date(REVISION).toISOString()]);
-  await app.dispatch(recoverSetAside((await app.dispatch(listSetAside()))[0]));
+  await app.dispatch(bringBack((await setAsideIn(app))[0]));
   expect(quantityIn(app)).toBe(7);
 });
 
-test('a later replica that is damaged is kept, and the earlier one announced', async () => {
+test('a later copy that is damaged is kept, and the earlier one announced', async () => {
   const damaged = laterSave();
   damaged[Object.keys(damaged)[0]] = '{"cut';
   store(damaged, formatOne);
   const app = await launch();
   expect([quantityIn(app), restoredFrom(app)]).toEqual([2, new Date(REVISION).toISOString()]);
-  expect(oldKeys()).toEqual(Object.keys(damaged));
+  expect([oldKeys(), (await setAsideIn(app)).length]).toEqual([[], 1]);
+  expect([...phone.database.values()]).toEqual(expect.arrayContaining(Object.values(damaged)));
+});
+
+test('a piece that is damaged in one copy costs nothing', async () => {
+  store({ ...formatOne, [Object.keys(formatOne)[0]]: '{"cut' }, formatOne);
+  const app = await launch();
+  expectWhole(app);
+  expect([oldKeys(), restoredFrom(app), await setAsideIn(app)]).toEqual([[], null, []]);
+});
+
+test.each(Object.keys(formatOne).filter((key) => !key.endsWith('.index')))(
+  'damaged in both copies, %s costs only itself',
+  async (key) => {
+    const damaged = { ...formatOne, [key]: '{"cut' };
+    store(damaged, damaged);
+    const app = await launch();
+    const [, slice] = /\.(\w+)-/.exec(key)!;
+    expect(lossesOf(app)).toMatchObject([{ slice }]);
+    expect(Object.keys(app.getState().records.rockets)).toHaveLength(2);
+    if (slice !== 'log') expect(app.getState().records.log).toMatchObject(written.log);
+    expect([...phone.database.values()]).toEqual(expect.arrayContaining(Object.values(damaged)));
+  },
+);
+
+test('old keys whose removal a kill has undone go at the next launch, and are not set aside', async () => {
+  store(formatOne, formatOne);
+  (await launch()).dispatch(changeRocket(FIRST, { name: 'Edited' }));
+  await wait(1000);
+  // Chromium writes localStorage to disk seconds late.
+  for (const [key, value] of Object.entries(formatOne)) phone.database.set(key, value);
+  const app = await launch();
+  expect([oldKeys(), await setAsideIn(app)]).toEqual([[], []]);
+  expect(app.getState().records.rockets[FIRST].name).toBe('Edited');
+});
+
+test('what release 1.0 set aside before an empty start is kept, even under the number that is in use', async () => {
+  await install(aFleet(1, 0));
+  const emptyStart = { 'records.5.0.index': JSON.stringify({ format: 1, revision: 0, pieces: {} }) };
+  for (const [key, value] of Object.entries({ ...formatOne, ...emptyStart })) phone.database.set(key, value);
+  const app = await launch();
+  await app.dispatch(bringBack((await setAsideIn(app))[0]));
+  expect([oldKeys(), Object.keys(app.getState().records.rockets).length]).toEqual([[], 3]);
 });
 
 test('what release 1.0 had set aside can be brought back', async () => {
@@ -150,7 +193,7 @@ test('what release 1.0 had set aside can be brought back', async () => {
   store(current, { ...laterSave(), ...current });
   const app = await launch();
   expect(quantityIn(app)).toBe(2);
-  await app.dispatch(recoverSetAside((await app.dispatch(listSetAside()))[0]));
+  await app.dispatch(bringBack((await setAsideIn(app))[0]));
   expect(quantityIn(await launch())).toBe(7);
 });
 

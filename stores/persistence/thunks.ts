@@ -5,107 +5,115 @@ import { housekeepingChanged } from '../housekeeping';
 import { FRESH_RECORDS } from '../records-reducer';
 import { sessionChanged, type RecordsStatus } from '../session';
 import type { AppThunk } from '../types';
-import { Archive, removeKeys } from './archive';
-import { dateOf } from './keys';
-import { readRecords, type Reading } from './reading';
-import { InvalidRecordError } from './snapshot';
+import { finishFormatOneImport } from './format-one';
+import { dateOf, generationAfter } from './keys';
+import { readOpening, type Opening } from './opening';
+import { InvalidRecordError } from './pieces';
+import { isStorageFull, Writer } from './writer';
 
 export const SLOW_READ_MS = 5000;
 
-const NOTHING_READ: Reading = { copy: null, isStandIn: false, problem: 'failed', main: 'unreadable' };
-
-const begin =
-  (reading: Reading): AppThunk =>
+const open =
+  (opening: Opening): AppThunk =>
   async (dispatch, _, persistence) => {
-    if (persistence.archive) return;
-    const { copy, isStandIn } = reading;
-    persistence.archive = new Archive(persistence.stores, reading);
-    await persistence.openGate(copy?.records ?? FRESH_RECORDS);
-    if (copy && isStandIn) dispatch(housekeepingChanged({ restoredFrom: dateOf(copy.revision) }));
+    if (persistence.writer) return;
+    const { save, mayBeOld } = opening;
+    const writer = (persistence.writer = new Writer(persistence.stores, opening));
+    await persistence.rehydrate(save?.records ?? FRESH_RECORDS);
+    if (save && mayBeOld) dispatch(housekeepingChanged({ restoredFrom: dateOf(save.revision) }));
     dispatch(sessionChanged({ records: { status: 'ready' } }));
-    if (await dispatch(saveNow())) await dispatch(removeSuperseded()).catch(() => undefined);
+    if (!(await dispatch(saveNow()))) return;
+    try {
+      await dispatch(finishErasing());
+      await finishFormatOneImport(persistence.stores, opening.generation, () => writer.readsBack());
+    } catch {
+      // The next launch tries both again.
+    }
   };
 
 /** Reads the stored records. Until that succeeds, or the user decides otherwise, nothing is written. */
 export const openRecords = (): AppThunk => async (dispatch, _, persistence) => {
   const report = (records: RecordsStatus): void =>
-    void (persistence.archive || dispatch(sessionChanged({ records })));
+    void (persistence.writer || dispatch(sessionChanged({ records })));
   report({ status: 'loading' });
   try {
     await browserTab.claimRecords(() => report({ status: 'in-other-tab' }));
   } catch {
     return report({ status: 'no-access' });
   }
-  const timer = setTimeout(
-    () => report({ status: 'unreadable', cause: 'slow', spareFrom: null }),
-    SLOW_READ_MS,
-  );
-  const reading = await readRecords(persistence.stores);
+  const timer = setTimeout(() => report({ status: 'unreadable', cause: 'slow', offer: null }), SLOW_READ_MS);
+  const opening = await readOpening(persistence.stores);
   clearTimeout(timer);
-  if (!reading.problem) return dispatch(begin(reading));
-  persistence.blocked = reading;
+  const { save, problem } = opening;
+  if (!problem) return dispatch(open(opening));
+  persistence.offered = opening;
   report({
     status: 'unreadable',
-    cause: reading.problem,
-    spareFrom: reading.copy && dateOf(reading.copy.revision),
+    cause: problem,
+    offer: save && { savedAt: dateOf(save.revision), isBackup: opening.mayBeOld },
   });
 };
 
-export const openSpareCopy =
+/** Opens the backup, or the part that could be read, and sets the rest aside. */
+export const openOffered =
   (): AppThunk =>
-  (dispatch, _, { blocked }) =>
-    dispatch(begin(blocked ?? NOTHING_READ));
+  async (dispatch, _, { offered }) => {
+    if (offered) await dispatch(open(offered));
+  };
 
 export const startEmpty =
   (): AppThunk =>
-  (dispatch, _, { blocked }) =>
-    dispatch(begin({ ...(blocked ?? NOTHING_READ), copy: null }));
+  (dispatch, _, { offered }) =>
+    dispatch(
+      open({
+        save: null,
+        mayBeOld: false,
+        problem: null,
+        generation: offered?.generation ?? generationAfter(),
+        hasPointer: offered?.hasPointer ?? true,
+      }),
+    );
 
 /** Writes without waiting for redux-persist's timer. True if the records are safely stored. */
 export const saveNow =
   (): AppThunk<boolean> =>
-  async (dispatch, getState, { archive }) => {
+  async (dispatch, getState, { writer }) => {
     const { records, session } = getState();
-    if (!archive || session.records.status !== 'ready') return false;
+    if (!writer || session.records.status !== 'ready') return false;
     try {
-      await archive.save(records);
-      dispatch(sessionChanged({ saveFailed: false }));
+      await writer.save(records);
+      dispatch(sessionChanged({ saveFailure: null }));
       return true;
     } catch (error) {
       if (!(error instanceof InvalidRecordError)) {
-        dispatch(sessionChanged({ saveFailed: true }));
+        dispatch(sessionChanged({ saveFailure: isStorageFull(error) ? 'full' : 'unknown' }));
         return false;
       }
-      // Left in place, one bad record would block every later save.
-      dispatch(
-        recordsReplaced(takenBack(getState().records, archive.latest?.records ?? FRESH_RECORDS, error)),
-      );
+      // Left in place, one invalid record would block every later save.
+      const lastValid = writer.latest?.records ?? FRESH_RECORDS;
+      dispatch(recordsReplaced(withRecordReverted(getState().records, lastValid, error)));
       dispatch(sessionChanged({ changeRefused: true }));
       return dispatch(saveNow());
     }
   };
 
-function takenBack(records: Records, good: Records, { slice, key }: InvalidRecordError): Records {
-  const table: Record<string, unknown> = { ...records[slice], [key]: (good[slice] as typeof table)[key] };
+function withRecordReverted(
+  records: Records,
+  lastValid: Records,
+  { slice, key }: InvalidRecordError,
+): Records {
+  const table: Record<string, unknown> = {
+    ...records[slice],
+    [key]: (lastValid[slice] as typeof table)[key],
+  };
   if (table[key] === undefined) delete table[key];
   return { ...records, [slice]: table };
 }
 
-/** Format 1's keys go only once what replaces them has been read back. */
-const removeSuperseded =
+/** Removes what "Delete all data" has yet to remove from the stores. */
+export const finishErasing =
   (): AppThunk =>
-  async (dispatch, getState, { stores, archive }) => {
-    const { superseded } = getState().records.housekeeping;
-    if (superseded.length === 0 || !(await archive?.readsBack())) return;
-    for (const { store, prefix } of superseded)
-      await removeKeys(stores.formatOne[store], (key) => key.startsWith(prefix));
-    dispatch(housekeepingChanged({ superseded: [] }));
-  };
-
-/** The emptied records are committed first, so that nothing which a kill leaves behind can open again. */
-export const eraseRecords =
-  (): AppThunk =>
-  async (dispatch, _, { archive }) => {
-    if (!(await dispatch(saveNow()))) throw new Error('The records could not be erased.');
-    await archive?.removeTheRest();
+  async (_, getState, { writer }) => {
+    const { erasedBefore } = getState().records.housekeeping;
+    if (erasedBefore !== null) await writer?.eraseBefore(erasedBefore);
   };

@@ -13,7 +13,7 @@ function liftoffExtraOf({ id, selectedMotorId, liftoffMassOverrideG }: Old, old:
 const historyOf = (component: Old, old: Old): Old[] =>
   (old.weighIns[component.rocketId] ?? []).filter(({ componentId }: Old) => componentId === component.id);
 
-/** In format 1, a mass typed into the component's own form left its history behind. */
+/** Format 1 recorded no weigh-in for a mass that was typed into the component's own form. */
 function missingWeighIn(component: Old, old: Old): Old[] {
   const { id: componentId, massG, cgPositionMm, updatedAt } = component;
   const previousMassG = historyOf(component, old).at(-1)?.massG ?? massG;
@@ -64,10 +64,9 @@ function rocketOf({ liftoffMassOverrideG, ...rocket }: Old, old: Old): Old {
 
 const housekeepingOf = ({ pickingForRocketId: rocketId, ...kept }: Old): Old => ({
   ...kept,
-  picking: rocketId && { rocketId, noteId: null, isCamera: false, since: instantNow() },
+  picking: rocketId ? { rocketId, noteId: null, isCamera: false, since: instantNow() } : null,
   imports: {},
   restoredFrom: null,
-  superseded: [],
   knowsHowToKeep: false,
 });
 

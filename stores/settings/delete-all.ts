@@ -7,17 +7,22 @@ import { saveNow } from '../persistence/thunks';
 import { sessionChanged } from '../session';
 import type { AppThunk } from '../types';
 
-/** One commit empties the records and condemns the photos, so after a kill the next launch finishes the job. */
+/** One save empties the records and notes what else has to go, so after a kill the next launch finishes the job. */
 export const deleteAllData =
   (): AppThunk =>
-  async (dispatch, getState, { purge }) => {
+  async (dispatch, getState, { writer, purge }) => {
+    const [exportsRemoval] = await Promise.allSettled([printer.removeExports()]);
     const discardedPhotos = await photoFiles.list();
     dispatch(everythingDeleted());
-    dispatch(housekeepingChanged({ discardedPhotos }));
-    // A full disk may refuse this until the photos have gone.
+    dispatch(housekeepingChanged({ discardedPhotos, erasedBefore: writer?.startGeneration() ?? null }));
+    // Full storage may refuse this save. The removals go ahead regardless, and make room for the one after them.
     await dispatch(saveNow());
-    const files = Promise.all([photoFiles.removeAll(), printer.removeExports()]);
-    await files.then(() => dispatch(photosRemoved(discardedPhotos))).finally(purge);
+    await photoFiles
+      .removeAll()
+      .then(() => dispatch(photosRemoved(discardedPhotos)))
+      .finally(purge);
+    await dispatch(saveNow());
     await dispatch(reconcileReminder());
+    if (exportsRemoval.status === 'rejected') throw exportsRemoval.reason;
     dispatch(sessionChanged({ emptied: getState().records }));
   };

@@ -12,14 +12,14 @@ const QUESTION = {
   confirmLabel: 'Delete everything',
 };
 
-export function DeleteAllData(): ReactElement {
+export function DeleteAllData({ onDeleted }: { onDeleted: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const isEmptied = useAppSelector(({ records, session }) => records === session.emptied);
   const [hasFailed, setFailed] = useState(false);
   const deleteAll = (): void => {
     setFailed(false);
-    dispatch(deleteAllData()).catch(() => setFailed(true));
+    dispatch(deleteAllData()).then(onDeleted, () => setFailed(true));
   };
   return (
     <>

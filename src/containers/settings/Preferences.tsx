@@ -38,15 +38,20 @@ export function ReminderSetting(): ReactElement {
   const format = useFormat();
   const { remindersOn, reminderTime } = useAppSelector(selectSettings);
   const access = useAppSelector((state) => state.session.reminderAccess);
+  const isBannerOnly = access === 'unsupported';
   return (
     <Section title="Low stock">
       <Checkbox
         label="Daily reminder"
-        help="At most one a day, and only while a part is low."
+        help={
+          isBannerOnly
+            ? 'In a browser, this is a banner on the Rockets tab while a part is low.'
+            : 'At most one a day, and only while a part is low.'
+        }
         value={remindersOn}
         onChange={(on) => void dispatch(setRemindersOn(on))}
       />
-      {remindersOn && (
+      {remindersOn && !isBannerOnly && (
         <MomentField
           mode="time"
           label="Reminder time"
@@ -62,9 +67,6 @@ export function ReminderSetting(): ReactElement {
         >
           <Button label="Open Settings" onPress={() => void openSystemSettings()} />
         </Notice>
-      )}
-      {remindersOn && access === 'unsupported' && (
-        <Notice tone="info" text="In a browser, a banner on the Rockets tab reminds you instead." />
       )}
     </Section>
   );

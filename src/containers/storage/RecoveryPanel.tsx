@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/buttons';
 import { useConfirm } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
-import { openRecords, openSpareCopy, startEmpty } from '@/stores/persistence/thunks';
+import { openOffered, openRecords, startEmpty } from '@/stores/persistence/thunks';
 import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
 
 const CAUSES = {
@@ -16,7 +16,7 @@ const CAUSES = {
   },
   damaged: {
     title: 'Your data is damaged',
-    text: 'What is stored is not in the form that the app wrote, and there is no whole backup.',
+    text: 'None of it can be opened, and there is no backup to use instead.',
   },
   newer: { title: 'Your data is from a newer version', text: 'Update the app to open it.' },
 };
@@ -62,10 +62,10 @@ export function RecoveryPanel(): ReactElement | null {
           text={`${CAUSES[records.cause].text} Nothing has been changed.`}
         >
           <Button kind="primary" label="Try again" onPress={() => void dispatch(openRecords())} />
-          {records.spareFrom && (
+          {records.offer && (
             <Button
-              label={`Open the backup of ${format.when('moment', records.spareFrom)}`}
-              onPress={() => void dispatch(openSpareCopy())}
+              label={`Open ${records.offer.isBackup ? 'the backup' : 'what can be read'} of ${format.when('moment', records.offer.savedAt)}`}
+              onPress={() => void dispatch(openOffered())}
             />
           )}
           <Button

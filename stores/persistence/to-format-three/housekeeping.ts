@@ -1,3 +1,7 @@
 import type { Old } from '../old-records';
 
-export const housekeepingOf = (old: Old): Old => old.housekeeping;
+export function housekeepingOf(old: Old): Old {
+  const housekeeping = { ...old.housekeeping, losses: [], erasedBefore: null };
+  delete housekeeping.superseded;
+  return housekeeping;
+}

@@ -1,0 +1,69 @@
+// Makes usable records out of a save that has lost pieces, and notes what is missing.
+import { instantNow } from '@/services/dates';
+import { EXAMPLE_ROCKET } from '@/services/example-rocket';
+import { newRocket } from '@/services/new-rocket';
+import { DEFAULT_SETTINGS, NO_HOUSEKEEPING, type Records } from '@/services/records';
+import type { Row } from './pieces';
+
+/** A piece in the format that it was stored in. A lost one has no rows. */
+export interface ReadPiece {
+  slice: string;
+  rows: Row[] | null;
+}
+
+const DEFAULTS: Partial<Record<string, object>> = {
+  settings: DEFAULT_SETTINGS,
+  housekeeping: NO_HOUSEKEEPING,
+};
+
+/** Today's slice of masses, and those of earlier formats. */
+const MASS_SLICES = ['history', 'components', 'weighIns'];
+
+const slicesWithLosses = (pieces: ReadPiece[]): string[] => [
+  ...new Set(pieces.flatMap(({ slice, rows }) => (rows ? [] : slice))),
+];
+
+/** Any other table may be empty, but these two need every field. */
+export const withDefaults = (tables: Record<string, object>, pieces: ReadPiece[]): Record<string, object> =>
+  slicesWithLosses(pieces).reduce(
+    (filled, slice) => ({ ...filled, [slice]: { ...DEFAULTS[slice], ...tables[slice] } }),
+    tables,
+  );
+
+/** A rocket's rows are stored together, so a gap can touch only the rockets at its two edges and those with no rows left. */
+function rocketsAtGaps(rocketIds: string[], pieces: ReadPiece[], slice: string): string[] {
+  const GAP = null;
+  const keys = pieces.flatMap((piece) =>
+    piece.slice === slice ? (piece.rows?.map(([key]) => key) ?? [GAP]) : [],
+  );
+  if (!keys.includes(GAP)) return [];
+  const withRows = new Set(keys);
+  const atEdges = new Set(keys.filter((_, at) => keys[at - 1] === GAP || keys[at + 1] === GAP));
+  return rocketIds.filter((id) => atEdges.has(id) || !withRows.has(id));
+}
+
+/** The ids of rockets that are gone, but whose notes, masses or other rows are not. */
+function lostRocketIds(records: Records): string[] {
+  const tables = Object.entries(records).filter(([slice]) => !DEFAULTS[slice]);
+  const named = tables.flatMap(([, table]) =>
+    Object.entries<unknown>(table).flatMap(([key, value]) =>
+      Array.isArray(value) ? key : ((value as { rocketId?: string }).rocketId ?? []),
+    ),
+  );
+  return [...new Set(named)].filter((id) => !records.rockets[id]);
+}
+
+export function withLosses(records: Records, pieces: ReadPiece[]): Records {
+  // Without a rocket to open, its notes and photos could not be reached.
+  const placeholders = lostRocketIds(records).map((id, at) =>
+    newRocket({ ...EXAMPLE_ROCKET.design, name: `Lost design ${at + 1}` }, id, instantNow()),
+  );
+  const rockets = { ...records.rockets, ...Object.fromEntries(placeholders.map((each) => [each.id, each])) };
+  const losses = slicesWithLosses(pieces).map((slice) => ({
+    slice,
+    rockets: [...MASS_SLICES, 'log'].includes(slice)
+      ? rocketsAtGaps(Object.keys(rockets), pieces, slice).map((id) => rockets[id].name)
+      : [],
+  }));
+  return { ...records, rockets, housekeeping: { ...records.housekeeping, losses } };
+}
