@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Section } from '@/components/layout';
 import { Page, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { LevelChoice } from '@/src/containers/motors/LevelChoice';
 import { DeleteAllData } from '@/src/containers/settings/DeleteAllData';
 import { ReminderSetting, Thresholds, UnitsSetting } from '@/src/containers/settings/Preferences';
 import { SetAsideData } from '@/src/containers/storage/SetAsideData';
@@ -18,6 +19,7 @@ export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>): 
     <Screen title="Settings">
       <Page>
         <UnitsSetting />
+        <LevelChoice />
         <ReminderSetting />
         <Thresholds />
         <Section title="Credits">
