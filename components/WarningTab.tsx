@@ -16,6 +16,7 @@ export function WarningTab({ label, onPress }: { label: string; onPress: () => v
     <View role="alert" style={styles.edge}>
       <View style={[LAYOUT.column, styles.column]}>
         <Tap onPress={onPress} style={styles.target}>
+          <View style={styles.reach} />
           <View style={styles.tab}>
             <Text variant="note" color="sheet" maxFontSizeMultiplier={1.2} style={styles.label}>
               {label}
@@ -40,7 +41,9 @@ const useStyles = themedStyles((colors) => ({
   },
   // It starts to the right of a Back button.
   column: { paddingLeft: TARGET + SPACE.xs, pointerEvents: 'box-none' },
-  target: { alignSelf: 'flex-start', marginTop: -3 },
+  target: { alignSelf: 'flex-start', marginTop: -3, minHeight: 0 },
+  // This makes it tall enough for a thumb, but stops short of a header's button on a narrow screen.
+  reach: { position: 'absolute', width: 80, height: TARGET },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',

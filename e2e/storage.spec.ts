@@ -1,10 +1,11 @@
-import { aFleet, aPart, recordsWith } from '../services/fixtures/samples';
+import { aFleet } from '../services/fixtures/samples';
 import formatOne from '../stores/persistence/fixtures/format-1.json';
-import { POINTER } from '../stores/persistence/keys';
+import { POINTER, RESERVE } from '../stores/persistence/keys';
 import { App } from './support/app';
 import { seriousViolations } from './support/axe';
 import {
   drawPhotos,
+  fillQuota,
   mainStore,
   photoNames,
   piecesIn,
@@ -155,16 +156,15 @@ test('a full quota says so without moving anything, loses nothing, and is retrie
   page,
   baseURL,
 }) => {
-  const part = aPart('Wadding', 'wadding', 3, 0);
-  await seed(page, recordsWith({ parts: [part] }));
-  // Chromium goes on using the room that it last measured, so the limit has to come before the app's first write.
+  // Chromium goes on using the room that it last measured, so the limit has to come before the first write.
   const lift = await limitQuota(page, baseURL, 1);
   await app.open();
   await app.tab('Inventory');
-  const before = await app.button('One more: Wadding').boundingBox();
+  await app.press('Add part');
+  await app.save({ Name: 'Wadding', Quantity: '3' });
   await app.press('One more: Wadding');
   await expect(app.button('Could not save')).toBeVisible();
-  expect(await app.button('One more: Wadding').boundingBox()).toEqual(before);
+  const withWarning = await app.button('One more: Wadding').boundingBox();
   expect(await seriousViolations(page)).toEqual([]);
   await app.press('Could not save');
   await expect(app.text('The storage is full')).toBeVisible();
@@ -173,7 +173,30 @@ test('a full quota says so without moving anything, loses nothing, and is retrie
   await lift();
   await app.press('One more: Wadding');
   await expect(app.text('Could not save')).toBeHidden();
-  expect((await storedRecords(page)).parts[part.id].quantity).toBe(5);
+  expect(await app.button('One more: Wadding').boundingBox()).toEqual(withWarning);
+  expect(Object.values((await storedRecords(page)).parts)).toMatchObject([{ quantity: 5 }]);
+});
+
+test('with the quota used to the last byte, a rocket can be deleted, and then all data', async ({
+  app,
+  page,
+  baseURL,
+}) => {
+  await limitQuota(page, baseURL, 3_000_000);
+  await app.open(aFleet(3, 200));
+  await expect.poll(async () => RESERVE in (await mainStore(page))).toBe(true);
+  await fillQuota(page);
+  await app.press('Delete Rocket 2');
+  await app.confirm('Delete');
+  expect(await storedEntries(page)).toHaveLength(400);
+  await expect(app.text('Could not save')).toBeHidden();
+
+  await fillQuota(page);
+  await app.tab('Settings');
+  await app.press('Delete all data');
+  await app.confirm('Delete everything');
+  await expect(app.text('All data was deleted.')).toBeVisible();
+  expect(JSON.stringify(await mainStore(page))).not.toContain('Sanded');
 });
 
 test('a second tab waits, then carries on from the first one’s work', async ({ app, page, context }) => {

@@ -67,6 +67,22 @@ export const storedEntries = async (page: Page): Promise<any[]> =>
 export const putRecords = (page: Page, entries: string[][]) =>
   inDatabase(page, 'records', 'put', ...entries.map(([key, value]) => [value, key]));
 
+/** Takes up all the room that the site has left, in a database of its own. */
+export const fillQuota = (page: Page) =>
+  page.evaluate(async () => {
+    const opening = indexedDB.open('filler');
+    opening.onupgradeneeded = () => opening.result.createObjectStore('filler', { autoIncrement: true });
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const fits = (bytes) =>
+      new Promise((resolve) => {
+        const writing = opening.result.transaction('filler', 'readwrite');
+        writing.objectStore('filler').add(crypto.getRandomValues(new Uint8Array(bytes)));
+        writing.oncomplete = writing.onabort = ({ type }) => resolve(type === 'complete');
+      });
+    for (const bytes of [60_000, 4000, 200]) while (await fits(bytes));
+    opening.result.close();
+  });
+
 export async function seed(page: Page, records) {
   const save = nextSave(null, records, 0);
   await visitOrigin(page);

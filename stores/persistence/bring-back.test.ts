@@ -3,7 +3,7 @@ import { phone } from '@/services/device/fakes/phone';
 import { aFleet, aNote } from '@/services/fixtures/samples';
 import { addPhotos } from '../build-log/photo-picking';
 import { entriesSaved } from '../events';
-import { failOn, heal, install, killedAtEveryStep, launch, wait } from '../fakes/launch';
+import { failOn, heal, install, killedAtEveryStep, launch, settle, wait } from '../fakes/launch';
 import {
   damage,
   keyOf,
@@ -37,6 +37,8 @@ async function afterFailedRead(choice) {
 }
 
 beforeEach(() => install(fleet));
+// A backup that is still being written would land on the next test's phone.
+afterEach(settle);
 
 test('set-aside data joins the work done since', async () => {
   const store = await afterFailedRead(startEmpty);

@@ -11,6 +11,9 @@ import type { Entry, KeyValueStore, RecordStores } from '@/services/device/contr
 /** Release 1.0 takes this key for its own latest save, finds a newer format there, and so writes nothing. */
 export const POINTER = 'records.999999999999999.0.index';
 
+/** Holds some room in the main store, so that a deletion can still be saved when the store is full. */
+export const RESERVE = 'records-reserve';
+
 /** A key is `records2.<generation>.<revision>.<name>.<checksum>`. */
 export const prefixOf = (generation: number): string => `records2.${generation}.`;
 

@@ -53,16 +53,21 @@ function lostRocketIds(records: Records): string[] {
   return [...new Set(named)].filter((id) => !records.rockets[id]);
 }
 
+/** Its fins are next to nothing, so that the made-up shape is never stable. */
+const LOST_DESIGN = { ...EXAMPLE_ROCKET.design, finSpan: 1 };
+
 export function withLosses(records: Records, pieces: ReadPiece[]): Records {
   // Without a rocket to open, its notes and photos could not be reached.
-  const placeholders = lostRocketIds(records).map((id, at) =>
-    newRocket({ ...EXAMPLE_ROCKET.design, name: `Lost design ${at + 1}` }, id, instantNow()),
-  );
-  const rockets = { ...records.rockets, ...Object.fromEntries(placeholders.map((each) => [each.id, each])) };
+  const lostIds = lostRocketIds(records);
+  const rockets = { ...records.rockets };
+  for (const [at, id] of lostIds.entries())
+    rockets[id] = newRocket({ ...LOST_DESIGN, name: `Lost design ${at + 1}` }, id, instantNow());
+
+  const ids = Object.keys(rockets);
   const losses = slicesWithLosses(pieces).map((slice) => ({
     slice,
     rockets: [...MASS_SLICES, 'log'].includes(slice)
-      ? rocketsAtGaps(Object.keys(rockets), pieces, slice).map((id) => rockets[id].name)
+      ? rocketsAtGaps(ids, pieces, slice).map((id) => rockets[id].name)
       : [],
   }));
   return { ...records, rockets, housekeeping: { ...records.housekeeping, losses } };

@@ -9,9 +9,8 @@ import { backupFiles, lossesOf, recordsOf, restoredFrom, statusOf } from '../fak
 import { housekeepingChanged } from '../housekeeping';
 import { partSaved } from '../inventory/slice';
 import { changeRocket } from '../rockets/thunks';
-import { POINTER } from './keys';
+import { POINTER, RESERVE } from './keys';
 import { openOffered, saveNow } from './thunks';
-import { RESERVE } from './writer';
 
 const part = aPart('Wadding', 'wadding', 1000, 0);
 const fleet = { ...aFleet(3, 4), parts: byId([part]) };

@@ -2,13 +2,11 @@ import type { Entry, KeyValueStore, RecordStores } from '@/services/device/contr
 import type { Records } from '@/services/records';
 import { FRESH_RECORDS } from '../records-reducer';
 import { inTurns } from '../turns';
-import { generationAfter, mainAndBackup, POINTER, prefixOf, removeKeys } from './keys';
+import { generationAfter, mainAndBackup, POINTER, prefixOf, removeKeys, RESERVE } from './keys';
 import { readOpening, type Opening } from './opening';
 import { entriesOf, nextSave, pointerTo, type Save } from './pieces';
 import { skippingFailures } from './read-save';
 
-/** Holds some room in the main store, so that a deletion can still be saved when the store is full. */
-export const RESERVE = 'records-reserve';
 const RESERVE_CHARS = 300_000;
 
 /** Random, because a browser compresses what it stores. */

@@ -12,7 +12,7 @@ import {
   setAsideIn,
   statusOf,
 } from '../fakes/stored';
-import { RESERVE } from '../persistence/writer';
+import { RESERVE } from '../persistence/keys';
 import { createExample, deleteRocket } from '../rockets/thunks';
 import { deleteAllData } from './delete-all';
 

@@ -25,8 +25,8 @@ export function StorageNotices(): ReactElement | null {
       {losses.length > 0 && (
         <Notice
           tone="warning"
-          title="Part of your data is damaged"
-          text={`Missing: ${describeLosses(losses)}. The rest is here, and the damaged data is set aside in Settings.`}
+          title="Some data is damaged"
+          text={`Missing: ${describeLosses(losses)}. Nothing was erased: see Settings.`}
           onDismiss={() => dispatch(housekeepingChanged({ losses: [] }))}
         />
       )}

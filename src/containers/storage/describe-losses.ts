@@ -1,7 +1,8 @@
 import type { Loss } from '@/services/records';
+import { shorten } from '@/services/text';
 
 const WORDS: Partial<Record<string, string>> = {
-  rockets: 'the designs of some rockets',
+  rockets: 'rocket designs, each now a “Lost design” to type in again',
   history: 'masses',
   components: 'masses',
   weighIns: 'weigh-ins',
@@ -19,7 +20,12 @@ const MOST_NAMES = 3;
 
 function namesOf(rockets: string[]): string {
   const more = rockets.length - MOST_NAMES;
-  return rockets.slice(0, MOST_NAMES).join(', ') + (more > 0 ? ` and ${more} more` : '');
+  return (
+    rockets
+      .slice(0, MOST_NAMES)
+      .map((name) => shorten(name, 20))
+      .join(', ') + (more > 0 ? ` and ${more} more` : '')
+  );
 }
 
 /** Such as "notes and photos (Kestrel, Dart); custom motors". */
