@@ -1,4 +1,4 @@
-import { clear, createStore, delMany, get, keys, setMany } from 'idb-keyval';
+import { clear, delMany, get, keys, setMany } from 'idb-keyval';
 import {
   fitWithin,
   isPhotoUri,
@@ -9,8 +9,11 @@ import {
   UnreadablePhotoError,
 } from '../build-log/photos';
 import type { PhotoFiles } from './contracts';
+import { reconnectingStore } from './indexed-db.web';
 
-const database = createStore('photos', 'photos');
+const JPEG = 'image/jpeg';
+
+const database = reconnectingStore('photos');
 
 /** Drawn on white, since a JPEG has no transparency. A canvas carries no EXIF tags. */
 function shrink(image: ImageBitmap | OffscreenCanvas, sidePx: number): OffscreenCanvas {
@@ -25,8 +28,9 @@ function shrink(image: ImageBitmap | OffscreenCanvas, sidePx: number): Offscreen
   return canvas;
 }
 
-const toJpeg = (canvas: OffscreenCanvas): Promise<Blob> =>
-  canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+/** As bare bytes, since a private session in WebKit refuses to store a Blob. */
+const toJpeg = async (canvas: OffscreenCanvas): Promise<ArrayBuffer> =>
+  (await canvas.convertToBlob({ type: JPEG, quality: JPEG_QUALITY })).arrayBuffer();
 
 export const photoFiles: PhotoFiles = {
   async store(sourceUri, photoUri) {
@@ -50,9 +54,10 @@ export const photoFiles: PhotoFiles = {
     return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
   },
   async open(name) {
-    const blob = await get<Blob>(name, database);
-    if (!blob) return null;
-    const uri = URL.createObjectURL(blob);
+    // Releases up to 1.1 stored Blobs.
+    const stored = await get<ArrayBuffer | Blob>(name, database);
+    if (!stored) return null;
+    const uri = URL.createObjectURL(new Blob([stored], { type: JPEG }));
     // An image that has only just begun to load from this address would fail if it went at once.
     return { uri, close: () => void setTimeout(() => URL.revokeObjectURL(uri), 5000) };
   },

@@ -1,8 +1,9 @@
-import { createStore, delMany, getMany, keys, promisifyRequest } from 'idb-keyval';
+import { delMany, getMany, keys, promisifyRequest } from 'idb-keyval';
 import { asyncStorage } from './async-storage';
 import type { KeyValueStore, RecordStores } from './contracts';
+import { reconnectingStore } from './indexed-db.web';
 
-const database = createStore('records', 'records');
+const database = reconnectingStore('records');
 
 const indexedDb: KeyValueStore = {
   keys: () => keys<string>(database),
