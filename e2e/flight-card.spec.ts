@@ -7,6 +7,7 @@ import {
   nextId,
   recordsWith,
 } from '../services/fixtures/samples';
+import { pagesOf } from './support/printing';
 import { expect, test } from './support/test';
 
 async function exportCard(app, rocket, components, slices = {}) {
@@ -22,31 +23,22 @@ async function exportCard(app, rocket, components, slices = {}) {
   return app.exportCard();
 }
 
-/** Prints on Letter and on A4, checks that each is one page, and gives the text. */
-async function print(context, html) {
-  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const page = await context.newPage();
-  await page.setContent(html);
-  let text = '';
+/** Prints the app's own page on Letter and on A4, checks that each is one page, and gives the text. */
+async function print({ page }) {
+  let pages: string[] = [];
   for (const format of ['Letter', 'A4']) {
-    const bytes = await page.pdf({ format, path: test.info().outputPath(`${format}.pdf`) });
-    const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
-    expect(pdf.numPages, format).toBe(1);
-    const { items } = await (await pdf.getPage(1)).getTextContent();
-    text = items.map((item: any) => item.str + (item.hasEOL ? ' ' : '')).join('');
+    pages = await pagesOf(await page.pdf({ format, path: test.info().outputPath(`${format}.pdf`) }));
+    expect(pages, format).toHaveLength(1);
   }
-  await page.close();
-  return text;
+  return pages[0];
 }
 
-test('check 10: one page with the margin and the apogee', async ({ app, context }) => {
-  const { html, fileName } = await exportCard(
-    app,
-    aRocket({ selectedMotorId: ESTES_C6, dragFrom: 'fixed' }),
-    [[75.9, 330]],
-  );
+test('check 10: one page with the margin and the apogee', async ({ app }) => {
+  const { fileName } = await exportCard(app, aRocket({ selectedMotorId: ESTES_C6, dragFrom: 'fixed' }), [
+    [75.9, 330],
+  ]);
   expect(fileName).toBe('Check rocket flight card');
-  const text = await print(context, html);
+  const text = await print(app);
   // (467.75 − 386.635) / 41.6, and 4.74 N over 0.98 N
   for (const expected of [
     '1.95 cal',
@@ -64,13 +56,17 @@ test('check 10: one page with the margin and the apogee', async ({ app, context 
   }
   expect(text).toMatch(/1(4[5-9]|5[0-5]) m/);
   expect(text).toContain(await app.byId('Predicted apogee').innerText());
-  expect(text).not.toContain('UNSTABLE');
+  expect(text).not.toMatch(/UNSTABLE|Export PDF/);
 
   await app.tab('Components');
   await app.weighIn('Part', '24.1', '330');
   await app.tab('Flight card');
   await expect(app.text('UNSTABLE')).toBeVisible();
-  expect(await print(context, (await app.exportCard()).html)).toContain('UNSTABLE');
+  // The browser's own Print must not give the card that was made before the change.
+  expect((await pagesOf(await app.page.pdf())).join()).not.toContain('1.95 cal');
+  await expect(app.page).toHaveTitle(/^Rocket Stability/);
+  await app.exportCard();
+  expect(await print(app)).toContain('UNSTABLE');
   await app.press('Back');
   await expect(app.byId('rocket-card')).toContainText(/Flight card prepared \w+ \d+, 20\d\d/);
 });
@@ -79,7 +75,7 @@ for (const [state, cgMm] of [
   ['UNSTABLE', 900],
   ['Overstable', 20],
 ] as const) {
-  test(`the longest names and every warning fit one page: ${state}`, async ({ app, context }) => {
+  test(`the longest names and every warning fit one page: ${state}`, async ({ app }) => {
     const wide = 'W'.repeat(60);
     const motor = {
       id: nextId(),
@@ -98,6 +94,8 @@ for (const [state, cgMm] of [
       delays: ['1'],
       availability: 'discontinued',
       isHybrid: false,
+      isReload: false,
+      isSparky: false,
       curve: [
         { t: 0, n: 0 },
         { t: 1, n: 600 },
@@ -117,7 +115,7 @@ for (const [state, cgMm] of [
     const runs = Array.from({ length: 9 }, () => ({
       id: nextId(),
       templateId: nextId(),
-      ranWith: { motor: wide, fingerprint: 0 },
+      ranWith: { motor: wide, fingerprint: 0, facts: null },
       rocketId: rocket.id,
       name: wide,
       steps: [],
@@ -126,7 +124,7 @@ for (const [state, cgMm] of [
       startedAt: rocket.createdAt,
       finishedAt: rocket.createdAt,
     }));
-    const { html } = await exportCard(app, rocket, [[400, cgMm]], {
+    await exportCard(app, rocket, [[400, cgMm]], {
       motors: byId([motor]),
       runs: byId(runs),
     });
@@ -135,7 +133,7 @@ for (const [state, cgMm] of [
       .filter({ visible: true })
       .evaluateAll((all) => all.filter((each) => each.getBoundingClientRect().right > innerWidth).length);
     expect(overflowing).toBe(0);
-    const text = await print(context, html);
+    const text = await print(app);
     for (const warning of [
       state,
       'does not fit',
@@ -156,10 +154,10 @@ for (const [state, cgMm] of [
   });
 }
 
-test('a name stays text, and the card says what is missing', async ({ app, context }) => {
-  const { html, fileName } = await exportCard(app, aRocket({ name: '<b>&"Ø/..' }), []);
+test('a name stays text, and the card says what is missing', async ({ app }) => {
+  const { fileName } = await exportCard(app, aRocket({ name: '<b>&"Ø/..' }), []);
   expect(fileName).toBe('b & Ø flight card');
-  const text = await print(context, html);
+  const text = await print(app);
   for (const expected of ['<b>&"Ø/..', 'No motor is chosen', 'No mass entered'])
     expect(text).toContain(expected);
 });

@@ -19,7 +19,11 @@ export const browserTab: BrowserTab = {
     const timer = setTimeout(onWait, RELOAD_GRACE_MS);
     await claimed.finally(() => clearTimeout(timer));
   },
-  onClosing: (listener) => window.addEventListener('beforeunload', listener),
+  onClosing(listener) {
+    // The first leaves more time to write, but iOS has only the second.
+    window.addEventListener('beforeunload', listener);
+    window.addEventListener('pagehide', listener);
+  },
   async keepsData(ask) {
     const isPersistent = await (ask ? navigator.storage.persist() : navigator.storage.persisted());
     return isPersistent || matchMedia('(display-mode: standalone)').matches;

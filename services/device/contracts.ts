@@ -22,7 +22,11 @@ export interface RecordStores {
 }
 
 export interface PhotoPicker {
-  pick(source: PhotoSource): Promise<PickResult>;
+  /**
+   * A phone waits for `saving`, since it may kill the app behind its picker. A browser cannot wait, and must be
+   * asked in the tap itself, with nothing awaited before.
+   */
+  pick(source: PhotoSource, saving: Promise<unknown>): Promise<PickResult>;
   /** What a picker returned after Android had destroyed the app's Activity. */
   undelivered(): Promise<PickedPhoto[]>;
   /** Temporary copies that a kill left behind, and among them the picture that the camera took since then. */
@@ -51,6 +55,8 @@ export interface PhotoFiles {
 
 export interface Printer {
   exportPdf(html: string, fileName: string): Promise<void>;
+  /** Called on leaving the card. Until then a browser may still be printing it. */
+  putAway(): void;
   removeExports(): Promise<void>;
 }
 
@@ -67,7 +73,7 @@ export interface BrowserTab {
   claimRecords(onWait: () => void): Promise<void>;
   /** Has the browser ask before the page closes. Returns the way to stop. */
   guardUnload(): () => void;
-  /** Called as the page begins to close or reload, while there is still time to write. */
+  /** Called, perhaps twice, as the page begins to close or reload, while there is still time to write. */
   onClosing(listener: () => void): void;
   /** Whether the records are safe from being erased. With `ask`, the browser is first asked to keep them. */
   keepsData(ask: boolean): Promise<boolean>;

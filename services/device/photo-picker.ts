@@ -38,7 +38,8 @@ const photosOf = ({ assets }: ImagePickerResult): Promise<PickedPhoto[]> =>
   );
 
 export const photoPicker: PhotoPicker = {
-  async pick(source) {
+  async pick(source, saving) {
+    await saving;
     if (source === 'library') {
       // The system's picker needs no permission.
       return photosOf(

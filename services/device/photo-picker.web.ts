@@ -15,6 +15,7 @@ function chooseFiles(source: PhotoSource): Promise<File[]> {
   document.body.append(input);
   return new Promise<File[]>((resolve) => {
     input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
+    // WebKit ignores this once the tap has been followed by an `await`.
     input.click();
   }).finally(() => input.remove());
 }

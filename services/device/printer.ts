@@ -28,5 +28,6 @@ export const printer: Printer = {
       dialogTitle: fileName,
     });
   },
+  putAway: () => undefined,
   removeExports: () => removePath(folder()),
 };

@@ -1,28 +1,36 @@
-// expo-print is not used here: in a browser it prints the app's own page.
+// The card is put into the app's own page, and is all of it that prints. expo-print would print the app, as
+// Android's Chrome is reported to do in place of an iframe.
 import type { Printer } from './contracts';
 
-let frame: HTMLIFrameElement | undefined;
+const ONLY_THE_CARD = `
+@page { size: portrait; margin: 0 }
+@media screen { #printed-card { display: none } }
+@media print {
+  html, body { height: auto; overflow: visible; margin: 0; background: #fff }
+  body > :not(#printed-card) { display: none !important }
+}`;
+
+const appTitle = document.title;
+let card: HTMLElement | undefined;
+
+function putAway(): void {
+  card?.remove();
+  document.title = appTitle;
+}
 
 export const printer: Printer = {
   async exportPdf(html, fileName) {
-    frame?.remove();
-    const page = Object.assign(document.createElement('iframe'), {
-      srcdoc: html,
-      title: 'Flight card',
-      tabIndex: -1,
-    });
-    page.sandbox.add('allow-same-origin', 'allow-modals');
-    page.style.cssText = 'position:fixed;width:816px;height:0;border:0;visibility:hidden';
-    frame = page;
-    await new Promise((resolve) => {
-      page.onload = resolve;
-      document.body.append(page);
-    });
-    // Browsers name the PDF after the outer page.
-    const appTitle = document.title;
+    putAway();
+    const page = new DOMParser().parseFromString(html, 'text/html');
+    card = Object.assign(document.createElement('div'), { id: 'printed-card' });
+    card.append(Object.assign(document.createElement('style'), { textContent: ONLY_THE_CARD }));
+    // The shadow keeps the card's styles and the app's apart.
+    card.attachShadow({ mode: 'open' }).append(...page.querySelectorAll('style, body > *'));
+    document.body.append(card);
+    // Browsers name the PDF after the page. On a phone `print` may return before the page is read, so both stay.
     document.title = fileName;
-    page.contentWindow?.print();
-    document.title = appTitle;
+    window.print();
   },
-  removeExports: async () => frame?.remove(),
+  putAway,
+  removeExports: async () => putAway(),
 };

@@ -25,13 +25,14 @@ const INKS: Omit<Record<Ink, string>, 'band'> = {
 // A phone's printer may lay out a CSS pixel as a point, on 612 × 792, and a browser as 1/96 in.
 // Sizing everything by the page's width gives one layout on both, with height to spare.
 // The diagram alone gives way when names are long and warnings many.
-const unit = (size: number): string => `${(size / 6).toFixed(3)}vw`;
+const unit = (size: number): string => `${(size / 6).toFixed(3)}cqw`;
 
 const STYLE = `
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0 }
-body { display: flex; flex-direction: column; height: ${unit(745)}; padding: ${unit(30)} ${unit(40)} 0; font: ${unit(10)}/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-body > * { flex: none }
+main { container-type: inline-size }
+article { display: flex; flex-direction: column; height: ${unit(745)}; padding: ${unit(30)} ${unit(40)} 0; font: ${unit(10)}/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+article > * { flex: none }
 header, .row { display: flex; justify-content: space-between; gap: ${unit(20)} }
 header { align-items: center; border-bottom: ${unit(1.5)} solid; padding-bottom: ${unit(9)} }
 h1 { font-size: ${unit(18)}; line-height: 1.15 }
@@ -39,7 +40,7 @@ h2 { font-size: ${unit(9)}; letter-spacing: .06em; text-transform: uppercase; ma
 .row > * { flex: 1; min-width: 0 }
 .figure { font-size: ${unit(26)}; font-weight: 700; line-height: 1.1 }
 .stamp { flex: none; color: #c00; border: ${unit(4)} double; padding: ${unit(2)} ${unit(8)}; font-size: ${unit(20)}; font-weight: 800; transform: rotate(-5deg) }
-body > svg { flex: 0 1 auto; min-height: 0; width: 100%; height: auto }
+article > svg { flex: 0 1 auto; min-height: 0; width: 100%; height: auto }
 h1.long { font-size: ${unit(13)} }
 .fact { display: flex; justify-content: space-between; gap: ${unit(8)}; border-top: 1px solid #bbb; padding: ${unit(1.5)} 0 }
 .fact span { flex: none }
@@ -64,7 +65,7 @@ export function flightCardHtml(card: FlightCard, format: Format): string {
   });
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${text(cardFileName(card.name))}</title><style>${STYLE}</style></head><body class="${isCrowded ? 'crowded' : ''}">
+<title>${text(cardFileName(card.name))}</title><style>${STYLE}</style></head><body><main><article class="${isCrowded ? 'crowded' : ''}">
 <header><div><p>Flight card · ${text(card.date)}</p><h1 class="${card.name.length > 30 ? 'long' : ''}">${text(card.name)}</h1></div>${card.unstable ? '<p class="stamp">UNSTABLE</p>' : ''}</header>
 <div class="row">${each(card.headlines, ({ label, value, detail, alarm }) => `<div><h2>${text(label)}</h2><p class="figure">${text(value)}</p><p>${text(detail)}</p>${alarm ? `<p class="alarm">${text(alarm)}</p>` : ''}</div>`)}</div>
 ${diagram}
@@ -73,5 +74,5 @@ ${findings.length ? `<ul>${each(findings, ({ brief, detail }) => `<li><b>${text(
 <h2>Checklists</h2>${each(card.checklists, (line) => `<p class="run">${text(line)}</p>`)}
 <div class="pen">${each(PEN_LINES, (line) => `<p>${text(line)}</p>`)}</div>
 <footer>${text(CARD_FOOTNOTE)}</footer>
-</body></html>`;
+</article></main></body></html>`;
 }

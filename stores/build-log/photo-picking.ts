@@ -18,11 +18,10 @@ const endPicking =
 export const addPhotos =
   (target: PhotoTarget, source: PhotoSource): AppThunk =>
   async (dispatch) => {
-    // This and any draft are stored first, and it stands until the photo is in the log.
+    // This mark is stored along with any draft, and stands until the photo is in the log.
     const since = instantNow();
     dispatch(housekeepingChanged({ picking: { ...target, isCamera: source === 'camera', since } }));
-    await dispatch(saveNow());
-    const picked = await photoPicker.pick(source).catch(() => 'picker-failed' as const);
+    const picked = await photoPicker.pick(source, dispatch(saveNow())).catch(() => 'picker-failed' as const);
     if (typeof picked === 'string')
       dispatch(photoImportChanged({ rocketId: target.rocketId, photoImport: { status: picked } }));
     else if (picked.length) await dispatch(importPhotos(target, picked));

@@ -1,13 +1,18 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/buttons';
 import { FlightCardPreview } from '@/components/FlightCardPreview';
 import { Notice } from '@/components/Notice';
 import { Bar, Page } from '@/components/Screen';
 import { instantNow } from '@/services/dates';
+import { printer } from '@/services/device/printer';
 import { flightCardOf } from '@/services/flight-card/card';
 import { selectLatestRuns } from '@/stores/checklists/selectors';
 import { exportFlightCard } from '@/stores/flight-card';
 import { useAppDispatch, useAppSelector, useFlight, useFormat, useLoadout } from '../hooks';
+
+// Otherwise a browser's own Print would still give this card after the rocket had changed.
+const putAwayOnLeaving = (): (() => void) => printer.putAway;
 
 export function FlightCardPanel({ rocketId }: { rocketId: string }): ReactElement {
   const dispatch = useAppDispatch();
@@ -16,6 +21,7 @@ export function FlightCardPanel({ rocketId }: { rocketId: string }): ReactElemen
   const flight = useFlight(rocketId);
   const latestRuns = useAppSelector((state) => selectLatestRuns(state, rocketId));
   const [status, setStatus] = useState<'idle' | 'exporting' | 'failed'>('idle');
+  useFocusEffect(putAwayOnLeaving);
 
   const exportPdf = (): void => {
     setStatus('exporting');
