@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from './Header';
-import { useBottomInset } from './keyboard';
+import { useIsKeyboardOpen } from './keyboard';
 import { LAYOUT, useSurfaces } from './layout';
 import { SPACE, themedStyles } from './theme';
 
@@ -15,7 +16,9 @@ interface ScreenProps {
 }
 
 export function Screen({ title, onBack, action, children }: ScreenProps): ReactElement {
-  const paddingBottom = useBottomInset();
+  const { bottom } = useSafeAreaInsets();
+  // An open keyboard covers the home bar already.
+  const paddingBottom = useIsKeyboardOpen() ? 0 : bottom;
   return (
     <View style={[useSurfaces().page, onBack && { paddingBottom }]}>
       <Header title={title} onBack={onBack}>
@@ -39,8 +42,15 @@ const ABOVE_KEYBOARD = 88;
 /** A screen's scrolling part, which keeps the field in use above the keyboard. */
 export function Page({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  // The library adds the keyboard's height under the content, but the whole app already ends above the keyboard.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
-    <KeyboardAwareScrollView {...SCROLLING} bottomOffset={ABOVE_KEYBOARD} style={LAYOUT.fill}>
+    <KeyboardAwareScrollView
+      {...SCROLLING}
+      bottomOffset={ABOVE_KEYBOARD}
+      extraKeyboardSpace={-keyboardHeight}
+      style={LAYOUT.fill}
+    >
       <View style={[LAYOUT.column, styles.page]}>{children}</View>
     </KeyboardAwareScrollView>
   );

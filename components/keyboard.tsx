@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from './layout';
 
 /** Ends the whole app at the keyboard's top, so that no bar or list is ever under it. It must fill the window. */
@@ -11,9 +10,3 @@ export const AboveKeyboard = ({ children }: { children: ReactNode }): ReactEleme
 );
 
 export const useIsKeyboardOpen = (): boolean => useKeyboardState((keyboard) => keyboard.isVisible);
-
-/** An open keyboard covers the home bar already. */
-export function useBottomInset(): number {
-  const { bottom } = useSafeAreaInsets();
-  return useIsKeyboardOpen() ? 0 : bottom;
-}

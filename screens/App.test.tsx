@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, ScrollView } from 'react-native';
 import { isAboveKeyboard, KEYS, setKeyboardHeight } from '@/services/device/fakes/keyboard';
 import { pickOf } from '@/services/device/fakes/media';
 import { phone } from '@/services/device/fakes/phone';
@@ -88,6 +88,7 @@ test('from a new rocket to an exported card', async () => {
   for (const step of screen.getAllByRole('checkbox')) fireEvent.press(step);
   expect(phone.haptics).toBe(19);
   await press('Finish');
+  await press('Done');
 
   await press('Rockets', 'tab');
   await press(/^Check: /);
@@ -179,6 +180,10 @@ describe('with the keyboard open', () => {
     act(() => setKeyboardHeight(300));
     expect(isAboveKeyboard(screen.getByRole('button', { name: 'Save' }))).toBe(true);
     expect(screen.queryByRole('tab')).toBeNull();
+    const blankUnderForm = screen
+      .UNSAFE_getAllByType(ScrollView)
+      .flatMap(({ props }) => props.contentInset?.bottom ?? []);
+    expect(blankUnderForm).toEqual([0]);
     act(() => setKeyboardHeight(0));
 
     await press('Components', 'tab');
