@@ -26,6 +26,14 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    // Playwright only runs these. They start WebKitGTK themselves, which is slow to start on a busy machine.
+    {
+      name: 'webkit',
+      testDir: 'e2e/webkit',
+      testMatch: '*.webkit.ts',
+      timeout: 240_000,
+      expect: { timeout: 45_000 },
+    },
     { name: 'bench', testDir: 'e2e', testMatch: '*.bench.ts', workers: 1, timeout: 1_800_000 },
     { name: 'screenshots', testDir: 'e2e', testMatch: '*.shots.ts' },
   ],

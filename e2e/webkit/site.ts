@@ -1,0 +1,73 @@
+// Serves the web build with one script added, through which a test can look at the page.
+import { readFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { json } from 'node:stream/consumers';
+import { expect } from '@playwright/test';
+import sirv from 'sirv';
+
+/** Runs in the page. Each request carries the answer to the last question, and fetches the next. */
+function answerQuestions() {
+  const seen = ((window as any).seen = { loadedAt: Date.now(), clicks: 0, pointer: null as any });
+  let answer = {};
+  const faults: string[] = [];
+  addEventListener('click', (event) => event.isTrusted && seen.clicks++, true);
+  addEventListener(
+    'mousemove',
+    ({ clientX, clientY, screenX, screenY }) => (seen.pointer = { clientX, clientY, screenX, screenY }),
+    true,
+  );
+  addEventListener('error', (event) => faults.push(event.message));
+  addEventListener('unhandledrejection', (event) => faults.push(String(event.reason)));
+  setInterval(() => {
+    // It waits for the reply, since WebKit puts off printing while a request is under way.
+    const request = new XMLHttpRequest();
+    request.open('POST', '/question', false);
+    try {
+      request.send(JSON.stringify({ ...answer, faults }));
+    } catch {
+      // The storage process also carries the requests, and a test has just killed it.
+      return;
+    }
+    faults.length = 0;
+    const { id, source } = JSON.parse(request.responseText);
+    answer = { id, value: (0, eval)(source) };
+  }, 30);
+}
+
+export async function serveApp() {
+  const files = sirv('dist', { dev: true });
+  const page = readFileSync('dist/index.html', 'utf8').replace(
+    '</head>',
+    `<script>(${answerQuestions})()</script></head>`,
+  );
+  const faults: string[] = [];
+  let question = { id: 0, source: '' };
+  let answer: any = {};
+
+  const server = createServer(async (request, response) => {
+    const { pathname } = new URL(request.url!, 'http://localhost');
+    if (['/', '/index.html'].includes(pathname))
+      return response.setHeader('Content-Type', 'text/html').end(page);
+    if (pathname !== '/question') return files(request, response);
+    answer = await json(request).catch(() => ({}));
+    faults.push(...(answer.faults ?? []));
+    response.end(JSON.stringify(question));
+  });
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
+    /** Uncaught errors. */
+    faults,
+    /** What a function gives in the page. It is run again and again, and never with the rights of a tap. */
+    async ask(look: (argument: any) => unknown, argument?: unknown): Promise<any> {
+      const id = question.id + 1;
+      question = { id, source: `(${look})(${JSON.stringify(argument)})` };
+      await expect.poll(() => answer.id, { message: 'The page answers', intervals: [10] }).toBe(id);
+      question = { id, source: '' };
+      return answer.value;
+    },
+    stop: () => (server.closeAllConnections(), server.close()),
+  };
+}
