@@ -11,13 +11,16 @@ interface Props {
   label: string;
   /** Their values, in a line. */
   summary: string;
+  /** One of them has an error. */
+  mustShow?: boolean;
   children: ReactNode;
 }
 
 /** A line that states some inputs, and opens them. */
-export function Disclosure({ label, summary, children }: Props): ReactElement {
+export function Disclosure({ label, summary, mustShow, children }: Props): ReactElement {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
+  if (mustShow && !isOpen) setOpen(true);
   return (
     <View style={useSurfaces().sheet}>
       <Tap

@@ -3,6 +3,10 @@ export const MAX_STEP_CHARS = 300;
 export const MAX_NOTE_CHARS = 20_000;
 export const MAX_CURVE_POINTS = 1_000;
 export const MAX_PHOTOS_PER_PICK = 50;
+export const MAX_TRANSITIONS = 4;
+export const MAX_FIN_SETS = 4;
+export const MAX_FINS_AROUND = 8;
+export const MAX_CORNERS = 64;
 export const MAX_LENGTH_MM = 10_000;
 /** The longest nose and the longest body, end to end. */
 export const MAX_POSITION_MM = 2 * MAX_LENGTH_MM;

@@ -1,14 +1,8 @@
 import { dragOn, GRAVITY, type Drag, type FlightInput } from './flight';
-import { dryMassOf, unbalancedOf, type Build } from './masses/build';
+import { massesOf, type Build } from './masses/build';
+import type { Masses } from './masses/replay';
 import { motorChoice, placeMotor, type PlacedMotor } from './motors/placement';
-import {
-  DEFAULT_SETTINGS,
-  type Component,
-  type Motor,
-  type PointMass,
-  type Rocket,
-  type Settings,
-} from './records';
+import { DEFAULT_SETTINGS, type Motor, type PointMass, type Rocket, type Settings } from './records';
 import { geometryOf, type Geometry } from './airframe';
 import { combinedMass, marginOf, pressureOn, type CenterOfPressure, type StabilityResult } from './stability';
 
@@ -21,10 +15,9 @@ export interface Loadout extends Flier {
   geometry: Geometry;
   pressure: CenterOfPressure;
   drag: Drag;
+  masses: Masses;
   /** Without the motor. */
   dry: PointMass | null;
-  /** A component whose balance point is older than its mass. */
-  unbalanced: Component | undefined;
   placed: PlacedMotor | null;
   /** With the motor. Null without a dry mass: a motor alone is not a rocket. */
   total: PointMass | null;
@@ -35,17 +28,17 @@ export interface Loadout extends Flier {
   liftoffMassG: number | null;
 }
 
-type Unloaded = Pick<Loadout, keyof Flier | 'geometry' | 'pressure' | 'drag' | 'dry' | 'unbalanced'>;
+type Unloaded = Pick<Loadout, keyof Flier | 'geometry' | 'pressure' | 'drag' | 'masses' | 'dry'>;
 
 function load(
-  { site, level, geometry, pressure, drag, dry, unbalanced }: Unloaded,
+  { site, level, geometry, pressure, drag, masses, dry }: Unloaded,
   rocket: Rocket,
   motor: Motor | null,
 ): Loadout {
   const placed = motor && placeMotor(rocket, motor, geometry);
   const total = dry && placed ? combinedMass([dry, placed]) : dry;
   const dryG = dry?.massG ?? 0;
-  const weighedG = dryG + (rocket.liftoffExtraG ?? 0);
+  const weighedG = dryG + (masses.liftoffExtraG ?? 0);
   const liftedG = weighedG > 0 ? weighedG : dryG;
   return {
     rocket,
@@ -54,8 +47,8 @@ function load(
     geometry,
     pressure,
     drag,
+    masses,
     dry,
-    unbalanced,
     placed,
     total,
     stability: total && marginOf(pressure, total, geometry.widestMm),
@@ -65,24 +58,15 @@ function load(
 }
 
 export function loadoutOf(
-  { rocket, components }: Build,
+  build: Build,
   motor: Motor | null,
   { site, level }: Flier = DEFAULT_SETTINGS,
 ): Loadout {
+  const { rocket } = build;
   const geometry = geometryOf(rocket);
-  return load(
-    {
-      site,
-      level,
-      geometry,
-      pressure: pressureOn(geometry),
-      drag: dragOn(geometry, rocket.finish),
-      dry: dryMassOf(rocket, components),
-      unbalanced: unbalancedOf(rocket, components),
-    },
-    rocket,
-    motor,
-  );
+  const masses = massesOf(build);
+  const [pressure, drag] = [pressureOn(geometry), dragOn(geometry, rocket.finish)];
+  return load({ site, level, geometry, pressure, drag, masses, dry: masses.dry }, rocket, motor);
 }
 
 /** Exactly as it would be after choosing this motor. What the shape alone decides is shared, drag table and all. */

@@ -6,13 +6,12 @@ import { everythingDeleted, recordsReplaced } from './events';
 import { housekeepingReducer } from './housekeeping';
 import { partsReducer } from './inventory/slice';
 import { motorsReducer } from './motors/slice';
-import { componentsReducer, rocketsReducer, weighInsReducer } from './rockets/slices';
+import { historyReducer, rocketsReducer } from './rockets/slices';
 import { settingsReducer } from './settings/slice';
 
 const slices = combineReducers({
   rockets: rocketsReducer,
-  components: componentsReducer,
-  weighIns: weighInsReducer,
+  history: historyReducer,
   log: logReducer,
   drafts: draftsReducer,
   motors: motorsReducer,

@@ -5,9 +5,9 @@ import {
   aPart,
   aPhoto,
   aRocket,
+  aWeighIn,
   ESTES_C6,
   ESTES_D12,
-  nextId,
   recordsWith,
 } from '../../services/fixtures/samples';
 
@@ -55,7 +55,7 @@ const components = [
   aComponent(kestrel, 'Nose cone', 24, 62),
   aComponent(kestrel, 'Parachute', 12, 190),
   aComponent(kestrel, 'Body tube', 27, 350),
-  aComponent(kestrel, 'Fins and mount', 21.5, 570),
+  aComponent(kestrel, 'Fins and mount', 16, 570),
   aComponent(dart, 'Whole rocket', 24, 138),
   aComponent(heavy, 'Whole rocket', 2400, 1200),
 ];
@@ -110,24 +110,15 @@ const log = entries.map((entry, at) => ({
 }));
 
 const weighIns = [
-  ['11-12T21:30', 16, 18.4],
-  ['11-28T16:10', 18.4, 20.6],
-  ['12-06T11:30', 20.6, 21.5],
-].map(([at, previousMassG, massG]) => ({
-  id: nextId(),
-  componentId: components[3].id,
-  previousMassG,
-  massG,
-  cgPositionMm: null,
-  previousCgPositionMm: 570,
-  at: `2026-${at}:00.000`,
-}));
+  ['11-12T21:30', 18.4],
+  ['11-28T16:10', 20.6],
+  ['12-06T11:30', 21.5],
+].map(([at, massG]) => aWeighIn(components[3], `2026-${at}`, massG));
 
 export const WORKSHOP = recordsWith({
   rockets: [{ ...kestrel, coverEntryId: log[22].id, lastStage: 'repair' }, dart, heavy],
-  components,
+  components: [...components, ...weighIns],
   log,
-  weighIns: { [kestrel.id]: weighIns },
   parts: [
     aPart('BT-60, 457 mm', 'tube', 4, 2),
     aPart('Estes D12-5', 'motor', 2, 3),

@@ -1,30 +1,45 @@
 // Findings about the rocket as it was entered, whatever its motor.
 import type { Loadout } from '../loadout';
-import { MASS_TOLERANCE } from '../masses/build';
+import { MASS_TOLERANCE } from '../masses/ledger';
+import type { Doubt } from '../masses/replay';
 import type { Place, Row } from './finding-row';
 import type { Finding } from './findings';
 
-export interface BuildFacts {
+type DoubtFacts = { [Each in Doubt as Each['kind']]: Omit<Each, 'kind'> };
+
+export interface BuildFacts extends DoubtFacts {
   'no-mass': object;
   'impossible-mass': object;
-  reshaped: object;
-  unbalanced: { name: string };
   'extra-mass': { extraG: number };
+  'liftoff-replaced': object;
+  stubby: object;
 }
 
-export function judgeBuild(
-  { rocket, stability, unbalanced, computedMassG }: Loadout,
-  found: Finding[],
-): void {
+const STUBBY_UNDER_CALIBERS = 10;
+
+export function judgeBuild({ masses, geometry, stability, computedMassG }: Loadout, found: Finding[]): void {
   if (!stability)
-    return void found.push({ kind: rocket.wholeWeighIns.length ? 'impossible-mass' : 'no-mass' });
-  const extraG = rocket.liftoffExtraG ?? 0;
-  if (rocket.weighedAirframe) found.push({ kind: 'reshaped' });
-  if (unbalanced) found.push({ kind: 'unbalanced', name: unbalanced.name });
+    return void found.push({
+      kind: masses.whole || masses.components.length ? 'impossible-mass' : 'no-mass',
+    });
+  const extraG = masses.liftoffExtraG ?? 0;
+  found.push(...masses.doubts);
   if (Math.abs(extraG) > (MASS_TOLERANCE + 1e-9) * computedMassG) found.push({ kind: 'extra-mass', extraG });
+  if (masses.isLiftoffReplaced) found.push({ kind: 'liftoff-replaced' });
+  if (geometry.lengthMm < STUBBY_UNDER_CALIBERS * geometry.widestMm) found.push({ kind: 'stubby' });
 }
 
 const OF_MASSES: Place[] = ['components', 'stability', 'simulation', 'picker'];
+
+type Weighting = Pick<Row<'lost'>, 'level' | 'places' | 'doubtsMargin' | 'remedies'>;
+
+const UNTIL_WEIGHED: Weighting = {
+  level: 'grave',
+  places: OF_MASSES,
+  doubtsMargin: true,
+  remedies: ['weigh'],
+};
+const UNTIL_CONFIRMED: Weighting = { ...UNTIL_WEIGHED, remedies: ['weigh', 'confirm'] };
 
 export const BUILD_FINDINGS: { [Kind in keyof BuildFacts]: Row<Kind> } = {
   'no-mass': {
@@ -35,36 +50,59 @@ export const BUILD_FINDINGS: { [Kind in keyof BuildFacts]: Row<Kind> } = {
     detail: 'There is no CG and no margin until the rocket or its parts are weighed.',
   },
   'impossible-mass': {
-    level: 'grave',
-    places: OF_MASSES,
-    remedies: ['weigh'],
+    ...UNTIL_WEIGHED,
     brief: 'Masses do not add up',
-    detail: 'More has been removed than the whole-rocket weigh-in can hold. Weigh the rocket again.',
+    detail:
+      'More has been taken away than was there. Correct the weigh-in that is wrong, or weigh the rocket again.',
+  },
+  lost: {
+    ...UNTIL_CONFIRMED,
+    brief: 'Some masses may be missing',
+    detail:
+      'Part of the stored data was damaged, and it may have held components or weigh-ins of this rocket.',
+  },
+  partial: {
+    ...UNTIL_CONFIRMED,
+    brief: 'Probably not the whole rocket',
+    detail: ({ cause }) =>
+      cause === 'front-heavy'
+        ? 'What has been entered balances in the front fifth of the length, which few rockets do. Add the other parts, or weigh it whole.'
+        : 'These parts were added on top of a whole-rocket weigh-in that has been deleted.',
   },
   reshaped: {
-    level: 'grave',
-    places: OF_MASSES,
-    doubtsMargin: true,
-    remedies: ['weigh', 'confirm'],
+    ...UNTIL_CONFIRMED,
     brief: 'Shape changed since weighing',
     detail: 'The margin uses the masses of the old shape, and a resized part weighs something else.',
   },
+  unanswered: {
+    ...UNTIL_CONFIRMED,
+    brief: 'Parts rest on a deleted weigh-in',
+    detail:
+      'Some figures were said to be included in a whole-rocket weigh-in that has been deleted. New parts among them now count as added since the one before.',
+  },
   unbalanced: {
-    level: 'grave',
-    places: OF_MASSES,
-    doubtsMargin: true,
-    remedies: ['weigh'],
+    ...UNTIL_WEIGHED,
     brief: 'Balance point is out of date',
     detail: ({ name }) =>
       `“${name}” is most of the rocket, and its mass has changed by over 5 % since it was balanced.`,
   },
   'extra-mass': {
-    level: 'grave',
-    places: OF_MASSES,
-    doubtsMargin: true,
-    remedies: ['weigh'],
+    ...UNTIL_WEIGHED,
     brief: 'Margin omits weighed mass',
     detail: ({ extraG }, format) =>
       `The liftoff mass is ${format.show('mass', Math.abs(extraG))} ${extraG > 0 ? 'more' : 'less'} than the parts and motor add up to, and the margin does not include that.`,
+  },
+  'liftoff-replaced': {
+    level: 'note',
+    places: ['components', 'stability', 'simulation'],
+    brief: 'Liftoff mass override dropped',
+    detail:
+      'It was typed before the rocket had a mass. The flight now uses the mass that you entered, and the motor’s.',
+  },
+  stubby: {
+    level: 'note',
+    places: ['stability'],
+    brief: 'A short, wide rocket',
+    detail: 'It is under ten diameters long. Barrowman’s method is known to be cautious for such a rocket.',
   },
 };

@@ -1,204 +1,146 @@
-// Every change to a rocket's masses. A component with a history is always what replaying that history gives.
+// Every edit adds, corrects or deletes a line of the history. None works out a mass.
 import { toWallTime } from '../dates';
-import type { Component, PointMass, WeighIn, WholeWeighIn } from '../records';
-import { combinedMass } from '../stability';
-import { dryMassOf, less, type Build } from './build';
+import type { Confirmable, Line, PointMass } from '../records';
+import { massesOf, type Build, type BuildEdit, type Stamp } from './build';
+import type { Component } from './ledger';
 
-/** For whatever record an edit makes. */
-export interface Stamp {
-  id: string;
-  now: Date;
-}
-
-/** For an edit that is only shown. */
-export const PREVIEW: Stamp = { id: '', now: new Date(0) };
-
-export type BuildEdit = (build: Build, stamp: Stamp) => Build;
-
-/** A null balance point is one that was not measured again. */
-export type Measurement = Pick<WeighIn, 'massG' | 'cgPositionMm'>;
+export type Measurement = Pick<Line<'weighed'>, 'massG' | 'isRelative' | 'cgPositionMm'>;
 
 export type ComponentValues = Pick<Component, 'name' | 'massG' | 'cgPositionMm' | 'partId'>;
 
-export const historyOf = ({ weighIns }: Pick<Build, 'weighIns'>, componentId: string): WeighIn[] =>
-  weighIns.filter((weighIn) => weighIn.componentId === componentId);
+const adding =
+  (lineOf: (build: Build, stamp: Stamp) => Line): BuildEdit =>
+  (build, stamp) => ({ ...build, history: [...build.history, lineOf(build, stamp)] });
 
-const pointOf = ({ massG, cgPositionMm }: PointMass): PointMass => ({ massG, cgPositionMm });
+const without =
+  (isUnwanted: (line: Line) => boolean) =>
+  (build: Build): Build => ({ ...build, history: build.history.filter((line) => !isUnwanted(line)) });
 
-const replacing = <T extends { id: string }>(rows: readonly T[], row: T): T[] =>
-  rows.map((each) => (each.id === row.id ? row : each));
+const said = (
+  build: Build,
+  { id, now }: Stamp,
+  isChange: boolean,
+): Omit<Line<'removed'>, 'kind' | 'componentId'> => ({
+  id,
+  after: massesOf(build).whole?.id ?? null,
+  isChange,
+  at: toWallTime(now),
+});
 
-function replayed(build: Build, component: Component, weighIns: readonly WeighIn[], now: Date): Build {
-  const [first] = historyOf(build, component.id);
-  const start = first ? { massG: first.previousMassG, cgPositionMm: first.previousCgPositionMm } : component;
-  let { massG, cgPositionMm } = start;
-  let balancedAtG = massG;
-  const history = weighIns.map((weighIn) => {
-    if (weighIn.componentId !== component.id) return weighIn;
-    const step = { ...weighIn, previousMassG: massG, previousCgPositionMm: cgPositionMm };
-    massG = weighIn.massG;
-    if (weighIn.cgPositionMm !== null) [cgPositionMm, balancedAtG] = [weighIn.cgPositionMm, massG];
-    return step;
+export const isAbout = (componentId: string, line: Line): boolean =>
+  ('componentId' in line ? line.componentId : line.id) === componentId;
+
+export const deleteLine = (id: string): BuildEdit => without((line) => line.id === id);
+
+export const correctLine =
+  <Corrected extends Line>(id: string, changes: Partial<Corrected>) =>
+  (build: Build): Build => ({
+    ...build,
+    history: build.history.map((line) => (line.id === id ? { ...line, ...changes } : line)),
   });
-  const result = { ...component, massG, cgPositionMm, balancedAtG, updatedAt: now.toISOString() };
-  return { ...build, weighIns: history, components: replacing(build.components, result) };
+
+export const addComponent = (values: ComponentValues, isChange = true): BuildEdit =>
+  adding((build, stamp) => ({
+    kind: 'added',
+    rocketId: build.rocket.id,
+    ...values,
+    ...said(build, stamp, isChange),
+  }));
+
+export const weighComponent = (componentId: string, measured: Measurement, isChange = true): BuildEdit =>
+  adding((build, stamp) => ({
+    kind: 'weighed',
+    componentId,
+    ...measured,
+    isCopied: false,
+    ...said(build, stamp, isChange),
+  }));
+
+export const moveComponent = (componentId: string, cgPositionMm: number, isChange = true): BuildEdit =>
+  adding((build, stamp) => ({ kind: 'moved', componentId, cgPositionMm, ...said(build, stamp, isChange) }));
+
+export const weighWhole = (measured: PointMass & { isRelative?: boolean }): BuildEdit =>
+  adding((_, { id, now }) => ({
+    kind: 'whole',
+    id,
+    isRelative: false,
+    ...measured,
+    isCopied: false,
+    at: toWallTime(now),
+  }));
+
+/** Where the rocket was never weighed whole, nothing rests on its lines. */
+export const removeComponent =
+  (componentId: string, isChange = true): BuildEdit =>
+  (build, stamp) =>
+    massesOf(build).whole
+      ? adding(() => ({ kind: 'removed', componentId, ...said(build, stamp, isChange) }))(build, stamp)
+      : without((line) => isAbout(componentId, line))(build);
+
+/** Nothing has been said since that rests on what was first entered for it. */
+function isFirstEntry({ history }: Build, { id, onScale }: Component): boolean {
+  const later = history.slice(history.findIndex((line) => line.id === id) + 1);
+  return (
+    !onScale &&
+    !later.some((line) => isAbout(id, line) || line.kind === 'reshaped' || line.kind === 'liftoff')
+  );
 }
 
-/** For an edit that only sets the list right: the whole-rocket weigh-ins that `include` it already had it on the scale. */
-export const alreadyWeighed =
-  (edit: BuildEdit, includes: (whole: WholeWeighIn) => boolean = () => true): BuildEdit =>
-  (build, stamp) => {
-    const edited = edit(build, stamp);
-    const only = (these: Build, those: Build): Component[] =>
-      these.components.filter((each) => !those.components.includes(each));
-    const change = [...only(edited, build).map(pointOf), ...less(only(build, edited))];
-    const wholeWeighIns = edited.rocket.wholeWeighIns.map((whole) =>
-      includes(whole) ? { ...whole, parts: [...whole.parts, ...change] } : whole,
-    );
-    return { ...edited, rocket: { ...edited.rocket, wholeWeighIns } };
-  };
-
-export const weighComponent =
-  (component: Component, measured: Measurement): BuildEdit =>
-  (build, { id, now }) => {
-    const weighIn = {
-      id,
-      componentId: component.id,
-      ...measured,
-      previousMassG: 0,
-      previousCgPositionMm: 0,
-      at: toWallTime(now),
-    };
-    const weighed = replayed(build, component, [...build.weighIns, weighIn], now);
-    const isWholeRocket = build.components.length === 1 && build.rocket.wholeWeighIns.length === 0;
-    return isWholeRocket && measured.cgPositionMm !== null ? confirmMasses(weighed) : weighed;
-  };
-
-/** With null, deletes it. */
-export const correctWeighIn = (
-  component: Component,
-  weighIn: WeighIn,
-  measured: Measurement | null,
-): BuildEdit =>
-  alreadyWeighed(
-    (build, { now }) => {
-      const weighIns = measured
-        ? replacing(build.weighIns, { ...weighIn, ...measured })
-        : build.weighIns.filter(({ id }) => id !== weighIn.id);
-      return replayed(build, component, weighIns, now);
-    },
-    (whole) => whole.at > weighIn.at,
-  );
-
-export const addComponent =
-  (values: ComponentValues): BuildEdit =>
-  (build, { id, now }) => {
-    const component = {
-      id,
-      rocketId: build.rocket.id,
-      ...values,
-      balancedAtG: values.massG,
-      updatedAt: now.toISOString(),
-    };
-    // No mass had been entered for the old shape.
-    const base = dryMassOf(build.rocket, build.components) ? build : confirmMasses(build);
-    return { ...base, components: [...build.components, component] };
-  };
-
-/** Once a component has a history, a new mass joins it, and a new balance point corrects its last line. */
+/** The component's own form. It corrects a first entry, and adds to a history. */
 export const editComponent =
-  (component: Component, values: ComponentValues, stillBalances = false): BuildEdit =>
+  (
+    part: Component,
+    { name, partId, ...measured }: Measurement & Pick<Component, 'name' | 'partId'>,
+    isChange = true,
+  ): BuildEdit =>
   (build, stamp) => {
-    const { massG, cgPositionMm, name, partId } = values;
-    const isBalanced = stillBalances || cgPositionMm !== component.cgPositionMm;
-    const isSameMass = massG === component.massG;
-    if (isSameMass && !isBalanced && name === component.name && partId === component.partId) return build;
-
-    const latest = historyOf(build, component.id).at(-1);
-    const balancedAtG = isBalanced ? massG : component.balancedAtG;
-    const edited = { ...component, ...values, balancedAtG, updatedAt: stamp.now.toISOString() };
-    if (!latest || (isSameMass && !isBalanced))
-      return { ...build, components: replacing(build.components, edited) };
-    if (isSameMass)
-      return replayed(build, edited, replacing(build.weighIns, { ...latest, cgPositionMm }), stamp.now);
-    return weighComponent(edited, { massG, cgPositionMm: isBalanced ? cgPositionMm : null })(build, stamp);
+    const named = correctLine(part.id, { name, partId })(build);
+    const { massG, isRelative } = measured;
+    const cgPositionMm =
+      typeof measured.cgPositionMm === 'number' ? measured.cgPositionMm : part.cgPositionMm;
+    // Small steps in most of the rocket must add up, until it is balanced again.
+    const mayDrift = measured.cgPositionMm === null && part.massG > (massesOf(build).dry?.massG ?? 0) / 2;
+    if (isRelative || massG !== part.massG)
+      return !isRelative && !mayDrift && isFirstEntry(build, part)
+        ? correctLine(part.id, { massG, cgPositionMm })(named)
+        : weighComponent(part.id, measured, isChange)(named, stamp);
+    if (cgPositionMm === part.cgPositionMm) return named;
+    return isFirstEntry(build, part)
+      ? correctLine(part.id, { cgPositionMm })(named)
+      : moveComponent(part.id, cgPositionMm, isChange)(named, stamp);
   };
-
-export const removeComponent =
-  (componentId: string): BuildEdit =>
-  (build) => ({
-    ...build,
-    components: build.components.filter(({ id }) => id !== componentId),
-    weighIns: build.weighIns.filter((weighIn) => weighIn.componentId !== componentId),
-  });
 
 const NOSE_WEIGHT = 'Nose weight';
 
-/** More of it joins what is in the nose already. */
+/** More of it joins what is in the same place already. */
 export const addNoseWeight =
   (weight: PointMass): BuildEdit =>
   (build, stamp) => {
-    const earlier = build.components.find(
-      ({ name, cgPositionMm }) => name === NOSE_WEIGHT && cgPositionMm <= build.rocket.noseLength,
+    const earlier = massesOf(build).components.find(
+      ({ name, cgPositionMm }) => name === NOSE_WEIGHT && Math.abs(cgPositionMm - weight.cgPositionMm) < 0.01,
     );
-    const together = earlier && combinedMass([earlier, weight]);
-    const edit = together
-      ? editComponent(earlier, { name: NOSE_WEIGHT, ...together, partId: earlier.partId }, true)
+    const edit = earlier
+      ? weighComponent(earlier.id, { massG: weight.massG, isRelative: true, cgPositionMm: 'same' })
       : addComponent({ name: NOSE_WEIGHT, ...weight, partId: null });
     return edit(build, stamp);
   };
 
-/** It settles what a changed shape or a weighed liftoff mass had left in doubt. */
-export const weighWhole =
-  (measured: PointMass): BuildEdit =>
-  (build, { id, now }) => {
-    const { weighedAirframe, liftoffExtraG, wholeWeighIns } = build.rocket;
-    const whole: WholeWeighIn = {
-      id,
-      ...measured,
-      parts: build.components.map(pointOf),
-      previousMassG: dryMassOf(build.rocket, build.components)?.massG ?? null,
-      settled: { weighedAirframe, liftoffExtraG },
-      isCopied: false,
-      at: toWallTime(now),
-    };
-    const rocket = {
-      ...build.rocket,
-      wholeWeighIns: [...wholeWeighIns, whole],
-      weighedAirframe: null,
-      liftoffExtraG: null,
-    };
-    return { ...build, rocket };
-  };
+export const confirmMasses = (doubt: Confirmable): BuildEdit =>
+  adding((build, { id }) => ({
+    kind: 'confirmed',
+    id,
+    doubt,
+    massG: 0,
+    cgPositionMm: 0,
+    ...massesOf(build).dry,
+  }));
 
-/** With null, deletes it, and the doubts that it had settled come back. */
-export const correctWholeWeighIn =
-  (whole: WholeWeighIn, measured: PointMass | null): BuildEdit =>
-  (build) => {
-    const { rocket } = build;
-    const at = rocket.wholeWeighIns.findIndex(({ id }) => id === whole.id);
-    const [next, ...later] = rocket.wholeWeighIns.slice(at + 1);
-    const doubts = (known: WholeWeighIn['settled']): WholeWeighIn['settled'] => ({
-      weighedAirframe: (measured ? null : whole.settled.weighedAirframe) ?? known.weighedAirframe,
-      liftoffExtraG: known.liftoffExtraG ?? (measured ? null : whole.settled.liftoffExtraG),
-    });
-    const massG = measured?.massG ?? whole.previousMassG;
-    const wholeWeighIns = [
-      ...rocket.wholeWeighIns.slice(0, at),
-      ...(measured ? [{ ...whole, ...measured }] : []),
-      ...(next
-        ? [
-            {
-              ...next,
-              settled: doubts(next.settled),
-              previousMassG: massG && next.previousMassG && next.previousMassG + massG - whole.massG,
-            },
-          ]
-        : []),
-      ...later,
-    ];
-    return { ...build, rocket: { ...rocket, wholeWeighIns, ...(next ? {} : doubts(rocket)) } };
+/** Without the motor's own mass. It takes the place of any earlier one, and null only clears that. */
+export const weighAtLiftoff =
+  (massG: number | null): BuildEdit =>
+  (build, stamp) => {
+    const cleared = without(({ kind }) => kind === 'liftoff')(build);
+    return massG === null
+      ? cleared
+      : adding(() => ({ kind: 'liftoff', id: stamp.id, massG }))(cleared, stamp);
   };
-
-export const confirmMasses = (build: Build): Build =>
-  build.rocket.weighedAirframe ? { ...build, rocket: { ...build.rocket, weighedAirframe: null } } : build;

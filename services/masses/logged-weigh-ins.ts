@@ -1,6 +1,6 @@
 import type { WallTime } from '../records';
 import type { Format } from '../units';
-import type { Build } from './build';
+import type { Masses } from './replay';
 
 /** A weigh-in as the build log shows it. */
 export interface LoggedWeighIn {
@@ -12,19 +12,16 @@ export interface LoggedWeighIn {
   change: string | null;
 }
 
-export function loggedWeighIns(
-  { components, weighIns }: Omit<Build, 'rocket'>,
-  wholes: Build['rocket']['wholeWeighIns'],
-  format: Format,
-): LoggedWeighIn[] {
-  const names = new Map(components.map(({ id, name }) => [id, name]));
-  return [...weighIns, ...wholes.filter(({ isCopied }) => !isCopied)].map((weighIn) => ({
-    kind: 'weigh-in',
-    id: weighIn.id,
-    at: weighIn.at,
-    stage: null,
-    text: `${'componentId' in weighIn ? names.get(weighIn.componentId) : 'Whole rocket'} weighed ${format.show('mass', weighIn.massG)}`,
-    change:
-      weighIn.previousMassG === null ? null : format.change('mass', weighIn.massG - weighIn.previousMassG),
-  }));
+export function loggedWeighIns({ components, weighIns }: Masses, format: Format): LoggedWeighIn[] {
+  const names = new Map<string | null, string>(components.map(({ id, name }) => [id, name]));
+  return weighIns
+    .filter(({ isCopied }) => !isCopied)
+    .map(({ id, at, componentId, massG, previousMassG }) => ({
+      kind: 'weigh-in',
+      id,
+      at,
+      stage: null,
+      text: `${names.get(componentId) ?? 'Whole rocket'} weighed ${format.show('mass', massG)}`,
+      change: previousMassG === null ? null : format.change('mass', massG - previousMassG),
+    }));
 }

@@ -1,301 +1,262 @@
-import * as fc from 'fast-check';
-import { findingsOf } from '../advice/findings';
-import { airframes, between, SEEDED } from '../fixtures/arbitraries';
-import { aLoadout, aComponent, anAirframe, aRocket, ESTES_C6, nextId } from '../fixtures/samples';
+// The check rocket's CP is 467.75 mm, and a caliber 41.6 mm.
+import {
+  after,
+  built,
+  dry,
+  gains,
+  kinds,
+  lastId,
+  metric,
+  named,
+  near,
+  part,
+  point,
+  reads,
+  redesigned,
+  verdict,
+} from '../fixtures/builds';
+import { ESTES_C6 } from '../fixtures/samples';
+import { loadoutOf } from '../loadout';
 import { bundledMotor } from '../motors/library';
-import { createFormat } from '../units';
-import { designForm, designOf, designSchema } from '../validation/rocket';
-import { dryMassOf, looksLikeWholeRocket, needsBalancePoint } from './build';
+import { looksLikeWholeRocket, massesOf } from './build';
 import {
   addComponent,
   addNoseWeight,
-  alreadyWeighed,
   confirmMasses,
-  correctWeighIn,
-  correctWholeWeighIn,
+  correctLine,
+  deleteLine,
   editComponent,
-  historyOf,
   removeComponent,
+  weighAtLiftoff,
   weighComponent,
   weighWhole,
 } from './edits';
-import { reshape } from './reshape';
+import { loggedWeighIns } from './logged-weigh-ins';
+import { withMassesInDoubt } from './lost-lines';
 
-const metric = createFormat('metric', 'en-US');
-let minutes = 0;
-const after = (build, ...edits) =>
-  edits.reduce((each, edit) => edit(each, { id: nextId(), now: new Date(2027, 0, 1, 0, minutes++) }), build);
+const C6: any = bundledMotor(ESTES_C6);
+const listed = built([
+  ['Nose', 20, 60],
+  ['Tube', 50, 350],
+  ['Chute', 15, 200],
+  ['Fins', 20, 570],
+  ['Mount', 25, 560],
+]);
+const empty = built([]);
+const [NOSE, , , FINS] = listed.history.map(({ id }) => id);
+const WHOLE = weighWhole(point(150, 440));
+const weighed = after(listed, WHOLE);
 
-function built(parts, changes = {}) {
-  const rocket = aRocket(changes);
-  return {
-    rocket,
-    components: parts.map(([massG, at]) => aComponent(rocket, 'Part', massG, at)),
-    weighIns: [],
-  };
-}
+const edited = (name, measured, isChange?) => (build, stamp) =>
+  editComponent(named(build, name), { name, partId: null, ...measured }, isChange)(build, stamp);
 
-const point = (massG, cgPositionMm) => ({ massG, cgPositionMm });
-const near = (massG, cgPositionMm) => point(expect.closeTo(massG, 6), expect.closeTo(cgPositionMm, 6));
-const part = (massG, at, name = 'Part') => ({ name, partId: null, ...point(massG, at) });
-const dry = ({ rocket, components }) => dryMassOf(rocket, components);
-const kinds = ({ rocket, components }) =>
-  findingsOf(aLoadout(rocket, components, null), null).map(({ kind }) => kind);
-const positions = ({ components }) => components.map(({ cgPositionMm }) => cgPositionMm);
-const onFirst =
-  (edit, ...values) =>
-  (build, stamp) =>
-    edit(build.components[0], ...values)(build, stamp);
-
-/** Through the form, as the editor does it. */
-const retyped = (build, typed, cause: any = 'rebuilt') =>
-  reshape(
-    build,
-    designOf(
-      designSchema(metric, build.rocket).validateSync({ ...designForm(build.rocket), ...typed }),
-      build.rocket,
-    ),
-    cause,
-  );
-
-describe('a change of length', () => {
-  const three = built(
-    [
-      [50, 50],
-      [100, 315],
-      [200, 570],
-    ],
-    { motorPosition: 560, finPosition: 520 },
-  );
-  const reducer = { foreD: 41.6, aftD: 30, length: 50, position: 300 };
-
-  test('carries the masses, fins and motor along', () => {
-    const longer = retyped(
-      built(
-        [
-          [50, 50],
-          [100, 310],
-          [200, 570],
-        ],
-        { motorPosition: 560, finPosition: 520 },
-      ),
-      { noseLength: '150', bodyLength: '700' },
+describe('a slip that is corrected leaves no trace', () => {
+  test('in a part’s weigh-in before a whole one', () => {
+    const slipped = after(listed, weighComponent(FINS, reads(52)));
+    const corrected = after(
+      slipped,
+      WHOLE,
+      weighComponent(FINS, reads(27)),
+      correctLine(lastId(slipped), { massG: 25 }),
     );
-    // Halfway along the nose; halfway between nose and fins; 30 mm from the tail.
-    expect(positions(longer)).toEqual([75, 460, 820]);
-    expect(longer.rocket).toMatchObject({ finPosition: 770, motorPosition: 810 });
+    // (150 × 440 + 2 × 570) / 152
+    expect([dry(corrected), verdict(corrected).label]).toEqual([near(152, 441.71), '0.63 cal Marginal']);
+    expect(
+      loggedWeighIns(massesOf(corrected), metric).map(({ text, change }) => `${text} ${change}`),
+    ).toEqual(['Fins weighed 25 g +5 g', 'Whole rocket weighed 150 g +15 g', 'Fins weighed 27 g +2 g']);
   });
 
-  test('leaves them if it was a correction, and a retyped position stands', () => {
-    const corrected = retyped(three, { noseLength: '150' }, 'mistyped');
-    expect([positions(corrected), corrected.rocket.weighedAirframe]).toEqual([[50, 315, 570], null]);
-    expect(retyped(three, { bodyLength: '700', finPosition: '520' }).rocket.finPosition).toBe(520);
+  test('in a weigh-in before a move', () => {
+    const added = after(listed, addComponent(part(25, 150, 'Camera')));
+    const slipped = after(added, weighComponent(lastId(added), reads(52)));
+    const deleted = after(slipped, edited('Camera', reads(52, 480)), deleteLine(lastId(slipped)));
+    expect(named(deleted, 'Camera')).toMatchObject(point(25, 480));
   });
 
-  test('keeps a boat tail at the tail, and another transition by the nose', () => {
-    const placed = (position, typed) =>
-      retyped(built([], { transition: { ...reducer, position } }), typed).rocket.transition!.position;
-    expect(placed(550, { bodyLength: '700' })).toBe(750);
-    expect(placed(550, { transition: { ...reducer, position: 550, length: '80' } })).toBe(520);
-    expect(placed(300, { bodyLength: '700', noseLength: '120' })).toBe(320);
+  test('in a better measurement, whose answer stays with it', () => {
+    const slipped = after(listed, weighComponent(FINS, reads(25)), WHOLE, edited('Fins', reads(53), false));
+    const corrected = after(slipped, correctLine(lastId(slipped), { massG: 35 }));
+    expect([dry(corrected), named(corrected, 'Fins').massG, verdict(corrected).label]).toEqual([
+      near(150, 440),
+      35,
+      '0.67 cal Marginal',
+    ]);
   });
 
-  test('is a finding until the masses are confirmed, weighed again, or the shape is back', () => {
-    const changed = retyped(three, { finSpan: '80' });
-    expect(kinds(changed)).toContain('reshaped');
-    expect(kinds(retyped(three, { noseLength: '150', finSpan: '80' }, 'mistyped'))).toContain('reshaped');
-    expect(kinds(after(changed, onFirst(weighComponent, point(51, null))))).toContain('reshaped');
-    for (const settled of [
-      confirmMasses(changed),
-      after(changed, weighWhole(point(360, 400))),
-      retyped(changed, { finSpan: '50' }),
-    ])
-      expect(kinds(settled)).not.toContain('reshaped');
-    const weighed = after(changed, weighWhole(point(360, 400)));
-    expect(kinds(after(weighed, correctWholeWeighIn(weighed.rocket.wholeWeighIns[0], null)))).toContain(
-      'reshaped',
+  test('in a whole weigh-in that a part was listed under', () => {
+    const slipped = after(weighed, weighWhole(point(710, 440)));
+    const deleted = after(slipped, addComponent(part(20, 150, 'Camera'), false), deleteLine(lastId(slipped)));
+    // (150 × 440 + 20 × 150) / 170. The camera may have been there the first time too, so it is not green yet.
+    expect([dry(deleted), kinds(deleted)]).toEqual([near(170, 405.88), ['unanswered', 'no-motor']]);
+    expect(verdict(after(deleted, confirmMasses('unanswered'))).tone).toBe('stable');
+  });
+
+  test('in the figure that a gain was added to', () => {
+    const slipped = after(listed, weighComponent(FINS, reads(52)));
+    const corrected = after(
+      slipped,
+      weighComponent(FINS, gains(4)),
+      correctLine(lastId(slipped), { massG: 25 }),
     );
+    expect(named(corrected, 'Fins').massG).toBe(29);
   });
 
-  test('of the nose keeps everything behind it at the same distance from the tail', () => {
-    const shares = fc.array(between(0.001, 1.2), { minLength: 1, maxLength: 5 });
-    fc.assert(
-      fc.property(airframes(10, 2000), shares, between(0.1, 1000), (airframe, along, longerMm) => {
-        const places = along.map((share) => airframe.noseLength + share * airframe.bodyLength);
-        const parts = built(
-          places.map((at) => [10, at]),
-          { ...airframe, motorPosition: places[0] },
-        );
-        const before = after(
-          parts,
-          weighWhole(point(90, places[0])),
-          onFirst(weighComponent, point(12, places.at(-1))),
-        );
-        const fromTail = (build) => {
-          const { noseLength, bodyLength, finPosition, motorPosition, transition } = build.rocket;
-          const all = [
-            finPosition,
-            motorPosition,
-            transition?.position ?? finPosition,
-            dry(build)!.cgPositionMm,
-            ...positions(build),
-            build.weighIns[0].previousCgPositionMm,
-          ];
-          return all.map((at) => noseLength + bodyLength - at);
-        };
-        const longer = retyped(before, { noseLength: (airframe.noseLength + longerMm).toFixed(6) });
-        expect(fromTail(longer)).toEqual(fromTail(before).map((mm) => expect.closeTo(mm, 5)));
-      }),
-      SEEDED,
+  test('in a first entry, which its own form corrects in place', () => {
+    expect(after(listed, edited('Fins', reads(200, 57)), edited('Fins', reads(20, 570))).history).toEqual(
+      listed.history,
     );
   });
 });
 
-describe('a whole-rocket weigh-in', () => {
-  const weighed = after(
-    built([
-      [30, 100],
-      [60, 400],
-    ]),
-    weighWhole(point(100, 350)),
-  );
-
-  test('replaces the sum, and later changes count by their own mass and moment', () => {
-    expect(dry(weighed)).toEqual(near(100, 350));
-    expect(dry(after(weighed, addComponent(part(25, 50))))).toEqual(near(125, 290));
-    expect(dry(after(weighed, removeComponent(weighed.components[1].id)))).toEqual(near(40, 275));
-    expect(dry(after(weighed, onFirst(weighComponent, point(55, null))))).toEqual(near(125, 300));
+describe('after a whole-rocket weigh-in', () => {
+  test('a change counts by its own mass and moment', () => {
+    // (66,000 + 8 × 60) / 158; (66,000 + 50 × 100) / 200; (66,000 − 20 × 570) / 130; (66,000 + 15 × 100) / 150
+    expect(dry(after(weighed, weighComponent(NOSE, reads(28), true)))).toEqual(near(158, 420.76));
+    expect(dry(after(weighed, addComponent(part(50, 100))))).toEqual(near(200, 355));
+    expect(dry(after(weighed, removeComponent(FINS)))).toEqual(near(130, 420));
+    expect(dry(after(weighed, edited('Chute', reads(15, 300))))).toEqual(near(150, 450));
   });
 
-  test('is not changed by listing, or correcting, what was on the scale', () => {
-    expect(dry(after(weighed, alreadyWeighed(addComponent(part(25, 50)))))).toEqual(near(100, 350));
-    const later = after(
-      built([[30, 100]]),
-      onFirst(weighComponent, point(13, null)),
-      weighWhole(point(100, 350)),
+  test('describing better what was on the scale changes nothing', () => {
+    for (const edit of [
+      weighComponent(NOSE, reads(28, 70), false),
+      addComponent(part(50, 100), false),
+      removeComponent(FINS, false),
+      edited('Chute', reads(15, 300), false),
+    ])
+      expect(dry(after(weighed, edit))).toEqual(near(150, 440));
+  });
+
+  test('a better figure for what has changed since does change the rocket', () => {
+    const camera = after(weighed, addComponent(part(20, 100, 'Camera')));
+    expect(dry(after(camera, weighComponent(lastId(camera), reads(50), false)))).toEqual(near(200, 355));
+    expect(
+      dry(after(weighed, weighComponent(FINS, reads(27)), weighComponent(FINS, reads(29), false)))!.massG,
+    ).toBe(159);
+    // A gain of 4 g stays one, whatever the fins weighed before.
+    expect(
+      dry(after(weighed, weighComponent(FINS, gains(4)), weighComponent(FINS, reads(29), false)))!.massG,
+    ).toBe(154);
+  });
+
+  test('there is no margin once more has been taken away than there was', () => {
+    const heavy = after(built([['Bay', 220, 100]]), WHOLE);
+    expect(kinds(after(heavy, removeComponent(heavy.history[0].id)))).toContain('impossible-mass');
+    expect(kinds(after(listed, weighComponent(FINS, gains(-25))))).toContain('impossible-mass');
+  });
+
+  test('deleting it brings back the sum of the parts, and the doubt that it had cleared', () => {
+    const settled = after(listed, redesigned({ 'finSets.0.finSpan': '80' }), WHOLE);
+    const deleted = after(settled, deleteLine(lastId(settled)));
+    expect([kinds(settled).includes('reshaped'), kinds(deleted).includes('reshaped')]).toEqual([false, true]);
+    // 47,100 / 130
+    expect(dry(deleted)).toEqual(near(130, 362.31));
+  });
+});
+
+describe('what is probably not the whole rocket is in doubt until it is confirmed', () => {
+  const onWhole = after(empty, WHOLE);
+  test.each([
+    [
+      'nose weight on a deleted weigh-in',
+      after(onWhole, addNoseWeight(point(6, 50)), deleteLine(lastId(onWhole))),
+    ],
+    ['a bay on a deleted weigh-in', after(onWhole, addComponent(part(60, 380)), deleteLine(lastId(onWhole)))],
+    ['only a nose', built([['Nose', 20, 60]])],
+    ['balanced at 17 mm', after(empty, weighWhole(point(150, 17)))],
+  ])('%s', (_, build) => {
+    expect(verdict(build)).toMatchObject({ tone: undefined, alarm: 'Probably not the whole rocket' });
+    expect(verdict(after(build, confirmMasses('partial'))).tone).toBe('stable');
+  });
+
+  test('and a confirmation does not outlast the masses that it was given for', () => {
+    const confirmed = after(
+      empty,
+      addComponent(part(20, 60)),
+      weighWhole(point(150, 110)),
+      confirmMasses('partial'),
     );
-    expect(dry(after(later, onFirst(correctWeighIn, later.weighIns[0], point(31, null))))).toEqual(
-      near(100, 350),
-    );
+    expect(kinds(after(confirmed, deleteLine(confirmed.history[1].id)))).toContain('partial');
   });
 
-  test('gives no margin once more has been taken away than it held', () => {
-    const wrong = after(built([[120, 100]]), weighWhole(point(100, 350)));
-    expect(kinds(after(wrong, removeComponent(wrong.components[0].id)))).toContain('impossible-mass');
-  });
-
-  test('can be corrected or deleted', () => {
-    const [whole] = weighed.rocket.wholeWeighIns;
-    expect(dry(after(weighed, correctWholeWeighIn(whole, point(110, 340))))).toEqual(near(110, 340));
-    expect(dry(after(weighed, correctWholeWeighIn(whole, null)))).toEqual(near(90, 300));
-  });
-
-  test('is suspected in a new part with the name, or the mass and balance, of the whole', () => {
-    const parts = built([
-      [30, 100],
-      [60, 400],
-    ]);
-    const suspects = [
-      part(95, 310),
-      part(20, 50, 'Finished rocket'),
-      part(95, 570),
-      part(20, 300, 'Rocket camera'),
-    ];
-    expect(suspects.map((each) => looksLikeWholeRocket(parts, each))).toEqual([true, true, false, false]);
+  test('as is a rocket that may have lost lines to damaged storage', () => {
+    const { history } = withMassesInDoubt({ history: { id: listed.history } } as any, ['id']);
+    const damaged = { ...listed, history: history.id };
+    expect([
+      verdict(listed).tone,
+      verdict(damaged).tone,
+      verdict(after(damaged, confirmMasses('lost'))).tone,
+    ]).toEqual(['stable', undefined, 'stable']);
   });
 });
 
 describe('a component that is most of the rocket', () => {
-  const one = built([[100, 395]]);
-  const needs = (build, massG) => needsBalancePoint(build, build.components[0], massG);
+  const one = built([['Rocket', 100, 395]]);
+  const { id } = one.history[0];
 
-  test('needs its balance point past 5 %, also in small steps', () => {
-    expect([
-      needs(one, 105),
-      needs(one, 105.1),
-      needs(one, 94),
-      needs(
-        built([
-          [20, 580],
-          [100, 300],
-        ]),
-        220,
-      ),
-    ]).toEqual([false, true, true, false]);
-    expect(needs(after(one, onFirst(weighComponent, point(104, null))), 108)).toBe(true);
-    expect(needs(after(one, onFirst(weighComponent, point(104, 395))), 108)).toBe(false);
+  test('is in doubt past 5 % from its last balancing, also in small steps', () => {
+    const steps = (balance) =>
+      after(one, edited('Rocket', reads(104, balance)), edited('Rocket', reads(108)));
+    expect([null, 'same'].map((balance) => kinds(steps(balance)).includes('unbalanced'))).toEqual([
+      true,
+      false,
+    ]);
   });
 
-  test('is a finding if the weigh-in that gave it is deleted', () => {
-    const twice = after(
-      one,
-      onFirst(weighComponent, point(300, 531.7)),
-      onFirst(weighComponent, point(305, null)),
-    );
+  test('and again if the weigh-in that balanced it is deleted', () => {
+    const twice = after(one, weighComponent(id, reads(300, 531.7)), weighComponent(id, reads(305)));
     expect(kinds(twice)).not.toContain('unbalanced');
-    expect(kinds(after(twice, onFirst(correctWeighIn, twice.weighIns[0], null)))).toContain('unbalanced');
+    expect(kinds(after(twice, deleteLine(twice.history[1].id)))).toContain('unbalanced');
   });
 });
 
-test('through any edits, the history agrees with the component', () => {
-  const step = fc.record({
-    act: fc.constantFrom('weigh', 'edit', 'correct', 'delete'),
-    massG: fc.integer({ min: 1, max: 4 }),
-    at: fc.option(fc.nat(600)),
-    which: fc.nat(),
-  });
-  fc.assert(
-    fc.property(fc.array(step, { maxLength: 12 }), (steps) => {
-      let build = built([
-        [2, 300],
-        [50, 100],
+describe('a liftoff mass', () => {
+  const liftoffG = (build) => loadoutOf(build, C6).liftoffMassG;
+  const airframe = built([['Airframe', 75.9, 330]]);
+
+  test('typed before any other mass gives way to the first, and says so', () => {
+    const typed = after(empty, weighAtLiftoff(100 - 24.1));
+    for (const first of [addComponent(part(75.9, 330)), weighWhole(point(75.9, 330))])
+      expect([liftoffG(typed), liftoffG(after(typed, first)), kinds(after(typed, first), C6)]).toEqual([
+        expect.closeTo(100),
+        expect.closeTo(100),
+        ['liftoff-replaced'],
       ]);
-      for (const { act, massG, at, which } of steps) {
-        const past = build.weighIns[which % build.weighIns.length];
-        const typed = part(massG, at ?? build.components[0].cgPositionMm);
-        if (act === 'weigh') build = after(build, onFirst(weighComponent, point(massG, at)));
-        else if (act === 'edit') build = after(build, onFirst(editComponent, typed));
-        else if (past)
-          build = after(build, onFirst(correctWeighIn, past, act === 'delete' ? null : point(massG, at)));
+  });
 
-        const [component] = build.components;
-        const history = historyOf(build, component.id);
-        if (act === 'edit') expect(component).toMatchObject(typed);
-        expect(history.at(-1)?.massG ?? component.massG).toBe(component.massG);
-        expect(history.slice(1).map((each) => each.previousMassG)).toEqual(
-          history.slice(0, -1).map((each) => each.massG),
-        );
-        expect(
-          history.findLast((each) => each.cgPositionMm !== null)?.cgPositionMm ?? component.cgPositionMm,
-        ).toBe(component.cgPositionMm);
-      }
-    }),
-    SEEDED,
-  );
-});
+  test('follows later parts, and past 5 % is a finding', () => {
+    expect(liftoffG(after(airframe, weighAtLiftoff(95.9), addComponent(part(80, 100))))).toBeCloseTo(200);
+    const isFound = (extraG) =>
+      kinds(after(airframe, weighAtLiftoff(75.9 + extraG)), C6).includes('extra-mass');
+    expect([5, 5.1, -5.1].map(isFound)).toEqual([false, true, true]);
+  });
 
-test('deleting the only weigh-in brings back what was first entered', () => {
-  const weighed = after(built([[100, 395]]), onFirst(weighComponent, point(300, 531.7)));
-  expect(after(weighed, onFirst(correctWeighIn, weighed.weighIns[0], null)).components[0]).toMatchObject(
-    point(100, 395),
-  );
+  test('stays what the scale showed when an earlier slip is corrected, and leaves no trace when cleared', () => {
+    const slipped = after(built([['Airframe', 57.9, 330]]), weighAtLiftoff(77.9));
+    expect(liftoffG(after(slipped, correctLine(slipped.history[0].id, { massG: 75.9 })))).toBeCloseTo(102);
+    expect(after(airframe, weighAtLiftoff(1), weighAtLiftoff(80), weighAtLiftoff(null))).toEqual(airframe);
+  });
 });
 
 test('nose weight taken twice is one component', () => {
-  const { components } = after(built([[100, 395]]), addNoseWeight(point(3, 50)), addNoseWeight(point(1, 70)));
-  expect(components.slice(1)).toMatchObject([{ name: 'Nose weight', ...near(4, 55) }]);
+  const { components } = massesOf(after(listed, addNoseWeight(point(3, 50)), addNoseWeight(point(1, 50))));
+  expect(components.slice(5)).toMatchObject([{ name: 'Nose weight', ...point(4, 50) }]);
 });
 
-test('a weighed liftoff mass follows parts and motors, and past 5 % is a finding', () => {
-  const loadout = (extraG, ...parts) => {
-    const { rocket, components } = built([[75.9, 330], ...parts], { ...anAirframe(), liftoffExtraG: extraG });
-    return aLoadout(rocket, components, bundledMotor(ESTES_C6)!);
-  };
-  expect(loadout(20, [80, 100]).liftoffMassG).toBeCloseTo(200);
-  expect(loadout(-80).liftoffMassG).toBeCloseTo(100);
-  expect(
-    [5, 5.1, -5.1].map((extraG) =>
-      findingsOf(loadout(extraG), null).some(({ kind }) => kind === 'extra-mass'),
-    ),
-  ).toEqual([false, true, true]);
+test('the whole rocket is suspected by its name, or by its mass and balance', () => {
+  const nose = built([['Nose', 20, 60]]);
+  const sixty = built([
+    ['Nose', 20, 60],
+    ['Tube', 40, 350],
+  ]);
+  const suspected = (build, ...parts) => parts.map((each) => looksLikeWholeRocket(build, each));
+  expect(suspected(sixty, part(95, 400, 'Alpha'), part(20, 50, 'Finished rocket'))).toEqual([true, true]);
+  expect(suspected(sixty, part(95, 570), part(20, 300), part(95, 300, 'Camera'))).toEqual([
+    false,
+    false,
+    false,
+  ]);
+  expect(suspected(nose, part(20, 140, 'Chute'), part(20, 250, 'Parachute'), part(50, 350, 'BT-60'))).toEqual(
+    [false, false, false],
+  );
 });

@@ -1,86 +1,174 @@
-// Positions are stored from the nose tip, so a change of length must carry them along. docs/method.md has the table.
-import { TOLERANCE_MM } from '../limits';
-import type { Airframe, PointMass } from '../records';
+// An edit to the design can be read in several ways: as a change to one stretch of the rocket, or as a correction.
+import { isSameShape, airframeOf, overallLength, placedPartsOf, withPositions, type Span } from '../airframe';
+import type { Design } from '../new-rocket';
+import type { Line, Move, Rocket } from '../records';
 import { roundedJson } from '../rounded-json';
-import { airframeOf, overallLength } from '../airframe';
-import { dryMassOf, type Build } from './build';
+import { massesOf, PREVIEW, type Build, type BuildEdit } from './build';
+import { correctMoves } from './correct-moves';
+import { FLUSH_WITHIN_MM, movedPart, tubesOf, type Tube } from './move';
 
-type Lengths = Pick<Airframe, 'noseLength' | 'bodyLength'>;
-
-// Nobody measures a boat tail's place more finely.
-const AT_THE_TAIL_MM = 1;
-
-const tailShiftMm = (from: Lengths, to: Lengths): number => overallLength(to) - overallLength(from);
-
-export const lengthsDiffer = (from: Lengths, to: Lengths): boolean =>
-  Math.abs(from.noseLength - to.noseLength) + Math.abs(from.bodyLength - to.bodyLength) > TOLERANCE_MM;
-
-export const movedFinPosition = (from: Airframe, to: Lengths): number =>
-  from.finPosition + tailShiftMm(from, to);
-
-/** A boat tail stays at the tail, whatever its own length; any other keeps its distance from the nose's base. */
-export function movedTransitionPosition(from: Airframe, to: Lengths, lengthMm: number): number {
-  const { position, length } = from.transition ?? { position: NaN, length: NaN };
-  const endsAtTail = Math.abs(position + length - overallLength(from)) <= AT_THE_TAIL_MM;
-  return (
-    position + (endsAtTail ? tailShiftMm(from, to) + (length - lengthMm) : to.noseLength - from.noseLength)
-  );
+/** Which of the stored design's `placedPartsOf` a part is, and whether its position was typed anew. */
+export interface Origin {
+  storedAt: number;
+  isRetyped: boolean;
 }
 
-function movedMassPosition(from: Airframe, to: Lengths, positionMm: number): number {
-  if (positionMm >= from.finPosition) return Math.max(0, positionMm + tailShiftMm(from, to));
-  if (positionMm <= from.noseLength) return (positionMm / from.noseLength) * to.noseLength;
-  const share = (positionMm - from.noseLength) / (from.finPosition - from.noseLength);
-  return to.noseLength + share * Math.max(0, movedFinPosition(from, to) - to.noseLength);
+export const NEW_PART: Origin = { storedAt: -1, isRetyped: true };
+
+/** A design as it was typed, with an origin for each of its `placedPartsOf`. */
+export interface Redesign {
+  design: Design;
+  origins: Origin[];
 }
 
-const sameShape = (a: Airframe, b: Airframe): boolean =>
-  roundedJson(airframeOf(a), 4) === roundedJson(airframeOf(b), 4);
+export interface Reading {
+  cause: 'changed' | 'mistyped';
+  /** The one that changed, where there was a choice. */
+  tube?: Tube;
+  /** With its parts where this reading puts them. */
+  design: Design;
+  apply: BuildEdit;
+}
 
-function withMassesMoved(build: Build, from: Airframe): Build {
-  const move = (positionMm: number): number => movedMassPosition(from, build.rocket, positionMm);
-  const moved = <T extends PointMass>(mass: T): T => ({ ...mass, cgPositionMm: move(mass.cgPositionMm) });
-  const wholeWeighIns = build.rocket.wholeWeighIns.map((whole) => ({
-    ...moved(whole),
-    parts: whole.parts.map(moved),
-  }));
+const lengthOf = ({ fromMm, toMm }: Span): number => toMm - fromMm;
+
+/** What ended at the tail still does, whatever its own length. Any other part that was not retyped goes by `moved`. */
+function placed(
+  stored: Rocket,
+  { design, origins }: Redesign,
+  moved: (positionMm: number) => number,
+): Design {
+  const before = placedPartsOf(stored);
+  const tailMm = overallLength(stored);
+  const positions = placedPartsOf(design).map((part, at) => {
+    if (origins[at].isRetyped) return part.fromMm;
+    const old = before[origins[at].storedAt];
+    return tailMm - old.toMm <= FLUSH_WITHIN_MM
+      ? old.fromMm + (overallLength(design) - tailMm) + (lengthOf(old) - lengthOf(part))
+      : moved(old.fromMm);
+  });
+  return { ...withPositions(design, positions), name: design.name };
+}
+
+function retypedParts(stored: Rocket, { design, origins }: Redesign): Move['carried'] {
+  const before = placedPartsOf(stored);
+  return placedPartsOf(design).flatMap((part, at) => {
+    const old: Span | undefined = before[origins[at].storedAt];
+    return old && origins[at].isRetyped
+      ? { fromMm: old.fromMm, toMm: old.toMm, startsAtMm: part.fromMm }
+      : [];
+  });
+}
+
+const noMove = ({ noseLength: noseMm }: Design): Move => ({
+  noseMm,
+  noseByMm: 0,
+  tube: { fromMm: noseMm, toMm: noseMm },
+  tubeByMm: 0,
+  carried: [],
+});
+
+const nozzleOf = ({ motorPosition }: Rocket, motorLengthMm: number): number | null =>
+  motorPosition === null ? null : motorPosition + motorLengthMm / 2;
+
+function withDesign(rocket: Rocket, design: Design, motorByMm: number): Rocket {
+  const { motorPosition } = rocket;
+  return { ...rocket, ...design, motorPosition: motorPosition === null ? null : motorPosition + motorByMm };
+}
+
+const reshapedLine = (id: string, from: Design, to: Design, move: Move, nozzleMm: number | null): Line => ({
+  kind: 'reshaped',
+  id,
+  from: airframeOf(from),
+  to: airframeOf(to),
+  move,
+  nozzleMm,
+});
+
+function asChanged(stored: Rocket, redesign: Redesign, motorLengthMm: number, tube?: Span): Reading {
+  const unmoved = noMove(stored);
+  const { fromMm, toMm } = tube ?? unmoved.tube;
+  const move: Move = {
+    ...unmoved,
+    noseByMm: redesign.design.noseLength - stored.noseLength,
+    tube: { fromMm, toMm },
+    tubeByMm: redesign.design.bodyLength - stored.bodyLength,
+    carried: retypedParts(stored, redesign),
+  };
+  const design = placed(stored, redesign, (positionMm) => movedPart(move, positionMm));
+  const nozzleMm = nozzleOf(stored, motorLengthMm);
   return {
-    rocket: { ...build.rocket, wholeWeighIns },
-    components: build.components.map(moved),
-    weighIns: build.weighIns.map((weighIn) => ({
-      ...weighIn,
-      cgPositionMm: weighIn.cgPositionMm === null ? null : move(weighIn.cgPositionMm),
-      previousCgPositionMm: move(weighIn.previousCgPositionMm),
-    })),
+    cause: 'changed',
+    design,
+    apply: ({ rocket, history }, { id }) => ({
+      rocket: withDesign(rocket, design, nozzleMm === null ? 0 : movedPart(move, nozzleMm) - nozzleMm),
+      history: isSameShape(stored, design)
+        ? history
+        : [...history, reshapedLine(id, stored, design, move, nozzleMm)],
+    }),
   };
 }
 
-/** `mistyped` means that the real rocket's lengths never changed, so its masses are where they were measured. */
-export function reshape(build: Build, design: Airframe, cause: 'rebuilt' | 'mistyped'): Build {
-  const { rocket: from, components } = build;
-  const { noseLength, bodyLength } = design;
-  const correctedOnly: Airframe = {
-    ...from,
-    noseLength,
-    bodyLength,
-    finPosition: movedFinPosition(from, design),
-    transition: from.transition && {
-      ...from.transition,
-      position: movedTransitionPosition(from, design, from.transition.length),
-    },
+/** The real rocket is as it was. So only the tail moves, and whatever the wrong figure had itself moved. */
+function asMistyped({ rocket: stored, history }: Build, redesign: Redesign, motorLengthMm: number): Reading {
+  const { noseLength, bodyLength } = redesign.design;
+  const correction = correctMoves(history, {
+    noseByMm: noseLength - stored.noseLength,
+    tubeByMm: bodyLength - stored.bodyLength,
+    retyped: retypedParts(stored, redesign),
+  });
+  const design = placed(stored, redesign, correction.moved);
+  const nozzleMm = nozzleOf(stored, motorLengthMm) ?? 0;
+  const tailMm = overallLength(stored);
+  const motorByMm =
+    Math.abs(nozzleMm - tailMm) <= FLUSH_WITHIN_MM
+      ? overallLength(design) - tailMm
+      : correction.moved(nozzleMm) - nozzleMm;
+
+  const places = placedPartsOf(design);
+  const positions = placedPartsOf(stored).map(
+    ({ fromMm }, at) =>
+      places[redesign.origins.findIndex(({ storedAt }) => storedAt === at)]?.fromMm ?? fromMm,
+  );
+  const corrected = { ...withPositions({ ...stored, noseLength, bodyLength }, positions), name: design.name };
+  const isSettled = correction.isExact && isSameShape(corrected, design);
+  return {
+    cause: 'mistyped',
+    design,
+    apply: ({ rocket }, { id }) => ({
+      rocket: withDesign(rocket, design, motorByMm),
+      history: [
+        ...correction.historyEndingAs(corrected),
+        ...(isSettled ? [] : [reshapedLine(id, stored, design, noMove(design), null)]),
+      ],
+    }),
   };
-  const weighed = from.weighedAirframe ?? airframeOf(from);
-  const isAsWeighed =
-    cause === 'rebuilt'
-      ? sameShape(weighed, design)
-      : !from.weighedAirframe && sameShape(correctedOnly, design);
-  const rocket = {
-    ...from,
-    ...design,
-    motorPosition: from.motorPosition === null ? null : from.motorPosition + tailShiftMm(from, design),
-    weighedAirframe: isAsWeighed || !dryMassOf(from, components) ? null : weighed,
-  };
-  return cause === 'rebuilt' && lengthsDiffer(from, design)
-    ? withMassesMoved({ ...build, rocket }, from)
-    : { ...build, rocket };
+}
+
+/** The likeliest first, which is that the longest tube changed. The correction is last. */
+export function readingsOf(build: Build, redesign: Redesign, motorLengthMm = 0): Reading[] {
+  const { rocket } = build;
+  const byMm = redesign.design.bodyLength - rocket.bodyLength;
+  const tubes = byMm === 0 ? [] : tubesOf(rocket).filter((tube) => lengthOf(tube) + byMm >= 0);
+  const changes = tubes
+    .sort((a, b) => lengthOf(b) - lengthOf(a))
+    .map((tube) => ({
+      ...asChanged(rocket, redesign, motorLengthMm, tube),
+      ...(tubes.length > 1 && { tube }),
+    }));
+  return [
+    ...(changes.length ? changes : [asChanged(rocket, redesign, motorLengthMm)]),
+    asMistyped(build, redesign, motorLengthMm),
+  ];
+}
+
+/** Whether it matters which reading is the true one. */
+export function readingsDiffer(build: Build, readings: readonly Reading[]): boolean {
+  const outcomes = readings.map(({ apply }) => {
+    const after = apply(build, PREVIEW);
+    const { components, dry } = massesOf(after);
+    const masses = [dry, ...components].map((mass) => mass?.cgPositionMm);
+    return roundedJson([placedPartsOf(after.rocket), after.rocket.motorPosition, masses], 2);
+  });
+  return new Set(outcomes).size > 1;
 }

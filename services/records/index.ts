@@ -6,7 +6,7 @@ import { run, template } from './checklists';
 import { text, type Of } from './fields';
 import { housekeeping } from './housekeeping';
 import { draft, logEntry } from './log';
-import { component, weighIn } from './masses';
+import { historyLine } from './masses';
 import { motor } from './motor';
 import { part } from './part';
 import { rocket } from './rocket';
@@ -26,8 +26,7 @@ export * from './settings';
 /** All that is stored. Results are never among it: selectors derive them. Lists are by rocket. */
 export const RECORDS = v.strictObject({
   rockets: v.record(text, rocket),
-  components: v.record(text, v.array(component)),
-  weighIns: v.record(text, v.array(weighIn)),
+  history: v.record(text, v.array(historyLine)),
   log: v.record(text, v.array(logEntry)),
   drafts: v.record(text, v.array(draft)),
   motors: v.record(text, motor),

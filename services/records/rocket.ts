@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import { flag, instant, maybe, number, text, type Of } from './fields';
 import { airframe, FINISHES } from './airframe';
 import { stage } from './log';
-import { wholeWeighIn } from './masses';
 import { IMPULSE_CLASSES } from './motor';
 
 export const rocket = v.object({
@@ -22,12 +21,6 @@ export const rocket = v.object({
   dragFrom: v.picklist(['shape', 'fixed']),
   cd: number,
   railLength: number,
-  /** What the flier's scale showed at liftoff, less the computed mass. */
-  liftoffExtraG: maybe(number),
-  /** Oldest first. */
-  wholeWeighIns: v.array(wholeWeighIn),
-  /** The shape that the masses belong to, if it is no longer this one. */
-  weighedAirframe: maybe(airframe),
   coverEntryId: maybe(text),
   lastStage: stage,
   lastExportAt: maybe(instant),

@@ -3,7 +3,7 @@ import { airframes, masses, SEEDED } from '../fixtures/arbitraries';
 import breezes from '../fixtures/breeze.json';
 import references from '../fixtures/center-of-pressure.json';
 import { anAirframe } from '../fixtures/samples';
-import { diameterAt, widestDiameter } from '../airframe';
+import { diameterAt, segmentsOf, widestDiameter } from '../airframe';
 import { centerOfPressure, roundMargin, stabilityOf } from '.';
 
 const partOf = (airframe, name) => centerOfPressure(airframe).parts.find((part) => part.name === name)!;
@@ -33,11 +33,12 @@ test.each(breezes)(
 test('the breeze CP of any design agrees with a side view summed in thin strips', () => {
   fc.assert(
     fc.property(airframes(20, 800), (airframe) => {
+      const segments = segmentsOf(airframe);
       const stripMm = (airframe.noseLength + airframe.bodyLength) / 2000;
       const perMm2 = (1.1 * 0.087045) / ((Math.PI / 4) * airframe.bodyDiameter ** 2);
       const strips = Array.from({ length: 2000 }, (_, at) => (at + 0.5) * stripMm).map((cpMm) => ({
         cpMm,
-        cnAlpha: perMm2 * stripMm * diameterAt(airframe, cpMm),
+        cnAlpha: perMm2 * stripMm * diameterAt(segments, cpMm),
       }));
       const { parts, breezeCpMm } = centerOfPressure(airframe);
       const sum = (of) => [...parts, ...strips].reduce((total, each) => total + of(each), 0);
@@ -57,11 +58,15 @@ test.each([
   ['ogive', 46.6],
   ['parabolic', 50],
   ['elliptical', 33.3],
+  ['vonKarman', 50],
 ])('a %s nose has its CP at %d mm, and is drawn to match', (noseType, cpMm) => {
   const airframe = anAirframe({ noseType });
   expect(partOf(airframe, 'Nose')).toEqual({ name: 'Nose', cnAlpha: 2, cpMm: expect.closeTo(cpMm) });
   // Slender-body theory: the CP is the length less volume over base area.
-  const slices = Array.from({ length: 100 }, (_, mm) => (diameterAt(airframe, mm + 0.5) / 41.6) ** 2);
+  const slices = Array.from(
+    { length: 100 },
+    (_, mm) => (diameterAt(segmentsOf(airframe), mm + 0.5) / 41.6) ** 2,
+  );
   expect(Math.abs(100 - slices.reduce((sum, slice) => sum + slice) - cpMm)).toBeLessThan(1);
 });
 

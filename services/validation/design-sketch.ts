@@ -1,42 +1,106 @@
+// Something drawable from a half-filled form: what is missing takes a typical rocket's proportions.
+import { cornersOf, overallLength, placedPartsOf, withPositions } from '../airframe';
 import { MAX_POSITION_MM } from '../limits';
-import type { Airframe } from '../records';
+import type { Build } from '../masses/build';
+import type { Design } from '../new-rocket';
+import type { Airframe, Corner } from '../records';
 import type { Format } from '../units';
+import { soundReadings, withOrigin } from './design';
+import { readingsOf } from '../masses/reshape';
+import {
+  finOutlineOf,
+  redesignOf,
+  type DesignForm,
+  type DesignValues,
+  type FinSetForm,
+  type FinSetValues,
+} from './design-form';
 import { readTyped, type Typed } from './fields';
-import { flushFinPosition, type DesignForm } from './rocket';
 
-const clamp = (value: number, least: number, most: number): number => Math.min(Math.max(value, least), most);
+function readOr(typical: number, typed: Typed, format: Format, least = 0.001): number {
+  const value = readTyped(format, 'length', typed);
+  return value >= least && value <= MAX_POSITION_MM ? value : typical;
+}
 
-/** Something drawable from a half-filled form: what is missing takes a typical rocket's proportions. */
-export function sketchOf(form: DesignForm, format: Format): Airframe {
-  const read = (typed: Typed, typical: number, least = 0.001): number => {
-    const value = readTyped(format, 'length', typed);
-    return value >= least && value <= MAX_POSITION_MM ? value : typical;
-  };
-  const bodyDiameter = read(form.bodyDiameter, read(form.noseLength, 90) / 3);
-  const noseLength = read(form.noseLength, 3 * bodyDiameter);
-  const bodyLength = read(form.bodyLength, 10 * bodyDiameter);
-  const finRoot = Math.min(read(form.finRoot, 2 * bodyDiameter), bodyLength);
-  const flush = flushFinPosition({ noseLength, bodyLength, finRoot });
-  const length = Math.min(read(form.transition.length, 1.5 * bodyDiameter), bodyLength);
-  const position = read(form.transition.position, noseLength + bodyLength / 3);
+/** A corner that cannot be read is drawn on the one before it. */
+export function sketchedCorners(typed: FinSetForm['corners'], format: Format): Corner[] {
+  const corners: Corner[] = [];
+  for (const { x, y } of typed) {
+    const before = corners.at(-1) ?? { x: 0, y: 0 };
+    corners.push({
+      x: readOr(before.x, x, format, -MAX_POSITION_MM),
+      y: readOr(before.y, y, format, -MAX_POSITION_MM),
+    });
+  }
+  return corners;
+}
+
+function sketchedFinSet(set: FinSetForm, bodyDiameter: number, format: Format): FinSetValues {
+  const finRoot = readOr(2 * bodyDiameter, set.finRoot, format);
   return {
-    noseType: form.noseType,
-    noseLength,
-    bodyDiameter,
-    bodyLength,
-    finCount: Number(form.finCount),
+    ...withOrigin(set, set.finPosition),
+    storedAt: Number(set.storedAt),
+    finCount: Number(set.finCount),
     finRoot,
-    finTip: read(form.finTip, finRoot / 2, 0),
-    finSpan: read(form.finSpan, 1.3 * bodyDiameter),
-    finSweep: read(form.finSweep, finRoot / 2, -MAX_POSITION_MM),
-    finPosition: clamp(read(form.finPosition, flush), noseLength, flush),
-    transition: form.hasTransition
-      ? {
-          foreD: read(form.transition.foreD, bodyDiameter),
-          aftD: read(form.transition.aftD, 0.7 * bodyDiameter),
-          length,
-          position: clamp(position, noseLength, noseLength + bodyLength - length),
-        }
-      : null,
+    finTip: readOr(finRoot / 2, set.finTip, format, 0),
+    finSpan: readOr(1.3 * bodyDiameter, set.finSpan, format),
+    finSweep: readOr(finRoot / 2, set.finSweep, format, -MAX_POSITION_MM),
+    finPosition: readOr(0, set.finPosition, format) || null,
+    corners: sketchedCorners(set.corners, format),
+    finThicknessMm: null,
   };
+}
+
+function sketchedValues(form: DesignForm, format: Format): DesignValues {
+  const bodyDiameter = readOr(readOr(90, form.noseLength, format) / 3, form.bodyDiameter, format);
+  const noseLength = readOr(3 * bodyDiameter, form.noseLength, format);
+  const bodyLength = readOr(10 * bodyDiameter, form.bodyLength, format);
+  const transitions = form.transitions.map((each, at) => {
+    const foreD = readOr(bodyDiameter, each.foreD, format);
+    return {
+      ...withOrigin(each, each.position),
+      storedAt: Number(each.storedAt),
+      foreD,
+      aftD: readOr(0.7 * foreD, each.aftD, format),
+      length: readOr(1.5 * bodyDiameter, each.length, format),
+      position: readOr(noseLength + (bodyLength * (at + 1)) / 5, each.position, format),
+    };
+  });
+  const finSets = form.finSets.map((set, at) => {
+    const values = sketchedFinSet(set, bodyDiameter, format);
+    // A further set with no position yet is drawn clear of the first.
+    return at === 0
+      ? values
+      : { ...values, finPosition: values.finPosition ?? noseLength + (bodyLength * (at - 1)) / 4 };
+  });
+  return { ...form, noseLength, bodyDiameter, bodyLength, transitions, finSets };
+}
+
+/** With the positions that have not been retyped where the likeliest reading of the edit puts them. */
+export function likelyDesign(form: DesignForm, build: Build | undefined, format: Format): Design {
+  const values = sketchedValues(form, format);
+  const redesign = redesignOf(values, build?.rocket);
+  return build
+    ? (soundReadings(values, build, format)[0] ?? readingsOf(build, redesign)[0]).design
+    : redesign.design;
+}
+
+/** Its parts are kept on the body, whatever digits have been typed so far. */
+export function sketchOf(form: DesignForm, build: Build | undefined, format: Format): Airframe {
+  const design = likelyDesign(form, build, format);
+  const positions = placedPartsOf(design).map(({ fromMm, toMm }) =>
+    Math.max(design.noseLength, Math.min(fromMm, overallLength(design) - (toMm - fromMm))),
+  );
+  return withPositions(design, positions);
+}
+
+// Few enough to edit, and within about 1 % of the ellipse's area.
+const ELLIPSE_EDGES = 12;
+
+/** The outline that is there, as corners to start from. */
+export function asCorners(form: DesignForm, index: number, format: Format): Corner[] {
+  const set = sketchedValues(form, format).finSets[index];
+  const corners = cornersOf({ ...set, finOutline: finOutlineOf(set) }, ELLIPSE_EDGES);
+  const tidy = (mm: number): number => (set.outline === 'ellipse' ? Number(mm.toFixed(2)) : mm);
+  return corners.map(({ x, y }) => ({ x: tidy(x), y: tidy(y) }));
 }

@@ -42,6 +42,15 @@ export function readTyped(format: Format, quantity: Quantity, typed: Typed): num
   return parsed.ok ? parsed.value : NaN;
 }
 
+/** A limit as it is shown, rounded so that the figure itself is allowed. */
+export function limitText(format: Format, quantity: Quantity, limit: number, side: 'most' | 'least'): string {
+  const { size, zero = 0, digits: usual } = format.unit(quantity);
+  const digits = side === 'least' && Math.abs(limit / size) < 1 ? 6 : usual;
+  const steps = ((limit - zero) / size) * 10 ** digits;
+  const inside = side === 'most' ? Math.floor(steps + 1e-7) : Math.ceil(steps - 1e-7);
+  return format.show(quantity, (inside / 10 ** digits) * size + zero, digits);
+}
+
 /** A number in the user's units, cast to stored units; null when left blank. */
 export function optionalMeasure(
   format: Format,
@@ -62,11 +71,14 @@ export function optionalMeasure(
     .test('range', (value, { createError }) => {
       const refuse = (message: string): ReturnType<typeof createError> => createError({ message });
       if (value === null) return true;
-      if (value > max + TOLERANCE_MM) return refuse(`At most ${format.show(quantity, max)}.`);
+      if (value > max + TOLERANCE_MM) return refuse(`At most ${limitText(format, quantity, max, 'most')}.`);
       if (min !== undefined)
-        return value >= min - (min && TOLERANCE_MM) || refuse(`At least ${format.show(quantity, min, 3)}.`);
+        return (
+          value >= min - (min && TOLERANCE_MM) ||
+          refuse(`At least ${limitText(format, quantity, min, 'least')}.`)
+        );
       if (value <= 0) return refuse('Must be more than 0.');
-      return value >= SMALLEST || refuse(`At least ${format.show(quantity, SMALLEST, 6)}.`);
+      return value >= SMALLEST || refuse(`At least ${limitText(format, quantity, SMALLEST, 'least')}.`);
     });
 }
 

@@ -1,102 +1,118 @@
 import { boolean, object, string, type NumberSchema, type ObjectSchema } from 'yup';
-import { MAX_MASS_G, TOLERANCE_MM } from '../limits';
-import { needsBalancePoint, type Build } from '../masses/build';
-import type { ComponentValues, Measurement } from '../masses/edits';
-import type { Airframe, Component } from '../records';
 import { overallLength } from '../airframe';
+import { MAX_MASS_G, TOLERANCE_MM } from '../limits';
+import { massesOf, type Build } from '../masses/build';
+import type { ComponentValues, Measurement } from '../masses/edits';
+import { outgrowsItsBalance, type Component } from '../masses/ledger';
+import type { Airframe } from '../records';
 import type { Format } from '../units';
-import {
-  mass,
-  measure,
-  name,
-  noConflicts,
-  optionalMeasure,
-  readTyped,
-  type Conflict,
-  type Typed,
-} from './fields';
+import { measure, name, noConflicts, optionalMeasure, readTyped, type Conflict, type Typed } from './fields';
 
 /** A part may hang behind the tail by this share of the length. Any further is a slip of the finger. */
 const OVERHANG = 0.25;
 
-function position(format: Format, airframe: Airframe): NumberSchema<number | null> {
+function position(format: Format, airframe: Airframe, isWhole = false): NumberSchema<number | null> {
   const tailMm = overallLength(airframe);
+  const tail = format.show('length', tailMm);
   return optionalMeasure(format, 'length', { min: 0, max: Infinity }).test(
     'on-the-rocket',
-    `That is far behind the tail, which is at ${format.show('length', tailMm)}.`,
-    (mm) => mm === null || mm <= (1 + OVERHANG) * tailMm + TOLERANCE_MM,
+    isWhole
+      ? `A rocket cannot balance behind its tail, which is at ${tail}.`
+      : `That is far behind the tail, which is at ${tail}.`,
+    (mm) => mm === null || mm <= (isWhole ? 1 : 1 + OVERHANG) * tailMm + TOLERANCE_MM,
   );
 }
+
+/** With a sign, as in "+200", a mass is a gain or a loss. */
+export const isSigned = (typed: Typed): boolean =>
+  typeof typed === 'string' && /^\s*[+＋\u2212\u2010-\u2014-]/.test(typed);
+
+export const readWeighedMass = (format: Format, typed: Typed, beforeG: number | null): number =>
+  readTyped(format, 'mass', typed) + (isSigned(typed) ? (beforeG ?? 0) : 0);
+
+/** What is put on the scale: a component, or else the whole rocket, as it was before. */
+export interface Weighed {
+  build: Build;
+  component: Component | undefined;
+  beforeG: number | null;
+}
+
+export const needsBalancePoint = ({ build, component }: Weighed, massG: number): boolean =>
+  component !== undefined &&
+  massG > 0 &&
+  massG !== component.massG &&
+  outgrowsItsBalance(component, massesOf(build).dry?.massG ?? 0, massG);
 
 const BALANCE_AGAIN: Conflict = [
   'cgPositionMm',
   'This is most of the rocket, so a new mass can move its balance point. Enter the new one, or confirm below that it has not moved.',
 ];
 
-export interface ComponentForm extends ComponentValues {
-  stillBalances: boolean;
-  isAlreadyWeighed: boolean;
-}
-
-export const componentSchema = (
-  format: Format,
-  build: Build,
-  stored?: Component,
-): ObjectSchema<ComponentForm> =>
-  object({
-    name: name(),
-    massG: mass(format),
-    cgPositionMm: position(format, build.rocket).nonNullable('Enter a number.'),
-    partId: string().defined().nullable(),
-    stillBalances: boolean().required(),
-    isAlreadyWeighed: boolean().required(),
-  }).test(
-    noConflicts(({ massG, cgPositionMm, stillBalances }: ComponentForm) =>
-      stored &&
-      massG > 0 &&
-      cgPositionMm === stored.cgPositionMm &&
-      !stillBalances &&
-      needsBalancePoint(build, stored, massG)
-        ? [BALANCE_AGAIN]
-        : [],
-    ),
-  );
-
-/** With a sign, as in "+200", it is a change from `beforeG`. */
-export function readWeighedMass(format: Format, typed: Typed, beforeG: number | null): number {
-  const isChange = typeof typed === 'string' && /^\s*[+＋\u2212\u2010-\u2014-]/.test(typed);
-  return readTyped(format, 'mass', typed) + (isChange ? (beforeG ?? 0) : 0);
-}
-
-export interface WeighInForm extends Measurement {
+export interface WeighInValues {
+  /** What it weighs now, also where a gain was typed. */
+  massG: number;
+  isRelative: boolean;
+  cgPositionMm: number | null;
   stillBalances: boolean;
 }
 
-/** With no component, it is the whole rocket that is weighed. */
-export const weighInSchema = (
+export const measurementOf = (values: WeighInValues, { beforeG }: Weighed): Measurement => ({
+  massG: values.isRelative ? values.massG - (beforeG ?? 0) : values.massG,
+  isRelative: values.isRelative,
+  cgPositionMm: values.cgPositionMm ?? (values.stillBalances ? 'same' : null),
+});
+
+function weighing(
   format: Format,
-  build: Build,
-  component: Component | undefined,
-  beforeG: number | null,
-): ObjectSchema<WeighInForm> =>
-  object({
+  weighed: Weighed,
+  cgPositionMm: NumberSchema<number | null>,
+  isUnmoved: (mm: number | null) => boolean,
+): ObjectSchema<WeighInValues> {
+  const { beforeG } = weighed;
+  return object({
     massG: measure(format, 'mass', { max: MAX_MASS_G }).transform((value: number | null, typed: Typed) =>
       value === null ? null : readWeighedMass(format, typed, beforeG),
     ),
-    cgPositionMm: position(format, build.rocket).test(
-      'given',
-      'Enter where it balances.',
-      (mm) => mm !== null || component !== undefined,
-    ),
+    isRelative: boolean().required(),
+    cgPositionMm,
     stillBalances: boolean().required(),
-  }).test(
-    noConflicts(({ massG, cgPositionMm, stillBalances }: WeighInForm) =>
-      component &&
-      massG > 0 &&
-      cgPositionMm === null &&
-      !stillBalances &&
-      needsBalancePoint(build, component, massG)
-        ? [BALANCE_AGAIN]
-        : [],
-    ),
+  })
+    .transform((typed: { massG: Typed }) => ({
+      ...typed,
+      isRelative: beforeG !== null && isSigned(typed.massG),
+    }))
+    .test(
+      noConflicts((values: WeighInValues) =>
+        isUnmoved(values.cgPositionMm) && !values.stillBalances && needsBalancePoint(weighed, values.massG)
+          ? [BALANCE_AGAIN]
+          : [],
+      ),
+    );
+}
+
+export type LineValues = WeighInValues & { isChange: boolean };
+
+/** `kind` is that of the line which it adds or corrects. Only a component's weigh-in may leave out the balance point. */
+export function weighInSchema(
+  format: Format,
+  weighed: Weighed,
+  kind: 'added' | 'weighed' | 'moved' | 'whole',
+): ObjectSchema<LineValues> {
+  const balance = position(format, weighed.build.rocket, kind === 'whole').test(
+    'given',
+    'Enter where it balances.',
+    (mm) => mm !== null || kind === 'weighed',
   );
+  return weighing(format, weighed, balance, (mm) => mm === null).shape({ isChange: boolean().required() });
+}
+
+export type ComponentFormValues = WeighInValues & ComponentValues;
+
+export function componentSchema(format: Format, weighed: Weighed): ObjectSchema<ComponentFormValues> {
+  const balance = position(format, weighed.build.rocket).nonNullable('Enter a number.');
+  return weighing(format, weighed, balance, (mm) => mm === weighed.component?.cgPositionMm).shape({
+    name: name(),
+    cgPositionMm: balance,
+    partId: string().defined().nullable(),
+  });
+}

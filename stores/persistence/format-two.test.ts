@@ -1,6 +1,7 @@
 import { phone } from '@/services/device/fakes/phone';
 import { launch, wait } from '../fakes/launch';
-import { selectLoadout } from '../rockets/selectors';
+import { expectSameRockets } from '../fakes/released';
+import { selectLoadout, selectVerdict } from '../rockets/selectors';
 import { changeRocket } from '../rockets/thunks';
 import formatTwo from './fixtures/format-2.json';
 
@@ -15,15 +16,21 @@ const { housekeeping, ...written } = Object.fromEntries(
 test('format 2 opens whole, through open, edit and reopen', async () => {
   phone.database = new Map(Object.entries(formatTwo));
   const app = await launch();
+  // The runs' checksums become facts, which to-format-three/runs.test.ts follows.
+  const { rockets, components, weighIns, runs, ...kept } = written;
   expect(Object.keys(written)).toHaveLength(10);
-  expect(app.getState().records).toMatchObject(written);
-  // Weighed whole at 90 g, with a C6 of 24.1 g.
+  expect(app.getState().records).toMatchObject(kept);
+  expectSameRockets(app.getState(), written);
+  // As release 1.1 showed them. The first was weighed whole at 90 g, and its C6 weighs 24.1 g.
+  expect(Object.keys(rockets).map((id) => selectVerdict(app.getState(), id)!.label)).toEqual([
+    '2.12 cal Stable',
+    '3.50 cal Stable',
+  ]);
   expect(selectLoadout(app.getState(), FIRST)!.liftoffMassG).toBeCloseTo(114.1);
 
   app.dispatch(changeRocket(FIRST, { name: 'Edited' }));
   await wait(1000);
   const { records } = (await launch()).getState();
   expect(records.rockets[FIRST].name).toBe('Edited');
-  expect(records).toMatchObject({ ...written, rockets: app.getState().records.rockets });
-  expect(records.housekeeping.restoredFrom).toBeNull();
+  expect(records).toEqual(app.getState().records);
 });

@@ -1,5 +1,5 @@
 import { ESTES_C6 } from '@/services/fixtures/samples';
-import { addComponent, weighWhole } from '@/services/masses/edits';
+import { addComponent, weighAtLiftoff, weighWhole } from '@/services/masses/edits';
 import { bundledMotor, bundledMotors } from '@/services/motors/library';
 import { saveCustomMotor } from '../motors/thunks';
 import { selectLogItems } from '../build-log/selectors';
@@ -23,7 +23,8 @@ const loadout = (rocketId = id) => selectLoadout(store.getState(), rocketId)!;
 beforeEach(() => {
   store = createAppStore();
   id = store.dispatch(createExample());
-  store.dispatch(changeRocket(id, { liftoffExtraG: 2, motorPosition: 420 }));
+  store.dispatch(changeRocket(id, { motorPosition: 420 }));
+  store.dispatch(editBuild(id, weighAtLiftoff(51)));
 });
 
 test('bundled motors and results are not stored', () => {
@@ -70,7 +71,7 @@ test('an untouched copy of the A8 keeps its certified figures, until its curve i
 test('advised nose weight is added to a weighed liftoff mass too', () => {
   store.dispatch(editBuild(id, addComponent({ name: 'Camera', massG: 40, cgPositionMm: 440, partId: null })));
   store.dispatch(addAdvisedNoseWeight(id));
-  const weight = store.getState().records.components[id].at(-1);
+  const weight = loadout().masses.components.at(-1)!;
   expect([weight.name, loadout().stability!.state]).toEqual(['Nose weight', 'stable']);
   expect(loadout().liftoffMassG).toBeCloseTo(49 + 40 + 2 + 24.1 + weight.massG);
 });
@@ -91,4 +92,13 @@ test('a duplicate flies as its original does, with no log, and is edited apart',
     editBuild(copyId, addComponent({ name: 'Camera', massG: 40, cgPositionMm: 440, partId: null })),
   );
   expect([loadout().dry!.massG, loadout(copyId).dry!.massG]).toEqual([55, 95]);
+});
+
+test('each duplicate and each example gets a name of its own', () => {
+  const ids = [duplicateRocket(id), duplicateRocket(id), createExample()].map(store.dispatch);
+  expect(ids.map((each) => loadout(each).rocket.name)).toEqual([
+    'Example sport rocket copy',
+    'Example sport rocket copy 2',
+    'Example sport rocket 2',
+  ]);
 });

@@ -3,9 +3,10 @@ import { adviseNoseWeight } from '@/services/advice/nose-weight';
 import { flightOf, verdictOf, type Verdict } from '@/services/advice/verdict';
 import { simulateFlight, type SimResult } from '@/services/flight';
 import { flightInputOf, loadoutOf, type Loadout } from '@/services/loadout';
-import type { Build } from '@/services/masses/build';
+import { massesOf, type Build } from '@/services/masses/build';
 import { loggedWeighIns } from '@/services/masses/logged-weigh-ins';
-import type { Component, Level, Motor, Rocket, Site, WeighIn } from '@/services/records';
+import type { Masses } from '@/services/masses/replay';
+import type { Level, Line, Motor, Rocket, Site } from '@/services/records';
 import { compareText } from '@/services/text';
 import { selectMotor } from '../motors/selectors';
 import { NONE } from '../rows';
@@ -20,47 +21,41 @@ export const selectRockets = createSelector([(state: RootState) => state.records
   Object.values(rockets).sort((a, b) => compareText(b.createdAt, a.createdAt)),
 );
 
-export const selectComponents = (state: RootState, rocketId: string): readonly Component[] =>
-  state.records.components[rocketId] ?? NONE;
-
-export const selectWeighIns = (state: RootState, rocketId: string): readonly WeighIn[] =>
-  state.records.weighIns[rocketId] ?? NONE;
+const selectHistory = ({ records }: Pick<RootState, 'records'>, rocketId: string): readonly Line[] =>
+  records.history[rocketId] ?? NONE;
 
 export const selectBuild = createSelector(
-  [selectRocket, selectComponents, selectWeighIns],
-  (rocket, components, weighIns): Build | undefined => rocket && { rocket, components, weighIns },
+  [selectRocket, selectHistory],
+  (rocket, history): Build | undefined => rocket && { rocket, history },
 );
 
 const rememberedLoadout = weakMapMemoize(
-  (rocket: Rocket, components: readonly Component[], motor: Motor | null, site: Site, level: Level) =>
-    loadoutOf({ rocket, components, weighIns: NONE }, motor, { site, level }),
+  (rocket: Rocket, history: readonly Line[], motor: Motor | null, site: Site, level: Level) =>
+    loadoutOf({ rocket, history }, motor, { site, level }),
 );
 
-export function selectLoadout(
-  { records }: Pick<RootState, 'records'>,
-  rocketId: string,
-): Loadout | undefined {
-  const rocket = records.rockets[rocketId];
+export function selectLoadout(state: Pick<RootState, 'records'>, rocketId: string): Loadout | undefined {
+  const rocket = state.records.rockets[rocketId];
+  const { site, level } = state.records.settings;
   return (
     rocket &&
     rememberedLoadout(
       rocket,
-      records.components[rocketId] ?? NONE,
-      selectMotor({ records }, rocket.selectedMotorId),
-      records.settings.site,
-      records.settings.level,
+      selectHistory(state, rocketId),
+      selectMotor(state, rocket.selectedMotorId),
+      site,
+      level,
     )
   );
 }
 
-export const selectLoggedWeighIns = createSelector(
-  [
-    selectWeighIns,
-    selectComponents,
-    (state: RootState, rocketId: string) => selectRocket(state, rocketId)?.wholeWeighIns,
-    selectFormat,
-  ],
-  (weighIns, components, wholes, format) => loggedWeighIns({ weighIns, components }, wholes ?? [], format),
+export function selectMasses(state: RootState, rocketId: string): Masses | undefined {
+  const build = selectBuild(state, rocketId);
+  return build && massesOf(build);
+}
+
+export const selectLoggedWeighIns = createSelector([selectMasses, selectFormat], (masses, format) =>
+  masses ? loggedWeighIns(masses, format) : [],
 );
 
 export const selectVerdict = createSelector(

@@ -14,32 +14,20 @@ const rockets = createSlice({
       .addCase(rocketDeleted, (state, { payload }) => void delete state[payload.rocketId]),
 });
 
-const components = createSlice({
-  name: 'components',
-  initialState: {} as Records['components'],
+const history = createSlice({
+  name: 'history',
+  initialState: {} as Records['history'],
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(buildSaved, (state, { payload }) => void (state[payload.rocket.id] = [...payload.components]))
+      .addCase(buildSaved, (state, { payload }) => void (state[payload.rocket.id] = [...payload.history]))
       .addCase(partDeleted, (state, { payload: partId }) => {
-        for (const component of Object.values(state).flat()) {
-          if (component.partId === partId) component.partId = null;
-        }
+        for (const line of Object.values(state).flat())
+          if (line.kind === 'added' && line.partId === partId) line.partId = null;
       })
       .addCase(rocketDeleted, (state, { payload }) => void delete state[payload.rocketId]),
 });
 
-const weighIns = createSlice({
-  name: 'weighIns',
-  initialState: {} as Records['weighIns'],
-  reducers: {},
-  extraReducers: (builder) =>
-    builder
-      .addCase(buildSaved, (state, { payload }) => void (state[payload.rocket.id] = [...payload.weighIns]))
-      .addCase(rocketDeleted, (state, { payload }) => void delete state[payload.rocketId]),
-});
-
 export const rocketsReducer = rockets.reducer;
-export const componentsReducer = components.reducer;
-export const weighInsReducer = weighIns.reducer;
+export const historyReducer = history.reducer;
 export const { rocketSaved } = rockets.actions;

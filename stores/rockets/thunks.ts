@@ -2,10 +2,11 @@ import { instantNow } from '@/services/dates';
 import { newId } from '@/services/device/system';
 import { EXAMPLE_ROCKET } from '@/services/example-rocket';
 import { MAX_NAME_CHARS } from '@/services/limits';
-import { addComponent, addNoseWeight, type BuildEdit } from '@/services/masses/edits';
+import type { BuildEdit } from '@/services/masses/build';
+import { addComponent, addNoseWeight } from '@/services/masses/edits';
 import { motorChoice } from '@/services/motors/placement';
-import { newRocket, type Design } from '@/services/new-rocket';
-import type { Motor, Rocket } from '@/services/records';
+import { newRocket, unusedName, type Design } from '@/services/new-rocket';
+import type { Line, Motor, Rocket } from '@/services/records';
 import { copyName } from '@/services/text';
 import { removeDiscardedPhotos } from '../build-log/photo-removal';
 import { selectEntries } from '../build-log/selectors';
@@ -14,7 +15,7 @@ import { photoUrisOf } from '../housekeeping';
 import { selectMotor } from '../motors/selectors';
 import { changesNothing } from '../rows';
 import type { AppThunk, SyncThunk } from '../types';
-import { selectBuild, selectNoseWeightAdvice, selectRocket } from './selectors';
+import { selectBuild, selectNoseWeightAdvice, selectRocket, selectRockets } from './selectors';
 import { rocketSaved } from './slices';
 
 export const createRocket =
@@ -22,7 +23,7 @@ export const createRocket =
   (dispatch) =>
     dispatch(rocketSaved(newRocket(design, newId(), instantNow()))).payload.id;
 
-/** Not for the shape, whose changes carry the masses along: see `reshape`. */
+/** Not for the shape, whose changes carry the masses along: see `readingsOf`. */
 export const changeRocket =
   (rocketId: string, changes: Partial<Omit<Rocket, 'id'>>): SyncThunk =>
   (dispatch, getState) => {
@@ -39,7 +40,7 @@ export const editBuild =
     const now = new Date();
     const edited = edit(build, { id: newId(), now });
     const isSameRocket = changesNothing(build.rocket, edited.rocket);
-    if (isSameRocket && edited.components === build.components && edited.weighIns === build.weighIns) return;
+    if (isSameRocket && changesNothing(build, { history: edited.history })) return;
     dispatch(
       buildSaved({
         ...edited,
@@ -65,7 +66,9 @@ export const addAdvisedNoseWeight =
 
 export const createExample = (): SyncThunk<string> => (dispatch, getState) => {
   const { design, motorId, components } = EXAMPLE_ROCKET;
-  const rocketId = dispatch(createRocket(design));
+  const rocketId = dispatch(
+    createRocket({ ...design, name: unusedName(design.name, selectRockets(getState())) }),
+  );
   const mountDiameterMm = selectMotor(getState(), motorId)?.diameterMm ?? null;
   dispatch(changeRocket(rocketId, { selectedMotorId: motorId, mountDiameterMm }));
   for (const component of components)
@@ -73,7 +76,7 @@ export const createExample = (): SyncThunk<string> => (dispatch, getState) => {
   return rocketId;
 };
 
-/** With its masses and its simulation's inputs, but with no log or history. */
+/** With its masses and its simulation's inputs, but with no log. */
 export const duplicateRocket =
   (rocketId: string): SyncThunk<string> =>
   (dispatch, getState) => {
@@ -83,18 +86,18 @@ export const duplicateRocket =
     const rocket: Rocket = {
       ...build.rocket,
       id,
-      name: copyName(build.rocket.name, MAX_NAME_CHARS),
-      wholeWeighIns: build.rocket.wholeWeighIns
-        .slice(-1)
-        .map((whole) => ({ ...whole, id: newId(), isCopied: true })),
+      name: unusedName(copyName(build.rocket.name, MAX_NAME_CHARS), selectRockets(getState())),
       coverEntryId: null,
       lastStage: null,
       lastExportAt: null,
       createdAt: now,
       updatedAt: now,
     };
-    const components = build.components.map((component) => ({ ...component, id: newId(), rocketId: id }));
-    dispatch(buildSaved({ rocket, components, weighIns: [] }));
+    const history = build.history.map((line): Line => {
+      if (line.kind === 'added') return { ...line, rocketId: id };
+      return 'isCopied' in line ? { ...line, isCopied: true } : line;
+    });
+    dispatch(buildSaved({ rocket, history }));
     return id;
   };
 

@@ -1,50 +1,52 @@
 import { useState, type ReactElement } from 'react';
 import { confirmation, type Fork } from '@/components/Dialog';
-import { looksLikeWholeRocket, type Build } from '@/services/masses/build';
+import { looksLikeWholeRocket, massesOf, PREVIEW, type BuildEdit } from '@/services/masses/build';
+import { addComponent, editComponent, removeComponent, weighWhole } from '@/services/masses/edits';
+import { overallLength } from '@/services/airframe';
 import {
-  addComponent,
-  alreadyWeighed,
-  editComponent,
-  PREVIEW,
-  removeComponent,
-  weighWhole,
-  type BuildEdit,
-} from '@/services/masses/edits';
-import type { Component } from '@/services/records';
-import { componentSchema, type ComponentForm as Values } from '@/services/validation/masses';
+  componentSchema,
+  measurementOf,
+  type ComponentFormValues as Values,
+  type Weighed,
+} from '@/services/validation/masses';
 import { editBuild } from '@/stores/rockets/thunks';
-import { FormCheckbox, FormNumber, FormText } from '../forms/fields';
+import { FormNumber, FormText } from '../forms/fields';
 import { Form, type Outcome } from '../forms/Form';
 import { useCheckedForm, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
 import { useAppDispatch, useBuild, useFormat } from '../hooks';
-import { Preview, useLoadoutOf } from '../rockets/Preview';
+import { Preview, useLoadoutOf, useMarginChange } from '../rockets/Preview';
 import { landmarks, StillBalances } from './BalanceFields';
 import { PartChoice } from './PartChoice';
+import { useMassAnswers } from './useMassAnswers';
 
-function editOf(
-  { stillBalances, isAlreadyWeighed, ...values }: Values,
-  component: Component | undefined,
-): BuildEdit {
-  const edit = component ? editComponent(component, values, stillBalances) : addComponent(values);
-  return isAlreadyWeighed ? alreadyWeighed(edit) : edit;
+function editOf(values: Values, weighed: Weighed, isChange = true): BuildEdit {
+  const { name, partId, massG, cgPositionMm } = values;
+  const { component } = weighed;
+  if (!component) return addComponent({ name, partId, massG, cgPositionMm }, isChange);
+  const retyped = { ...values, cgPositionMm: cgPositionMm === component.cgPositionMm ? null : cgPositionMm };
+  return editComponent(component, { name, partId, ...measurementOf(retyped, weighed) }, isChange);
 }
 
-function LiveDrawing({
-  form,
-  build,
-  component,
-}: {
-  form: CheckedForm<Values>;
-  build: Build;
-  component: Component | undefined;
-}): ReactElement {
+/** A gain or a loss is a change to the rocket. Any other new figure may be no more than a better one. */
+function needsAsking({ massG, cgPositionMm, isRelative }: Values, { build, component }: Weighed): boolean {
+  if (!component) return massesOf(build).whole !== null;
+  return (
+    component.onScale !== null &&
+    !isRelative &&
+    (massG !== component.massG || cgPositionMm !== component.cgPositionMm)
+  );
+}
+
+function LiveDrawing({ form, weighed }: { form: CheckedForm<Values>; weighed: Weighed }): ReactElement {
+  const { build, component } = weighed;
   const loadoutOf = useLoadoutOf(build.rocket.id);
   const values = useValidValues(form, { name: 'Unnamed' });
   return (
     <Preview
       airframe={build.rocket}
-      loadout={values && loadoutOf(editOf(values, component)(build, PREVIEW))}
-      masses={build.components.filter((each) => each !== component)}
+      loadout={values && loadoutOf(editOf(values, weighed)(build, PREVIEW))}
+      lead={values && needsAsking(values, weighed) ? 'If it changed:' : undefined}
+      masses={massesOf(build).components.filter((each) => each !== component)}
       highlightMm={(values ?? component)?.cgPositionMm}
     />
   );
@@ -61,68 +63,64 @@ export function ComponentForm({ rocketId, componentId, onDone }: Props): ReactEl
   const format = useFormat();
   // As it was on opening, so that the preview does not count a saved part twice while the screen slides away.
   const [build] = useState(useBuild(rocketId));
-  const component = build.components.find(({ id }) => id === componentId);
+  const { components, whole } = massesOf(build);
+  const component = components.find(({ id }) => id === componentId);
+  const weighed = { build, component, beforeG: component?.massG ?? null };
   const { name = '', massG = '', cgPositionMm = '', partId = null } = component ?? {};
-  const form = useCheckedForm(componentSchema(format, build, component), {
+  const form = useCheckedForm(componentSchema(format, weighed), {
     name,
     massG,
     cgPositionMm,
     partId,
+    isRelative: false,
     stillBalances: false,
-    isAlreadyWeighed: false,
   });
-  const isWeighedWhole = build.rocket.wholeWeighIns.length > 0;
-  const apply = (edit: BuildEdit) => (): void => dispatch(editBuild(rocketId, edit));
+  const save = (edit: BuildEdit): void => dispatch(editBuild(rocketId, edit));
+  const { answerOf, askWhether } = useMassAnswers(build, save);
+  const marginChange = useMarginChange(build);
 
   const saving = (values: Values): Outcome => {
-    const asPart = apply(editOf(values, component));
-    if (component || values.isAlreadyWeighed || !looksLikeWholeRocket(build, values)) return asPart;
+    const asPart =
+      needsAsking(values, weighed) &&
+      askWhether(component ? 'restated' : 'added', (isChange) => editOf(values, weighed, isChange));
+    if (
+      component ||
+      values.cgPositionMm > overallLength(build.rocket) ||
+      !looksLikeWholeRocket(build, values)
+    )
+      return asPart || (() => save(editOf(values, weighed)));
     return {
       title: 'Is this the whole rocket?',
       message:
         'A whole-rocket weigh-in replaces the mass entered so far. As one more component it would be added to it.',
       answers: [
-        {
-          label: 'It is the whole rocket',
-          onChoose: apply(weighWhole({ massG: values.massG, cgPositionMm: values.cgPositionMm })),
-        },
-        { label: 'It is one more part', onChoose: asPart },
+        answerOf(
+          'It is the whole rocket',
+          weighWhole({ massG: values.massG, cgPositionMm: values.cgPositionMm }),
+        ),
+        ...(asPart ? asPart.answers : [answerOf('It is one more part', editOf(values, weighed))]),
       ],
     };
   };
 
-  const deleting = ({ id }: Component): Fork => {
-    const words = { title: `Delete ${name}?`, message: 'Its weigh-ins go with it, from the build log too.' };
-    if (!isWeighedWhole)
-      return confirmation({ ...words, confirmLabel: 'Delete' }, apply(removeComponent(id)));
-    return {
-      ...words,
-      answers: [
-        {
-          label: 'Delete',
-          detail: 'It is off the rocket, which gets lighter',
-          kind: 'danger',
-          onChoose: apply(removeComponent(id)),
-        },
-        {
-          label: 'Only remove it from the list',
-          detail: 'The rocket’s mass stays',
-          onChoose: apply(alreadyWeighed(removeComponent(id))),
-        },
-      ],
-    };
+  const deleting = (id: string): Fork => {
+    if (whole) return askWhether('removed', (isChange) => removeComponent(id, isChange));
+    const message = `Its weigh-ins go with it, from the build log too.${marginChange(removeComponent(id))}`;
+    return confirmation({ title: `Delete ${name}?`, message, confirmLabel: 'Delete' }, () =>
+      save(removeComponent(id)),
+    );
   };
 
   return (
     <>
-      <LiveDrawing form={form} build={build} component={component} />
-      <Form form={form} saving={saving} deleting={component && deleting(component)} onDone={onDone}>
+      <LiveDrawing form={form} weighed={weighed} />
+      <Form form={form} saving={saving} deleting={component && deleting(component.id)} onDone={onDone}>
         <FormText name="name" label="Name" />
         <FormNumber
           name="massG"
           quantity="mass"
           label="Mass"
-          help="Without the motor, which is added when you choose it."
+          help={`Without the motor, which is added when you choose it.${component ? ' To add to it, start with +.' : ''}`}
         />
         <FormNumber
           name="cgPositionMm"
@@ -130,14 +128,7 @@ export function ComponentForm({ rocketId, componentId, onDone }: Props): ReactEl
           label="CG position"
           help={`Where the part balances (its center of gravity), from the rocket’s nose tip. ${landmarks(build.rocket, format)}`}
         />
-        {component && <StillBalances build={build} component={component} beforeG={null} />}
-        {isWeighedWhole && (
-          <FormCheckbox
-            name="isAlreadyWeighed"
-            label="The whole-rocket weigh-in already includes this"
-            help="Then only the list changes, not the rocket’s mass or CG."
-          />
-        )}
+        <StillBalances weighed={weighed} />
         <PartChoice />
       </Form>
     </>

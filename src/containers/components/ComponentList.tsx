@@ -3,7 +3,8 @@ import { Button } from '@/components/buttons';
 import { Stack } from '@/components/layout';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
-import type { Component } from '@/services/records';
+import { massesOf } from '@/services/masses/build';
+import type { Component } from '@/services/masses/ledger';
 import { selectPart } from '@/stores/inventory/selectors';
 import { useAppSelector, useBuild, useFormat, useJustAdded } from '../hooks';
 import { Findings } from '../rockets/Findings';
@@ -42,8 +43,7 @@ const ComponentRow = memo(function ComponentRow({
 
 export function ComponentList({ rocketId, onEdit, onWeigh }: Props): ReactElement {
   const format = useFormat();
-  const { rocket, components } = useBuild(rocketId);
-  const whole = rocket.wholeWeighIns.at(-1);
+  const { components, whole } = massesOf(useBuild(rocketId));
   const weighWhole = (): void => onWeigh();
   const wholeDetail = whole
     ? `${format.show('mass', whole.massG)} at ${format.show('length', whole.cgPositionMm)}, ${format.when('date', whole.at)}. Parts count only by what they have changed since.`

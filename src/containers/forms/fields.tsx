@@ -1,6 +1,6 @@
 // The shared fields, bound by name to the form around them.
 import { useContext, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { get, useController, useFormState } from 'react-hook-form';
 import { Checkbox, type CheckboxProps } from '@/components/fields/Checkbox';
 import { Choice, type ChoiceProps } from '@/components/fields/Choice';
 import type { MomentFieldProps } from '@/components/fields/moment';
@@ -14,7 +14,7 @@ export type Bound<Props> = Omit<Props, 'value' | 'onChange' | 'onBlur' | 'error'
   name: string;
 };
 
-function useBinding<Value>(name: string): Pick<TextFieldProps, 'onBlur' | 'error' | 'ref'> & {
+export function useBinding<Value>(name: string): Pick<TextFieldProps, 'onBlur' | 'error' | 'ref'> & {
   value: Value;
   onChange: (value: Value | string) => void;
 } {
@@ -27,6 +27,13 @@ function useBinding<Value>(name: string): Pick<TextFieldProps, 'onBlur' | 'error
     showConflicts();
   };
   return { value, onChange, onBlur, ref, error: fieldState.error?.message };
+}
+
+/** For what is shown around a field that has an error. */
+export function useFieldError(name: string): string | undefined {
+  // react-hook-form changes its errors in place, which memoizing would miss.
+  'use no memo';
+  return get(useFormState({ name }).errors, `${name}.message`) as string | undefined;
 }
 
 export const FormText = ({ name, ...props }: Bound<TextFieldProps>): ReactElement => (
@@ -64,22 +71,9 @@ export function FormChoice<T>({ name, ...props }: Bound<ChoiceProps<T>>): ReactE
   return <Choice {...props} value={value} onChange={onChange} error={error} />;
 }
 
-export function FormCheckbox({
-  name,
-  onToggle,
-  ...props
-}: Bound<CheckboxProps> & { onToggle?: (value: boolean) => void }): ReactElement {
+export function FormCheckbox({ name, ...props }: Bound<CheckboxProps>): ReactElement {
   const { value, onChange } = useBinding<boolean>(name);
-  return (
-    <Checkbox
-      {...props}
-      value={value}
-      onChange={(next) => {
-        onChange(next);
-        onToggle?.(next);
-      }}
-    />
-  );
+  return <Checkbox {...props} value={value} onChange={onChange} />;
 }
 
 export function FormMoment({ name, ...props }: Bound<MomentFieldProps>): ReactElement {

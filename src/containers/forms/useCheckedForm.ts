@@ -18,6 +18,13 @@ export type CheckedForm<Values extends object> = UseFormReturn<Fields<Values>, u
   schema: ObjectSchema<Values>;
 };
 
+/** Only the fields that have an error, or checking a list again would fault those that are still empty. */
+function pathsOf(error: object | undefined, path: string): string[] {
+  if (!error) return [];
+  if ('type' in error || 'root' in error) return [path];
+  return Object.entries(error).flatMap(([key, inner]) => pathsOf(inner, `${path}.${key}`));
+}
+
 /** A form that is checked by one of the schemas in services/validation, and yields values in stored units. */
 export function useCheckedForm<Values extends object>(
   schema: ObjectSchema<Values>,
@@ -33,14 +40,14 @@ export function useCheckedForm<Values extends object>(
     let checked: string | undefined;
     const recheck = (): void => {
       const values = form.getValues();
-      const faulty = (Object.keys(values) as Path<Fields<Values>>[]).filter(
-        (name) => form.getFieldState(name).invalid,
+      const faulty = Object.keys(values).flatMap((name) =>
+        pathsOf(form.getFieldState(name as Path<Fields<Values>>).error, name),
       );
       const current = faulty.length > 0 ? JSON.stringify(values) : undefined;
       // A check reports back through this same subscription.
       if (current === checked) return;
       checked = current;
-      if (current) void form.trigger(faulty);
+      if (current) void form.trigger(faulty as Path<Fields<Values>>[]);
     };
     return form.subscribe({ formState: { values: true }, callback: recheck });
   }, [form]);

@@ -11,7 +11,7 @@ import { geometryOf } from '@/services/airframe';
 import type { Focus } from '@/services/airframe/dimensions';
 import type { Marks } from '@/services/diagram/design-drawing';
 import { loadoutOf, type Loadout } from '@/services/loadout';
-import type { Build } from '@/services/masses/build';
+import { PREVIEW, type Build, type BuildEdit } from '@/services/masses/build';
 import type { Airframe } from '@/services/records';
 import { selectMotor } from '@/stores/motors/selectors';
 import { selectRocket } from '@/stores/rockets/selectors';
@@ -26,15 +26,35 @@ export function useLoadoutOf(rocketId: string | undefined): (build: Build) => Lo
   return (build) => loadoutOf(build, motor, settings);
 }
 
+/** What an answer in a dialog would make of the margin; or of the CP, while there is no mass. */
+export function useMarginWords(rocketId: string): (build: Build) => string {
+  const format = useFormat();
+  const loadoutOf = useLoadoutOf(rocketId);
+  return (build) => {
+    const loadout = loadoutOf(build);
+    const { label, tone, basis } = verdictOf(loadout, null, format);
+    if (!basis) return `CP ${format.show('length', loadout.pressure.cpMm)}, and no margin`;
+    return `${label} ${basis}${tone ? '' : ', in doubt'}`;
+  };
+}
+
+/** Two lines with the margin before and after an edit. */
+export function useMarginChange(build: Build): (edit: BuildEdit) => string {
+  const marginWords = useMarginWords(build.rocket.id);
+  return (edit) => `\n\nNow: ${marginWords(build)}\nAfterwards: ${marginWords(edit(build, PREVIEW))}`;
+}
+
 interface Props extends Pick<Marks, 'masses' | 'highlightMm'> {
   airframe: Airframe;
   /** What saving would give. Null while the form would be refused, so that no figure is ever of half an entry. */
   loadout: Loadout | null;
   focus?: Focus | null;
+  /** A few words before the margin. */
+  lead?: string;
 }
 
 /** Pinned over a form: the drawing and the margin of what is being typed. */
-export function Preview({ airframe, loadout, focus = null, masses, highlightMm }: Props): ReactElement {
+export function Preview({ airframe, loadout, focus = null, lead, masses, highlightMm }: Props): ReactElement {
   const format = useFormat();
   const cgMm = loadout?.stability?.cgMm;
   const cpMm = loadout?.pressure.cpMm;
@@ -64,6 +84,11 @@ export function Preview({ airframe, loadout, focus = null, masses, highlightMm }
           </Text>
         </View>
         <View style={styles.line}>
+          {verdict && lead && (
+            <Text variant="note" style={styles.whole}>
+              {lead}
+            </Text>
+          )}
           {verdict ? (
             <Badge tone={verdict.tone} text={verdict.label} testID="preview-margin" />
           ) : (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DesignEditor } from '@/src/containers/rockets/DesignEditor';
+import { DesignEditor } from '@/src/containers/design/DesignEditor';
 import { useOpenRocketId, type ScreenProps } from '../routes';
 
 export function DesignScreen({ navigation }: ScreenProps<'Design'>): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/Screen';
-import { DesignEditor } from '@/src/containers/rockets/DesignEditor';
+import { DesignEditor } from '@/src/containers/design/DesignEditor';
 import type { ScreenProps } from '../routes';
 
 export function NewRocketScreen({ navigation }: ScreenProps<'NewRocket'>): ReactElement {

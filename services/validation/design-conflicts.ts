@@ -1,0 +1,128 @@
+// The rules between a design's fields. A figure that is not known yet is NaN, and breaks none of them.
+import {
+  diameterAt,
+  finsAround,
+  finSetsOf,
+  placedPartsOf,
+  overallLength,
+  segmentsOf,
+  transitionsOf,
+  type Span,
+} from '../airframe';
+import { MAX_FINS_AROUND, TOLERANCE_MM } from '../limits';
+import type { Airframe, FinSet } from '../records';
+import type { Format } from '../units';
+import { cornerFaultText } from './corners';
+import { limitText, type Conflict } from './fields';
+
+export const TIP_TOO_LONG =
+  'The tip chord cannot be longer than the root chord. For such a fin, use corners.';
+
+const exceeds = (aMm: number, bMm: number): boolean => aMm > bMm + TOLERANCE_MM;
+
+const measuringErrorOf = (diameter: number): number => Math.max(0.5, diameter / 100);
+
+const mismatches = (diameter: number, other: number): boolean =>
+  exceeds(Math.abs(diameter - other), measuringErrorOf(other));
+
+/** Why a transition or a fin root does not lie on the body. */
+function offTheBody(what: string, { fromMm, toMm }: Span, airframe: Airframe, format: Format): string | null {
+  const tailMm = overallLength(airframe);
+  if (exceeds(airframe.noseLength, fromMm))
+    return `Must start at or behind the nose’s base, at ${limitText(format, 'length', airframe.noseLength, 'least')}.`;
+  return exceeds(toMm, tailMm)
+    ? `The ${what} would pass the tail. At most ${limitText(format, 'length', tailMm - (toMm - fromMm), 'most')}.`
+    : null;
+}
+
+function transitionConflicts(airframe: Airframe, format: Format): Conflict[] {
+  const spans = placedPartsOf(airframe);
+  const all = transitionsOf(airframe).map((each, at) => ({
+    ...each,
+    ...spans[at],
+    path: `transitions.${at}`,
+  }));
+  const inOrder = all.filter(({ position }) => position > 0).sort((a, b) => a.position - b.position);
+  const conflicts: Conflict[] = [];
+  for (const [at, transition] of inOrder.entries()) {
+    const { path, fromMm, length, foreD } = transition;
+    const ahead = inOrder[at - 1];
+    const misplaced = offTheBody('transition', transition, airframe, format);
+    if (exceeds(length, airframe.bodyLength))
+      conflicts.push([`${path}.length`, 'It cannot be longer than the body.']);
+    else if (misplaced) conflicts.push([`${path}.position`, misplaced]);
+    else if (ahead && exceeds(ahead.toMm, fromMm))
+      conflicts.push([
+        `${path}.position`,
+        `It overlaps ${ahead.name.toLowerCase()}, which ends at ${limitText(format, 'length', ahead.toMm, 'least')}.`,
+      ]);
+    if (ahead && inOrder.length === all.length && mismatches(foreD, ahead.aftD))
+      conflicts.push([
+        `${path}.foreD`,
+        `Must match the tube behind ${ahead.name.toLowerCase()}, which is ${format.show('length', ahead.aftD)}.`,
+      ]);
+  }
+  const diameters = all.flatMap(({ foreD, aftD }) => [foreD, aftD]);
+  if (all.length > 0 && diameters.every((diameter) => mismatches(diameter, airframe.bodyDiameter)))
+    conflicts.push([
+      'transitions.0.foreD',
+      `A fore or an aft diameter must match the body’s ${format.show('length', airframe.bodyDiameter)}.`,
+    ]);
+  return conflicts;
+}
+
+/** The root's back may lie level with its front, on the skin, or between the two. Anywhere else adds fin that is not there. */
+function rootEndFault(
+  { finOutline: corners }: FinSet,
+  root: Span,
+  airframe: Airframe,
+  format: Format,
+): string | null {
+  if (!Array.isArray(corners)) return null;
+  const segments = segmentsOf(airframe);
+  const skinMm = (diameterAt(segments, root.toMm) - diameterAt(segments, root.fromMm)) / 2;
+  const at = corners.length - 1;
+  const offMm = Math.max(Math.min(0, skinMm) - corners[at].y, corners[at].y - Math.max(0, skinMm));
+  return exceeds(offMm, measuringErrorOf(airframe.bodyDiameter))
+    ? cornerFaultText({
+        at,
+        message: `The root must end on the body, which there is ${format.show('length', skinMm)} out.`,
+      })
+    : null;
+}
+
+function finConflicts(airframe: Airframe, format: Format): Conflict[] {
+  const sets = finSetsOf(airframe);
+  const roots = placedPartsOf(airframe)
+    .slice(-sets.length)
+    .map((root, at) => ({ ...root, count: sets[at].finCount }));
+  return sets.flatMap((set, at) => {
+    const root = roots[at];
+    const around = finsAround(root, roots);
+    const isTooLong = exceeds(
+      Array.isArray(set.finOutline) ? root.toMm - root.fromMm : set.finRoot,
+      airframe.bodyLength,
+    );
+    const faults = {
+      finTip: exceeds(set.finTip, set.finRoot) && TIP_TOO_LONG,
+      corners: rootEndFault(set, root, airframe, format),
+      finCount:
+        around > MAX_FINS_AROUND &&
+        `With the fins beside them, these make ${around}. At most ${MAX_FINS_AROUND} can stand side by side.`,
+      ...(isTooLong
+        ? {
+            [Array.isArray(set.finOutline) ? 'corners' : 'finRoot']:
+              'The root chord cannot be longer than the body.',
+          }
+        : { finPosition: offTheBody('fin root', root, airframe, format) }),
+    };
+    return Object.entries(faults).flatMap(([field, message]): Conflict[] =>
+      message ? [[`finSets.${at}.${field}`, message]] : [],
+    );
+  });
+}
+
+export const designConflicts = (airframe: Airframe, format: Format): Conflict[] => [
+  ...transitionConflicts(airframe, format),
+  ...finConflicts(airframe, format),
+];
