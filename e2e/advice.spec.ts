@@ -45,12 +45,7 @@ test('the picker asks for the mount, ranks lowest first, and each row agrees wit
   await page.setViewportSize({ width: 390, height: 5000 });
   const [recommended, count] = (await app.byId('ranking-status').innerText()).match(/\d+/g)!.map(Number);
   await expect(app.byId('motor-trial')).toHaveCount(count);
-  await expect(
-    app
-      .byId('motor-trial')
-      .filter({ hasText: 'Loaded' })
-      .filter({ hasText: /Loaded/ }),
-  ).toHaveText([/^Estes C6/]);
+  await expect(app.byId('motor-trial').filter({ hasText: /Loaded/ })).toHaveText([/^Estes C6-5/]);
 
   const texts = await app.byId('motor-trial').allInnerTexts();
   const apogees = texts
@@ -72,7 +67,7 @@ test('the picker asks for the mount, ranks lowest first, and each row agrees wit
   await app.press('Lowest first');
   await expect(app.byId('motor-trial').first()).toContainText(`${apogees.at(-1)} m`);
   const [, title, chip, apogee, railExit, delay] =
-    /^(.*?) · .*\n(.*)\n[^]*?(\d+ m) · (.*) off the rail\n(\d+ s) delay/.exec(
+    /^(.*?) · .*\n(.*)\n[^]*?(\d+ m) · (.*) off the rail.*\n(\d+ s) delay/.exec(
       await app.byId('motor-trial').first().innerText(),
     )!;
   await app.byId('motor-trial').first().click();
@@ -87,10 +82,45 @@ test('the picker asks for the mount, ranks lowest first, and each row agrees wit
   await app.open();
   await app.openRocket('Check rocket');
   await app.press('Change motor');
-  await expect(page.getByRole('radio', { name: '18 mm' })).toBeChecked();
-  await app.press(/^Limits: /);
+  await app.press(/^Limits: 18 mm mount/);
   await app.choose('Largest class', 'B');
   await expect(app.byId('ranking-status')).toHaveText(/^[0-3] of/);
+});
+
+test('a first Level 1 flight: the rail is asked, each remedy gives its count, and the level can be taken back', async ({
+  app,
+}) => {
+  const airframe = {
+    bodyDiameter: 57,
+    bodyLength: 1000,
+    finRoot: 130,
+    finTip: 60,
+    finSpan: 85,
+    finPosition: 970,
+  };
+  await openRocket(app, { ...airframe, selectedMotorId: null }, 1300, 600);
+  await app.press('Choose motor');
+  await app.choose('Usual rail lengths', '1.2 m');
+  await app.choose('Motor mount diameter', '38 mm');
+  await expect(app.button(/^Conditions: 1.2 m rail/)).toBeVisible();
+  await expect(app.byId('ranking-status')).toHaveText(/^0 of/);
+  await expect(app.text(/^Of these, \d+ are high power above your level/)).toBeVisible();
+  const offer = app.button(/^With Level 1, \d+ would be/);
+  const promised = /(\d+) would be/.exec(await offer.innerText())![1];
+  await app.doubleTap(offer);
+  await expect(app.byId('ranking-status')).toHaveText(new RegExp(`^${promised} of`));
+  await app.byId('motor-trial').first().click();
+  await expect(app.byId('loaded-motor')).toContainText(/H\d+/);
+  await expect(app.byId('alarm')).toBeHidden();
+
+  await app.press('Change motor');
+  await app.press(/^Limits: .*Level 1/);
+  await app.choose('Your high-power certification', 'None');
+  await app.press('Back');
+  await expect(app.byId('alarm')).toHaveText('Needs Level 1');
+  await expect(app.text(/^This is a high-power flight \(class H motor\)/)).toBeVisible();
+  await app.press(/^I have Level 1/);
+  await expect(app.byId('alarm')).toBeHidden();
 });
 
 test('each delay is timed against apogee; a search picks one, and the card prints it', async ({
@@ -112,6 +142,10 @@ test('each delay is timed against apogee; a search picks one, and the card print
   await app.pickMotor('estes C6-7', 'Estes C6');
   await expect(page.getByRole('radio', { name: /^7 s/ })).toBeChecked();
   await expect(app.byId('alarm')).toHaveText(/^Ejects 3\.[23] s late$/);
+  await app.press('Change motor');
+  await app.choose('Motor mount diameter', '18 mm');
+  await expect(app.byId('motor-trial').first()).toHaveText(/^Estes C6-7.*Loaded.*7 s delay/);
+  await app.press('Back');
   await app.tab('Flight card');
   expect((await app.exportCard()).html).toMatch(/7 s delay, 3\.[23] s late/);
 

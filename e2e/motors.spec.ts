@@ -22,17 +22,20 @@ async function addMotor(app, values = {}) {
 test('motors are found as fliers type them, and filtered', async ({ app, page }) => {
   await app.open();
   await app.tab('Motors');
-  await expect(app.byId('motor-count')).toHaveText('903 motors');
+  await expect(app.byId('motor-count')).toHaveText('910 motors');
   for (const [query, title] of [
     ['Estes C6', 'Estes C6'],
     ['h128', 'AeroTech H128W'],
-    ['1/2A', 'Estes 1/2A3'],
+    ['1/2A6-2', 'Estes 1/2A6'],
   ]) {
     await app.fill({ 'Search motors': query });
     await expect(app.byId('motor')).toHaveText([new RegExp(`^${title}`)]);
   }
-  await app.fill({ 'Search motors': '' });
   await app.choose('Class', 'O');
+  await app.fill({ 'Search motors': 'c6' });
+  await expect(app.text(/^The filters hide \d+ motors/)).toBeVisible();
+  await expect(app.text(/is left out/)).toBeHidden();
+  await app.fill({ 'Search motors': '' });
   await app.choose('Diameter', '98 mm');
   await expect(app.byId('motor').first()).toContainText('Class O · 98 mm');
   await app.byId('motor').first().click();
@@ -56,7 +59,8 @@ test('check 7: a curve must end at 0 N; then the motor is under Custom', async (
   await app.press('Save');
   await expect(app.field('Impulse class')).toContainText('12 N·s is class D, not C');
   await app.save({ 'Total impulse': '8.8' });
-  await expect(app.byId('Average thrust')).toHaveText('8 N');
+  // Above 5 % of its peak from 0.01 s to 1.0825 s
+  await expect(app.byId('Average thrust')).toHaveText('8.2 N');
 
   await app.open();
   await app.tab('Motors');
@@ -74,14 +78,19 @@ test('a curve of two points is refused', async ({ app }) => {
   await expect(app.text('A curve needs at least 3 points.')).toBeVisible();
 });
 
-test('a bundled 1/2A is duplicated whole', async ({ app }) => {
+test('a bundled 1/2A is duplicated whole, and a refused point is shown from any page', async ({ app }) => {
   await app.open();
   await app.tab('Motors');
   await app.press(/^Estes 1\/2A3/);
   await app.press('Duplicate as custom motor');
   await app.press('Later points');
-  await expect(app.input('Time 21')).toBeVisible();
+  const time = await app.input('Time 22').inputValue();
+  await app.fill({ 'Time 22': '0' });
+  await app.press('Earlier points');
   await app.press('Save');
+  await expect(app.text('Not saved. Time 22: Must be later than the point before.')).toBeInViewport();
+  await expect(app.input('Time 22')).toBeFocused();
+  await app.save({ 'Time 22': time });
   await expect(app.text('Estes 1/2A3 copy')).toBeVisible();
   await expect(app.byId('Source')).toHaveText('Custom');
   await expect(app.byId('Total impulse')).toHaveText('1.09 N·s');
@@ -123,16 +132,17 @@ test('a motor that is left out says why, and offers a custom one; a point can be
 }) => {
   await app.open();
   await app.tab('Motors');
-  await app.fill({ 'Search motors': '1/2A6-2' });
-  await expect(app.text('Estes 1/2A6 is left out: ThrustCurve.org lists no mass for it.')).toBeVisible();
+  await app.fill({ 'Search motors': 'apogee b2-5' });
+  await expect(app.text('Apogee B2 is left out: ThrustCurve.org lists no mass for it.')).toBeVisible();
   await app.press('Add it as a custom motor');
+  await expect(app.input('Designation')).toHaveValue('B2');
   await app.fill({ ...MOTOR, 'Delays (optional)': '3 s, 5 s' });
   await app.press('Insert a point before point 3');
   await expect(app.input('Time 4')).toHaveValue('1');
   await app.save({ 'Time 3': '0.5', 'Thrust 3': '8' });
   await expect(app.byId('Delays')).toHaveText('3, 5');
-  // 1.4 + 3.3 + 2 N·s in 1 s
-  await expect(app.byId('Average thrust')).toHaveText('6.7 N');
+  // 1.4 + 3.3 + 2 N·s, and above 0.7 N from 0.01 s to 0.956 s
+  await expect(app.byId('Average thrust')).toHaveText('7.1 N');
 });
 
 test('a new search starts at the top, and a filter goes with its chip', async ({ app, page }) => {
@@ -151,5 +161,5 @@ test('a new search starts at the top, and a filter goes with its chip', async ({
   await app.press(/^Bench C7/);
   await app.press('Delete');
   await app.confirm('Delete');
-  await expect(app.byId('motor-count')).toHaveText('903 motors');
+  await expect(app.byId('motor-count')).toHaveText('910 motors');
 });

@@ -40,7 +40,7 @@ const railRow = (level: Severity, brief: string): Row<'slow-rail' | 'slowish-rai
   },
   onRow(finding, format) {
     const rail = railNeeded(finding, format);
-    return rail ? `${brief}: it needs one of ${rail}.` : `${brief}.`;
+    return rail ? `${brief}: ${rail} of rail would do.` : `${brief}.`;
   },
 });
 
@@ -111,7 +111,7 @@ const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
     remedies: ['level'],
     brief: ({ needed }) => `Needs Level ${needed}`,
     detail: ({ reasons, motor }, format) =>
-      `This is a high-power flight (${levelReasonsText(reasons, motor, format)}), above the certification that you have set.`,
+      `This is a high-power flight (${levelReasonsText(reasons, motor, format)}). Unless you are certified for it, choose another motor.`,
     onRow: ({ needed, reasons, motor }, format) =>
       `Needs Level ${needed}: ${levelReasonsText(reasons, motor, format)}.`,
   },

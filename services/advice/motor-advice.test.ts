@@ -323,7 +323,7 @@ test('the loaded delay has its own row, and the best keeps its place', () => {
     typeof item === 'string' ? item : item.motor === C6 ? item.delay : [],
   );
   expect(rows.slice(0, 4)).toEqual(['Loaded now', '7', 'Recommended', '5']);
-  expect(foundItems(loadout, motors, 'estes c6')[0]).toEqual({ motor: C6, askedDelay: '7' });
+  expect(foundItems(loadout, [C6], 'estes c6')[0]).toEqual({ motor: C6, askedDelay: '7' });
 });
 
 test('a row gives the top speed, and says that a C6-9 is not sold', () => {

@@ -12,7 +12,7 @@ const OBSTACLES: [words: string, kinds: FindingKind[]][] = [
   ],
   ['too fast to predict', ['transonic', 'timed-out']],
   ['over your class limit', ['over-class']],
-  ['above your level', ['over-level']],
+  ['high power above your level', ['over-level']],
   ['too heavy for it to stay stable', ['unstable', 'marginal', 'breeze']],
   ['too slow off the rail', ['slow-rail', 'slowish-rail']],
   ['without a delay that suits', ['no-ejection', 'untimed-ejection', 'booster', 'delay-off']],

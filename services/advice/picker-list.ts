@@ -1,6 +1,6 @@
 // What the motor picker lists, in order.
 import type { Loadout } from '../loadout';
-import { delayIn, searchMotors } from '../motors/search';
+import { delayIn } from '../motors/search';
 import type { Motor } from '../records';
 import { tryMotor, type MotorTrial, type Ranking } from './ranking';
 
@@ -30,10 +30,10 @@ export function rankedItems(loadout: Loadout, { recommended, nearMisses, others 
   return ['Loaded now', loaded, ...section('Recommended', recommended), ...ranked];
 }
 
-/** A search covers the whole library, so that a motor which does not fit can say why. */
-export function foundItems({ rocket }: Loadout, motors: readonly Motor[], query: string): PickerItem[] {
+/** Each with the delay that the search names, or else the loaded motor with its own. */
+export function foundItems({ rocket }: Loadout, found: readonly Motor[], query: string): PickerItem[] {
   const asked = delayIn(query);
-  return searchMotors(motors, { query }).map((motor) => ({
+  return found.map((motor) => ({
     motor,
     askedDelay: asked ?? (motor.id === rocket.selectedMotorId ? rocket.delay : null),
   }));

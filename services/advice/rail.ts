@@ -32,9 +32,12 @@ const USUAL_RAILS: Record<string, number[]> = {
   ft: [3, 4, 5, 6, 8, 10, 12],
 };
 
-/** The rods and rails that fields have, shortest first. The long ones stand on pads for large motors only. */
+// The long rails stand only on the pads for large motors.
+const longestUsualMm = (mountMm: number): number => (mountMm < 29 ? 1850 : mountMm < 54 ? 2450 : Infinity);
+
+/** The rods and rails that fields have, shortest first. */
 export function usualRailsMm(mountMm: number | null, format: Format): number[] {
   const { size, symbol } = format.unit('rail');
-  const longestMm = mountMm === null || mountMm < 29 ? 1850 : mountMm < 54 ? 2450 : Infinity;
+  const longestMm = longestUsualMm(mountMm ?? 29);
   return USUAL_RAILS[symbol].map((length) => length * size).filter((railMm) => railMm <= longestMm);
 }

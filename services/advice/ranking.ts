@@ -45,8 +45,8 @@ export const mountSizes = (loadout: Loadout, motors: readonly Motor[]): number[]
     fitsAirframe(withMotor(loadout, motor).placed?.misfit) ? size : [],
   );
 
-export function tryMotor(current: Loadout, motor: Motor, askedDelay: string | null = null): MotorTrial {
-  const loadout = withMotor(current, motor, askedDelay);
+function trialOf(loadout: Loadout, motor: Motor): MotorTrial {
+  const askedDelay = loadout.rocket.delay;
   const canBeChosen = fitsAirframe(loadout.placed?.misfit);
   const flight = canBeChosen ? flightOf(loadout) : null;
   const objections = objectionsTo(loadout, flight);
@@ -61,6 +61,9 @@ export function tryMotor(current: Loadout, motor: Motor, askedDelay: string | nu
     isRecommended: loadout.rocket.mountDiameterMm !== null && objections.length === 0,
   };
 }
+
+export const tryMotor = (current: Loadout, motor: Motor, askedDelay: string | null = null): MotorTrial =>
+  trialOf(withMotor(current, motor, askedDelay), motor);
 
 export interface Ranking {
   /** By apogee. */
@@ -90,7 +93,7 @@ export function rankForMount(
     const loaded = withMotor(loadout, motor);
     const onPad = objectionsTo(loaded, null);
     // What rules a motor out on the pad saves its flight.
-    const trial = isNearMiss(onPad) ? tryMotor(loadout, motor) : null;
+    const trial = isNearMiss(onPad) ? trialOf(loaded, motor) : null;
     if (trial?.flight?.outcome === 'flies' && isNearMiss(trial.objections))
       flown.push({ trial, apogeeM: trial.flight.apogeeM });
     else (fitsAirframe(loaded.placed?.misfit) ? others : misfits).push(motor);

@@ -127,7 +127,7 @@ export function MotorLibrary({
                 <Button label="Clear the filters" onPress={() => setFilter(NO_FILTER)} />
               </Notice>
             ) : (
-              <NoMotorsFound query={query} found={found.length} onAddCustom={onAddCustom} />
+              <NoMotorsFound query={query} found={found} onAddCustom={onAddCustom} />
             )}
           </Stack>
         }

@@ -8,6 +8,7 @@ import { Notice } from '@/components/Notice';
 import { leftOutMotors } from '@/services/motors/library';
 import { searchNames } from '@/services/motors/search';
 import { motorTitle } from '@/services/motors/specs';
+import type { Motor } from '@/services/records';
 import type { Format } from '@/services/units';
 
 const DEBOUNCE_MS = 150;
@@ -45,21 +46,23 @@ const FEW = 5;
 
 interface Props {
   query: string;
-  /** How many motors the search did find. */
-  found: number;
+  found: readonly Motor[];
   onAddCustom: (designation: string) => void;
 }
 
 /** Says so when nothing was found, or when the motor that was meant may be one that is left out. */
 export function NoMotorsFound({ query, found, onAddCustom }: Props): ReactElement | false {
-  const leftOut = query && found <= FEW ? searchNames(leftOutMotors(), query) : [];
+  // Someone who searches for a C6 and gets four is not after a fifth that was left out.
+  const leftOut = (query && found.length <= FEW ? searchNames(leftOutMotors(), query) : []).filter(
+    ({ commonName }) => !found.some((motor) => motor.commonName === commonName),
+  );
   const why = leftOut
     .slice(0, NAMED)
     .map((motor) => `${motorTitle(motor)} is left out: ThrustCurve.org ${FLAWS[motor.flaw]}.`)
     .join(' ');
   const designation = leftOut.length === 1 ? leftOut[0].designation : query;
   const add = <Button icon="add" label="Add it as a custom motor" onPress={() => onAddCustom(designation)} />;
-  if (found > 0)
+  if (found.length > 0)
     return (
       why !== '' && (
         <Notice tone="info" text={why}>

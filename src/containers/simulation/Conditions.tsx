@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Disclosure } from '@/components/Disclosure';
 import { Choice } from '@/components/fields/Choice';
 import { Columns } from '@/components/layout';
+import { usualRailsMm } from '@/services/advice/rail';
 import { conditionsText } from '@/services/advice/wording';
 import { standardTemperatureC } from '@/services/flight';
 import { MEANINGS } from '@/services/glossary';
@@ -25,6 +26,26 @@ const DRAG_SOURCES = [
   { value: 'shape', label: 'From the shape' },
   { value: 'fixed', label: 'Fixed Cd' },
 ] as const;
+
+export function UsualRails({ rocketId }: Props): ReactElement {
+  const format = useFormat();
+  const mountMm = useRocketField(rocketId, 'mountDiameterMm').value;
+  const rail = useRocketField(rocketId, 'railLength');
+  const labelOf = (railMm: number): string => format.show('rail', railMm);
+  const usual = usualRailsMm(mountMm, format);
+  const chosen = usual.find((railMm) => labelOf(railMm) === labelOf(rail.value));
+  // The length in use stays on show, also where it is not a usual one.
+  const offered = chosen ? usual : [...usual, rail.value];
+  return (
+    <Choice
+      hideLabel
+      label="Usual rail lengths"
+      options={offered.map((value) => ({ value, label: labelOf(value) }))}
+      value={chosen ?? rail.value}
+      onChange={rail.onChange}
+    />
+  );
+}
 
 function RailLength({ rocketId }: Props): ReactElement {
   return (
@@ -101,6 +122,7 @@ export function Conditions({ rocketId }: Props): ReactElement {
   return (
     <Disclosure label="Conditions" summary={summary}>
       <RailLength rocketId={rocketId} />
+      <UsualRails rocketId={rocketId} />
       <Field />
       <Drag rocketId={rocketId} />
     </Disclosure>

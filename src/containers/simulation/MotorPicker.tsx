@@ -6,8 +6,9 @@ import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme';
 import { foundItems, loadedTrial, rankedItems, type PickerItem } from '@/services/advice/picker-list';
-import { mountSizes, rankForMount, tryMotor, type MotorTrial } from '@/services/advice/ranking';
+import { rankForMount, tryMotor, type MotorTrial } from '@/services/advice/ranking';
 import type { Loadout } from '@/services/loadout';
+import { searchMotors } from '@/services/motors/search';
 import { countOf } from '@/services/text';
 import { selectMotors } from '@/stores/motors/selectors';
 import { chooseMotor } from '@/stores/rockets/thunks';
@@ -15,7 +16,7 @@ import { useAfterPaint, useAppDispatch, useAppSelector, useLoadout } from '../ho
 import { MotorSearch, NoMotorsFound } from '../motors/MotorSearch';
 import { Findings } from '../rockets/Findings';
 import { Conditions } from './Conditions';
-import { MountDiameter, MountLimits, RailChoice } from './MountInputs';
+import { MountLimits, MountQuestion } from './MountInputs';
 import { Obstacles } from './Obstacles';
 import { TrialRow } from './TrialRow';
 
@@ -25,18 +26,6 @@ interface Props {
   onWeighWhole: () => void;
   onAddCustom: (designation: string) => void;
 }
-
-const Question = (): ReactElement => (
-  <>
-    <Text variant="heading" role="heading">
-      How long is your rod, and what size is the motor mount?
-    </Text>
-    <Text>
-      The rod or rail guides the rocket off the pad. The mount is the tube that holds the motor: a kit’s box
-      names it, and most small ones take 18 mm.
-    </Text>
-  </>
-);
 
 export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: Props): ReactElement {
   const dispatch = useAppDispatch();
@@ -53,7 +42,9 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
 
   const ranking = rankForMount(loadout, motors, order);
   const count = ranking.recommended.length + ranking.objections.length;
-  const items = query ? foundItems(loadout, motors, query) : isAsking ? [] : rankedItems(loadout, ranking);
+  // A search covers the whole library, so that a motor which does not fit can say why.
+  const found = query ? searchMotors(motors, { query }) : [];
+  const items = query ? foundItems(loadout, found, query) : isAsking ? [] : rankedItems(loadout, ranking);
   const loaded = loadedTrial(loadout);
   const choose = ({ motor, delay }: MotorTrial): void => {
     setFrozen(loadout);
@@ -85,9 +76,7 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
         subject={`${query}/${mountDiameterMm}/${order}`}
         header={
           <Stack gap="s">
-            {isAsking && <Question />}
-            {!query && <RailChoice rocketId={rocketId} />}
-            {!query && <MountDiameter rocketId={rocketId} diameters={mountSizes(loadout, motors)} />}
+            {isAsking && <MountQuestion rocketId={rocketId} />}
             {!query && !isAsking && <MountLimits rocketId={rocketId} />}
             {!isAsking && <Conditions rocketId={rocketId} />}
             {!isAsking && <Findings rocketId={rocketId} place="picker" onWeighWhole={onWeighWhole} />}
@@ -109,7 +98,7 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
                 <Obstacles loadout={loadout} ranking={ranking} />
               </>
             )}
-            {query !== '' && <NoMotorsFound query={query} found={items.length} onAddCustom={onAddCustom} />}
+            {query !== '' && <NoMotorsFound query={query} found={found} onAddCustom={onAddCustom} />}
           </Stack>
         }
       />
