@@ -40,7 +40,7 @@ const railRow = (level: Severity, brief: string): Row<'slow-rail' | 'slowish-rai
   },
   onRow(finding, format) {
     const rail = railNeeded(finding, format);
-    return rail ? `${brief}: ${rail} of rail would do.` : `${brief}.`;
+    return rail ? `${brief}: needs ${rail} of rail.` : `${brief}.`;
   },
 });
 
@@ -52,7 +52,7 @@ const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
     places: FLIGHT,
     isOnChip: true,
     brief: 'Unstable',
-    detail: 'It will not fly the straight path predicted here.',
+    detail: 'It will not fly the straight path predicted here. Add nose weight or larger fins.',
     onRow: 'Unstable when loaded.',
   },
   marginal: {
@@ -69,7 +69,7 @@ const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
     doubtsMargin: true,
     brief: 'Unstable in a breeze',
     detail: ({ breezeCpMm, cgMm }, format) =>
-      `In a light wind the tube’s own lift moves the CP to ${format.show('length', breezeCpMm)}, ahead of the CG at ${format.show('length', cgMm)}.`,
+      `In a light wind the tube’s own lift moves the CP to ${format.show('length', breezeCpMm)}, ahead of the CG at ${format.show('length', cgMm)}. Add nose weight or larger fins.`,
   },
   overstable: {
     level: 'note',

@@ -70,11 +70,13 @@ export interface Ranking {
   recommended: MotorTrial[];
   /** Only a little slow off the rail, or marginal. By apogee. */
   nearMisses: MotorTrial[];
-  /** By impulse, with those that the airframe cannot hold last. They need be flown only when shown. */
+  /** By impulse, with those that no change would help last. They need be flown only when shown. */
   others: Motor[];
   /** For each motor that is not recommended, what ruled it out. */
   objections: FindingKind[][];
 }
+
+const HOPELESS: FindingKind[] = ['misfit', 'discontinued', 'hybrid'];
 
 const isNearMiss = (objections: FindingKind[]): boolean =>
   objections.every((kind) => kind === 'slowish-rail' || kind === 'marginal');
@@ -87,7 +89,7 @@ export function rankForMount(
 ): Ranking {
   const direction = order === 'lowest' ? 1 : -1;
   const flown: { trial: MotorTrial; apogeeM: number }[] = [];
-  const [others, misfits]: Motor[][] = [[], []];
+  const [others, hopeless]: Motor[][] = [[], []];
   const objections: FindingKind[][] = [];
   for (const motor of motorsForMount(loadout.rocket.mountDiameterMm, motors)) {
     const loaded = withMotor(loadout, motor);
@@ -96,14 +98,16 @@ export function rankForMount(
     const trial = isNearMiss(onPad) ? trialOf(loaded, motor) : null;
     if (trial?.flight?.outcome === 'flies' && isNearMiss(trial.objections))
       flown.push({ trial, apogeeM: trial.flight.apogeeM });
-    else (fitsAirframe(loaded.placed?.misfit) ? others : misfits).push(motor);
+    else (onPad.some((kind) => HOPELESS.includes(kind)) ? hopeless : others).push(motor);
     if (!trial?.isRecommended) objections.push(trial?.objections ?? onPad);
   }
   const trials = flown.sort((a, b) => direction * (a.apogeeM - b.apogeeM)).map(({ trial }) => trial);
   return {
     recommended: trials.filter(({ isRecommended }) => isRecommended),
     nearMisses: trials.filter(({ isRecommended }) => !isRecommended),
-    others: [...others.sort((a, b) => direction * (a.totalImpulseNs - b.totalImpulseNs)), ...misfits],
+    others: [others, hopeless].flatMap((part) =>
+      part.sort((a, b) => direction * (a.totalImpulseNs - b.totalImpulseNs)),
+    ),
     objections,
   };
 }

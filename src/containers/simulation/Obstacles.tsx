@@ -36,14 +36,14 @@ function Offers({ loadout, hasNone }: { loadout: Loadout; hasNone: boolean }): R
 
 /** Where few motors are recommended: what stands in the way, and what would give more. */
 export function Obstacles({ loadout, ranking }: { loadout: Loadout; ranking: Ranking }): ReactElement | null {
-  // Each offer takes a ranking of its own, so the offers follow the first rows.
+  // Each offer takes a ranking of its own, so the offers follow the first rows. An outdated one is never shown.
   const settled = useDeferredValue<Loadout | null>(loadout, null);
   const count = ranking.recommended.length;
   const obstacles = count < ENOUGH_MOTORS ? obstaclesText(ranking.objections) : null;
   if (obstacles === null) return null;
   return (
     <Notice tone="info" text={`${count === 0 ? 'Of these' : 'Of the others'}, ${obstacles}`}>
-      {settled && <Offers loadout={settled} hasNone={count === 0} />}
+      {settled === loadout && <Offers loadout={loadout} hasNone={count === 0} />}
     </Notice>
   );
 }

@@ -25,7 +25,11 @@ export const TrialRow = memo(function TrialRow({ trial, isLoaded, onChoose }: Pr
           {isLoaded && <Badge variant="strongFigure" text="Loaded" />}
         </Row>
       )}
-      {lines.length > 0 && <Text variant="figure">{lines.join('\n')}</Text>}
+      {lines.map((line, place) => (
+        <Text key={place} variant="figure">
+          {line}
+        </Text>
+      ))}
       {grave !== '' && (
         <Text variant="strongFigure" color={canBeChosen ? 'unstable' : 'faint'}>
           {grave}
