@@ -135,9 +135,10 @@ describe('photo files', () => {
         const store = await launch();
         // The backup stops once it has been told which files are on their way.
         let isBehind = false;
-        phone.fault = (call) => {
-          isBehind ||= call === 'copyFile';
-          return isBehind && call === 'writeFile' && new Promise(() => undefined);
+        phone.fault = async (call) => {
+          if (call === 'copyFile')
+            isBehind ||= await new Promise((resolve) => setTimeout(resolve, 100, true));
+          if (call === 'writeFile' && isBehind) await new Promise(() => undefined);
         };
         return store;
       },
