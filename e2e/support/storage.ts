@@ -25,7 +25,7 @@ export const inDatabase = (page: Page, name: string, method: string, ...calls: u
         (calls.length ? calls : [[]]).map((args) => settled(store[method](...args))),
       );
       database.close();
-      return results[0] instanceof Blob ? [...new Uint8Array(await results[0].arrayBuffer())] : results[0];
+      return results[0] instanceof ArrayBuffer ? [...new Uint8Array(results[0])] : results[0];
     },
     [name, method, calls],
   );

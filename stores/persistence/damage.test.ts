@@ -1,5 +1,7 @@
 import { phone } from '@/services/device/fakes/phone';
-import { aFleet } from '@/services/fixtures/samples';
+import { aFleet, byId, ESTES_C6, nextId } from '@/services/fixtures/samples';
+import { bundledMotor } from '@/services/motors/library';
+import { DEFAULT_SETTINGS } from '@/services/records';
 import { install, launch, wait } from '../fakes/launch';
 import {
   damage,
@@ -16,9 +18,10 @@ import {
   storedPieces,
   withoutNotices,
 } from '../fakes/stored';
+import { selectVerdict } from '../rockets/selectors';
 import { changeRocket, createExample } from '../rockets/thunks';
 import { settingsChanged } from '../settings/slice';
-import { DEFAULT_SETTINGS } from '@/services/records';
+import { bringBack } from './bring-back';
 import formatTwo from './fixtures/format-2.json';
 import { POINTER } from './keys';
 import { openOffered } from './thunks';
@@ -89,6 +92,52 @@ test('a lost piece of a long log takes only its own entries, and names every roc
   const [{ rockets }] = lossesOf(store);
   expect(rockets).toEqual(expect.arrayContaining(Object.keys(lost).map((id) => large.rockets[id].name)));
   expect(rockets.length).toBeLessThanOrEqual(Object.keys(lost).length + 2);
+});
+
+describe('no green chip comes from what is left', () => {
+  const greenIn = (store) =>
+    Object.keys(recordsOf(store).rockets).filter((id) => selectVerdict(store.getState(), id)!.tone === 'stable');
+
+  test('of the masses, whichever piece is lost, until they are brought back whole', async () => {
+    const large = aFleet(40, 0);
+    await install(large);
+    const keys = storedPieces().flatMap(([slice, key]) => (slice === 'history' ? key : []));
+    const stored = [...phone.database];
+    expect([keys.length > 2, greenIn(await launch()).length]).toEqual([true, 40]);
+
+    for (const key of keys) {
+      phone.reset();
+      phone.database = new Map(stored);
+      const touched = Object.keys(JSON.parse(phone.database.get(key)!));
+      const mend = damage(key);
+      const store = await launch();
+      expect(greenIn(store).filter((id) => touched.includes(id))).toEqual([]);
+      expect(greenIn(store).length).toBeGreaterThanOrEqual(40 - touched.length - 2);
+
+      mend();
+      await store.dispatch(bringBack((await setAsideIn(store))[0]));
+      await wait(1000);
+      expect(greenIn(store)).toHaveLength(40);
+    }
+  });
+
+  test('of a rocket whose custom motor is lost', async () => {
+    const motor = { ...bundledMotor(ESTES_C6)!, id: nextId(), source: 'custom' };
+    const rockets = { ...fleet.rockets, [firstId]: { ...fleet.rockets[firstId], selectedMotorId: motor.id } };
+    await install({ ...fleet, rockets, motors: byId([motor]) });
+    expect(greenIn(await launch())).toHaveLength(3);
+    loseBackup();
+    damage(keyOf('motors'));
+    expect(greenIn(await launch())).toEqual(Object.keys(rockets).slice(1));
+  });
+
+  test.each(['rockets', 'components', 'weighIns'])('of format 2, without its %s', async (lost) => {
+    phone.database = new Map(Object.entries(formatTwo));
+    damage(keyOf(lost));
+    const store = await launch();
+    for (const lines of Object.values<any>(recordsOf(store).history)) expect(lines.at(-1).kind).toBe('lost');
+    expect([Object.keys(recordsOf(store).history).length, greenIn(store)]).toEqual([2, []]);
+  });
 });
 
 test('the notes of a rocket whose design is lost can still be opened', async () => {

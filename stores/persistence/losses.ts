@@ -1,8 +1,10 @@
 // Makes usable records out of a save that has lost pieces, and notes what is missing.
 import { instantNow } from '@/services/dates';
 import { EXAMPLE_ROCKET } from '@/services/example-rocket';
+import { withMassesInDoubt } from '@/services/masses/lost-lines';
 import { newRocket } from '@/services/new-rocket';
 import { DEFAULT_SETTINGS, NO_HOUSEKEEPING, type Records } from '@/services/records';
+import { selectMotor } from '../motors/selectors';
 import type { Row } from './pieces';
 
 /** A piece in the format that it was stored in. A lost one has no rows. */
@@ -70,5 +72,14 @@ export function withLosses(records: Records, pieces: ReadPiece[]): Records {
       ? rocketsAtGaps(ids, pieces, slice).map((id) => rockets[id].name)
       : [],
   }));
-  return { ...records, rockets, housekeeping: { ...records.housekeeping, losses } };
+  // A rocket that has lost its custom motor would otherwise show the margin that it has when empty.
+  const withoutTheirMotor = ids.filter((id) => {
+    const { selectedMotorId } = rockets[id];
+    return selectedMotorId !== null && !selectMotor({ records }, selectedMotorId);
+  });
+  return withMassesInDoubt({ ...records, rockets, housekeeping: { ...records.housekeeping, losses } }, [
+    ...MASS_SLICES.flatMap((slice) => rocketsAtGaps(ids, pieces, slice)),
+    ...lostIds,
+    ...withoutTheirMotor,
+  ]);
 }
