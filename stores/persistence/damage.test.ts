@@ -96,7 +96,9 @@ test('a lost piece of a long log takes only its own entries, and names every roc
 
 describe('no green chip comes from what is left', () => {
   const greenIn = (store) =>
-    Object.keys(recordsOf(store).rockets).filter((id) => selectVerdict(store.getState(), id)!.tone === 'stable');
+    Object.keys(recordsOf(store).rockets).filter(
+      (id) => selectVerdict(store.getState(), id)!.tone === 'stable',
+    );
 
   test('of the masses, whichever piece is lost, until they are brought back whole', async () => {
     const large = aFleet(40, 0);

@@ -62,9 +62,10 @@ test('a margin that release 1.0 got wrong is no longer green, and a history that
 
   phone.reset();
   store(edited(27.5, 31), edited(27.5, 31));
-  expect((await launch()).getState().records.weighIns[FIRST]).toMatchObject([
-    { massG: 27.5 },
-    { previousMassG: 27.5, massG: 31 },
+  expect((await launch()).getState().records.history[FIRST]).toMatchObject([
+    { kind: 'added', massG: 25 },
+    { kind: 'weighed', massG: 27.5 },
+    { kind: 'weighed', massG: 31 },
   ]);
 });
 
