@@ -14,6 +14,7 @@ async function logCheckAndExport(app, name) {
   await expect(app.page.getByRole('checkbox')).toHaveCount(19);
   for (const step of await app.page.getByRole('checkbox').all()) await step.click();
   await app.press('Finish');
+  await app.press('Done');
   await app.tab('Rockets');
   await app.openRocket(name);
   await app.tab('Flight card');
@@ -43,7 +44,7 @@ test('a beginner builds a small kit in inches', async ({ app }) => {
   await app.press('Choose motor');
   await app.choose('Motor mount diameter', '18 mm');
   // The kit's maker names the A8-3 for a first flight.
-  await expect(app.byId('motor-trial').first()).toHaveText(/ A\d · 18 mm.*Recommended.*3 s delay/);
+  await expect(app.button(/^Estes A8-3/)).toHaveText(/18 mm.*Recommended.*3 s delay/);
   await app.press('Back');
   await app.pickMotor('estes B6-4', 'Estes B6');
   await expect(app.byId('state')).toHaveText('Stable');
@@ -59,7 +60,7 @@ test('a high-power builder enters a 4-inch, 6-fin rocket with a transition', asy
   await app.open();
   await app.press('New rocket');
   await app.fill({ Name: 'Level 2', 'Nose length': '420', 'Body diameter': '102', 'Body length': '1,400' });
-  await app.checkbox(/^Has a transition/).click();
+  await app.press('Add a transition or boat tail');
   await app.choose('Fin count', '6');
   await app.save({
     'Aft diameter': '79',
@@ -70,7 +71,7 @@ test('a high-power builder enters a 4-inch, 6-fin rocket with a transition', asy
     'Semi-span': '110',
     'Sweep length': '160',
   });
-  await expect(app.field('Transition position')).toContainText('would pass the tail, at 1,820 mm');
+  await expect(app.field('Transition position')).toContainText('would pass the tail. At most 1,700 mm');
   await app.save({ 'Transition position': '900' });
   await expect(
     app.text(/because 6 fins shade each other, and the fins stand on a tube of another diameter/),
@@ -86,7 +87,7 @@ test('a high-power builder enters a 4-inch, 6-fin rocket with a transition', asy
   await app.fill({ 'Rail length': '2.4', 'Drag coefficient (Cd)': '.6' });
 
   const card = await logCheckAndExport(app, 'Level 2');
-  for (const expected of ['Stable, with J330', '102 mm to 79 mm', '3,922 g', 'fixed Cd 0.6', 'Complete'])
+  for (const expected of ['Stable, with J330', 'from 102, to 79', '3,922 g', 'fixed Cd 0.6', 'Complete'])
     expect(card).toContain(expected);
 });
 

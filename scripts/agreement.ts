@@ -1,10 +1,12 @@
-// Prints the agreement figures of docs/method.md. The measured flights belong to their teams, so their file is named here:
-//   npm run agreement -- path/to/measured-flights.json
+// Prints the agreement figures of docs/method.md. The measured flights and the kits belong to others, so their files
+// are named here:
+//   npm run agreement -- --flights path/to/measured-flights.json --kits path/to/kits.json
 import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
 import { dragOf, integrateFlight, TEXTBOOK_CD, type Ascent, type FlightInput } from '../services/flight';
 import { bundledMotor } from '../services/motors/library';
 import type { Airframe } from '../services/records';
-import { widestDiameter } from '../services/airframe';
+import { finSetsOf, widestDiameter } from '../services/airframe';
 import { centerOfPressure } from '../services/stability';
 
 type Reference = Omit<FlightInput, 'curve'> & Record<string, number> & { airframe: Airframe };
@@ -39,6 +41,31 @@ for (const [file, figure, expected] of [
   report(`${figure} against OpenRocket`, calibers, 'cal');
 }
 
+const { values: paths } = parseArgs({ options: { flights: { type: 'string' }, kits: { type: 'string' } } });
+
+/** OpenRocket leaves out the downwash, so where there is a wake only the plain sum can be held against it. */
+function reportShapes(name: string, rows: Reference[]): void {
+  const offBy = (row: Reference, figure: 'cpMm' | 'textbookCpMm', expected: string): number =>
+    (centerOfPressure(row.airframe)[figure] - row[expected]) / widestDiameter(row.airframe);
+  const isPlainSum = ({ airframe }: Reference): boolean =>
+    !airframe.transition && finSetsOf(airframe).every(({ finCount }) => finCount <= 4);
+  const comparable = rows.filter((row) => !row.hasWake || isPlainSum(row));
+  report(
+    `CP of ${name} against OpenRocket`,
+    comparable.map((row) => offBy(row, row.hasWake ? 'textbookCpMm' : 'cpMm', 'openRocketCpMm')),
+    'cal',
+  );
+  const inWake = rows.filter((row) => row.latticeCpMm);
+  report(
+    `CP of ${name} in a wake against a vortex lattice`,
+    inWake.map((row) => offBy(row, 'cpMm', 'latticeCpMm')),
+    'cal',
+  );
+}
+
+reportShapes('other shapes', fixture('shapes'));
+if (paths.kits) reportShapes('kits', read(paths.kits));
+
 const withCurve = (row: Reference & { motorId: string }): FlightInput => ({
   ...row,
   curve: bundledMotor(row.motorId)?.curve ?? [],
@@ -62,9 +89,8 @@ report(
   '%',
 );
 
-const [measuredPath] = process.argv.slice(2);
-if (measuredPath) {
-  const flights = read<{ curve: [number, number][] }>(measuredPath);
+if (paths.flights) {
+  const flights = read<{ curve: [number, number][] }>(paths.flights);
   type Flight = (typeof flights)[number];
   const apogeeOf = (row: Flight, conditions: Pick<FlightInput, 'cd' | 'site'>): number =>
     fly({ ...row, curve: row.curve.map(([t, n]) => ({ t, n })), ...conditions }).apogeeM;

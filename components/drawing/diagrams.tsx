@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import Svg from 'react-native-svg';
 import { spokenVerdict, type Verdict } from '@/services/advice/verdict';
 import { dimensionOf, type Focus } from '@/services/airframe/dimensions';
@@ -52,13 +51,12 @@ interface DesignProps {
   geometry: Geometry;
   focus: Focus | null;
   marks: Marks;
+  height: number;
   format: Format;
 }
 
-export function DesignDiagram({ geometry, focus, marks, format }: DesignProps): ReactElement {
-  // Low on a small phone, where it shares the screen with the keyboard.
-  const room = Math.round(Math.min(200, useWindowDimensions().height * 0.14));
-  const { width, height, shapes } = designDrawing(geometry, focus, useSheetWidth(), room, marks);
+export function DesignDiagram({ geometry, focus, marks, height, format }: DesignProps): ReactElement {
+  const { width, shapes } = designDrawing(geometry, focus, useSheetWidth(), height, marks);
   const marked = focus
     ? `the ${dimensionOf(focus).label.toLowerCase()}`
     : marks.highlightMm != null && `a mass at ${format.show('length', marks.highlightMm)}`;

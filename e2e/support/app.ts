@@ -104,6 +104,7 @@ export class App {
     await this.press(/^(Choose|Change) motor$/);
     await this.fill({ 'Search motors': query });
     await expect(this.field('Motor mount diameter')).toBeHidden();
+    await expect(this.byId('ranking-status')).toBeHidden();
     await this.press(new RegExp(`^${title}[ -]`));
     await expect(this.byId('loaded-motor')).toContainText(title);
   }
@@ -115,7 +116,7 @@ export class App {
   }
 
   async drag(from: Locator, dx, dy) {
-    await from.scrollIntoViewIfNeeded();
+    await from.hover();
     const box = (await from.boundingBox())!;
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
     await this.page.mouse.move(x, y);

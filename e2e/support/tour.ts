@@ -28,12 +28,25 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
   await at('mount', press('Change motor'));
   await at('stability', back, back, () => app.openRocket('Kestrel'));
   await at('design', tab('Design'), () => app.input('Sweep length').focus());
-  await at('length-question', () => app.save({ 'Nose length': '150' }));
-  await at('reshaped', () => app.confirm(/^It changed/));
+  await at(
+    'corners',
+    () => app.choose('Fin outline', 'Corners'),
+    reveal(app.input('Distance out')),
+    reveal(app.byId('corner-pad')),
+  );
+  await at('second-set', press('Add a fin set'), reveal(app.text(/^Stages, clusters/)));
+  await at(
+    'length-question',
+    press('Remove fin set 2'),
+    () => app.confirm('Remove'),
+    () => app.save({ 'Nose length': '150' }),
+  );
+  await at('reshaped', () => app.confirm(/^The rocket changed/));
   await at('components', press('The masses are right'), tab('Components'));
   await at('weigh-in', press('Weigh-in: Fins and mount'), () => app.fill({ 'Measured mass': '+4' }));
-  await at('history', () => app.fill({ 'Measured mass': '' }), reveal(app.text(/First entered/)));
-  await at('weigh-whole', back, press('Weigh-in: whole rocket'));
+  await at('history', () => app.fill({ 'Measured mass': '' }), reveal(app.text(/^Tap a line/)));
+  await at('correction', press('Correct 20.6 g'));
+  await at('weigh-whole', back, back, press('Weigh-in: whole rocket'));
   await at('component', back, press(/^Nose cone/));
   await at('simulation', back, tab('Simulation'));
   await at('drag', reveal(app.text(/^Sanding the fins/)));

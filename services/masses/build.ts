@@ -24,7 +24,7 @@ export const massesOf = ({ rocket, history }: Build): Masses => replay(history, 
 const NAMES_THE_WHOLE =
   /^(the )?(whole|finished|completed?|entire|built|painted|total)( rocket| model| kit| mass| weight)?$|^rocket$/i;
 const NAMES_A_PART =
-  /nose|cone|chute|streamer|recovery|cord|tube|\bbt\b|body|coupler|\bfins?\b|mount|bay|payload|camera|altimeter|ballast|egg/i;
+  /nose|cone|chute|streamer|recovery|cord|tube|\bbt\b|body|coupler|\bfins?\b|mount|bay|payload|camera|altimeter|ballast|egg|booster|section|upper|lower|can$/i;
 
 /** By its name; or by weighing about as much as all the others or more, and balancing where a whole rocket does. */
 export function looksLikeWholeRocket(build: Build, part: PointMass & { name: string }): boolean {

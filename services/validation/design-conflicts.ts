@@ -18,6 +18,9 @@ import { limitText, type Conflict } from './fields';
 export const TIP_TOO_LONG =
   'The tip chord cannot be longer than the root chord. For such a fin, use corners.';
 
+// Figures that are each rounded to a hundredth can put a flush part this far past the tail.
+const ROUNDING_MM = 0.02;
+
 const exceeds = (aMm: number, bMm: number): boolean => aMm > bMm + TOLERANCE_MM;
 
 const measuringErrorOf = (diameter: number): number => Math.max(0.5, diameter / 100);
@@ -30,7 +33,7 @@ function offTheBody(what: string, { fromMm, toMm }: Span, airframe: Airframe, fo
   const tailMm = overallLength(airframe);
   if (exceeds(airframe.noseLength, fromMm))
     return `Must start at or behind the nose’s base, at ${limitText(format, 'length', airframe.noseLength, 'least')}.`;
-  return exceeds(toMm, tailMm)
+  return exceeds(toMm, tailMm + ROUNDING_MM)
     ? `The ${what} would pass the tail. At most ${limitText(format, 'length', tailMm - (toMm - fromMm), 'most')}.`
     : null;
 }

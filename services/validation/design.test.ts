@@ -55,6 +55,7 @@ test.each([
   fins({ finSweep: '200' }),
   fins({ finTip: '70' }),
   fins({ finPosition: '100' }),
+  fins({ finPosition: '530.01' }),
   fins({ outline: 'ellipse', finTip: 'abc', finSweep: '' }),
   { name: '🚀'.repeat(60) },
   transitions({ foreD: '42.1' }),

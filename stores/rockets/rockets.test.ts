@@ -45,14 +45,14 @@ test('a custom motor made heavier makes its rocket heavier, and keeps its delay'
   const motor = () => Object.values<any>(store.getState().records.motors)[0];
   store.dispatch(saveCustomMotor(values));
   store.dispatch(chooseMotor(id, motor(), '5'));
-  store.dispatch(saveCustomMotor({ ...values, totalMassG: 100 }, motor()));
+  store.dispatch(saveCustomMotor({ ...values, totalMassG: 100 }, motor().id));
   expect([loadout().liftoffMassG, loadout().rocket.delay]).toEqual([151, '5']);
 });
 
 test('an untouched copy of the A8 keeps its certified figures, until its curve is changed', () => {
   const A8 = bundledMotors().find((motor) => motor.manufacturer === 'Estes' && motor.designation === 'A8')!;
   const copy = (curve) => {
-    const motorId = store.dispatch(saveCustomMotor({ ...A8, curve, delays: '3' }, A8));
+    const motorId = store.dispatch(saveCustomMotor({ ...A8, curve, delays: '3' }));
     return store.getState().records.motors[motorId];
   };
   expect(copy(structuredClone(A8.curve))).toMatchObject({
@@ -65,7 +65,8 @@ test('an untouched copy of the A8 keeps its certified figures, until its curve i
       { t: 0.5, n: 4 },
       { t: 1, n: 0 },
     ]),
-  ).toMatchObject({ avgThrustN: 2, burnTimeS: 1 });
+    // The burn is timed between the moments at which the thrust is 5 % of its peak.
+  ).toMatchObject({ avgThrustN: expect.closeTo(2 / 0.95), burnTimeS: expect.closeTo(0.95) });
 });
 
 test('advised nose weight is added to a weighed liftoff mass too', () => {

@@ -19,7 +19,7 @@ import { DimensionField } from './DimensionField';
 import { PartSection, type PartProps } from './PartSection';
 
 /** They matter only to the drag, so they wait behind a line. */
-function ThicknessAndEdges({ index }: { index: number }): ReactElement {
+function ThicknessAndEdges({ index, onFocus }: Pick<PartProps, 'index' | 'onFocus'>): ReactElement {
   const format = useFormat();
   const name = `finSets.${index}` as const;
   const [thickness, edge, diameter] = useWatch<
@@ -40,6 +40,7 @@ function ThicknessAndEdges({ index }: { index: number }): ReactElement {
         name={`${name}.finThicknessMm`}
         quantity="length"
         label="Fin thickness"
+        onFocus={() => onFocus(null)}
         help={`Empty is ${format.show('length', usualMm)}, which is usual for this tube.`}
       />
       <FormChoice name={`${name}.finEdge`} label="Fin edges" options={optionsOf(FIN_EDGES)} />
@@ -106,7 +107,7 @@ export const FinSetFields = memo(function FinSetFields(props: PartProps): ReactE
         mayBeFlush={index === 0}
         onFocus={onFocus}
       />
-      <ThicknessAndEdges index={index} />
+      <ThicknessAndEdges index={index} onFocus={onFocus} />
     </PartSection>
   );
 });

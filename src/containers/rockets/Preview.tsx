@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { DesignDiagram } from '@/components/drawing/diagrams';
+import { useIsKeyboardOpen } from '@/components/keyboard';
 import { Alarm } from '@/components/MarginChip';
 import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -53,22 +54,37 @@ interface Props extends Pick<Marks, 'masses' | 'highlightMm'> {
   lead?: string;
 }
 
+const TALL_SCREEN = 700;
+const OVER_KEYBOARD_HEIGHT = 76;
+
+/** With the keyboard open, a small phone has room only for the margin and the fields. */
+function useDrawingHeight(isTyping: boolean): number {
+  const usual = Math.round(Math.min(200, useWindowDimensions().height * 0.14));
+  if (!isTyping) return usual;
+  return Dimensions.get('screen').height >= TALL_SCREEN ? Math.max(usual * 0.65, OVER_KEYBOARD_HEIGHT) : 0;
+}
+
 /** Pinned over a form: the drawing and the margin of what is being typed. */
 export function Preview({ airframe, loadout, focus = null, lead, masses, highlightMm }: Props): ReactElement {
   const format = useFormat();
+  const isTyping = useIsKeyboardOpen();
+  const height = useDrawingHeight(isTyping);
   const cgMm = loadout?.stability?.cgMm;
   const cpMm = loadout?.pressure.cpMm;
   const verdict = loadout?.stability && verdictOf(loadout, flightOf(loadout), format);
   return (
     <Bar edge="top">
-      <DesignDiagram
-        geometry={loadout?.geometry ?? geometryOf(airframe)}
-        focus={focus}
-        marks={{ cgMm, cpMm, masses, highlightMm }}
-        format={format}
-      />
+      {height > 0 && (
+        <DesignDiagram
+          height={height}
+          geometry={loadout?.geometry ?? geometryOf(airframe)}
+          focus={focus}
+          marks={{ cgMm, cpMm, masses, highlightMm }}
+          format={format}
+        />
+      )}
       <View testID="preview">
-        <View style={styles.line}>
+        <View style={[styles.line, isTyping && styles.hidden]}>
           <Text
             variant="label"
             color="cg"
@@ -106,5 +122,6 @@ export function Preview({ airframe, loadout, focus = null, lead, masses, highlig
 // Two lines whatever they say, so that the fields under them stay put while they are typed in.
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: 22 },
+  hidden: { display: 'none' },
   whole: { flexShrink: 0 },
 });
