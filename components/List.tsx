@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Button } from './buttons';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { LAYOUT } from './layout';
+import { RowLayout } from './row-layout';
 import { SCROLLING } from './Screen';
 import { SPACE } from './theme';
 
@@ -19,11 +19,10 @@ interface Props<T> {
   reveal?: string | null;
 }
 
-// Rows have no height until they are mounted, so a list cannot jump further than this. It starts there instead.
-const MAX_JUMP_ROWS = 30;
-const RETRY_MS = 30;
+const SETTLE_MS = 400;
 
-function Rows<T>({
+/** A screen's scrolling part, for any number of rows: only those near the screen are mounted. */
+export function List<T>({
   data,
   keyOf,
   renderItem,
@@ -34,48 +33,57 @@ function Rows<T>({
   reveal,
 }: Props<T>): ReactElement {
   const list = useRef<FlatList<T>>(null);
-  const indexOfRevealed = (): number =>
-    reveal ? data.findIndex((item, at) => keyOf(item, at) === reveal) : -1;
-  const [target] = useState(indexOfRevealed);
-  const [skip, setSkip] = useState({ subject, rows: target > MAX_JUMP_ROWS ? target - 1 : 0 });
-  if (skip.subject !== subject) setSkip({ subject, rows: 0 });
-  const skipped = Math.min(skip.rows, Math.max(0, data.length - 1));
-  const isRevealed = useRef(target < 0);
-  const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [layout] = useState(() => new RowLayout());
+  const isShown = useRef(false);
+  // A far row's place is a guess until the rows around it are measured, so the list follows it until then.
+  const followUntil = useRef(0);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
-  useEffect(() => () => clearTimeout(retry.current), []);
-  const scrollToRevealed = (): void => {
-    const index = indexOfRevealed() - skipped;
-    isRevealed.current = true;
+  const follow = (): void => {
+    if (performance.now() > followUntil.current) return;
+    const index = data.findIndex((item, at) => keyOf(item, at) === reveal);
     if (index >= 0) list.current?.scrollToIndex({ index, viewOffset: 48, animated: false });
+    // A browser cannot scroll a screen that lies under another, such as the form that added the row.
+    if (isShown.current) followUntil.current = performance.now() + SETTLE_MS;
   };
-  const scrollSoon = (): void => {
-    clearTimeout(retry.current);
-    retry.current = setTimeout(scrollToRevealed, RETRY_MS);
-  };
+  const startFollowing = useEffectEvent(() => {
+    followUntil.current = Infinity;
+    follow();
+  });
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
+  useEffect(() => void (reveal && startFollowing()), [reveal]);
+
+  const measuring =
+    (record: (height: number) => void) =>
+    ({ nativeEvent: { layout: size } }: LayoutChangeEvent): void => {
+      if (size.width === 0) return;
+      record(size.height);
+      follow();
+    };
 
   return (
     <FlatList
       {...SCROLLING}
       ref={list}
-      data={skipped ? data.slice(skipped) : data}
+      data={data}
       keyExtractor={keyOf}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item, index }) => (
+        <View onLayout={measuring((height) => layout.measure(keyOf(item, index), height))}>
+          {renderItem(item)}
+        </View>
+      )}
+      getItemLayout={(rows, index) => layout.placeOf(rows ?? data, keyOf, index)}
       ListHeaderComponent={
-        header || skipped ? (
-          <View style={styles.header}>
-            {header}
-            {skipped > 0 && (
-              <Button icon="up" label="Show from the top" onPress={() => setSkip({ subject, rows: 0 })} />
-            )}
-          </View>
-        ) : null
+        <View onLayout={measuring((height) => layout.startAt(height))} style={styles.top}>
+          {header && <View style={styles.header}>{header}</View>}
+        </View>
       }
       ListEmptyComponent={empty || null}
-      onContentSizeChange={(_, height) => height > 0 && !isRevealed.current && scrollSoon()}
-      onScrollToIndexFailed={scrollSoon}
-      initialNumToRender={Math.max(0, target > MAX_JUMP_ROWS ? 0 : target) + firstRows}
+      onLayout={({ nativeEvent }) => {
+        isShown.current = nativeEvent.layout.width > 0;
+        follow();
+      }}
+      onTouchStart={() => (followUntil.current = 0)}
+      initialNumToRender={firstRows}
       maxToRenderPerBatch={4}
       updateCellsBatchingPeriod={20}
       windowSize={5}
@@ -85,10 +93,8 @@ function Rows<T>({
   );
 }
 
-/** A screen's scrolling part, for any number of rows: only those near the screen are mounted. */
-export const List = <T,>(props: Props<T>): ReactElement => <Rows key={props.reveal} {...props} />;
-
 const styles = StyleSheet.create({
-  list: { paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+  list: { paddingBottom: SPACE.xl },
+  top: { paddingTop: SPACE.xs },
   header: { paddingVertical: SPACE.s, gap: SPACE.s },
 });
