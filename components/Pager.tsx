@@ -6,18 +6,20 @@ import { Text } from './Text';
 /** Editable rows are slow to mount, so a long run of them is shown a page at a time. */
 export const PAGE_ROWS = 20;
 
-export const pageOf = (index: number): number => Math.max(0, Math.floor(index / PAGE_ROWS));
+export const pageOf = (index: number, pageRows = PAGE_ROWS): number =>
+  Math.max(0, Math.floor(index / pageRows));
 
 interface Props {
   /** In the plural. */
   noun: string;
   count: number;
   page: number;
+  pageRows?: number;
   onChange: (page: number) => void;
 }
 
-export function Pager({ noun, count, page, onChange }: Props): ReactElement | null {
-  if (count <= PAGE_ROWS) return null;
+export function Pager({ noun, count, page, pageRows = PAGE_ROWS, onChange }: Props): ReactElement | null {
+  if (count <= pageRows) return null;
   return (
     <Row>
       <IconButton
@@ -31,10 +33,10 @@ export function Pager({ noun, count, page, onChange }: Props): ReactElement | nu
         repeats
         icon="forward"
         label={`Later ${noun}`}
-        disabled={page === pageOf(count - 1)}
+        disabled={page === pageOf(count - 1, pageRows)}
         onPress={() => onChange(page + 1)}
       />
-      <Text>{`${page * PAGE_ROWS + 1} to ${Math.min(count, (page + 1) * PAGE_ROWS)} of ${count} ${noun}`}</Text>
+      <Text>{`${page * pageRows + 1} to ${Math.min(count, (page + 1) * pageRows)} of ${count} ${noun}`}</Text>
     </Row>
   );
 }

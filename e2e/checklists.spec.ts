@@ -16,7 +16,8 @@ test('check 9: a dragged step stays on top, and a run completes once all is tick
   await app.press(/^Pre-flight safety/);
   await page.waitForTimeout(500);
   await app.drag(app.byId('step').filter({ hasText: 'The shock cord' }).getByTestId('drag-handle'), 0, -230);
-  await expect(app.button(/^Move up: The shock cord/)).toBeDisabled();
+  await expect(app.button('Move down')).toBeEnabled();
+  await expect(app.button('Move up')).toBeDisabled();
 
   await openChecklists(app);
   await app.press('Run Pre-flight safety');
@@ -47,7 +48,7 @@ test('a template is built and changed, and a run keeps the steps that it started
     if (text.startsWith('Camera')) await app.checkbox(/^Required/).click();
     await app.save({ 'What to check': text });
   }
-  await app.press('Move up: Camera is on');
+  await app.press('Move up');
   await app.press('Back');
   await app.press('Run Dual deploy');
   await app.press('Check rocket');
@@ -170,15 +171,32 @@ test('a double tap does what one tap does', async ({ app, page }) => {
   await expect(app.text('New step')).toBeHidden();
 });
 
-test('in a long checklist a new step comes into view, and the arrows carry it over a page', async ({
+test('two taps on an arrow move one step two places', async ({ app }) => {
+  await openChecklists(app, recordsWith({ templates: byId([aTemplate('Short', 4, true)]) }));
+  await app.press(/^Short/);
+  await app.press('Move: Step 4');
+  await app.doubleTap(app.button('Move up'), 500);
+  await app.press('Back');
+  await app.press(/^Short/);
+  await expect(app.byId('step')).toHaveText([/^Step 1/, /^Step 4/, /^Step 2/, /^Step 3/]);
+});
+
+test('a step that starts a second page comes into view among others, and can be dragged and moved over the page', async ({
   app,
+  page,
 }) => {
-  await openChecklists(app, recordsWith({ templates: byId([aTemplate('Long', 200, true)]) }));
+  await openChecklists(app, recordsWith({ templates: byId([aTemplate('Long', 40, true)]) }));
   await app.press(/^Long/);
   await app.press('Add step');
   await app.save({ 'What to check': 'One more' });
-  await expect(app.text('201 to 201 of 201 steps')).toBeVisible();
-  await app.press('Move up: One more');
-  await expect(app.byId('step').last()).toContainText('One more');
+  await expect(app.text('22 to 41 of 41 steps')).toBeVisible();
   await expect(app.text('One more')).toBeInViewport();
+  await page.waitForTimeout(500);
+  await app.drag(app.button('Move: One more'), 0, -130);
+  await expect(app.button('Move down')).toBeEnabled();
+
+  await app.press('Move: Step 22');
+  await app.press('Move up');
+  await expect(app.text('1 to 21 of 41 steps')).toBeVisible();
+  await expect(app.text('Step 22')).toBeInViewport();
 });

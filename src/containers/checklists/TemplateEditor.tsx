@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button, IconButton } from '@/components/buttons';
 import { DragHandle, DragList } from '@/components/DragList';
 import { EmptyState } from '@/components/EmptyState';
 import { Fill, Row } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
-import { PAGE_ROWS, pageOf, Pager } from '@/components/Pager';
+import { pageOf, Pager } from '@/components/Pager';
 import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { stepDetail } from '@/services/checklists';
@@ -21,63 +20,76 @@ interface Props {
   onEditStep: (stepId?: string) => void;
 }
 
+const MAX_PAGE_ROWS = 40;
+
+/** The pages are of one length, so that the last never holds a lone step that cannot be dragged. */
+const pageRowsFor = (count: number): number => Math.ceil(count / Math.ceil(count / MAX_PAGE_ROWS)) || 1;
+
 export function TemplateEditor({ templateId, onRename, onEditStep }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
   const template = useAppSelector((state) => selectTemplate(state, templateId));
   const steps = template?.steps ?? NONE;
   const added = useJustAdded(steps);
-  const [view, setView] = useState({ added, page: 0, atEnd: false });
-  if (view.added !== added) setView({ added, page: pageOf(steps.length - 1), atEnd: true });
+  const [view, setView] = useState<{ added: string | null; chosenId: string | null; page: number }>({
+    added,
+    chosenId: null,
+    page: 0,
+  });
+  if (view.added !== added) setView({ ...view, added, chosenId: added });
   if (!template) return null;
 
-  const page = Math.min(view.page, pageOf(steps.length - 1));
-  const first = page * PAGE_ROWS;
+  const pageRows = pageRowsFor(steps.length);
+  const chosen = steps.find(({ id }) => id === view.chosenId);
+  const page = chosen
+    ? pageOf(chosen.order, pageRows)
+    : Math.min(view.page, pageOf(steps.length - 1, pageRows));
+  const first = page * pageRows;
+  const choose = (chosenId: string | null): void => setView({ added, chosenId, page });
   const move = (from: number, to: number): void => {
     dispatch(stepMoved({ templateId, from, to }));
-    if (pageOf(to) !== page) setView({ added, page: pageOf(to), atEnd: to < from });
+    choose(steps[from].id);
   };
+  // The arrows stay in one place, so that every tap moves the same step.
+  const arrow = (icon: 'up' | 'down', by: number): ReactElement => (
+    <IconButton
+      repeats
+      icon={icon}
+      label={`Move ${icon}`}
+      disabled={!chosen || !steps[chosen.order + by]}
+      onPress={() => chosen && move(chosen.order, chosen.order + by)}
+    />
+  );
+
   return (
     <>
       <DragList
-        key={`${page}/${added}`}
-        startsAtEnd={view.atEnd}
-        items={steps.slice(first, first + PAGE_ROWS)}
-        onMove={(from, to) => move(first + from, first + to)}
+        key={page}
+        items={steps.slice(first, first + pageRows)}
+        chosenId={view.chosenId}
+        onDrop={(from, to) => move(first + from, first + to)}
         header={
           <Row>
             <Fill>
               <Text variant="heading">{template.name}</Text>
               <Text variant="note">
-                Drag a step by its handle, or use its arrows. Runs already started keep their steps.
+                Drag a step by its handle, or tap the handle and use the arrows below. Runs already started
+                keep their steps.
               </Text>
             </Fill>
             <IconButton icon="edit" label="Rename or delete checklist" onPress={onRename} />
           </Row>
         }
-        renderItem={({ id, text, order, ...step }) => (
+        renderItem={(step) => (
           <ListRow
             testID="step"
-            title={text}
+            title={step.text}
             plainTitle
             detail={stepDetail(step)}
-            onPress={() => onEditStep(id)}
-            leading={<DragHandle />}
-            trailing={
-              <View>
-                <IconButton
-                  icon="up"
-                  label={`Move up: ${text}`}
-                  disabled={order === 0}
-                  onPress={() => move(order, order - 1)}
-                />
-                <IconButton
-                  icon="down"
-                  label={`Move down: ${text}`}
-                  disabled={order === steps.length - 1}
-                  onPress={() => move(order, order + 1)}
-                />
-              </View>
-            }
+            onPress={() => {
+              choose(null);
+              onEditStep(step.id);
+            }}
+            leading={<DragHandle label={`Move: ${step.text}`} onPress={() => choose(step.id)} />}
           />
         )}
         footer={
@@ -91,9 +103,16 @@ export function TemplateEditor({ templateId, onRename, onEditStep }: Props): Rea
           noun="steps"
           count={steps.length}
           page={page}
-          onChange={(next) => setView({ added, page: next, atEnd: false })}
+          pageRows={pageRows}
+          onChange={(next) => setView({ added, chosenId: null, page: next })}
         />
-        <Button kind="primary" icon="add" label="Add step" onPress={() => onEditStep()} />
+        <Row>
+          {arrow('up', -1)}
+          {arrow('down', 1)}
+          <Fill>
+            <Button kind="primary" icon="add" label="Add step" onPress={() => onEditStep()} />
+          </Fill>
+        </Row>
       </Bar>
     </>
   );
