@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { Part } from '@/services/records';
 import { isLow } from '@/services/stock';
 import { byName } from '@/services/text';
@@ -7,11 +7,24 @@ import type { RootState } from '../types';
 export const selectPart = (state: RootState, partId: string | null | undefined): Part | undefined =>
   partId ? state.records.parts[partId] : undefined;
 
-export const selectParts = createSelector([(state: RootState) => state.records.parts], (parts) =>
-  Object.values(parts).sort(byName),
+const selectPartsAsAdded = createSelector([(state: RootState) => state.records.parts], (parts) =>
+  Object.values(parts),
 );
 
-export const selectLowCount = createSelector(
-  [(state: RootState) => state.records.parts],
-  (parts) => Object.values(parts).filter(isLow).length,
+export const selectParts = createSelector([selectPartsAsAdded], (parts) => [...parts].sort(byName));
+
+export const selectLowCount = createSelector([selectPartsAsAdded], (parts) => parts.filter(isLow).length);
+
+export type PartLabel = Pick<Part, 'id' | 'name' | 'category'>;
+
+const isSameLabel = (a: PartLabel, b: PartLabel): boolean =>
+  a === b || (a.id === b.id && a.name === b.name && a.category === b.category);
+
+const keptWhileSame = lruMemoize(
+  (labels: PartLabel[]) => labels,
+  (a: PartLabel[], b: PartLabel[]) =>
+    a.length === b.length && a.every((each, at) => isSameLabel(each, b[at])),
 );
+
+/** Oldest first. A change of quantity leaves it the same array, so that the list is not sorted and drawn again. */
+export const selectPartLabels = createSelector([selectPartsAsAdded], (parts) => keptWhileSame(parts));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import { Bar } from '@/components/Screen';
 import { countOf } from '@/services/text';
-import { selectLowCount, selectParts } from '@/stores/inventory/selectors';
+import { selectLowCount, selectPartLabels } from '@/stores/inventory/selectors';
 import { useAppSelector } from '../hooks';
 
 const lowText = (count: number): string => `${countOf(count, 'part is', 'parts are')} low on stock`;
@@ -10,7 +10,7 @@ const lowText = (count: number): string => `${countOf(count, 'part is', 'parts a
 /** It is there whatever the count, so that the list never moves under a finger on − or +. */
 export function LowStockBanner(): ReactElement | false {
   const lowCount = useAppSelector(selectLowCount);
-  const hasParts = useAppSelector((state) => selectParts(state).length > 0);
+  const hasParts = useAppSelector((state) => selectPartLabels(state).length > 0);
   return (
     hasParts && (
       <Bar edge="top">

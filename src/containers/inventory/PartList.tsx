@@ -8,21 +8,24 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme';
 import { MAX_QUANTITY } from '@/services/limits';
-import { PART_CATEGORIES, type Part, type PartCategory } from '@/services/records';
+import { PART_CATEGORIES, type PartCategory } from '@/services/records';
 import { CATEGORY_NAMES, isLow } from '@/services/stock';
-import { selectParts } from '@/stores/inventory/selectors';
+import { byName } from '@/services/text';
+import { selectPart, selectPartLabels, type PartLabel } from '@/stores/inventory/selectors';
 import { partSaved } from '@/stores/inventory/slice';
 import { useAppDispatch, useAppSelector, useJustAdded } from '../hooks';
 
 const PartRow = memo(function PartRow({
-  part,
+  id,
   onEdit,
 }: {
-  part: Part;
+  id: string;
   onEdit: (partId: string) => void;
-}): ReactElement {
+}): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { id, name, quantity, minQuantity } = part;
+  const part = useAppSelector((state) => selectPart(state, id));
+  if (!part) return null;
+  const { name, quantity, minQuantity } = part;
   const changeBy = (change: number): void =>
     void dispatch(partSaved({ ...part, quantity: quantity + change }, id));
   return (
@@ -63,16 +66,15 @@ const PartRow = memo(function PartRow({
 });
 
 export function PartList({ onEdit }: { onEdit: (partId: string) => void }): ReactElement {
-  const parts = useAppSelector(selectParts);
-  const byId = useAppSelector((state) => state.records.parts);
-  const rows = PART_CATEGORIES.flatMap((category): (PartCategory | Part)[] => {
-    const ofCategory = parts.filter((part) => part.category === category);
+  const parts = useAppSelector(selectPartLabels);
+  const rows = PART_CATEGORIES.flatMap((category): (PartCategory | PartLabel)[] => {
+    const ofCategory = parts.filter((part) => part.category === category).sort(byName);
     return ofCategory.length ? [category, ...ofCategory] : [];
   });
   return (
     <List
       data={rows}
-      reveal={useJustAdded(Object.values(byId))}
+      reveal={useJustAdded(parts)}
       keyOf={(row) => (typeof row === 'string' ? row : row.id)}
       renderItem={(item) =>
         typeof item === 'string' ? (
@@ -80,7 +82,7 @@ export function PartList({ onEdit }: { onEdit: (partId: string) => void }): Reac
             {CATEGORY_NAMES[item]}
           </Text>
         ) : (
-          <PartRow part={item} onEdit={onEdit} />
+          <PartRow id={item.id} onEdit={onEdit} />
         )
       }
       empty={
