@@ -1,6 +1,9 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
+const D3 = ['d3-', 'internmap'];
+
 const SHIPPED_AS_MODULES = [
+  ...D3,
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
@@ -15,6 +18,8 @@ const SHIPPED_AS_MODULES = [
   'react-error-boundary',
 ];
 
+const allBut = (packages) => [`/node_modules/(?!(${packages.join('|')}))`];
+
 function phone(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   // As in the app's builds, since the components leave their memoizing to it.
@@ -26,7 +31,7 @@ function phone(platform) {
     testMatch: ['<rootDir>/(services/device|stores|screens)/**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': compiled, '\\.[jt]sx?$': compiled },
-    transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`],
+    transformIgnorePatterns: allBut(SHIPPED_AS_MODULES),
     moduleNameMapper: {
       ...moduleNameMapper,
       '^react-native-gesture-handler/ReanimatedSwipeable$':
@@ -43,6 +48,8 @@ module.exports = {
       displayName: 'pure',
       testMatch: ['<rootDir>/services/**/*.test.ts', '<rootDir>/*.test.ts'],
       testPathIgnorePatterns: ['/services/device/'],
+      transform: { '\\.(m?js|ts)$': 'babel-jest' },
+      transformIgnorePatterns: allBut(D3),
     },
     phone('ios'),
     phone('android'),

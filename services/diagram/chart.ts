@@ -1,4 +1,6 @@
-import { box, circle, label, labelWidth, polyline, roundStep, type Point, type Shape } from './shapes';
+// A chart has two halves. Most edits leave its axes as they are, and then only the curve and its marks are laid out again.
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { box, circle, label, labelWidth, polyline, type Point, type Shape } from './shapes';
 
 export interface ChartPoint {
   t: number;
@@ -10,19 +12,24 @@ export interface ChartMark {
   t: number;
 }
 
-export interface ChartLayout {
+/** The round numbers at which the axes end. Time starts at zero. */
+export interface ChartBounds {
+  lastS: number;
+  lowest: number;
+  highest: number;
+}
+
+export interface ChartAxes {
   /** From seconds and values to pixels. */
-  scale: { x(t: number): number; y(value: number): number };
-  /** Few enough to draw quickly, with every peak and trough kept. */
-  line: ChartPoint[];
-  axes: Shape[];
-  marks: Shape[];
-  timeAt(x: number): number;
-  cursorAt(t: number): Shape[];
+  scale: Record<'x' | 'y', ScaleLinear<number, number>>;
+  width: number;
+  shapes: Shape[];
 }
 
 const TEXT_SIZE = 11;
 const PIXELS_PER_BUCKET = 4;
+const PIXELS_PER_TIME_TICK = 70;
+const VALUE_TICKS = 4;
 
 /** Interpolated, and level beyond either end. */
 export function valueAt(points: readonly ChartPoint[], t: number): number {
@@ -32,10 +39,13 @@ export function valueAt(points: readonly ChartPoint[], t: number): number {
   return from.value + ((to.value - from.value) * (t - from.t)) / (to.t - from.t);
 }
 
-function thin(points: readonly ChartPoint[], bucketS: number): ChartPoint[] {
+/** Few enough points to draw quickly at this width, with every peak and trough kept. */
+export function thinned(points: readonly ChartPoint[], width: number): ChartPoint[] {
+  const bucketS = (points[points.length - 1].t * PIXELS_PER_BUCKET) / width;
   let keptAt = -Infinity;
   return points.filter(({ t, value }, index) => {
-    const [before, after] = [points[index - 1], points[index + 1]];
+    const before = points[index - 1];
+    const after = points[index + 1];
     const turns = !before || !after || Math.sign(value - before.value) !== Math.sign(after.value - value);
     const keeps = turns || after.t - keptAt > bucketS;
     if (keeps) keptAt = t;
@@ -43,101 +53,110 @@ function thin(points: readonly ChartPoint[], bucketS: number): ChartPoint[] {
   });
 }
 
-function ticksOver(least: number, most: number, count: number): { ticks: number[]; digits: number } {
-  const step = roundStep((most - least || 1) / count);
-  const first = Math.floor(least / step + 0.05);
-  const last = Math.max(first + 1, Math.ceil(most / step));
-  const ticks = Array.from({ length: last - first + 1 }, (_, index) => (first + index) * step);
-  return { ticks, digits: Math.max(0, -Math.floor(Math.log10(step))) };
+const roundedOut = (least: number, most: number, ticks: number): number[] =>
+  scaleLinear([least, most || 1], [0, 1])
+    .nice(ticks)
+    .domain();
+
+export function boundsOf(points: readonly ChartPoint[], width: number): ChartBounds {
+  const values = points.map(({ value }) => value);
+  const [least, most] = [Math.min(0, ...values), Math.max(0, ...values)];
+  const [, lastS] = roundedOut(0, points[points.length - 1].t, width / PIXELS_PER_TIME_TICK);
+  // A flight's last velocity is just under zero, which is not worth a row of its own.
+  const [lowest, highest] = roundedOut(least < -most / 100 ? least : 0, most, VALUE_TICKS);
+  return { lastS, lowest, highest };
 }
 
-export function layOutChart(
-  points: readonly ChartPoint[],
-  marks: readonly ChartMark[],
+type Write = (value: number, digits: number) => string;
+
+function ticksOf(
+  scale: ScaleLinear<number, number>,
+  count: number,
+  write: Write,
+): { at: number; text: string }[] {
+  const digits = scale.tickFormat(count, 'f')(0).split('.')[1]?.length ?? 0;
+  return scale.ticks(count).map((at) => ({ at, text: write(at, digits) }));
+}
+
+const upright = ({ x, y }: ChartAxes['scale'], t: number): string =>
+  polyline(y.range().map((end) => [x(t), end]));
+
+const level = ({ x, y }: ChartAxes['scale'], value: number): string =>
+  polyline(x.range().map((end) => [end, y(value)]));
+
+export function layOutAxes(
+  { lastS, lowest, highest }: ChartBounds,
   [width, height]: Point,
-  write: (value: number, digits: number) => string,
-): ChartLayout {
-  const endS = points[points.length - 1].t;
-  const times = ticksOver(0, endS, width / 44);
-  const values = ticksOver(
-    points.reduce((least, { value }) => Math.min(least, value), 0),
-    points.reduce((most, { value }) => Math.max(most, value), 0),
-    5,
-  );
-  const valueLabels = values.ticks.map((tick) => write(tick, values.digits));
-  const padding = {
-    left: 12 + Math.max(...valueLabels.map((text) => labelWidth(text, TEXT_SIZE))),
-    right: 16,
-    top: marks.length ? 24 : 12,
-    bottom: 38,
-  };
-  const lastTime = times.ticks[times.ticks.length - 1];
-  const [lowest, highest] = [values.ticks[0], values.ticks[values.ticks.length - 1]];
-  const plotWidth = width - padding.left - padding.right;
-  const foot = height - padding.bottom;
-  const xOf = (t: number): number => padding.left + (t / lastTime) * plotWidth;
-  const yOf = (value: number): number =>
-    foot - ((value - lowest) / (highest - lowest)) * (foot - padding.top);
-  const upright = (t: number): string =>
-    polyline([
-      [xOf(t), padding.top],
-      [xOf(t), foot],
-    ]);
-  const dot = (t: number): string => circle([xOf(t), yOf(valueAt(points, t))], 4);
-
-  // Labels go left to right, each pushed clear of the one before and leaving room for those after.
-  const ordered = [...marks].sort((a, b) => a.t - b.t);
-  const widths = ordered.map(({ name }) => labelWidth(name, TEXT_SIZE) + 4);
-  let taken = 0;
-  const markShapes = ordered.flatMap(({ name, t }, index): Shape[] => {
-    const needed = widths.slice(index).reduce((sum, each) => sum + each, 0);
-    const left = Math.min(Math.max(xOf(t) - widths[index] / 2, taken), width - needed);
-    taken = left + widths[index];
-    return [
-      { kind: 'path', d: upright(t), stroke: 'faint', width: 1, dash: '3 3' },
-      { kind: 'path', d: dot(t), fill: 'paper', stroke: 'highlight', width: 2 },
-      label(name, [left + widths[index] / 2, 16], 'line', TEXT_SIZE, width),
-    ];
-  });
-
+  hasMarks: boolean,
+  write: Write,
+): ChartAxes {
+  const [top, right, foot] = [hasMarks ? 24 : 12, width - 16, height - 38];
+  const y = scaleLinear([lowest, highest], [foot, top]);
+  const values = ticksOf(y, VALUE_TICKS, write);
+  const left = 12 + Math.max(...values.map(({ text }) => labelWidth(text, TEXT_SIZE)));
+  const x = scaleLinear([0, lastS], [left, right]);
+  const times = ticksOf(x, width / PIXELS_PER_TIME_TICK, write);
+  const scale = { x, y };
+  const grid = [...values.map(({ at }) => level(scale, at)), ...times.map(({ at }) => upright(scale, at))];
   return {
-    scale: { x: xOf, y: yOf },
-    line: thin(points, (lastTime * PIXELS_PER_BUCKET) / plotWidth),
-    marks: markShapes,
-    axes: [
-      {
-        kind: 'path',
-        d:
-          values.ticks
-            .map((tick) =>
-              polyline([
-                [xOf(0), yOf(tick)],
-                [xOf(lastTime), yOf(tick)],
-              ]),
-            )
-            .join('') + times.ticks.map(upright).join(''),
-        stroke: 'fin',
-        width: 1,
-      },
-      { kind: 'path', d: box([xOf(0), padding.top], [xOf(lastTime), foot]), stroke: 'faint', width: 0.6 },
-      label('Time (s)', [padding.left + plotWidth / 2, height - 7], 'faint', TEXT_SIZE, width),
-      ...times.ticks.map((tick) =>
-        label(write(tick, times.digits), [xOf(tick), foot + 15], 'faint', TEXT_SIZE, width),
-      ),
-      ...values.ticks.map((tick, index): Shape => ({
+    scale,
+    width,
+    shapes: [
+      { kind: 'path', d: grid.join(''), stroke: 'fin', width: 1 },
+      { kind: 'path', d: box([left, top], [right, foot]), stroke: 'faint', width: 0.6 },
+      label('Time (s)', [(left + right) / 2, height - 7], 'faint', TEXT_SIZE, width),
+      ...times.map(({ at, text }) => label(text, [x(at), foot + 15], 'faint', TEXT_SIZE, width)),
+      ...values.map(({ at, text }): Shape => ({
         kind: 'label',
-        text: valueLabels[index],
-        x: padding.left - 5,
-        y: yOf(tick) + 4,
+        text,
+        x: left - 5,
+        y: y(at) + 4,
         ink: 'faint',
         size: TEXT_SIZE,
         anchor: 'end',
       })),
     ],
-    timeAt: (x) => Math.min(endS, Math.max(0, ((x - padding.left) / plotWidth) * lastTime)),
-    cursorAt: (t) => [
-      { kind: 'path', d: upright(t), stroke: 'line', width: 1 },
-      { kind: 'path', d: dot(t), fill: 'line' },
-    ],
   };
 }
+
+const dot = ({ x, y }: ChartAxes['scale'], points: readonly ChartPoint[], t: number): string =>
+  circle([x(t), y(valueAt(points, t))], 4);
+
+export function markShapes(
+  { scale, width }: ChartAxes,
+  points: readonly ChartPoint[],
+  marks: readonly ChartMark[],
+): Shape[] {
+  // Labels go left to right, each pushed clear of the one before and leaving room for those after.
+  const ordered = [...marks].sort((a, b) => a.t - b.t);
+  const widths = ordered.map(({ name }) => labelWidth(name, TEXT_SIZE) + 4);
+  let taken = 0;
+  const labels = ordered.map(({ name, t }, index) => {
+    const needed = widths.slice(index).reduce((sum, each) => sum + each, 0);
+    const left = Math.min(Math.max(scale.x(t) - widths[index] / 2, taken), width - needed);
+    taken = left + widths[index];
+    return label(name, [left + widths[index] / 2, 16], 'line', TEXT_SIZE, width);
+  });
+  return [
+    {
+      kind: 'path',
+      d: marks.map(({ t }) => upright(scale, t)).join(''),
+      stroke: 'faint',
+      width: 1,
+      dash: '3 3',
+    },
+    {
+      kind: 'path',
+      d: marks.map(({ t }) => dot(scale, points, t)).join(''),
+      fill: 'paper',
+      stroke: 'highlight',
+      width: 2,
+    },
+    ...labels,
+  ];
+}
+
+export const cursorShapes = ({ scale }: ChartAxes, points: readonly ChartPoint[], t: number): Shape[] => [
+  { kind: 'path', d: upright(scale, t), stroke: 'line', width: 1 },
+  { kind: 'path', d: dot(scale, points, t), fill: 'line' },
+];
