@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Verdict } from '@/services/advice/verdict';
 import type { SimResult } from '@/services/flight';
@@ -52,19 +52,12 @@ export function useRocketField<Name extends keyof Rocket>(
   return { value, onChange: (next) => dispatch(changeRocket(rocketId, { [name]: next })) };
 }
 
-/** The value, a frame late. For work that should not hold up the frame which shows an edit. */
-export function useAfterPaint<T>(value: T): T {
-  const [painted, setPainted] = useState(value);
-  useEffect(() => {
-    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(() => setPainted(value))));
-    return () => cancelAnimationFrame(frame);
-  }, [value]);
-  return painted;
-}
+/** For work that should not hold up the frame which shows an edit. */
+export const useAfterPaint = useDeferredValue;
 
 /** For detail that can wait a frame, while the answer and its picture are drawn. */
 export function useLateResults(rocketId: string): { loadout: Loadout; flight: SimResult | null } {
-  return useAfterPaint(useOfRocket(selectResults, rocketId));
+  return useDeferredValue(useOfRocket(selectResults, rocketId));
 }
 
 /** The id of the row last added while this screen was open. Rows are added at the end. */
