@@ -29,7 +29,7 @@ import { changeRocket, createExample, deleteRocket } from '../rockets/thunks';
 import { settingsChanged } from '../settings/slice';
 import { deleteSetAside } from './bring-back';
 import { POINTER } from './keys';
-import { openRecords, saveNow, SLOW_READ_MS, startEmpty } from './thunks';
+import { openRecords, saveNow, SLOW_READ_MS, SLOW_SAVE_MS, startEmpty } from './thunks';
 
 const fleet = aFleet(3, 4);
 const [firstId, secondId] = Object.keys(fleet.rockets);
@@ -200,6 +200,19 @@ test('a failed write is shown, never reaches the backup, and is retried on a cha
   await wait(1000);
   expect(store.getState().session.saveFailure).toBeNull();
   expect(recordsOf(await launch())).toEqual(recordsOf(store));
+});
+
+test('a write that does not answer is shown as failed until it does', async () => {
+  const store = await launch();
+  let answer;
+  phone.fault = (call) => call === 'multiSet' && new Promise((resolve) => (answer = resolve));
+  store.dispatch(createExample());
+  await wait(1000 + SLOW_SAVE_MS);
+  expect(store.getState().session.saveFailure).toBe('unknown');
+  heal();
+  answer();
+  await wait(1000);
+  expect(store.getState().session.saveFailure).toBeNull();
 });
 
 test.each([NaN, Infinity, undefined, '0.6'])(

@@ -12,6 +12,7 @@ import { InvalidRecordError } from './pieces';
 import { isStorageFull, Writer } from './writer';
 
 export const SLOW_READ_MS = 5000;
+export const SLOW_SAVE_MS = 10_000;
 
 const open =
   (opening: Opening): AppThunk =>
@@ -80,8 +81,10 @@ export const saveNow =
   async (dispatch, getState, { writer }) => {
     const { records, session } = getState();
     if (!writer || session.records.status !== 'ready') return false;
+    // A store that never answers must not pass for one that is saving.
+    const timer = setTimeout(() => dispatch(sessionChanged({ saveFailure: 'unknown' })), SLOW_SAVE_MS);
     try {
-      await writer.save(records);
+      await writer.save(records).finally(() => clearTimeout(timer));
       dispatch(sessionChanged({ saveFailure: null }));
       return true;
     } catch (error) {

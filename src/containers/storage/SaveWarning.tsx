@@ -13,7 +13,7 @@ const FAILURES = {
       'Your latest changes are not saved, so keep the app open. Free some space on the device, or delete a rocket or photos here. It tries again with each change.',
   },
   unknown: {
-    title: 'The storage refused to save',
+    title: 'The storage is not saving',
     message: 'Your latest changes are not saved, so keep the app open. It tries again with each change.',
   },
 };
