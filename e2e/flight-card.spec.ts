@@ -71,11 +71,21 @@ test('check 10: one page with the margin and the apogee', async ({ app }) => {
   await expect(app.byId('rocket-card')).toContainText(/Flight card prepared \w+ \d+, 20\d\d/);
 });
 
+const finsAt = (finPosition) => ({
+  finCount: 4,
+  finRoot: 70.5,
+  finTip: 30.5,
+  finSpan: 200.5,
+  finSweep: 40.5,
+  finPosition,
+});
+const stepAt = (position, foreD, aftD) => ({ foreD, aftD, length: 20.5, position, curved: true });
+
 for (const [state, cgMm] of [
   ['UNSTABLE', 900],
   ['Overstable', 20],
 ] as const) {
-  test(`the longest names and every warning fit one page: ${state}`, async ({ app }) => {
+  test(`the longest names, the most parts and every warning fit one page: ${state}`, async ({ app }) => {
     const wide = 'W'.repeat(60);
     const motor = {
       id: nextId(),
@@ -109,13 +119,15 @@ for (const [state, cgMm] of [
       liftoffExtraG: 150,
       largestClass: 'A',
       weighedAirframe: anAirframe(),
-      finSpan: 200,
-      transition: { foreD: 41.6, aftD: 30, length: 40, position: 300 },
+      ...finsAt(520.5),
+      moreFins: [finsAt(110.5), finsAt(250.5), finsAt(390.5)],
+      transition: stepAt(190.5, 41.6, 35.5),
+      moreTransitions: [stepAt(220.5, 35.5, 41.6), stepAt(330.5, 41.6, 35.5), stepAt(360.5, 35.5, 30.5)],
     });
     const runs = Array.from({ length: 9 }, () => ({
       id: nextId(),
       templateId: nextId(),
-      ranWith: { motor: wide, fingerprint: 0, facts: null },
+      ranWith: { motor: wide, facts: null },
       rocketId: rocket.id,
       name: wide,
       steps: [],
@@ -147,6 +159,7 @@ for (const [state, cgMm] of [
       'Larger than class A',
       'Abandoned, 0 of 0 ticked, Nov 1, 2026',
       'And 4 more',
+      'Breeze CP',
       'safety officer decide',
     ]) {
       expect(text).toContain(warning);

@@ -4,11 +4,10 @@ import { toSvg } from '../diagram/svg';
 import { escapeMarkup as text } from '../text';
 import type { Format } from '../units';
 import { CARD_FOOTNOTE, cardFileName, PEN_LINES, type FlightCard } from './card';
+import { FACT_PADDING, fitOnePage, LINE_HEIGHT, PAGE, TEXT_WIDTH } from './one-page';
 
-const DIAGRAM_WIDTH = 650;
-const DIAGRAM_HEIGHT = 270;
-// Past this many findings and checklists, the small print gets smaller.
-const ROOMY_LINES = 7;
+// Drawn larger than it is printed, which brings its labels down to the size of the text.
+const DIAGRAM_SCALE = 1.25;
 const BANDS = { stable: '#2e9e5b', marginal: '#e0a100', unstable: '#d43a2f' };
 
 const INKS: Omit<Record<Ink, string>, 'band'> = {
@@ -24,16 +23,17 @@ const INKS: Omit<Record<Ink, string>, 'band'> = {
 
 // A phone's printer may lay out a CSS pixel as a point, on 612 × 792, and a browser as 1/96 in.
 // Sizing everything by the page's width gives one layout on both, with height to spare.
-// The diagram alone gives way when names are long and warnings many.
-const unit = (size: number): string => `${(size / 6).toFixed(3)}cqw`;
+// The width is that of `main`, since `vw` in WebKit is the screen's even on paper.
+const unit = (size: number): string => `${((100 * size) / PAGE.width).toFixed(3)}cqw`;
 
-const STYLE = `
+// Where the text runs longer than was reckoned, the diagram shrinks further.
+const styleWith = (typeSize: number): string => `
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0 }
 main { container-type: inline-size }
-article { display: flex; flex-direction: column; height: ${unit(745)}; padding: ${unit(30)} ${unit(40)} 0; font: ${unit(10)}/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+article { display: flex; flex-direction: column; height: ${unit(PAGE.height)}; padding: ${unit(30)} ${unit(PAGE.side)} 0; font: ${unit(10)}/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 article > * { flex: none }
-header, .row { display: flex; justify-content: space-between; gap: ${unit(20)} }
+header, .row { display: flex; justify-content: space-between; gap: ${unit(PAGE.columnGap)} }
 header { align-items: center; border-bottom: ${unit(1.5)} solid; padding-bottom: ${unit(9)} }
 h1 { font-size: ${unit(18)}; line-height: 1.15 }
 h2 { font-size: ${unit(9)}; letter-spacing: .06em; text-transform: uppercase; margin: ${unit(8)} 0 ${unit(2)} }
@@ -42,12 +42,12 @@ h2 { font-size: ${unit(9)}; letter-spacing: .06em; text-transform: uppercase; ma
 .stamp { flex: none; color: #c00; border: ${unit(4)} double; padding: ${unit(2)} ${unit(8)}; font-size: ${unit(20)}; font-weight: 800; transform: rotate(-5deg) }
 article > svg { flex: 0 1 auto; min-height: 0; width: 100%; height: auto }
 h1.long { font-size: ${unit(13)} }
-.fact { display: flex; justify-content: space-between; gap: ${unit(8)}; border-top: 1px solid #bbb; padding: ${unit(1.5)} 0 }
+.fact { display: flex; justify-content: space-between; gap: ${unit(8)}; border-top: 1px solid #bbb; padding: ${FACT_PADDING}em 0 }
 .fact span { flex: none }
 .fact b { text-align: right }
-ul { border: ${unit(1.5)} solid; margin-top: ${unit(8)}; padding: ${unit(4)} ${unit(8)} ${unit(4)} ${unit(18)}; font-size: ${unit(9.5)} }
+ul { border: ${unit(1.5)} solid; margin-top: ${unit(8)}; padding: ${unit(4)} ${unit(8)} ${unit(4)} ${unit(18)} }
 .alarm { color: #c00; font-weight: 700 }
-.crowded ul, .crowded .run, .crowded .fact { font-size: ${unit(7.5)}; line-height: 1.2 }
+ul, .run, .fact { font-size: ${unit(typeSize)}; line-height: ${LINE_HEIGHT} }
 .pen { display: grid; grid-template-columns: repeat(4, 1fr); column-gap: ${unit(14)} }
 .pen p { margin-top: ${unit(22)}; border-top: 1px solid; font-size: ${unit(8.5)} }
 .pen p:nth-last-child(-n + 2) { grid-column: span 2 }
@@ -58,14 +58,17 @@ const each = <T>(items: readonly T[], markupOf: (item: T) => string): string => 
 export function flightCardHtml(card: FlightCard, format: Format): string {
   const { tone, findings } = card.verdict;
   const band = tone ? BANDS[tone] : '#888';
-  const isCrowded = findings.length + card.checklists.length > ROOMY_LINES;
-  const diagram = toSvg(marginDiagram(card.loadout, format, DIAGRAM_WIDTH, DIAGRAM_HEIGHT), {
-    ...INKS,
-    band,
-  });
+  const { typeSize, diagramHeight } = fitOnePage(card);
+  const diagram = toSvg(
+    marginDiagram(card.loadout, format, TEXT_WIDTH * DIAGRAM_SCALE, diagramHeight * DIAGRAM_SCALE),
+    {
+      ...INKS,
+      band,
+    },
+  );
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${text(cardFileName(card.name))}</title><style>${STYLE}</style></head><body><main><article class="${isCrowded ? 'crowded' : ''}">
+<title>${text(cardFileName(card.name))}</title><style>${styleWith(typeSize)}</style></head><body><main><article>
 <header><div><p>Flight card · ${text(card.date)}</p><h1 class="${card.name.length > 30 ? 'long' : ''}">${text(card.name)}</h1></div>${card.unstable ? '<p class="stamp">UNSTABLE</p>' : ''}</header>
 <div class="row">${each(card.headlines, ({ label, value, detail, alarm }) => `<div><h2>${text(label)}</h2><p class="figure">${text(value)}</p><p>${text(detail)}</p>${alarm ? `<p class="alarm">${text(alarm)}</p>` : ''}</div>`)}</div>
 ${diagram}
