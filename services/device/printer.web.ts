@@ -2,8 +2,10 @@
 // Android's Chrome is reported to do in place of an iframe.
 import type { Printer } from './contracts';
 
+// The width suits both A4 and Letter. It is in pixels, since WebKit misprints `vw` and Firefox `cqw`.
 const ONLY_THE_CARD = `
 @page { size: portrait; margin: 0 }
+#printed-card { --page-width: 780px }
 @media screen { #printed-card { display: none } }
 @media print {
   html, body { height: auto; overflow: visible; margin: 0; background: #fff }

@@ -23,16 +23,15 @@ const INKS: Omit<Record<Ink, string>, 'band'> = {
 
 // A phone's printer may lay out a CSS pixel as a point, on 612 × 792, and a browser as 1/96 in.
 // Sizing everything by the page's width gives one layout on both, with height to spare.
-// The width is that of `main`, since `vw` in WebKit is the screen's even on paper.
-const unit = (size: number): string => `${((100 * size) / PAGE.width).toFixed(3)}cqw`;
+// A browser's printer gives that width as `--page-width`.
+const unit = (size: number): string => `calc(var(--page-width, 100vw) * ${size} / ${PAGE.width})`;
 
 // Where the text runs longer than was reckoned, the diagram shrinks further.
 const styleWith = (typeSize: number): string => `
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0 }
-main { container-type: inline-size }
-article { display: flex; flex-direction: column; height: ${unit(PAGE.height)}; padding: ${unit(30)} ${unit(PAGE.side)} 0; font: ${unit(10)}/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-article > * { flex: none }
+main { display: flex; flex-direction: column; width: ${unit(PAGE.width)}; margin: auto; max-height: ${unit(PAGE.height)}; padding: ${unit(30)} ${unit(PAGE.side)} 0; font: ${unit(10)}/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+main > * { flex: none }
 header, .row { display: flex; justify-content: space-between; gap: ${unit(PAGE.columnGap)} }
 header { align-items: center; border-bottom: ${unit(1.5)} solid; padding-bottom: ${unit(9)} }
 h1 { font-size: ${unit(18)}; line-height: 1.15 }
@@ -40,7 +39,7 @@ h2 { font-size: ${unit(9)}; letter-spacing: .06em; text-transform: uppercase; ma
 .row > * { flex: 1; min-width: 0 }
 .figure { font-size: ${unit(26)}; font-weight: 700; line-height: 1.1 }
 .stamp { flex: none; color: #c00; border: ${unit(4)} double; padding: ${unit(2)} ${unit(8)}; font-size: ${unit(20)}; font-weight: 800; transform: rotate(-5deg) }
-article > svg { flex: 0 1 auto; min-height: 0; width: 100%; height: auto }
+main > svg { flex: 0 1 auto; min-height: 0; width: 100%; height: auto }
 h1.long { font-size: ${unit(13)} }
 .fact { display: flex; justify-content: space-between; gap: ${unit(8)}; border-top: 1px solid #bbb; padding: ${FACT_PADDING}em 0 }
 .fact span { flex: none }
@@ -68,7 +67,7 @@ export function flightCardHtml(card: FlightCard, format: Format): string {
   );
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${text(cardFileName(card.name))}</title><style>${styleWith(typeSize)}</style></head><body><main><article>
+<title>${text(cardFileName(card.name))}</title><style>${styleWith(typeSize)}</style></head><body><main>
 <header><div><p>Flight card · ${text(card.date)}</p><h1 class="${card.name.length > 30 ? 'long' : ''}">${text(card.name)}</h1></div>${card.unstable ? '<p class="stamp">UNSTABLE</p>' : ''}</header>
 <div class="row">${each(card.headlines, ({ label, value, detail, alarm }) => `<div><h2>${text(label)}</h2><p class="figure">${text(value)}</p><p>${text(detail)}</p>${alarm ? `<p class="alarm">${text(alarm)}</p>` : ''}</div>`)}</div>
 ${diagram}
@@ -77,5 +76,5 @@ ${findings.length ? `<ul>${each(findings, ({ brief, detail }) => `<li><b>${text(
 <h2>Checklists</h2>${each(card.checklists, (line) => `<p class="run">${text(line)}</p>`)}
 <div class="pen">${each(PEN_LINES, (line) => `<p>${text(line)}</p>`)}</div>
 <footer>${text(CARD_FOOTNOTE)}</footer>
-</article></main></body></html>`;
+</main></body></html>`;
 }
