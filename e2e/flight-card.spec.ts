@@ -1,20 +1,14 @@
-import {
-  aComponent,
-  anAirframe,
-  aRocket,
-  byId,
-  ESTES_C6,
-  nextId,
-  recordsWith,
-} from '../services/fixtures/samples';
+import { after, built, redesigned } from '../services/fixtures/builds';
+import { byId, ESTES_C6, nextId, recordsWith } from '../services/fixtures/samples';
+import { weighAtLiftoff } from '../services/masses/edits';
 import { pagesOf } from './support/printing';
 import { expect, test } from './support/test';
 
-async function exportCard(app, rocket, components, slices = {}) {
+async function exportCard(app, { rocket, history }, slices = {}) {
   await app.open(
     recordsWith({
       rockets: [rocket],
-      components: components.map(([massG, at]) => aComponent(rocket, 'Part', massG, at)),
+      history: { [rocket.id]: history },
       ...slices,
     }),
   );
@@ -23,7 +17,7 @@ async function exportCard(app, rocket, components, slices = {}) {
   return app.exportCard();
 }
 
-/** Prints the app's own page on Letter and on A4, checks that each is one page, and gives the text. */
+/** Prints a page on Letter and on A4, checks that each is one page, and gives the text. */
 async function print({ page }) {
   let pages: string[] = [];
   for (const format of ['Letter', 'A4']) {
@@ -34,9 +28,10 @@ async function print({ page }) {
 }
 
 test('check 10: one page with the margin and the apogee', async ({ app }) => {
-  const { fileName } = await exportCard(app, aRocket({ selectedMotorId: ESTES_C6, dragFrom: 'fixed' }), [
-    [75.9, 330],
-  ]);
+  const { fileName } = await exportCard(
+    app,
+    built([['Part', 75.9, 330]], { selectedMotorId: ESTES_C6, dragFrom: 'fixed' }),
+  );
   expect(fileName).toBe('Check rocket flight card');
   const text = await print(app);
   // (467.75 − 386.635) / 41.6, and 4.74 N over 0.98 N
@@ -82,10 +77,13 @@ const finsAt = (finPosition) => ({
 const stepAt = (position, foreD, aftD) => ({ foreD, aftD, length: 20.5, position, curved: true });
 
 for (const [state, cgMm] of [
-  ['UNSTABLE', 900],
+  ['UNSTABLE', 700],
   ['Overstable', 20],
 ] as const) {
-  test(`the longest names, the most parts and every warning fit one page: ${state}`, async ({ app }) => {
+  test(`the longest names, the most parts and every warning fit one page: ${state}`, async ({
+    app,
+    context,
+  }) => {
     const wide = 'W'.repeat(60);
     const motor = {
       id: nextId(),
@@ -112,18 +110,18 @@ for (const [state, cgMm] of [
         { t: 2, n: 0 },
       ],
     };
-    const rocket = aRocket({
+    const weighed = built([['Part', 400, cgMm]], {
       name: wide,
       selectedMotorId: motor.id,
       railLength: 100,
-      liftoffExtraG: 150,
       largestClass: 'A',
-      weighedAirframe: anAirframe(),
       ...finsAt(520.5),
       moreFins: [finsAt(110.5), finsAt(250.5), finsAt(390.5)],
       transition: stepAt(190.5, 41.6, 35.5),
       moreTransitions: [stepAt(220.5, 35.5, 41.6), stepAt(330.5, 41.6, 35.5), stepAt(360.5, 35.5, 30.5)],
     });
+    const build = after(weighed, redesigned({ 'finSets.0.finSpan': '210.5' }), weighAtLiftoff(550));
+    const { rocket } = build;
     const runs = Array.from({ length: 9 }, () => ({
       id: nextId(),
       templateId: nextId(),
@@ -136,7 +134,7 @@ for (const [state, cgMm] of [
       startedAt: rocket.createdAt,
       finishedAt: rocket.createdAt,
     }));
-    await exportCard(app, rocket, [[400, cgMm]], {
+    const { html } = await exportCard(app, build, {
       motors: byId([motor]),
       runs: byId(runs),
     });
@@ -164,11 +162,16 @@ for (const [state, cgMm] of [
     ]) {
       expect(text).toContain(warning);
     }
+
+    // A phone's printer is given the card as a page of its own.
+    const page = await context.newPage();
+    await page.setContent(`<!doctype html>${html}`);
+    expect(await print({ page })).toContain('safety officer decide');
   });
 }
 
 test('a name stays text, and the card says what is missing', async ({ app }) => {
-  const { fileName } = await exportCard(app, aRocket({ name: '<b>&"Ø/..' }), []);
+  const { fileName } = await exportCard(app, built([], { name: '<b>&"Ø/..' }));
   expect(fileName).toBe('b & Ø flight card');
   const text = await print(app);
   for (const expected of ['<b>&"Ø/..', 'No motor is chosen', 'No mass entered'])
