@@ -2,42 +2,10 @@ import { writeFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 import { pagesOf } from '../support/printing';
 import { openDesktop } from './desktop';
+import { spotOf, storedRecords } from './in-page';
 import { serveApp } from './site';
 
-/** Runs in the page. Gives the middle of a control on the screen, if a click there would reach it. */
-function spotOf(pattern: string) {
-  const { pointer } = (window as any).seen;
-  for (const control of document.querySelectorAll<HTMLElement>(
-    '[role=button], [role=tab], input, textarea',
-  )) {
-    if (!new RegExp(pattern).test(control.getAttribute('aria-label') ?? control.innerText.trim())) continue;
-    if (!pointer || control.closest('[aria-hidden=true], [aria-disabled=true]')) continue;
-    control.scrollIntoView({ block: 'nearest' });
-    const box = control.getBoundingClientRect();
-    const [x, y] = [Math.round(box.x + box.width / 2), Math.round(box.y + box.height / 2)];
-    if (control.contains(document.elementFromPoint(x, y)))
-      return [x + pointer.screenX - pointer.clientX, y + pointer.screenY - pointer.clientY];
-  }
-  return null;
-}
-
-/** Runs in the page. Gives what it read last time, and reads again through a frame, whose storage is always alive. */
-function storedRecords() {
-  const { seen } = window as any;
-  if (!seen.reader) {
-    seen.reader = document.head.appendChild(document.createElement('iframe'));
-    const opening = seen.reader.contentWindow.indexedDB.open('records');
-    opening.onsuccess = () => {
-      const reading = opening.result.transaction('records').objectStore('records').getAll();
-      reading.onsuccess = () => {
-        opening.result.close();
-        seen.reader.remove();
-        Object.assign(seen, { reader: null, stored: reading.result.join() });
-      };
-    };
-  }
-  return seen.stored ?? '';
-}
+declare const seen;
 
 /** Drives the app by what is on screen. Each step waits until the page has had it. */
 class WebKitApp {
@@ -63,16 +31,16 @@ class WebKitApp {
     await this.shows('Rockets');
     await expect(async () => {
       await this.desktop.xdotool('mousemove', 5, 300, 'mousemove', 6, 301);
-      expect(await this.site.ask(() => (window as any).seen.pointer)).not.toBeNull();
+      expect(await this.site.ask(() => seen.offset)).not.toBeNull();
     }).toPass({ intervals: [50] });
   }
 
   /** A reload can overtake a save on a busy machine, so it waits until the stored records hold this. */
   async reloadOnceStored(kind: 'photo' | 'note') {
     await this.expectOf(storedRecords, `A ${kind} is stored`).toContain(`"kind":"${kind}"`);
-    const loadedAt = await this.site.ask(() => (window as any).seen.loadedAt);
+    const loadedAt = await this.site.ask(() => seen.loadedAt);
     await this.desktop.xdotool('mousemove', 5, 300, 'key', 'F5');
-    await this.expectOf(() => (window as any).seen.loadedAt, 'The page reloads').not.toBe(loadedAt);
+    await this.expectOf(() => seen.loadedAt, 'The page reloads').not.toBe(loadedAt);
     await this.start();
   }
 
@@ -95,9 +63,11 @@ class WebKitApp {
 
   async tap(...names: (string | RegExp)[]) {
     for (const name of names) {
-      const clicks = await this.site.ask(() => (window as any).seen.clicks);
-      await this.click(name);
-      await this.expectOf(() => (window as any).seen.clicks, `${name} is tapped`).toBe(clicks + 1);
+      do {
+        const clicks = await this.site.ask(() => seen.clicks);
+        await this.click(name);
+        await this.expectOf(() => seen.clicks, `${name} is tapped`).toBe(clicks + 1);
+      } while (await this.site.ask(() => seen.hasMissed));
     }
   }
 

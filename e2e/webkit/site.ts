@@ -1,45 +1,17 @@
-// Serves the web build with one script added, through which a test can look at the page.
+// Serves the web build with a script added, through which a test can look at the page.
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { expect } from '@playwright/test';
 import sirv from 'sirv';
-
-/** Runs in the page. Each request carries the answer to the last question, and fetches the next. */
-function answerQuestions() {
-  const seen = ((window as any).seen = { loadedAt: Date.now(), clicks: 0, pointer: null as any });
-  let answer = {};
-  const faults: string[] = [];
-  addEventListener('click', (event) => event.isTrusted && seen.clicks++, true);
-  addEventListener(
-    'mousemove',
-    ({ clientX, clientY, screenX, screenY }) => (seen.pointer = { clientX, clientY, screenX, screenY }),
-    true,
-  );
-  addEventListener('error', (event) => faults.push(event.message));
-  addEventListener('unhandledrejection', (event) => faults.push(String(event.reason)));
-  setInterval(() => {
-    // It waits for the reply, since WebKit puts off printing while a request is under way.
-    const request = new XMLHttpRequest();
-    request.open('POST', '/question', false);
-    try {
-      request.send(JSON.stringify({ ...answer, faults }));
-    } catch {
-      // The storage process also carries the requests, and a test has just killed it.
-      return;
-    }
-    faults.length = 0;
-    const { id, source } = JSON.parse(request.responseText);
-    answer = { id, value: (0, eval)(source) };
-  }, 30);
-}
+import { answerQuestions, watchInput } from './in-page';
 
 export async function serveApp() {
   const files = sirv('dist', { dev: true });
   const page = readFileSync('dist/index.html', 'utf8').replace(
     '</head>',
-    `<script>(${answerQuestions})()</script></head>`,
+    `<script>(${watchInput})(); (${answerQuestions})()</script></head>`,
   );
   const faults: string[] = [];
   let question = { id: 0, source: '' };
