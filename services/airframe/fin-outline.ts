@@ -57,10 +57,10 @@ function edgesAcross(corners: readonly Corner[], low: number, high: number): [le
   let trail: Cut = [-Infinity, -Infinity];
   for (let at = 0; at < corners.length; at++) {
     const from = corners[at];
-    const to = corners[(at + 1) % corners.length];
-    if (Math.min(from.y, to.y) > low || Math.max(from.y, to.y) < high) continue;
-    const xAt = (y: number): number => from.x + ((y - from.y) / (to.y - from.y)) * (to.x - from.x);
-    const cut: Cut = [xAt(low), xAt(high)];
+    const to = corners[at + 1] ?? corners[0];
+    if (from.y > low === to.y > low) continue;
+    const run = (to.x - from.x) / (to.y - from.y);
+    const cut: Cut = [from.x + (low - from.y) * run, from.x + (high - from.y) * run];
     if (cut[0] + cut[1] < lead[0] + lead[1]) lead = cut;
     if (cut[0] + cut[1] > trail[0] + trail[1]) trail = cut;
   }

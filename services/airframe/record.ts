@@ -99,7 +99,8 @@ export function withPositions(airframe: Airframe, positions: number[]): Airframe
 // A field in inches shows four decimals, so a figure that is typed again can be this far off.
 const SAME_WITHIN_MM = 0.002;
 
-function measurementsOf(airframe: Airframe): number[] {
+/** A row of figures for the body, and for each part in order of position. */
+function measurementsOf(airframe: Airframe): number[][] {
   const { noseLength, bodyDiameter, bodyLength } = airframe;
   const transitions = transitionsOf(airframe).map(({ position, length, foreD, aftD, curved }) => [
     position,
@@ -108,24 +109,25 @@ function measurementsOf(airframe: Airframe): number[] {
     aftD,
     Number(curved),
   ]);
-  const finSets = finSetsOf(airframe).map((set) => [
-    set.finPosition,
-    set.finCount,
-    set.finThicknessMm ?? usualFinThicknessMm(bodyDiameter),
-    Number(set.finEdge === 'rounded'),
-    ...cornersOf(set).flatMap(({ x, y }) => [x, y]),
-  ]);
-  const inOrder = (parts: number[][]): number[] =>
-    parts.sort((a, b) => a.map((value, at) => value - b[at]).find(Boolean) ?? 0).flat();
+  const finSets = finSetsOf(airframe).map((set) => {
+    const thicknessMm = set.finThicknessMm ?? usualFinThicknessMm(bodyDiameter);
+    const row = [set.finPosition, set.finCount, thicknessMm, Number(set.finEdge === 'rounded')];
+    for (const { x, y } of cornersOf(set)) row.push(x, y);
+    return row;
+  });
+  const byFirstDifference = (a: number[], b: number[]): number => {
+    const at = a.findIndex((value, each) => value !== b[each]);
+    return a[at] - b[at] || a.length - b.length;
+  };
   return [
-    noseLength,
-    bodyDiameter,
-    bodyLength,
-    transitions.length,
-    ...inOrder(transitions),
-    ...inOrder(finSets),
+    [noseLength, bodyDiameter, bodyLength],
+    ...transitions.sort(byFirstDifference),
+    ...finSets.sort(byFirstDifference),
   ];
 }
+
+const isSameRow = (a: number[], b: number[]): boolean =>
+  a.length === b.length && a.every((value, at) => Math.abs(value - b[at]) <= SAME_WITHIN_MM);
 
 /** Whether they describe one rocket, however its parts were ordered and its fins given. */
 export function isSameShape(a: Airframe, b: Airframe): boolean {
@@ -133,6 +135,6 @@ export function isSameShape(a: Airframe, b: Airframe): boolean {
   return (
     a.noseType === b.noseType &&
     these.length === those.length &&
-    these.every((value, at) => Math.abs(value - those[at]) <= SAME_WITHIN_MM)
+    these.every((row, at) => isSameRow(row, those[at]))
   );
 }

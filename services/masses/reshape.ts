@@ -1,7 +1,7 @@
 // An edit to the design can be read in several ways: as a change to one stretch of the rocket, or as a correction.
 import { isSameShape, airframeOf, overallLength, placedPartsOf, withPositions, type Span } from '../airframe';
 import type { Design } from '../new-rocket';
-import type { Line, Move, Rocket } from '../records';
+import type { Airframe, Line, Move, Rocket } from '../records';
 import { roundedJson } from '../rounded-json';
 import { massesOf, PREVIEW, type Build, type BuildEdit } from './build';
 import { correctMoves } from './correct-moves';
@@ -109,6 +109,16 @@ function asChanged(stored: Rocket, redesign: Redesign, motorLengthMm: number, tu
   };
 }
 
+/** The stored shape with all that a correction can put right. Any other difference is a change of shape. */
+function withLengthsAndPlaces(stored: Rocket, design: Design, origins: Origin[]): Airframe {
+  const { noseLength, bodyLength } = design;
+  const places = placedPartsOf(design);
+  const positions = placedPartsOf(stored).map(
+    ({ fromMm }, at) => places[origins.findIndex(({ storedAt }) => storedAt === at)]?.fromMm ?? fromMm,
+  );
+  return withPositions({ ...stored, noseLength, bodyLength }, positions);
+}
+
 /** The real rocket is as it was. So only the tail moves, and whatever the wrong figure had itself moved. */
 function asMistyped({ rocket: stored, history }: Build, redesign: Redesign, motorLengthMm: number): Reading {
   const { noseLength, bodyLength } = redesign.design;
@@ -125,23 +135,18 @@ function asMistyped({ rocket: stored, history }: Build, redesign: Redesign, moto
       ? overallLength(design) - tailMm
       : correction.moved(nozzleMm) - nozzleMm;
 
-  const places = placedPartsOf(design);
-  const positions = placedPartsOf(stored).map(
-    ({ fromMm }, at) =>
-      places[redesign.origins.findIndex(({ storedAt }) => storedAt === at)]?.fromMm ?? fromMm,
-  );
-  const corrected = { ...withPositions({ ...stored, noseLength, bodyLength }, positions), name: design.name };
-  const isSettled = correction.isExact && isSameShape(corrected, design);
   return {
     cause: 'mistyped',
     design,
-    apply: ({ rocket }, { id }) => ({
-      rocket: withDesign(rocket, design, motorByMm),
-      history: [
-        ...correction.historyEndingAs(corrected),
-        ...(isSettled ? [] : [reshapedLine(id, stored, design, noMove(design), null)]),
-      ],
-    }),
+    apply({ rocket }, { id }) {
+      const corrected = withLengthsAndPlaces(stored, design, redesign.origins);
+      const isSettled = correction.isExact && isSameShape(corrected, design);
+      const doubt = isSettled ? [] : [reshapedLine(id, stored, design, noMove(design), null)];
+      return {
+        rocket: withDesign(rocket, design, motorByMm),
+        history: [...correction.historyEndingAs(corrected), ...doubt],
+      };
+    },
   };
 }
 
