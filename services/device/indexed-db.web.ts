@@ -33,7 +33,7 @@ export function reconnectingStore(name: string): UseStore {
       let database: IDBDatabase | undefined;
       try {
         database = await used;
-        return await work(database.transaction(name, mode).objectStore(name));
+        return await unlessClosed(database, work(database.transaction(name, mode).objectStore(name)));
       } catch (error) {
         if (connection === used && (!database || isConnectionError(error))) {
           database?.close();
@@ -44,6 +44,17 @@ export function reconnectingStore(name: string): UseStore {
     };
     return attempt().catch((error) => (isConnectionError(error) ? attempt() : Promise.reject(error)));
   };
+}
+
+/** When the site's data is cleared, Chromium never ends a transaction that is waiting to commit. */
+function unlessClosed<T>(database: IDBDatabase, work: T | PromiseLike<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const fail = (): void => reject(new DOMException('The connection was closed.', 'UnknownError'));
+    database.addEventListener('close', fail);
+    Promise.resolve(work)
+      .finally(() => database.removeEventListener('close', fail))
+      .then(resolve, reject);
+  });
 }
 
 const isConnectionError = (error: unknown): boolean =>
