@@ -1,6 +1,6 @@
 import { TOLERANCE_MM } from '../limits';
 import type { Motor, PointMass, Rocket } from '../records';
-import { diameterAt, geometryOf, narrowestAlong, type Geometry } from '../airframe';
+import { diameterAt, narrowestAlong, type Geometry } from '../airframe';
 
 export interface PlacedMotor extends PointMass {
   motor: Motor;
@@ -44,7 +44,7 @@ function misfitInMount(
     : null;
 }
 
-export function placeMotor(rocket: Rocket, motor: Motor, geometry = geometryOf(rocket)): PlacedMotor {
+export function placeMotor(rocket: Rocket, motor: Motor, geometry: Geometry): PlacedMotor {
   const cgPositionMm = rocket.motorPosition ?? flushPosition(geometry, motor);
   return {
     motor,
@@ -56,13 +56,15 @@ export function placeMotor(rocket: Rocket, motor: Motor, geometry = geometryOf(r
 
 /** Another motor sits with its nozzle where the last one's was, even if the mount stood empty in between. */
 export function motorChoice(
-  { motorPosition }: Rocket,
+  { motorPosition, selectedMotorId }: Rocket,
   previous: Motor | null,
   next: Motor | null,
 ): Pick<Rocket, 'selectedMotorId' | 'motorPosition'> {
   const shiftMm = ((previous?.lengthMm ?? 0) - (next?.lengthMm ?? 0)) / 2;
+  // A motor that damaged storage has lost leaves no length to find its nozzle by.
+  const isPlaceLost = selectedMotorId !== null && !previous;
   return {
     selectedMotorId: next?.id ?? null,
-    motorPosition: motorPosition === null ? null : motorPosition + shiftMm,
+    motorPosition: motorPosition === null || isPlaceLost ? null : motorPosition + shiftMm,
   };
 }

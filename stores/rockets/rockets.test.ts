@@ -40,6 +40,13 @@ test('another motor keeps the weighed difference and the nozzle’s place, also 
   expect(loadout().liftoffMassG).toBeCloseTo(51 + A3.totalMassG);
 });
 
+test('the motor after one that was lost sits flush, and not with its nozzle at the other’s middle', () => {
+  store.dispatch(changeRocket(id, { selectedMotorId: 'lost' }));
+  store.dispatch(chooseMotor(id, C6));
+  // The example is 450 mm long.
+  expect(loadout().placed!.cgPositionMm).toBe(415);
+});
+
 test('a custom motor made heavier makes its rocket heavier, and keeps its delay', () => {
   const values = { ...C6, delays: '3, 5' };
   const motor = () => Object.values<any>(store.getState().records.motors)[0];

@@ -6,7 +6,6 @@ import { Columns } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { marginText } from '@/services/advice/wording';
 import { MEANINGS } from '@/services/glossary';
-import { overallLength, widestDiameter } from '@/services/airframe';
 import { capitalize } from '@/services/text';
 import { NeedsMass, type MassRoutes } from '../components/NeedsMass';
 import { useFormat, useLateResults, useLoadout, useVerdict } from '../hooks';
@@ -35,14 +34,14 @@ export function MarginPanel({ rocketId, ...routes }: { rocketId: string } & Mass
 
 export function MarginFigures({ rocketId }: { rocketId: string }): ReactElement {
   const format = useFormat();
-  const { rocket, stability, pressure } = useLateResults(rocketId).loadout;
-  const share = stability && (100 * (stability.cpMm - stability.cgMm)) / overallLength(rocket);
+  const { geometry, stability, pressure } = useLateResults(rocketId).loadout;
+  const share = stability && (100 * (stability.cpMm - stability.cgMm)) / geometry.lengthMm;
   return (
     <>
       <Columns least={88}>
         <Figure label="CG" color="cg" value={stability ? format.show('length', stability.cgMm) : '–'} />
         <Figure label="CP" color="cp" value={format.show('length', pressure.cpMm)} />
-        <Figure label="Diameter" value={format.show('length', widestDiameter(rocket))} />
+        <Figure label="Diameter" value={format.show('length', geometry.widestMm)} />
       </Columns>
       <Columns least={88}>
         <Figure label="Margin as % of length" value={share === null ? '–' : `${format.fixed(share, 1)} %`} />
