@@ -21,7 +21,7 @@ interface Props<T> {
 }
 
 // A row that can be dragged is slow to mount, so they come a few to a frame.
-const ROWS_AT_ONCE = 5;
+const ROWS_AT_ONCE = 4;
 
 const idOf = ({ id }: { id: string }): string => id;
 
