@@ -26,6 +26,9 @@ class WebKitApp {
       ),
     ).toEqual(heights);
 
+  /** With no window manager, keys go to the window under the mouse. */
+  private pressKey = (key) => this.desktop.xdotool('mousemove', 5, 300, 'key', key);
+
   /** A page learns where it lies on the screen from the mouse's moving over it. */
   async start() {
     await this.shows('Rockets');
@@ -39,7 +42,7 @@ class WebKitApp {
   async reloadOnceStored(kind: 'photo' | 'note') {
     await this.expectOf(storedRecords, `A ${kind} is stored`).toContain(`"kind":"${kind}"`);
     const loadedAt = await this.site.ask(() => seen.loadedAt);
-    await this.desktop.xdotool('mousemove', 5, 300, 'key', 'F5');
+    await this.pressKey('F5');
     await this.expectOf(() => seen.loadedAt, 'The page reloads').not.toBe(loadedAt);
     await this.start();
   }
@@ -85,11 +88,15 @@ class WebKitApp {
     await this.desktop.chooseFile();
   }
 
-  /** Gives the text of each page that was printed. */
-  async printCard() {
-    await this.click('Export PDF');
+  exportCard = () => this.click('Export PDF');
+  browsersOwnPrint = () => this.pressKey('ctrl+p');
+
+  /** Answers the print dialog, and gives the text of each page. */
+  async printedPages() {
     const pdf = await this.desktop.printToFile();
     writeFileSync(test.info().outputPath('card.pdf'), pdf);
+    // The page stands still until the printing is over.
+    await this.text();
     return pagesOf(pdf);
   }
 }

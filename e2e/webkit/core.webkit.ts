@@ -18,10 +18,14 @@ test('a rocket is designed and flown, and its card prints on one page', async ({
   const [apogee] = (await app.text()).match(/\b1[56]\d m\b/);
 
   await app.tap('Flight card');
-  const pages = await app.printCard();
-  expect(pages).toHaveLength(1);
-  for (const expected of ['1.95 cal', apogee, 'Membership number']) expect(pages[0]).toContain(expected);
-  expect(pages[0]).not.toContain('Export PDF');
+  // The second is what a browser does that prints the top page whatever frame it is asked for.
+  for (const print of [app.exportCard, app.browsersOwnPrint]) {
+    await print();
+    const pages = await app.printedPages();
+    expect(pages).toHaveLength(1);
+    for (const expected of ['1.95 cal', apogee, 'Membership number']) expect(pages[0]).toContain(expected);
+    expect(pages[0]).not.toContain('Export PDF');
+  }
 });
 
 for (const isPrivate of [false, true]) {

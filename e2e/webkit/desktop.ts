@@ -104,8 +104,9 @@ export async function openDesktop(url: string, isPrivate: boolean, logPath: stri
     chooseFile: () => chooseFirstRow('^Select Files?$', 80, 'alt+o'),
     /** The only printer is Print to File. */
     async printToFile() {
-      await chooseFirstRow('^Print$', 86, 'alt+p');
       const path = `${files}/output.pdf`;
+      rmSync(path, { force: true });
+      await chooseFirstRow('^Print$', 86, 'alt+p');
       await expect
         .poll(() => existsSync(path) && readFileSync(path).includes('%%EOF'), 'A PDF is written')
         .toBe(true);
