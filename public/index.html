@@ -28,6 +28,10 @@
       #root {
         display: flex;
       }
+      /* A field is scrolled into view with its label, and its help or error. */
+      input {
+        scroll-margin: 28px 0 44px;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #141316;
