@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 import { App } from './support/app';
+import { mainStore } from './support/storage';
 import { expect, test } from './support/test';
 
 async function host() {
@@ -115,6 +116,22 @@ test('it asks the browser to keep the first record, and says once how to keep th
   await app.open();
   await expect(app.byId('rocket-card')).toBeVisible();
   await expect(app.text('Add this app to your home screen')).toBeHidden();
+});
+
+test('a change is saved on pagehide, since iOS sends no beforeunload', async ({ app, page }) => {
+  await page.clock.install({ time: 0 });
+  await app.open();
+  await app.press('Try an example');
+  await app.tab('Design');
+  await app.fill({ Name: 'Last moment' });
+  // The timer that would save it never runs.
+  await page.clock.pauseAt(3_600_000);
+  await app.button('Save').dispatchEvent('click');
+  await expect(page.getByRole('heading', { name: 'Last moment' })).toBeVisible();
+  const stored = async () => JSON.stringify(await mainStore(page));
+  expect(await stored()).not.toContain('Last moment');
+  await page.evaluate(() => dispatchEvent(new Event('pagehide')));
+  await expect.poll(stored).toContain('Last moment');
 });
 
 test('the browser’s Back goes back a screen, closes a dialog, and asks over a changed form', async ({
