@@ -43,7 +43,9 @@ test('a small window or a zoomed page is no keyboard', async ({ app, page, conte
   await app.press('Try an example');
   await app.tab('Design');
   await page.setViewportSize({ width, height: aboveKeyboard });
-  await page.waitForTimeout(300);
+  await page.evaluate(
+    () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+  );
   await app.fill({ 'Body length': '510' });
   await (await context.newCDPSession(page)).send('Emulation.setPageScaleFactor', { pageScaleFactor: 3 });
   await page.waitForTimeout(600);
