@@ -13,6 +13,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flame from 'lucide-react-native/icons/flame';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import ImageMinus from 'lucide-react-native/icons/image-minus';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
@@ -71,6 +72,7 @@ const ICONS = {
   grip: GripVertical,
   star: Star,
   missing: ImageOff,
+  takeOut: ImageMinus,
   grid: LayoutGrid,
   list: List,
   ticked: SquareCheck,

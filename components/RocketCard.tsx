@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { spokenVerdict, type Verdict } from '@/services/advice/verdict';
 import { thumbnailOf, tileAspectOf } from '@/services/build-log/photos';
-import type { LogEntry, Rocket } from '@/services/records';
+import type { PhotoEntry, Rocket } from '@/services/records';
 import type { Format } from '@/services/units';
 import { StoredPhoto } from './build-log/StoredPhoto';
 import { IconButton } from './buttons';
@@ -19,7 +19,7 @@ const COVER_HEIGHT = 112;
 interface Props {
   rocket: Rocket;
   verdict: Verdict;
-  cover: LogEntry | undefined;
+  cover: PhotoEntry | undefined;
   format: Format;
   onOpen: () => void;
   onDuplicate: () => void;
@@ -53,7 +53,7 @@ export function RocketCard({
             )}
           </View>
           <View style={styles.pictures}>
-            {cover?.photoUri && (
+            {cover && (
               <View style={styles.cover}>
                 <StoredPhoto
                   name={thumbnailOf(cover.photoUri)}

@@ -188,7 +188,7 @@ test('the conditions line opens rail, field and drag, and the picker and the car
   expect(await app.numberIn('answer')).toBeGreaterThan(atSeaLevel + 5);
   await app.fill({ 'Measured apogee': '900' });
   await app.press('Match an altimeter reading');
-  await expect(app.field('Measured apogee')).toContainText('No Cd gives that apogee');
+  await expect(app.field('Measured apogee')).toContainText('No Cd gives 900 m');
   await expect(app.input('Drag coefficient (Cd)')).toHaveValue('0.75');
   await app.fill({ 'Measured apogee': '140' });
   await app.press('Match an altimeter reading');

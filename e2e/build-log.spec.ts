@@ -1,24 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { load as readExif } from 'exifreader';
 import { aComponent, aLongLog, aNote, aPhoto, aRocket, recordsWith } from '../services/fixtures/samples';
+import { days, fixture, openLog } from './support/log';
 import { inDatabase, photoNames, storedEntries, storedRecords } from './support/storage';
 import { expect, test } from './support/test';
 import { WORKSHOP } from './support/workshop';
 
-const fixture = (name) => `e2e/fixtures/photos/${name}`;
 const rocket = aRocket();
 const withLog = (...log) =>
   recordsWith({ rockets: [rocket], components: [aComponent(rocket, 'Fins', 10, 560)], log });
 const threePhotos = () =>
   withLog(...['One', 'Two', 'Three'].map((caption, at) => aPhoto(rocket, `2026-11-14T10:0${at}`, caption)));
-
-async function openLog(app, records?, name = 'Check rocket') {
-  await app.open(records);
-  await app.openRocket(name);
-  await app.tab('Build log');
-}
-
-const days = (page) => page.getByRole('heading', { name: /, 20\d\d$/ });
 
 /** A stored file's bytes, size, colours at top and bottom, and how much of it is dark. */
 async function inspect(page, name) {
@@ -110,7 +102,7 @@ test('a batch goes in, and its bad files are named', async ({ app, page }) => {
   await openLog(app, withLog());
   await app.addPhotos(['empty.jpg', ...good, 'not-a-picture.jpg', 'upright.heic'].map(fixture));
   await expect(page.getByRole('progressbar', { name: /^Adding photo \d of 9$/ })).toBeVisible();
-  await expect(page.getByRole('alert')).toContainText('Added 6 of 9', { timeout: 60_000 });
+  await expect(page.getByRole('alert')).toContainText('Added 6 of 9. 3 failed.', { timeout: 60_000 });
   await app.press('Why some were not added');
   await expect(page.getByRole('dialog')).toContainText('empty.jpg not-a-picture.jpg upright.heic');
 
@@ -161,7 +153,7 @@ test('a full disk is said, and leaves no entry or file', async ({ app, page }) =
     };
   });
   await app.addPhotos(fixture('upright.jpg'));
-  await expect(page.getByRole('alert')).toContainText('Added 0 of 1. Storage may be full');
+  await expect(page.getByRole('alert')).toContainText('Added 0 of 1. 1 failed. Storage may be full');
   expect(await storedEntries(page)).toEqual([]);
   expect(await photoNames(page)).toEqual([]);
 });

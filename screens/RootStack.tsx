@@ -13,11 +13,10 @@ import { PartScreen } from '@/src/screens/inventory/PartScreen';
 import { MotorFormScreen } from '@/src/screens/motors/MotorFormScreen';
 import { MotorScreen } from '@/src/screens/motors/MotorScreen';
 import { ComponentScreen } from '@/src/screens/rockets/ComponentScreen';
+import { LabelScreen } from '@/src/screens/rockets/LabelScreen';
 import { LogEntryScreen } from '@/src/screens/rockets/LogEntryScreen';
 import { MotorPickerScreen } from '@/src/screens/rockets/MotorPickerScreen';
 import { NewRocketScreen } from '@/src/screens/rockets/NewRocketScreen';
-import { PhotoBatchScreen } from '@/src/screens/rockets/PhotoBatchScreen';
-import { LogSelectionScreen } from '@/src/screens/rockets/LogSelectionScreen';
 import { NotePhotosScreen } from '@/src/screens/rockets/NotePhotosScreen';
 import { PhotoScreen } from '@/src/screens/rockets/PhotoScreen';
 import { WeighInScreen } from '@/src/screens/rockets/WeighInScreen';
@@ -52,8 +51,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="WeighIn" getComponent={() => WeighInScreen} />
         <Stack.Screen name="MotorPicker" getComponent={() => MotorPickerScreen} />
         <Stack.Screen name="LogEntry" getComponent={() => LogEntryScreen} />
-        <Stack.Screen name="PhotoBatch" getComponent={() => PhotoBatchScreen} />
-        <Stack.Screen name="LogSelection" getComponent={() => LogSelectionScreen} />
+        <Stack.Screen name="Label" getComponent={() => LabelScreen} />
         <Stack.Screen name="NotePhotos" getComponent={() => NotePhotosScreen} />
         <Stack.Screen name="Photo" getComponent={() => PhotoScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Motor" getComponent={() => MotorScreen} />

@@ -1,7 +1,8 @@
 // Actions that more than one slice answers.
 import { createAction } from '@reduxjs/toolkit';
+import type { Log } from '@/services/build-log/log';
 import type { Build } from '@/services/masses/build';
-import type { LogEntry, Records } from '@/services/records';
+import type { Records } from '@/services/records';
 
 export const rocketDeleted = createAction<{ rocketId: string; photoUris: string[] }>('rocketDeleted');
 
@@ -9,17 +10,13 @@ export const buildSaved = createAction<Build>('buildSaved');
 
 export const partDeleted = createAction<string>('partDeleted');
 
-export const entriesSaved = createAction<{ rocketId: string; entries: LogEntry[] }>('entriesSaved');
-
-/** An entry, and where it stood in its log. */
-export interface Removed {
-  entry: LogEntry;
-  index: number;
-}
-
-export const entriesDeleted = createAction<{ rocketId: string; removed: Removed[] }>('entriesDeleted');
-
-export const entriesRestored = createAction<{ rocketId: string; deletions: Removed[][] }>('entriesRestored');
+/** Both lists name files: those of photos that have just been deleted, and those that must stay from now on. */
+export const logSaved = createAction<{
+  rocketId: string;
+  log: Log;
+  deletedPhotos?: string[];
+  listedPhotos?: string[];
+}>('logSaved');
 
 export const everythingDeleted = createAction('everythingDeleted');
 

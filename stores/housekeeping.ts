@@ -1,12 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { NO_HOUSEKEEPING, type Housekeeping, type LogEntry, type ReminderHistory } from '@/services/records';
-import { entriesDeleted, entriesRestored, entriesSaved, rocketDeleted, type Removed } from './events';
-
-export const photoUrisOf = (entries: readonly LogEntry[]): string[] =>
-  entries.flatMap((entry) => entry.photoUri ?? []);
-
-export const removedPhotoUris = (removed: readonly Removed[]): string[] =>
-  photoUrisOf(removed.map(({ entry }) => entry));
+import { NO_HOUSEKEEPING, type Housekeeping, type ReminderHistory } from '@/services/records';
+import { logSaved, rocketDeleted } from './events';
 
 function forget(state: Housekeeping, photoUris: string[]): void {
   const settled = new Set(photoUris);
@@ -38,18 +32,14 @@ const slice = createSlice({
   extraReducers: (builder) =>
     builder
       // In the same action as its entry, so that no save can ever hold a listed photo as pending.
-      .addCase(entriesSaved, (state, { payload: { rocketId, entries } }) => {
+      .addCase(logSaved, (state, { payload: { rocketId, deletedPhotos = [], listedPhotos } }) => {
+        for (const photoUri of deletedPhotos) state.discardedPhotos.push(photoUri);
+        if (!listedPhotos) return;
+        forget(state, listedPhotos);
         const record = state.imports[rocketId];
-        const at = record?.pending.indexOf(entries[0]?.photoUri ?? '') ?? -1;
+        const at = record?.pending.findIndex((photoUri) => listedPhotos.includes(photoUri)) ?? -1;
         if (at >= 0) record.added += record.pending.splice(at, 1).length;
       })
-      .addCase(
-        entriesDeleted,
-        (state, { payload }) => void state.discardedPhotos.push(...removedPhotoUris(payload.removed)),
-      )
-      .addCase(entriesRestored, (state, { payload }) =>
-        forget(state, removedPhotoUris(payload.deletions.flat())),
-      )
       .addCase(rocketDeleted, (state, { payload }) => {
         state.discardedPhotos.push(...payload.photoUris, ...(state.imports[payload.rocketId]?.pending ?? []));
         delete state.imports[payload.rocketId];

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { inThrees, type LogRow } from '@/services/build-log/timeline';
-import type { LogEntry, Stage, WallTime } from '@/services/records';
+import { inThrees, type ItemRow } from '@/services/build-log/timeline';
+import type { Stage, WallTime } from '@/services/records';
 import { capitalize } from '@/services/text';
 import type { Format } from '@/services/units';
 import { Badge } from '../Badge';
@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../Icon';
 import { Fill, Row, useSurfaces } from '../layout';
 import { Text } from '../Text';
 import { SPACE, themedStyles } from '../theme';
+import { FlightFacts } from './FlightFacts';
 import { MarkedText } from './MarkedText';
 import { EntryTap, TILE_GAP, Tiles, type EntryHandlers } from './Tiles';
 
@@ -16,8 +17,6 @@ const GUTTER = 28;
 const NOTE_PADDING = SPACE.s;
 const FIRST_ROW_HEIGHT = 260;
 const LATER_ROW_HEIGHT = 150;
-
-const captionOf = ({ text }: LogEntry): string | null => text;
 
 interface RailProps {
   /** One that continues the item above has none. */
@@ -46,7 +45,7 @@ function OnRail({ stamp, format, children }: RailProps): ReactElement {
 }
 
 interface Props extends EntryHandlers {
-  row: LogRow;
+  row: ItemRow;
   width: number;
   query?: string;
 }
@@ -60,26 +59,26 @@ export const LogRowView = memo(function LogRowView({
   const styles = useStyles();
   const { sheet } = useSurfaces();
   const { format } = handlers;
-  const tiles = { captionOf, query, ...handlers };
+  const tiles = { showsCaptions: true, query, ...handlers };
 
   switch (row.type) {
-    case 'day':
-      return (
-        <Text variant="strong" role="heading" style={styles.day}>
-          {format.when('day', row.at)}
-        </Text>
-      );
     case 'note':
       return (
-        <OnRail stamp={{ icon: 'note', ...row.entry }} format={format}>
+        <OnRail stamp={{ icon: row.entry.flight ? 'rocket' : 'note', ...row.entry }} format={format}>
           <View style={sheet} testID="note">
             <EntryTap entry={row.entry} {...handlers}>
-              <MarkedText
-                text={row.entry.text ?? ''}
-                query={query}
-                numberOfLines={12}
-                style={[styles.note, handlers.selection && styles.clearOfTick]}
-              />
+              <View style={styles.note}>
+                {row.entry.flight && <FlightFacts flight={row.entry.flight} format={format} query={query} />}
+                {row.entry.text !== null && (
+                  <MarkedText
+                    text={row.entry.text}
+                    query={query}
+                    numberOfLines={12}
+                    style={handlers.selection && !row.entry.flight && styles.clearOfTick}
+                  />
+                )}
+                {row.entry.text === null && !row.entry.flight && <Text color="accent">Add some words</Text>}
+              </View>
             </EntryTap>
             {inThrees(row.photos).map((entries, at) => (
               <View key={entries[0].id} style={styles.notePhotos}>
@@ -108,7 +107,7 @@ export const LogRowView = memo(function LogRowView({
     case 'grid':
       return (
         <View style={styles.gridRow}>
-          <Tiles entries={row.entries} width={width} {...tiles} captionOf={query ? captionOf : undefined} />
+          <Tiles entries={row.entries} width={width} {...tiles} showsCaptions={query !== ''} />
         </View>
       );
     case 'weigh-in':
@@ -126,7 +125,6 @@ export const LogRowView = memo(function LogRowView({
 });
 
 const useStyles = themedStyles((colors) => ({
-  day: { paddingTop: SPACE.m, paddingBottom: SPACE.s },
   onRail: {
     marginLeft: 9,
     paddingLeft: GUTTER - 10,
@@ -138,7 +136,7 @@ const useStyles = themedStyles((colors) => ({
   continued: { marginTop: TILE_GAP - SPACE.m },
   stamp: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: 22 },
   marker: { position: 'absolute', left: 2 - GUTTER, paddingVertical: 3, backgroundColor: colors.page },
-  note: { margin: SPACE.m },
+  note: { padding: SPACE.m, gap: SPACE.s },
   notePhotos: { paddingHorizontal: NOTE_PADDING, paddingBottom: NOTE_PADDING },
   clearOfTick: { marginRight: 40 },
   gridRow: { paddingTop: TILE_GAP },

@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
-import type { LogEntry, PixelSize } from '@/services/records';
+import type { PhotoEntry, PixelSize } from '@/services/records';
 import { LAYOUT } from '../layout';
 import { useColors } from '../theme';
 import { StoredPhoto } from './StoredPhoto';
 
 interface Props {
-  photos: LogEntry[];
+  photos: PhotoEntry[];
   index: number;
   onIndexChange: (index: number) => void;
 }
@@ -40,7 +40,7 @@ export function PhotoGallery({ photos, index, onIndexChange }: Props): ReactElem
           onIndexChange={(next) => onIndexChange((swipedTo.current = next))}
           renderItem={({ photoUri, photoSize, text }) => (
             <StoredPhoto
-              name={photoUri ?? ''}
+              name={photoUri}
               description={text ?? 'Build photo'}
               {...fitContainer(photoSize ? photoSize.width / photoSize.height : 1, room)}
             />

@@ -2,13 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { thumbnailOf, tileAspectOf } from '@/services/build-log/photos';
 import { GRID_COLUMNS } from '@/services/build-log/timeline';
-import type { LogEntry } from '@/services/records';
+import type { LogEntry, PhotoEntry } from '@/services/records';
 import type { Format } from '@/services/units';
 import { Tap } from '../buttons';
-import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { RADIUS, SPACE, themedStyles } from '../theme';
 import { MarkedText } from './MarkedText';
 import { StoredPhoto } from './StoredPhoto';
+import { Tick } from './Tick';
 
 export const TILE_GAP = 4;
 
@@ -18,6 +19,8 @@ export interface EntryHandlers {
   selection: ReadonlySet<string> | null;
   onPress: (entry: LogEntry) => void;
   onLongPress?: (entry: LogEntry) => void;
+  /** A few words across the foot of a photo. */
+  markOf?: (photo: PhotoEntry) => string | null;
 }
 
 /** Opens an entry; or, while selecting, ticks it. */
@@ -41,21 +44,17 @@ export function EntryTap({
       testID={`entry:${entry.kind}`}
     >
       {children}
-      {selection && (
-        <View style={[styles.tick, selected && styles.ticked]}>
-          {selected && <Icon name="check" color="onAccent" size={18} />}
-        </View>
-      )}
+      {selected !== undefined && <Tick isOn={selected} style={styles.tick} />}
     </Tap>
   );
 }
 
 interface Props extends EntryHandlers {
-  entries: readonly LogEntry[];
+  entries: readonly PhotoEntry[];
   width: number;
   /** Each photo then keeps its own shape, all at one height. Left out, they stand in a grid's squares. */
   maxHeight?: number;
-  captionOf?: (entry: LogEntry) => string | null;
+  showsCaptions?: boolean;
   query?: string;
 }
 
@@ -64,7 +63,7 @@ export function Tiles({
   entries,
   width,
   maxHeight,
-  captionOf,
+  showsCaptions,
   query = '',
   ...handlers
 }: Props): ReactElement {
@@ -79,21 +78,27 @@ export function Tiles({
     <View style={styles.tiles}>
       {entries.map((entry, at) => {
         const tileWidth = Math.floor(aspects[at] * height);
-        const caption = captionOf?.(entry);
+        const caption = showsCaptions && entry.text;
+        const mark = handlers.markOf?.(entry);
         return (
           <EntryTap
             key={entry.id}
             entry={entry}
-            spoken={`Photo: ${entry.text ?? handlers.format.when('date', entry.at)}`}
+            spoken={`Photo: ${entry.text ?? handlers.format.when('date', entry.at)}${mark ? `. ${mark}` : ''}`}
             {...handlers}
           >
             <View style={[styles.tile, { width: tileWidth }]}>
               <StoredPhoto
-                name={thumbnailOf(entry.photoUri ?? '')}
+                name={thumbnailOf(entry.photoUri)}
                 description={entry.text ?? 'Build photo'}
                 width={tileWidth}
                 height={height}
               />
+              {mark ? (
+                <Text variant="label" color="onAccent" style={styles.mark}>
+                  {mark}
+                </Text>
+              ) : null}
             </View>
             {caption ? (
               <MarkedText
@@ -116,18 +121,14 @@ const useStyles = themedStyles((colors) => ({
   tiles: { flexDirection: 'row', gap: TILE_GAP },
   tile: { borderRadius: RADIUS, overflow: 'hidden' },
   caption: { paddingTop: SPACE.xs, paddingRight: SPACE.xs },
-  tick: {
+  tick: { position: 'absolute', top: SPACE.s, right: SPACE.s },
+  mark: {
     position: 'absolute',
-    top: SPACE.s,
-    right: SPACE.s,
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 13,
-    borderWidth: 2,
-    borderColor: colors.accent,
-    backgroundColor: colors.sheet,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    padding: 2,
+    textAlign: 'center',
+    backgroundColor: colors.accent,
   },
-  ticked: { backgroundColor: colors.accent },
 }));

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { capitalize } from '@/services/text';
 import { Tap } from '../buttons';
@@ -69,6 +69,13 @@ export function Choice<T>({ options, value, onChange, scrolls, ...frame }: Choic
     </Labelled>
   );
 }
+
+/** Several choices on one line, which scrolls sideways. */
+export const ChoiceStrip = ({ children }: { children: ReactNode }): ReactElement => (
+  <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: SPACE.l }}>
+    {children}
+  </ScrollView>
+);
 
 const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row', gap: SPACE.xs },

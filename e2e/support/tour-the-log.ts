@@ -11,15 +11,23 @@ export async function tourTheLog(app: App, at) {
   await at('viewer', press('Photo: Glued and touched up'));
   await at('caption', press('Edit caption and date'));
   await at('note-with-photos', back, back, reveal(app.button('Photo: Back home')));
-  await at('note', press(/^First flight/));
-  await at('attach', press('From the log'));
-  await at('log-search', back, back, press('Search and filter'), () =>
-    app.fill({ 'Search the log': 'crack' }),
+  await at('flight', press(/First flight/));
+  await at('attach', back, press(/^Worked epoxy/), press('From the log'), () =>
+    app.checkbox(/^Photo: Back home/).click(),
+  );
+  await at('note', press('Attach 1 photo'));
+  await at('move-photo', press('Save'));
+  await at(
+    'log-search',
+    () => app.confirm('Cancel'),
+    back,
+    press('Search and filter'),
+    () => app.fill({ 'Search the log': 'crack' }),
   );
   await at('photo-grid', press('Close search'), press('Photo grid'), press('Select entries'), () =>
     app.checkbox('Photo: The crack').click(),
   );
-  await at('stage-and-date', press('Stage, date'));
+  await at('label', press('Label'));
   const batch = ['rotated-with-gps.jpg', 'xmp-date-only.jpg', 'panorama.jpg', 'empty.jpg'].map(
     (name) => `e2e/fixtures/photos/${name}`,
   );
@@ -31,5 +39,11 @@ export async function tourTheLog(app: App, at) {
     () => app.addPhotos(batch),
     reveal(app.button('Label these photos')),
   );
-  await at('batch', press('Label these photos'));
+  await at('select-day', press('Select entries'), () =>
+    app
+      .checkbox(/, 20\d\d$/)
+      .first()
+      .click(),
+  );
+  await at('batch', press('Stop selecting'), press('Label these photos'));
 }

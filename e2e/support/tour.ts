@@ -49,6 +49,8 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
   await at('weigh-whole', back, back, press('Weigh-in: whole rocket'));
   await at('component', back, press(/^Nose cone/));
   await at('simulation', back, tab('Simulation'));
+  await at('log-flight', reveal(app.button(/^Log this flight/)));
+  await at('flights', reveal(app.text(/^Match Cd sets/)));
   await at('drag', reveal(app.text(/^Sanding the fins/)));
   await at('conditions', press(/^Conditions/));
   await at('fixed-cd', () => app.choose('Drag', 'Fixed Cd'), reveal(app.button(/^Match an/)));

@@ -1,6 +1,9 @@
 // A builder's data after one season, for screenshots and accessibility checks.
+import { flightOf, verdictOf } from '../../services/advice/verdict';
+import { loggedFlightOf } from '../../services/build-log/flights';
 import {
   aComponent,
+  aLoadout,
   aNote,
   aPart,
   aPhoto,
@@ -10,6 +13,8 @@ import {
   ESTES_D12,
   recordsWith,
 } from '../../services/fixtures/samples';
+import { bundledMotor } from '../../services/motors/library';
+import { createFormat } from '../../services/units';
 
 const kestrel = aRocket({
   name: 'Kestrel',
@@ -100,11 +105,20 @@ const STORY = [
   [aNote, '12-06T10:50', 'Worked epoxy into the crack. Weigh it again before the next flight.', 'repair'],
 ] as const;
 
+const onPad = aLoadout(
+  kestrel,
+  [...components.slice(0, 3), { ...components[3], massG: 20.6 }],
+  bundledMotor(ESTES_D12),
+);
+const flown = loggedFlightOf(onPad, flightOf(onPad), verdictOf(onPad, null, createFormat('metric', 'en-US')));
+const READINGS_M = { 19: 312, 23: 298 };
+
 const PORTRAITS = /laid|sanding|jig|four|base coat|Orange|Ready|home|touched/;
 const entries = STORY.map(([make, at, text, stage]) => make(kestrel, `2026-${at}`, text, stage));
 const log = entries.map((entry, at) => ({
   ...entry,
   ...(entry.photoUri && PORTRAITS.test(entry.text ?? '') && { photoSize: { width: 480, height: 640 } }),
+  ...(READINGS_M[at] && { flight: { ...flown, measuredApogeeM: READINGS_M[at] } }),
   // The first flight's note holds its three photos.
   ...(at >= 20 && at <= 22 && { noteId: entries[19].id }),
 }));

@@ -1,7 +1,7 @@
 // How figures are put into words, so that the screens and the flight card always agree.
 import type { Loadout } from '../loadout';
 import type { Misfit } from '../motors/placement';
-import type { Motor } from '../records';
+import type { Motor, Rocket, Site } from '../records';
 import { roundMargin, type StabilityResult } from '../stability';
 import { capitalize, shorten } from '../text';
 import type { Format } from '../units';
@@ -11,8 +11,10 @@ import { LEAST_RAIL_EXIT_MS, MIN_RAIL_EXIT_MS } from './rail';
 export const marginText = (calibers: number, format: Format): string =>
   format.fixed(roundMargin(calibers), 2);
 
-export const marginLabel = ({ calibers, state }: StabilityResult, format: Format): string =>
-  `${marginText(calibers, format)} cal ${capitalize(state)}`;
+export const marginLabel = (
+  { calibers, state }: Pick<StabilityResult, 'calibers' | 'state'>,
+  format: Format,
+): string => `${marginText(calibers, format)} cal ${capitalize(state)}`;
 
 export const marginBasis = ({ placed }: Loadout): string =>
   placed ? `with ${shorten(placed.motor.commonName, 24)}` : 'without motor';
@@ -43,7 +45,10 @@ export const delayText = (ejection: Ejection, format: Format): string =>
     : NO_DELAY[ejection.kind];
 
 /** What a flight was worked out for. */
-export function conditionsText({ rocket, site }: Loadout, format: Format): string {
+export function conditionsText(
+  { rocket, site }: { rocket: Pick<Rocket, 'railLength' | 'dragFrom' | 'cd'>; site: Site },
+  format: Format,
+): string {
   const { elevationM, temperatureC } = site;
   const height = elevationM === 0 ? 'sea level' : `field at ${format.show('altitude', elevationM)}`;
   const day = temperatureC === null ? 'standard day' : format.show('temperature', temperatureC);

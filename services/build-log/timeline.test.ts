@@ -1,7 +1,20 @@
 import { aNote, aPhoto, aRocket } from '../fixtures/samples';
+import { createFormat } from '../units';
 import { excerptOf } from './excerpt';
 import { exifDateOf, xmpDateOf } from './photo-date';
-import { filterLog, NO_FILTER, photosShown, summaryOf, timelineRows } from './timeline';
+import { summaryOf } from './summary';
+import * as timeline from './timeline';
+
+const { NO_FILTER } = timeline;
+const [filterLog, photosShown, timelineRows] = [
+  timeline.filterLog,
+  timeline.photosShown,
+  timeline.timelineRows,
+].map(
+  (each) =>
+    (items, filter, locale = 'en-US') =>
+      each(items, filter, createFormat('metric', locale)),
+);
 
 const rocket = aRocket();
 const photo = (at, stage = null) => aPhoto(rocket, `2026-11-${at}`, null, stage);
@@ -95,15 +108,36 @@ test('a note stands for its photos, and without it they stand alone', () => {
   ]);
   expect([
     photosShown([held, note], { ...NO_FILTER, query: 'fillets' }),
+    photosShown([held, note], { ...NO_FILTER, query: 'fillets', kind: 'photo' }),
     filterLog([held], NO_FILTER),
-  ]).toEqual([[held], [held]]);
+  ]).toEqual([[held], [held], [held]]);
+  // The photo's own day has no heading on the timeline.
   expect(summaryOf([note, held])).toEqual({
-    from: held.at,
+    from: note.at,
     to: note.at,
     notes: 1,
     photos: 1,
+    flights: 0,
     stages: [{ stage: 'fins', count: 1 }],
   });
+});
+
+test.each([
+  ['motor mount', 'en-US', ['Glued']],
+  ['Finishing', 'en-US', ['Primer']],
+  ['november', 'en-US', ['Glued']],
+  ['nov 14, 2026', 'en-US', ['Glued']],
+  ['nov 3', 'en-US', []],
+  ['2027 primer', 'en-US', ['Primer']],
+  ['3. März', 'de-DE', ['Primer']],
+  ['14', 'en-US', []],
+  ['no', 'en-US', []],
+])('a search for "%s" in %s goes by stage and date too', (query, locale, found) => {
+  const notes = [
+    aNote(rocket, '2026-11-14T10:00', 'Glued', 'motor mount'),
+    aNote(rocket, '2027-03-03T10:00', 'Primer', 'finishing'),
+  ];
+  expect(filterLog(notes, { ...NO_FILTER, query }, locale).map(({ text }: any) => text)).toEqual(found);
 });
 
 describe('an excerpt', () => {

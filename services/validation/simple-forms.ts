@@ -1,5 +1,5 @@
 // The forms that need no rules between their fields.
-import { boolean, object, string, type NumberSchema, type ObjectSchema, type StringSchema } from 'yup';
+import { boolean, object, string, type NumberSchema, type ObjectSchema } from 'yup';
 import { MAX_NOTE_CHARS, MAX_QUANTITY, MAX_STEP_CHARS } from '../limits';
 import {
   PART_CATEGORIES,
@@ -11,6 +11,7 @@ import {
 } from '../records';
 import type { Format } from '../units';
 import { measure, name, text } from './fields';
+import { altimeterSchema } from './flight-inputs';
 
 const count = (format: Format): NumberSchema<number> =>
   measure(format, 'plain', { min: 0, max: MAX_QUANTITY }).integer('Use a whole number.');
@@ -26,28 +27,32 @@ export const partSchema = (format: Format): ObjectSchema<PartValues> =>
     notes: text(MAX_NOTE_CHARS),
   });
 
-export type EntryValues = Pick<LogEntry, 'stage' | 'at'> & { text: string };
+export type EntryValues = Pick<LogEntry, 'stage' | 'at'> & { text: string; measuredApogeeM: number | null };
 
-export const captionSchema = (): StringSchema<string> => text(MAX_NOTE_CHARS);
-
-export const entrySchema = (kind: LogEntry['kind']): ObjectSchema<EntryValues> =>
+/** A photo, a flight and a note with photos are worth saving without any text. */
+export const entrySchema = (format: Format, needsText: boolean): ObjectSchema<EntryValues> =>
   object({
-    text: kind === 'note' ? text(MAX_NOTE_CHARS).required('Write something first.') : captionSchema(),
+    text: needsText
+      ? text(MAX_NOTE_CHARS).required('Write something, or add a photo.')
+      : text(MAX_NOTE_CHARS),
     stage: string().oneOf(STAGES).defined().nullable(),
     at: string().required(),
+    measuredApogeeM: altimeterSchema(format).nullable(),
   });
 
-export interface EntryChangeValues extends Pick<LogEntry, 'at'> {
+export interface LabelValues extends Pick<LogEntry, 'at'> {
   stage: LogEntry['stage'] | 'keep';
+  caption: string;
   setsDate: boolean;
 }
 
-export const entryChangesSchema = (): ObjectSchema<EntryChangeValues> =>
+export const labelSchema = (): ObjectSchema<LabelValues> =>
   object({
     stage: string()
       .oneOf([...STAGES, 'keep'] as const)
       .defined()
       .nullable(),
+    caption: text(MAX_NOTE_CHARS),
     setsDate: boolean().required(),
     at: string().required(),
   });

@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { Verdict } from '@/services/advice/verdict';
 import type { SimResult } from '@/services/flight';
 import type { Loadout } from '@/services/loadout';
@@ -16,10 +16,17 @@ import {
 } from '@/stores/rockets/selectors';
 import { changeRocket } from '@/stores/rockets/thunks';
 import { selectFormat } from '@/stores/settings/selectors';
-import type { AppDispatch, RootState } from '@/stores/types';
+import type { AppDispatch, AppStore, RootState } from '@/stores/types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore as () => AppStore;
+
+/** As it was when the screen opened, so that a form outlasts a deletion while its screen slides away. */
+export function useValueOnOpening<T>(select: (state: RootState) => T): T {
+  const store = useAppStore();
+  return useState(() => select(store.getState()))[0];
+}
 
 export const useFormat = (): Format => useAppSelector(selectFormat);
 

@@ -1,6 +1,6 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { createContext, useContext } from 'react';
-import type { LogFilter } from '@/services/build-log/timeline';
+import type { PhotoSet } from '@/src/containers/build-log/PhotoViewer';
 import type { RunRoute } from '@/src/containers/checklists/RunSheet';
 
 export type TabRoutes = Record<'Rockets' | 'Motors' | 'Inventory' | 'Checklists' | 'Settings', undefined>;
@@ -19,9 +19,8 @@ export type RootRoutes = {
   MotorPicker: { rocketId: string };
   LogEntry: { rocketId: string; entryId?: string };
   NotePhotos: { rocketId: string; noteId: string };
-  PhotoBatch: { rocketId: string; entryIds: string[] };
-  LogSelection: { rocketId: string; entryIds: string[] };
-  Photo: { rocketId: string; entryId: string; filter: LogFilter };
+  Label: { rocketId: string; entryIds: string[] };
+  Photo: { rocketId: string; entryId: string; among: PhotoSet };
   Motor: { motorId: string };
   MotorForm: { motorId?: string; designation?: string };
   Part: { partId?: string };

@@ -1,106 +1,66 @@
-import { onDay } from '@/services/dates';
-import type { LogEntry, Stage } from '@/services/records';
-import type { EntryValues } from '@/services/validation/simple-forms';
-import { entriesDeleted, entriesRestored, entriesSaved } from '../events';
-import { changeRocket } from '../rockets/thunks';
-import { undoExpired } from './activity';
+// What is done to saved entries outside the editor. All of it can be undone for a while.
+import {
+  deletionOf,
+  entriesDeletedBy,
+  withDeletion,
+  withDeletionUndone,
+} from '@/services/build-log/deleting';
+import { labellingOf, withLabelling, withLabellingUndone, type Label } from '@/services/build-log/labelling';
+import { photoUrisOf } from '@/services/build-log/log';
+import { logSaved } from '../events';
 import type { AppThunk, SyncThunk } from '../types';
+import { labellingEnded, stepsOfNextUndo, undoableChanged, type UndoStep } from './activity';
 import { removeDiscardedPhotos } from './photo-removal';
-import { selectEntries, selectEntry, selectPhotosOf } from './selectors';
-import { draftDropped } from './slices';
+import { selectLog } from './selectors';
 
 export const UNDO_MS = 8000;
 
-/** Saves a new note, or an edit to any entry. */
-export const saveEntry =
-  (rocketId: string, id: string, { text, stage, at }: EntryValues): SyncThunk =>
-  (dispatch, getState) => {
-    const stored = selectEntry(getState(), rocketId, id);
-    const blank = {
-      id,
-      rocketId,
-      kind: 'note',
-      photoUri: null,
-      photoSize: null,
-      noteId: null,
-      fingerprint: null,
-    } as const;
-    // A note's photos go with it from stage to stage, unless they were given one of their own.
-    const photos = selectPhotosOf(getState(), rocketId, id)
-      .filter((photo) => photo.stage !== stage && (photo.stage === null || photo.stage === stored?.stage))
-      .map((photo) => ({ ...photo, stage }));
-    // Only the latest work says what stage the build is at.
-    const isLatest = selectEntries(getState(), rocketId).every(
-      (other) => other.at <= at || other.id === id || other.noteId === id,
-    );
-    dispatch(
-      entriesSaved({
-        rocketId,
-        entries: [{ ...(stored ?? blank), text: text || null, stage, at }, ...photos],
-      }),
-    );
-    dispatch(draftDropped({ rocketId, id }));
-    if (isLatest && stage !== stored?.stage) dispatch(changeRocket(rocketId, { lastStage: stage }));
-  };
-
-/** What is left out stays as it is. A new day keeps each entry's time of day. */
-export interface EntryChanges {
-  stage?: Stage | null;
-  caption?: string;
-  day?: string;
-}
-
-export const changeEntries =
-  (rocketId: string, ids: ReadonlySet<string>, { stage, caption, day }: EntryChanges): SyncThunk =>
-  (dispatch, getState) => {
-    const change = (entry: LogEntry): LogEntry => ({
-      ...entry,
-      stage: stage === undefined ? entry.stage : stage,
-      text: caption && entry.kind === 'photo' ? caption : entry.text,
-      at: day ? onDay(entry.at, day) : entry.at,
-    });
-    dispatch(
-      entriesSaved({
-        rocketId,
-        entries: selectEntries(getState(), rocketId)
-          .filter(({ id }) => ids.has(id))
-          .map(change),
-      }),
-    );
-  };
-
-/** Makes these, and no others, the note's photos. */
-export const attachPhotos =
-  (rocketId: string, noteId: string, ids: ReadonlySet<string>): SyncThunk =>
-  (dispatch, getState) => {
-    const stage = selectEntry(getState(), rocketId, noteId)?.stage ?? null;
-    const entries = selectEntries(getState(), rocketId)
-      .filter((entry) => entry.kind === 'photo' && ids.has(entry.id) !== (entry.noteId === noteId))
-      .map((photo) =>
-        ids.has(photo.id) ? { ...photo, noteId, stage: photo.stage ?? stage } : { ...photo, noteId: null },
-      );
-    if (entries.length > 0) dispatch(entriesSaved({ rocketId, entries }));
-  };
-
-/** Deletions in one log that follow each other share one undo, which lasts from the latest. */
-export const deleteEntries =
-  (rocketId: string, ids: Iterable<string>): AppThunk =>
+/** Steps that follow each other in one log all last as long as the latest. */
+const offerUndo =
+  (rocketId: string, change: (steps: UndoStep[]) => UndoStep[]): AppThunk =>
   async (dispatch, getState) => {
-    const doomed = new Set(ids);
-    const removed = selectEntries(getState(), rocketId).flatMap((entry, index) =>
-      doomed.has(entry.id) ? { entry, index } : [],
-    );
-    if (removed.length === 0) return;
-    dispatch(entriesDeleted({ rocketId, removed }));
-
+    const offered = (): UndoStep[] | undefined => getState().logActivity.undoable[rocketId];
+    const steps = change(offered() ?? []);
+    dispatch(undoableChanged({ rocketId, steps }));
     await new Promise((resolve) => setTimeout(resolve, UNDO_MS));
-    if (getState().logActivity.deletions[rocketId]?.at(-1) !== removed) return;
-    dispatch(undoExpired(rocketId));
+    if (offered() !== steps) return;
+    dispatch(undoableChanged({ rocketId, steps: [] }));
     await dispatch(removeDiscardedPhotos());
   };
 
-export const undoDeletion =
+/** `alsoDraftId` names an unsaved edit that goes with them, and comes back with them. */
+export const deleteEntries =
+  (rocketId: string, ids: Iterable<string>, alsoDraftId?: string): SyncThunk =>
+  (dispatch, getState) => {
+    const log = selectLog(getState(), rocketId);
+    const deletion = deletionOf(log, new Set(ids), alsoDraftId);
+    if (deletion.removed.length + deletion.drafts.length === 0) return;
+    const deletedPhotos = photoUrisOf(entriesDeletedBy(deletion));
+    dispatch(logSaved({ rocketId, log: withDeletion(log, deletion), deletedPhotos }));
+    void dispatch(offerUndo(rocketId, (steps) => [...steps, deletion]));
+  };
+
+export const labelEntries =
+  (rocketId: string, ids: Iterable<string>, label: Label): SyncThunk =>
+  (dispatch, getState) => {
+    const log = selectLog(getState(), rocketId);
+    const labelling = labellingOf(log, new Set(ids), label);
+    dispatch(labellingEnded(rocketId));
+    if (labelling.changes.length === 0) return;
+    dispatch(logSaved({ rocketId, log: withLabelling(log, labelling) }));
+    void dispatch(offerUndo(rocketId, (steps) => [...steps, labelling]));
+  };
+
+export const undo =
   (rocketId: string): SyncThunk =>
   (dispatch, getState) => {
-    dispatch(entriesRestored({ rocketId, deletions: getState().logActivity.deletions[rocketId] ?? [] }));
+    const undone = stepsOfNextUndo(getState().logActivity.undoable[rocketId]);
+    if (undone.length === 0) return;
+    const log = undone.reduceRight(
+      (each, step) =>
+        step.kind === 'deletion' ? withDeletionUndone(each, step) : withLabellingUndone(each, step),
+      selectLog(getState(), rocketId),
+    );
+    dispatch(logSaved({ rocketId, log, listedPhotos: photoUrisOf(log.entries) }));
+    void dispatch(offerUndo(rocketId, (steps) => steps.slice(0, -undone.length)));
   };

@@ -1,16 +1,37 @@
-import { matchApogee, type CdMatch } from '@/services/flight';
-import { flightInputOf } from '@/services/loadout';
-import { selectLoadout } from '../rockets/selectors';
+import { blankNote } from '@/services/build-log/drafts';
+import { isSameLaunch } from '@/services/build-log/flights';
+import { dayOf, toWallTime } from '@/services/dates';
+import { newId } from '@/services/device/system';
 import { changeRocket } from '../rockets/thunks';
 import type { SyncThunk } from '../types';
+import { changeDraft } from './drafts';
+import { selectFlightToLog, selectUnfinished } from './selectors';
 
-/** Null if there is no flight to match. */
-export const matchAltimeter =
-  (rocketId: string, apogeeM: number): SyncThunk<CdMatch | null> =>
+/**
+ * Begins a note of the flight that Simulation shows, or goes back to today's unfinished note of that flight.
+ * It gives the note's id, or null if there is no flight.
+ */
+export const beginFlightNote =
+  (rocketId: string, measuredApogeeM?: number): SyncThunk<string | null> =>
   (dispatch, getState) => {
-    const loadout = selectLoadout(getState(), rocketId);
-    const input = loadout && flightInputOf(loadout);
-    const match = input ? matchApogee(input, apogeeM) : null;
-    if (match?.cd) dispatch(changeRocket(rocketId, { cd: match.cd }));
-    return match;
+    const flight = selectFlightToLog(getState(), rocketId);
+    if (!flight) return null;
+    const at = toWallTime(new Date());
+    const begun = selectUnfinished(getState(), rocketId).find(
+      ({ newNote }) =>
+        newNote?.flight && dayOf(newNote.at) === dayOf(at) && isSameLaunch(newNote.flight, flight),
+    );
+    const note = begun?.newNote ?? blankNote({ id: newId(), rocketId, stage: 'flight', at });
+    // Once it has a reading, the Cd may have been matched to that, and a new prediction would only repeat it.
+    const keepsPrediction = begun?.edits.measuredApogeeM !== undefined;
+    dispatch(
+      changeDraft(rocketId, note.id, {
+        newNote: keepsPrediction ? note : { ...note, flight },
+        edits: { ...begun?.edits, ...(measuredApogeeM && { measuredApogeeM }) },
+      }),
+    );
+    return note.id;
   };
+
+export const fixCd = (rocketId: string, cd: number): SyncThunk =>
+  changeRocket(rocketId, { dragFrom: 'fixed', cd });

@@ -6,7 +6,8 @@ import { housekeepingChanged, importsInterrupted } from '../housekeeping';
 import { saveNow } from '../persistence/thunks';
 import { photoImportChanged } from './activity';
 import type { AppThunk, SyncThunk } from '../types';
-import { importPhotos, type PhotoTarget } from './photo-import';
+import type { PhotoTarget } from './add-photo';
+import { importPhotos } from './photo-import';
 
 const endPicking =
   (since: string): SyncThunk =>

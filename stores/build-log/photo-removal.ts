@@ -1,15 +1,17 @@
+import { photoUrisOf } from '@/services/build-log/log';
 import { photoFiles } from '@/services/device/photo-files';
 import { photosRemoved } from '../housekeeping';
 import { photosIn, photosSetAside } from '../persistence/set-aside';
 import { saveNow } from '../persistence/thunks';
 import type { AppThunk } from '../types';
-import { selectUndoablePhotoUris } from './selectors';
+import { selectJustDeleted } from './selectors';
 
 /** Removes the files of deleted entries, once the deletion is past undoing and no stored records name them. */
 export const removeDiscardedPhotos =
   (): AppThunk =>
   async (dispatch, getState, { writer }) => {
-    const undoable = new Set(selectUndoablePhotoUris(getState()));
+    const rocketIds = Object.keys(getState().logActivity.undoable);
+    const undoable = new Set(photoUrisOf(rocketIds.flatMap((id) => selectJustDeleted(getState(), id))));
     const due = getState().records.housekeeping.discardedPhotos.filter((photoUri) => !undoable.has(photoUri));
     if (due.length === 0) return;
     // When the storage is full, the files have to go first, to make room for saving their deletion.

@@ -1,38 +1,86 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { draftOf, hasChanges, isDraftOnly, photosOfDraft } from '@/services/build-log/drafts';
+import { entriesDeletedBy } from '@/services/build-log/deleting';
+import { isFlight, loggedFlightOf } from '@/services/build-log/flights';
+import { entryIn, isPhoto, type Log } from '@/services/build-log/log';
 import type { LogItem } from '@/services/build-log/timeline';
-import type { Draft, LogEntry } from '@/services/records';
-import { removedPhotoUris } from '../housekeeping';
-import { selectLoggedWeighIns, selectRocket } from '../rockets/selectors';
+import type { Draft, LogEntry, PhotoEntry } from '@/services/records';
+import { compareText } from '@/services/text';
+import {
+  selectFlight,
+  selectLoadout,
+  selectLoggedWeighIns,
+  selectRocket,
+  selectVerdict,
+} from '../rockets/selectors';
 import { NONE } from '../rows';
 import type { RootState } from '../types';
 
+/** All that are stored, also the photos that only a draft shows. */
 export const selectEntries = (state: RootState, rocketId: string): readonly LogEntry[] =>
   state.records.log[rocketId] ?? NONE;
 
-type Id = string | null | undefined;
-
-const idOf = (_: RootState, __: string, id: Id): Id => id;
-
-// Remembered, since every key in a note would otherwise search the whole log again.
-export const selectEntry = createSelector([selectEntries, idOf], (entries, entryId) =>
-  entryId ? entries.find(({ id }) => id === entryId) : undefined,
-);
-
-export const selectPhotosOf = createSelector([selectEntries, idOf], (entries, id) =>
-  entries.filter(({ noteId }) => noteId === id),
-);
-
-export const selectDrafts = (state: RootState, rocketId: string): readonly Draft[] =>
+const selectDrafts = (state: RootState, rocketId: string): readonly Draft[] =>
   state.records.drafts[rocketId] ?? NONE;
 
-export const selectCover = (state: RootState, rocketId: string): LogEntry | undefined =>
-  selectEntry(state, rocketId, selectRocket(state, rocketId)?.coverEntryId);
+export const selectLog = createSelector([selectEntries, selectDrafts], (entries, drafts): Log => ({
+  entries,
+  drafts,
+}));
+
+// Remembered, since every key in a note would otherwise search the whole log again.
+export const selectEntry = createSelector(
+  [selectEntries, (_: RootState, __: string, id: string | null | undefined) => id ?? null],
+  entryIn,
+);
+
+export const selectDraft = (state: RootState, rocketId: string, id: string): Draft =>
+  draftOf(selectLog(state, rocketId), id);
+
+export const selectDraftPhotos = (state: RootState, rocketId: string, id: string): PhotoEntry[] =>
+  photosOfDraft(selectEntries(state, rocketId), selectDraft(state, rocketId, id));
+
+export const selectUnfinished = createSelector([selectLog], ({ entries, drafts }) =>
+  drafts.filter((draft) => hasChanges(entries, draft)),
+);
+
+export function selectCover(state: RootState, rocketId: string): PhotoEntry | undefined {
+  const cover = selectEntry(state, rocketId, selectRocket(state, rocketId)?.coverEntryId);
+  return cover && isPhoto(cover) ? cover : undefined;
+}
+
+// As one string, which a key in a draft leaves the same.
+const selectImportedIds = (state: RootState, rocketId: string): string =>
+  selectDrafts(state, rocketId)
+    .flatMap(({ imported }) => imported)
+    .join();
+
+export const selectShownEntries = createSelector([selectEntries, selectImportedIds], (entries, imported) => {
+  const importedIds = imported.split(',');
+  return entries.filter((entry) => !(isPhoto(entry) && isDraftOnly(entry, importedIds)));
+});
 
 export const selectLogItems = createSelector(
-  [selectEntries, selectLoggedWeighIns],
+  [selectShownEntries, selectLoggedWeighIns],
   (entries, weighIns): LogItem[] => [...entries, ...weighIns],
 );
 
-/** Photos whose deletion can still be undone, so that their files must stay. */
-export const selectUndoablePhotoUris = ({ logActivity }: RootState): string[] =>
-  removedPhotoUris(Object.values(logActivity.deletions).flatMap((each) => each?.flat() ?? []));
+/** Those whose deletion can still be undone. */
+export const selectJustDeleted = ({ logActivity }: RootState, rocketId: string): LogEntry[] =>
+  (logActivity.undoable[rocketId] ?? []).flatMap((step) =>
+    step.kind === 'deletion' ? entriesDeletedBy(step) : [],
+  );
+
+/** The latest first. */
+export const selectLoggedFlights = createSelector([selectEntries], (entries) =>
+  entries
+    .filter(isFlight)
+    .sort((a, b) => compareText(a.at, b.at))
+    .reverse(),
+);
+
+/** The flight that Simulation shows, as the log would keep it. */
+export const selectFlightToLog = createSelector(
+  [selectLoadout, selectFlight, selectVerdict],
+  (loadout, flight, verdict) => (loadout && verdict ? loggedFlightOf(loadout, flight, verdict) : null),
+);

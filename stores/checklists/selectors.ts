@@ -18,12 +18,15 @@ export const selectTemplates = createSelector([(state: RootState) => state.recor
 export const selectRun = (state: RootState, runId: string): ChecklistRun | undefined =>
   state.records.runs[runId];
 
-/** Whether a run is open, and its ticks were made on a rocket that is not known to be this one. */
-export function selectNeedsRecheck(state: RootState, runId: string): boolean {
+/** Whether a run's ticks were made on a rocket that is not known to be this one. */
+export function selectHasRocketChanged(state: RootState, runId: string): boolean {
   const run = selectRun(state, runId);
-  const loadout = run?.state === 'in_progress' && selectLoadout(state, run.rocketId);
+  const loadout = run && selectLoadout(state, run.rocketId);
   return !!loadout && !isUnchanged(run.ranWith, loadout);
 }
+
+export const selectNeedsRecheck = (state: RootState, runId: string): boolean =>
+  selectRun(state, runId)?.state === 'in_progress' && selectHasRocketChanged(state, runId);
 
 export function selectLoadedMotorName(state: RootState, rocketId: string): string | null {
   const loadout = selectLoadout(state, rocketId);

@@ -2,7 +2,7 @@ import { pickOf } from '@/services/device/fakes/media';
 import { phone } from '@/services/device/fakes/phone';
 import { aFleet, aNote } from '@/services/fixtures/samples';
 import { addPhotos } from '../build-log/photo-picking';
-import { entriesSaved } from '../events';
+import { saveDraft } from '../build-log/drafts';
 import { failOn, heal, install, killedAtEveryStep, launch, settle, wait } from '../fakes/launch';
 import {
   damage,
@@ -90,7 +90,7 @@ test('what it replaces is set aside, and can be brought back in turn', async () 
 test('a note written since stays in its log', async () => {
   const store = await afterFailedRead(openOffered);
   const note = aNote({ id: firstId }, '2027-01-01T10:00', 'Written since');
-  store.dispatch(entriesSaved({ rocketId: firstId, entries: [note] }));
+  store.dispatch(saveDraft(firstId, note.id, { newNote: note }));
   expect(await tryAgain(store)).toMatchObject({ replacedSome: false });
   expect(recordsOf(store).log[firstId]).toEqual([...fleet.log[firstId], note]);
 });

@@ -3,6 +3,7 @@ import { phone } from '@/services/device/fakes/phone';
 import { aFleet } from '@/services/fixtures/samples';
 import { expectWhole, FIRST, written } from '../fakes/format-one';
 import { failOn, hangOn, heal, install, killedAtEveryStep, launch, wait } from '../fakes/launch';
+import { expectSameLog } from '../fakes/released';
 import { lossesOf, restoredFrom, setAsideIn } from '../fakes/stored';
 import { selectVerdict } from '../rockets/selectors';
 import { changeRocket } from '../rockets/thunks';
@@ -164,7 +165,7 @@ test.each(Object.keys(formatOne).filter((key) => !key.endsWith('.index')))(
     const [, slice] = /\.(\w+)-/.exec(key)!;
     expect(lossesOf(app)).toMatchObject([{ slice }]);
     expect(Object.keys(app.getState().records.rockets)).toHaveLength(2);
-    if (slice !== 'log') expect(app.getState().records.log).toMatchObject(written.log);
+    if (slice !== 'log') expectSameLog(app.getState(), { log: written.log, drafts: {} });
     expect([...phone.database.values()]).toEqual(expect.arrayContaining(Object.values(damaged)));
   },
 );

@@ -1,6 +1,6 @@
 import { phone } from '@/services/device/fakes/phone';
 import { launch, wait } from '../fakes/launch';
-import { expectSameRockets } from '../fakes/released';
+import { expectSameLog, expectSameRockets } from '../fakes/released';
 import { selectLoadout, selectVerdict } from '../rockets/selectors';
 import { changeRocket } from '../rockets/thunks';
 import formatTwo from './fixtures/format-2.json';
@@ -17,10 +17,11 @@ test('format 2 opens whole, through open, edit and reopen', async () => {
   phone.database = new Map(Object.entries(formatTwo));
   const app = await launch();
   // The runs' checksums become facts, which to-format-three/runs.test.ts follows.
-  const { rockets, components, weighIns, runs, ...kept } = written;
+  const { rockets, components, weighIns, runs, log, drafts, ...kept } = written;
   expect(Object.keys(written)).toHaveLength(10);
   expect(app.getState().records).toMatchObject(kept);
   expectSameRockets(app.getState(), written);
+  expectSameLog(app.getState(), written);
   // As release 1.1 showed them. The first was weighed whole at 90 g, and its C6 weighs 24.1 g.
   expect(Object.keys(rockets).map((id) => selectVerdict(app.getState(), id)!.label)).toEqual([
     '2.12 cal Stable',

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import { phone } from '@/services/device/fakes/phone';
 import { aFleet, aLongLog, aNote, aRocket, recordsWith } from '@/services/fixtures/samples';
-import { entriesSaved, recordsReplaced } from '../events';
+import { saveDraft } from '../build-log/drafts';
+import { recordsReplaced } from '../events';
 import {
   changeAppState,
   failOn,
@@ -307,9 +308,7 @@ test.each([
     const wholeBytes = phone.bytesWritten;
     phone.bytesWritten = 0;
     const encode = jest.spyOn(JSON, 'stringify');
-    store.dispatch(
-      entriesSaved({ rocketId: rocket.id, entries: [aNote(rocket, '2027-01-01T10:00', 'One more')] }),
-    );
+    store.dispatch(saveDraft(rocket.id, 'new', { edits: { text: 'One more' } }));
     await wait(1000);
     const encodedChars = encode.mock.results.reduce((sum, { value }) => sum + value.length, 0);
     encode.mockRestore();

@@ -1,6 +1,6 @@
 // Reads the generations that are not in use. They are kept until the user brings them back or deletes them.
+import { photoUrisOf } from '@/services/build-log/log';
 import type { Instant, Records } from '@/services/records';
-import { photoUrisOf } from '../housekeeping';
 import type { AppThunk } from '../types';
 import { dateOf, mainAndBackup } from './keys';
 import {

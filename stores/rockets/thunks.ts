@@ -1,3 +1,4 @@
+import { photoUrisOf } from '@/services/build-log/log';
 import { instantNow } from '@/services/dates';
 import { newId } from '@/services/device/system';
 import { EXAMPLE_ROCKET } from '@/services/example-rocket';
@@ -11,7 +12,6 @@ import { copyName } from '@/services/text';
 import { removeDiscardedPhotos } from '../build-log/photo-removal';
 import { selectEntries } from '../build-log/selectors';
 import { buildSaved, rocketDeleted } from '../events';
-import { photoUrisOf } from '../housekeeping';
 import { selectMotor } from '../motors/selectors';
 import { changesNothing } from '../rows';
 import type { AppThunk, SyncThunk } from '../types';

@@ -1,28 +1,36 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { DayHeading } from '@/components/build-log/DayHeading';
 import { LogRowView } from '@/components/build-log/LogRowView';
 import { Button } from '@/components/buttons';
 import { EmptyState } from '@/components/EmptyState';
 import { Stack, useContentWidth } from '@/components/layout';
 import { List } from '@/components/List';
 import { Bar } from '@/components/Screen';
+import { idsOf } from '@/services/build-log/log';
+import { summaryOf } from '@/services/build-log/summary';
 import {
+  entriesByDay,
   entriesIn,
   gridRows,
   NO_FILTER,
   photosShown,
-  summaryOf,
   timelineRows,
   type LogFilter,
   type LogItem,
   type LogRow,
 } from '@/services/build-log/timeline';
 import type { LogEntry } from '@/services/records';
-import { selectEntries, selectLogItems } from '@/stores/build-log/selectors';
-import { useAppSelector, useFormat, useJustAdded } from '../hooks';
-import { PhotoButtons, SelectionActions } from './LogActions';
-import { BuildSummary, Drafts, LogSearch, LogToolbar, NO_SEARCH, type LogView } from './LogControls';
-import { ImportStatus, Undo, useIsImporting } from './LogStatus';
+import type { Format } from '@/services/units';
+import { selectionChanged } from '@/stores/build-log/activity';
+import { selectLogItems, selectShownEntries } from '@/stores/build-log/selectors';
+import { useAppDispatch, useAppSelector, useFormat, useJustAdded } from '../hooks';
+import { Drafts } from './Drafts';
+import { ImportStatus, useIsImporting } from './ImportStatus';
+import { BuildSummary, LogToolbar, NO_SEARCH, type LogView } from './LogControls';
+import { PhotoButtons } from './PhotoButtons';
 import { toggled } from './selection';
+import { SelectionBar } from './SelectionBar';
+import { Undo } from './Undo';
 
 interface Props {
   rocketId: string;
@@ -30,7 +38,6 @@ interface Props {
   onEdit: (entryId?: string) => void;
   onView: (entryId: string, filter: LogFilter) => void;
   onLabel: (entryIds: string[]) => void;
-  onChangeSelected: (entryIds: string[]) => void;
 }
 
 const filterOf = ({ query, stage, kind, oldestFirst, isGrid }: LogView): LogFilter => ({
@@ -40,22 +47,27 @@ const filterOf = ({ query, stage, kind, oldestFirst, isGrid }: LogView): LogFilt
   kind: isGrid ? 'photo' : kind,
 });
 
-const rowsOf = (items: readonly LogItem[], view: LogView): LogRow[] =>
-  view.isGrid ? gridRows(photosShown(items, filterOf(view))) : timelineRows(items, filterOf(view));
+const rowsOf = (items: readonly LogItem[], view: LogView, format: Format): LogRow[] =>
+  view.isGrid
+    ? gridRows(photosShown(items, filterOf(view), format))
+    : timelineRows(items, filterOf(view), format);
 
 const rowHolding = (rows: LogRow[], entryId: string): LogRow | undefined =>
   rows.find((row) => entriesIn(row).some(({ id }) => id === entryId));
 
-export function BuildLog({ rocketId, onEdit, onView, onLabel, onChangeSelected }: Props): ReactElement {
+export function BuildLog({ rocketId, onEdit, onView, onLabel }: Props): ReactElement {
+  const dispatch = useAppDispatch();
   const format = useFormat();
   const width = useContentWidth();
   const items = useAppSelector((state) => selectLogItems(state, rocketId));
-  const entries = useAppSelector((state) => selectEntries(state, rocketId));
+  const entries = useAppSelector((state) => selectShownEntries(state, rocketId));
   const [view, setView] = useState<LogView>({ ...NO_FILTER, isGrid: false, isSearching: false });
-  const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
+  const selectedIds = useAppSelector((state) => state.logActivity.selection);
+  const selection = selectedIds && new Set(selectedIds);
+  useEffect(() => () => void dispatch(selectionChanged(null)), [dispatch]);
   const change = (changes: Partial<LogView>): void => setView((current) => ({ ...current, ...changes }));
   const summary = summaryOf(items);
-  const rows = rowsOf(items, view);
+  const rows = rowsOf(items, view, format);
   // A stage's filter goes with its chip.
   if (view.stage && !summary?.stages.some(({ stage }) => stage === view.stage)) change({ stage: null });
 
@@ -68,47 +80,51 @@ export function BuildLog({ rocketId, onEdit, onView, onLabel, onChangeSelected }
       ? { ...view, ...NO_SEARCH, stage: null, isGrid: view.isGrid && entries.at(-1)?.kind === 'photo' }
       : view;
     setView(opened);
-    setRevealed({ id: added, key: rowHolding(rowsOf(items, opened), added)?.key });
+    setRevealed({ id: added, key: rowHolding(rowsOf(items, opened, format), added)?.key });
   }
 
-  const select = (entry: LogEntry): void => setSelection((ids) => toggled(ids, entry.id));
+  const toggle = (ids: string[]): void => void dispatch(selectionChanged(toggled(selection, ids)));
+  const select = ({ id }: LogEntry): void => toggle([id]);
   const open = ({ id, kind }: LogEntry): void => (kind === 'photo' ? onView(id, filterOf(view)) : onEdit(id));
   const isFiltered = view.isSearching || view.stage !== null;
+  const renderRow = (row: LogRow): ReactElement => {
+    if (row.type === 'day') {
+      const ids = selection ? idsOf(entriesByDay(rows).get(row.key) ?? []) : [];
+      const isTicked = selection && ids.length > 0 ? ids.every((id) => selection.has(id)) : null;
+      return <DayHeading day={format.when('day', row.at)} isTicked={isTicked} onToggle={() => toggle(ids)} />;
+    }
+    return (
+      <LogRowView
+        row={row}
+        width={width}
+        query={view.query}
+        format={format}
+        selection={selection}
+        onPress={selection ? select : open}
+        onLongPress={select}
+      />
+    );
+  };
 
   return (
     <>
-      {summary && (
+      {(summary || view.isSearching) && (
         <Bar edge="top" slim>
-          <LogToolbar
-            view={view}
-            onChange={change}
-            onSelect={selection ? null : () => setSelection(new Set())}
-          />
+          <LogToolbar view={view} onChange={change} onSelect={selection ? null : () => toggle([])} />
         </Bar>
       )}
       <List
         key={revealed.id}
         data={rows}
         keyOf={({ key }) => key}
-        renderItem={(row) => (
-          <LogRowView
-            row={row}
-            width={width}
-            query={view.query}
-            format={format}
-            selection={selection}
-            onPress={selection ? select : open}
-            onLongPress={select}
-          />
-        )}
+        renderItem={renderRow}
         firstRows={6}
         subject={JSON.stringify(view)}
         reveal={revealed.key}
         header={
           <Stack gap="xs">
-            {view.isSearching && <LogSearch view={view} onChange={change} />}
             {summary && <BuildSummary summary={summary} view={view} onChange={change} />}
-            <Drafts rocketId={rocketId} onOpen={onEdit} />
+            {!view.isSearching && <Drafts rocketId={rocketId} onOpen={onEdit} />}
           </Stack>
         }
         empty={
@@ -131,21 +147,22 @@ export function BuildLog({ rocketId, onEdit, onView, onLabel, onChangeSelected }
       />
       <Bar edge="bottom">
         <Undo rocketId={rocketId} />
-        <ImportStatus rocketId={rocketId} onSort={onLabel} />
         {selection ? (
-          <SelectionActions
+          <SelectionBar
             rocketId={rocketId}
             selection={selection}
-            shown={rows.flatMap(entriesIn)}
-            onChange={onChangeSelected}
-            onEnd={() => setSelection(null)}
+            shownIds={idsOf(rows.flatMap(entriesIn))}
+            onLabel={onLabel}
           />
         ) : (
-          <PhotoButtons
-            rocketId={rocketId}
-            noteId={null}
-            before={<Button kind="primary" icon="edit" label="Note" onPress={() => onEdit()} />}
-          />
+          <>
+            <ImportStatus rocketId={rocketId} onLabel={onLabel} />
+            <PhotoButtons
+              rocketId={rocketId}
+              noteId={null}
+              before={<Button kind="primary" icon="edit" label="Note" onPress={() => onEdit()} />}
+            />
+          </>
         )}
       </Bar>
     </>

@@ -1,172 +1,147 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { FlightFacts } from '@/components/build-log/FlightFacts';
 import { StoredPhoto } from '@/components/build-log/StoredPhoto';
-import { Tiles } from '@/components/build-log/Tiles';
 import { Button } from '@/components/buttons';
-import { useConfirm } from '@/components/Dialog';
-import { optionsOf } from '@/components/fields/Choice';
-import { Columns, Stack, useContentWidth } from '@/components/layout';
+import { useAsk } from '@/components/Dialog';
+import { Columns, Sheet, useContentWidth } from '@/components/layout';
+import { Screen } from '@/components/Screen';
+import { ownPhotosOf } from '@/services/build-log/drafts';
+import { editsTo } from '@/services/build-log/entry-edits';
+import { idsOf } from '@/services/build-log/log';
 import { thumbnailOf } from '@/services/build-log/photos';
-import { inThrees } from '@/services/build-log/timeline';
-import { toWallTime } from '@/services/dates';
 import { newId } from '@/services/device/system';
-import { STAGES, type LogEntry } from '@/services/records';
-import { entrySchema, type EntryValues } from '@/services/validation/simple-forms';
-import { deleteEntries, saveEntry } from '@/stores/build-log/entries';
-import { selectDrafts, selectEntry, selectPhotosOf } from '@/stores/build-log/selectors';
-import { draftDropped, draftKept } from '@/stores/build-log/slices';
-import { changesNothing } from '@/stores/rows';
-import { FormChoice, FormMoment, FormText } from '../forms/fields';
-import { Form } from '../forms/Form';
-import { useCheckedForm } from '../forms/useCheckedForm';
-import { useAppDispatch, useAppSelector, useFormat, useRocketField } from '../hooks';
-import { PhotoButtons } from './LogActions';
-import { ImportStatus } from './LogStatus';
-import { aboutPhotos } from './selection';
+import type { LogEntry } from '@/services/records';
+import type { EntryValues } from '@/services/validation/simple-forms';
+import { choosePhotos, discardDraft, draftFor, saveDraft } from '@/stores/build-log/drafts';
+import { deleteEntries } from '@/stores/build-log/entries';
+import { selectDraftPhotos, selectEntry, selectLog, selectUnfinished } from '@/stores/build-log/selectors';
+import { FormChoice, FormMoment, FormNumber, FormText } from '../forms/fields';
+import { Form, type Outcome } from '../forms/Form';
+import { useAppDispatch, useAppSelector, useFormat, useValueOnOpening } from '../hooks';
+import { useIsImporting } from './ImportStatus';
+import { NotePhotos, useOtherNoteMark, type PhotoRoutes } from './NotePhotos';
+import { aboutDeleting, aboutDiscarding, aboutMoving } from './questions';
+import { STAGE_OPTIONS } from './stages';
+import { useDraftForm } from './useDraftForm';
 
-export const STAGE_OPTIONS = [{ value: null, label: 'None' }, ...optionsOf(STAGES)];
-
-const DISCARD = {
-  title: 'Discard your changes?',
-  message: 'The entry stays as it was last saved.',
-  confirmLabel: 'Discard',
-};
-
-interface Props {
+interface Props extends PhotoRoutes {
   rocketId: string;
-  /** Left out for a new note. */
+  /** An entry's id or a draft's. Left out, it is the unfinished note, or else a new one. */
   entryId?: string;
-  onAttach: (noteId: string) => void;
   onDone: () => void;
 }
 
-function NotePhotos({
-  rocketId,
-  noteId,
-  photos,
-  onAttach,
-}: Pick<Props, 'rocketId' | 'onAttach'> & { noteId: string; photos: LogEntry[] }): ReactElement {
-  const width = useContentWidth();
-  const format = useFormat();
-  const attach = (): void => onAttach(noteId);
-  return (
-    <Stack gap="s">
-      {inThrees(photos).map((entries) => (
-        <Tiles
-          key={entries[0].id}
-          entries={entries}
-          width={width}
-          maxHeight={150}
-          format={format}
-          selection={null}
-          onPress={attach}
-        />
-      ))}
-      <ImportStatus rocketId={rocketId} />
-      <PhotoButtons
-        rocketId={rocketId}
-        noteId={noteId}
-        after={<Button icon="grid" label="From the log" onPress={attach} />}
-      />
-    </Stack>
-  );
-}
-
-/** A new note or an edit. Either is kept as a draft from key to key, so leaving or a kill loses nothing. */
-export function EntryEditor({ rocketId, entryId, onAttach, onDone }: Props): ReactElement {
+/** A new note, a flight, or an edit to any entry. */
+export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const ask = useAsk();
+  const format = useFormat();
   const width = useContentWidth();
-  // Both as they were on opening, so that the form outlasts a deletion while the screen slides away.
-  const entry = useAppSelector(
-    (state) => selectEntry(state, rocketId, entryId),
-    () => true,
-  );
-  const draft = useAppSelector(
-    (state) => selectDrafts(state, rocketId).find(({ id, isNew }) => (entryId ? id === entryId : isNew)),
-    () => true,
-  );
-  const lastStage = useRocketField(rocketId, 'lastStage').value;
-  const [id] = useState(() => entryId ?? draft?.id ?? newId());
-  const [saved] = useState<EntryValues>(() => ({
-    text: entry?.text ?? '',
-    stage: entry ? entry.stage : lastStage,
-    at: entry?.at ?? toWallTime(new Date()),
-  }));
-  const hasDraft = useAppSelector((state) => selectDrafts(state, rocketId).some((each) => each.id === id));
-  const photos = useAppSelector((state) => selectPhotosOf(state, rocketId, id));
-  const kind = entry?.kind ?? 'note';
-  const isNew = !entry;
-  const form = useCheckedForm(
-    entrySchema(kind),
-    draft ? { text: draft.text, stage: draft.stage, at: draft.at } : saved,
-    'onSubmit',
-  );
+  const draft = useValueOnOpening((state) => {
+    const unfinished = selectUnfinished(state, rocketId).find(({ newNote }) => newNote?.flight === null);
+    return draftFor(state, rocketId, entryId ?? unfinished?.id ?? newId());
+  });
+  const { id, newNote } = draft;
+  const entry = useValueOnOpening((state) => (selectEntry(state, rocketId, id) ?? newNote) as LogEntry);
+  const isNew = entry === newNote;
+  const isNote = entry.kind === 'note';
+  const flight = isNote ? entry.flight : null;
 
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ values: { text, stage, at }, name }) {
-          if (!name) return;
-          const isWorthKeeping = isNew ? text.trim() !== '' : !changesNothing(saved, { text, stage, at });
-          dispatch(
-            isWorthKeeping
-              ? draftKept({ rocketId, draft: { id, isNew, text, stage, at } })
-              : draftDropped({ rocketId, id }),
-          );
-        },
-      }),
-    [subscribe, dispatch, rocketId, id, isNew, saved],
+  const hasDraft = useAppSelector((state) =>
+    selectUnfinished(state, rocketId).some((each) => each.id === id),
   );
+  // Delete must not appear under a finger that is on its way to Save.
+  const [canDelete] = useState(!isNew || hasDraft);
+  const photos = useAppSelector((state) => selectDraftPhotos(state, rocketId, id), shallowEqual);
+  const ownPhotos = useAppSelector(
+    (state) => ownPhotosOf(selectLog(state, rocketId), new Set([id])),
+    shallowEqual,
+  );
+  const otherNoteMarkOf = useOtherNoteMark(rocketId, id);
+  const form = useDraftForm(entry, draft, isNote && !flight && photos.length === 0);
 
-  const dropDraft = (): void => void dispatch(draftDropped({ rocketId, id }));
-  const remove = (photoIds: string[]): void => {
-    dropDraft();
-    void dispatch(deleteEntries(rocketId, [id, ...photoIds]));
+  const saving = (values: EntryValues): Outcome => {
+    const free = photos.filter((photo) => !otherNoteMarkOf(photo));
+    const save = (movesPhotos = true): void => {
+      if (!movesPhotos) dispatch(choosePhotos(rocketId, id, idsOf(free)));
+      dispatch(saveDraft(rocketId, id, { newNote, edits: editsTo(entry, values) }));
+    };
+    return free.length < photos.length ? aboutMoving(photos.length - free.length, save) : save;
   };
-  // A saved entry's deletion can be undone, so it needs no question of its own.
-  const deleting =
-    isNew || photos.length > 0
-      ? aboutPhotos(`Delete this ${isNew ? 'unfinished ' : ''}note?`, photos, remove)
-      : () => remove([]);
+  const remove = (photoIds: string[] = []): void => dispatch(deleteEntries(rocketId, [id, ...photoIds]));
+  const question = {
+    title: `Delete this ${isNew ? 'unfinished ' : ''}${flight ? 'flight' : 'note'}?`,
+    message: isNew ? 'It was never added to the log.' : 'The build log can undo this for a few seconds.',
+  };
+  // The log offers Undo at once, but a flight may have been opened from Simulation.
+  const asksFirst = isNew || flight !== null || ownPhotos.length > 0;
+  const discard = (photoIds: string[]): void => {
+    dispatch(photoIds.length > 0 ? deleteEntries(rocketId, photoIds, id) : discardDraft(rocketId, id));
+    onDone();
+  };
+  const isImporting = useIsImporting(rocketId, id);
 
   return (
-    <Form
-      keepsDraft
-      form={form}
-      saving={(values) => () => dispatch(saveEntry(rocketId, id, values))}
-      deleting={(!isNew || draft !== undefined) && deleting}
-      onDone={onDone}
-    >
-      {entry?.photoUri && (
-        <StoredPhoto
-          name={thumbnailOf(entry.photoUri)}
-          description="The photo being captioned"
-          width={width}
-          height={200}
+    <Screen title={flight ? 'Flight' : isNew ? 'New note' : 'Edit entry'} onBack={onDone}>
+      <Form
+        keepsDraft
+        form={form}
+        saving={saving}
+        deleting={canDelete && (asksFirst ? aboutDeleting(question, ownPhotos, remove) : remove)}
+        isBusy={isImporting}
+        onDone={onDone}
+      >
+        {!isNote && (
+          <StoredPhoto
+            name={thumbnailOf(entry.photoUri)}
+            description="The photo being captioned"
+            width={width}
+            height={200}
+          />
+        )}
+        {flight && (
+          <>
+            <Sheet>
+              <FlightFacts flight={{ ...flight, measuredApogeeM: null }} format={format} />
+            </Sheet>
+            <FormNumber
+              name="measuredApogeeM"
+              label="Measured apogee"
+              quantity="altitude"
+              help="If it carried an altimeter."
+            />
+          </>
+        )}
+        <FormText
+          name="text"
+          label={isNote ? 'Note' : 'Caption'}
+          lines={isNote && !flight ? 5 : 2}
+          autoFocus={isNew && !flight}
+          help="Kept as you type, even if you leave."
         />
-      )}
-      <FormText
-        name="text"
-        label={kind === 'note' ? 'Note' : 'Caption'}
-        lines={kind === 'note' ? 5 : 2}
-        autoFocus={isNew}
-        help="Kept as you type, even if you leave."
-      />
-      {kind === 'note' && <NotePhotos rocketId={rocketId} noteId={id} photos={photos} onAttach={onAttach} />}
-      <FormChoice name="stage" label="Build stage" options={STAGE_OPTIONS} />
-      <Columns least={150}>
-        <FormMoment name="at" mode="date" label="Date" />
-        <FormMoment name="at" mode="time" label="Time" />
-      </Columns>
-      {!isNew && hasDraft && (
-        <Button
-          kind="plain"
-          label="Discard changes"
-          onPress={() => confirm(DISCARD, () => (dropDraft(), onDone()))}
-        />
-      )}
-    </Form>
+        {isNote && <NotePhotos rocketId={rocketId} noteId={id} photos={photos} {...photoRoutes} />}
+        <FormChoice name="stage" label="Build stage" options={STAGE_OPTIONS} />
+        <Columns least={150}>
+          <FormMoment name="at" mode="date" label="Date" />
+          <FormMoment name="at" mode="time" label="Time" />
+        </Columns>
+        {!isNew && hasDraft && (
+          <Button
+            kind="plain"
+            label="Discard changes"
+            disabled={isImporting}
+            onPress={() =>
+              ask(
+                aboutDiscarding(
+                  ownPhotos.filter(({ noteId }) => noteId !== id),
+                  discard,
+                ),
+              )
+            }
+          />
+        )}
+      </Form>
+    </Screen>
   );
 }

@@ -6,51 +6,53 @@ import { useContentWidth } from '@/components/layout';
 import { List } from '@/components/List';
 import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { idsOf, withRows } from '@/services/build-log/log';
 import { gridRows, NO_FILTER, photosShown } from '@/services/build-log/timeline';
 import { countOf } from '@/services/text';
-import { attachPhotos } from '@/stores/build-log/entries';
-import { selectLogItems, selectPhotosOf } from '@/stores/build-log/selectors';
-import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { choosePhotos } from '@/stores/build-log/drafts';
+import { selectDraftPhotos, selectShownEntries } from '@/stores/build-log/selectors';
+import { useAppDispatch, useAppSelector, useFormat, useValueOnOpening } from '../hooks';
+import { useOtherNoteMark } from './NotePhotos';
 import { toggled } from './selection';
 
-/** Which of the log's photos a note holds. */
-export function PhotoChooser({
-  rocketId,
-  noteId,
-  onDone,
-}: {
+interface Props {
   rocketId: string;
   noteId: string;
   onDone: () => void;
-}): ReactElement {
+}
+
+/** Which of the log's photos a note's draft holds. */
+export function PhotoChooser({ rocketId, noteId, onDone }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const format = useFormat();
   const width = useContentWidth();
-  const items = useAppSelector((state) => selectLogItems(state, rocketId));
-  const held = useAppSelector((state) => selectPhotosOf(state, rocketId, noteId));
-  const [selection, setSelection] = useState<ReadonlySet<string>>(() => new Set(held.map(({ id }) => id)));
+  const entries = useAppSelector((state) => selectShownEntries(state, rocketId));
+  const held = useValueOnOpening((state) => selectDraftPhotos(state, rocketId, noteId));
+  const markOf = useOtherNoteMark(rocketId, noteId);
+  const [selection, setSelection] = useState(() => new Set(idsOf(held)));
   const attach = (): void => {
-    dispatch(attachPhotos(rocketId, noteId, selection));
+    dispatch(choosePhotos(rocketId, noteId, [...selection]));
     onDone();
   };
   return (
     <>
       <List
-        data={gridRows(photosShown(items, { ...NO_FILTER, kind: 'photo' }))}
+        data={gridRows(photosShown(withRows(entries, held), { ...NO_FILTER, kind: 'photo' }, format))}
         keyOf={({ key }) => key}
         renderItem={(row) => (
           <LogRowView
             row={row}
             width={width}
+            markOf={markOf}
             format={format}
             selection={selection}
-            onPress={({ id }) => setSelection(toggled(selection, id))}
+            onPress={({ id }) => setSelection(new Set(toggled(selection, [id])))}
           />
         )}
         firstRows={6}
         header={
           <Text variant="note">
-            A photo belongs to one note at a time. One that you untick stays in the log.
+            Nothing moves until you save the note. One that you untick stays in the log.
           </Text>
         }
         empty={

@@ -1,33 +1,49 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { PhotoGallery } from '@/components/build-log/PhotoGallery';
 import { IconButton, Tap } from '@/components/buttons';
+import { useAsk } from '@/components/Dialog';
 import { Fill, Row } from '@/components/layout';
 import { Bar, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { isDraftOnly } from '@/services/build-log/drafts';
+import { idsOf } from '@/services/build-log/log';
 import { photosShown, type LogFilter } from '@/services/build-log/timeline';
 import { capitalize } from '@/services/text';
+import { choosePhotos } from '@/stores/build-log/drafts';
 import { deleteEntries } from '@/stores/build-log/entries';
-import { selectLogItems } from '@/stores/build-log/selectors';
-import { useAppDispatch, useAppSelector, useFormat, useRocketField } from '../hooks';
-import { Undo } from './LogStatus';
+import { selectDraft, selectDraftPhotos, selectLogItems } from '@/stores/build-log/selectors';
+import { useAppDispatch, useAppSelector, useAppStore, useFormat, useRocketField } from '../hooks';
+import { aboutTakingOut } from './questions';
+import { Undo } from './Undo';
+
+/** What the viewer steps through: the photos that the log shows under a filter, or those of a note's draft. */
+export type PhotoSet = LogFilter | { noteId: string };
 
 interface Props {
   rocketId: string;
   entryId: string;
-  /** The log's, so that the viewer steps through the same photos in the same order. */
-  filter: LogFilter;
+  among: PhotoSet;
   onEdit: (entryId: string) => void;
   onClose: () => void;
 }
 
-export function PhotoViewer({ rocketId, entryId, filter, onEdit, onClose }: Props): ReactElement | null {
+export function PhotoViewer({ rocketId, entryId, among, onEdit, onClose }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const ask = useAsk();
   const format = useFormat();
   const cover = useRocketField(rocketId, 'coverEntryId');
-  const items = useAppSelector((state) => selectLogItems(state, rocketId));
-  const photos = photosShown(items, filter);
-  const order = photos.map(({ id }) => id);
+  const photos = useAppSelector(
+    (state) =>
+      'noteId' in among
+        ? selectDraftPhotos(state, rocketId, among.noteId)
+        : photosShown(selectLogItems(state, rocketId), among, format),
+    shallowEqual,
+  );
+  const order = idsOf(photos);
   const [place, setPlace] = useState({ id: entryId, index: order.indexOf(entryId) });
+  const lastDeleted = useRef<typeof place | null>(null);
 
   // A photo whose date changed is followed; a deleted one gives way to its neighbour.
   const index = order.includes(place.id) ? order.indexOf(place.id) : Math.min(place.index, photos.length - 1);
@@ -39,6 +55,23 @@ export function PhotoViewer({ rocketId, entryId, filter, onEdit, onClose }: Prop
   if (!photo) return null;
 
   const show = (next: number): void => setPlace({ id: order[next], index: next });
+  const remove = (): void => {
+    lastDeleted.current = { id: photo.id, index };
+    dispatch(deleteEntries(rocketId, [photo.id]));
+  };
+  const takeOut = (noteId: string): void => {
+    const keep = (): void =>
+      dispatch(
+        choosePhotos(
+          rocketId,
+          noteId,
+          order.filter((id) => id !== photo.id),
+        ),
+      );
+    if (isDraftOnly(photo, selectDraft(store.getState(), rocketId, noteId).imported))
+      ask(aboutTakingOut(keep, remove));
+    else keep();
+  };
   const isCover = photo.id === cover.value;
   const facts = [
     format.when('day', photo.at),
@@ -58,17 +91,17 @@ export function PhotoViewer({ rocketId, entryId, filter, onEdit, onClose }: Prop
             onPress={() => cover.onChange(isCover ? null : photo.id)}
           />
           <IconButton icon="edit" label="Edit caption and date" onPress={() => onEdit(photo.id)} />
-          <IconButton
-            icon="delete"
-            label="Delete photo"
-            onPress={() => void dispatch(deleteEntries(rocketId, [photo.id]))}
-          />
+          {'noteId' in among ? (
+            <IconButton icon="takeOut" label="Take out of the note" onPress={() => takeOut(among.noteId)} />
+          ) : (
+            <IconButton icon="delete" label="Delete photo" onPress={remove} />
+          )}
         </>
       }
     >
       <PhotoGallery key={order.join()} photos={photos} index={index} onIndexChange={show} />
       <Bar edge="bottom">
-        <Undo rocketId={rocketId} />
+        <Undo rocketId={rocketId} onUndone={() => setPlace(lastDeleted.current ?? place)} />
         <Row>
           <IconButton
             repeats

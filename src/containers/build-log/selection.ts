@@ -1,29 +1,7 @@
-import { confirmation, type Fork } from '@/components/Dialog';
-import type { LogEntry } from '@/services/records';
-import { countOf } from '@/services/text';
-
-export function toggled(ids: ReadonlySet<string> | null, id: string): Set<string> {
-  const next = new Set(ids);
-  if (!next.delete(id)) next.add(id);
-  return next;
-}
-
-/** Deleting a note asks about its photos. */
-export function aboutPhotos(
-  title: string,
-  photos: readonly LogEntry[],
-  remove: (photoIds: string[]) => void,
-): Fork {
-  if (photos.length === 0)
-    return confirmation({ title, message: 'It was never added to the log.', confirmLabel: 'Delete' }, () =>
-      remove([]),
-    );
-  return {
-    title,
-    message: `${countOf(photos.length, 'photo is', 'photos are')} attached. Kept photos stay in the log, each on its own day.`,
-    answers: [
-      { label: 'Delete, but keep the photos', onChoose: () => remove([]) },
-      { label: 'Delete the photos too', kind: 'danger', onChoose: () => remove(photos.map(({ id }) => id)) },
-    ],
-  };
+/** Ticks these; or unticks them, if all of them are ticked. */
+export function toggled(selection: Iterable<string> | null, ids: readonly string[]): string[] {
+  const next = new Set(selection);
+  const areTicked = ids.every((id) => next.has(id));
+  for (const id of ids) next[areTicked ? 'delete' : 'add'](id);
+  return [...next];
 }

@@ -18,7 +18,12 @@ import {
 import { hapticTick, newId } from '@/services/device/system';
 import type { ChecklistRun, ChecklistStep } from '@/services/records';
 import { countOf } from '@/services/text';
-import { selectNeedsRecheck, selectRun, selectTemplate } from '@/stores/checklists/selectors';
+import {
+  selectHasRocketChanged,
+  selectNeedsRecheck,
+  selectRun,
+  selectTemplate,
+} from '@/stores/checklists/selectors';
 import { runDeleted } from '@/stores/checklists/slices';
 import { abandonRun, confirmRecheck, finishRun, toggleStep } from '@/stores/checklists/thunks';
 import { selectRocket } from '@/stores/rockets/selectors';
@@ -71,7 +76,7 @@ const DELETE = {
 };
 
 interface Props extends RunRoute {
-  /** What to offer next, in the bottom bar of a complete run. */
+  /** What to offer next, in the bottom bar of a complete run, for as long as the rocket is the one that was checked. */
   whenComplete?: ReactNode;
   onEnded: () => void;
 }
@@ -87,6 +92,7 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
   const stored = useAppSelector((state) => selectRun(state, blank.id));
   const rocketName = useAppSelector((state) => selectRocket(state, rocketId)?.name);
   const needsRecheck = useAppSelector((state) => selectNeedsRecheck(state, blank.id));
+  const hasChanged = useAppSelector((state) => selectHasRocketChanged(state, blank.id));
 
   const run = stored ?? blank;
   const isOpen = run.state === 'in_progress';
@@ -163,7 +169,7 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
         <Bar edge="bottom">
           <ProgressBar label="Checklist complete" done={run.ticked.length} total={run.steps.length} />
           <Columns>
-            {whenComplete}
+            {!hasChanged && whenComplete}
             <Button label="Done" onPress={onEnded} />
           </Columns>
         </Bar>

@@ -27,6 +27,8 @@ interface Props<Values extends object> {
   deleting?: Outcome | false;
   /** For a form that stores its own draft, and so loses nothing when left. */
   keepsDraft?: boolean;
+  /** Save and Delete wait for something that is still coming in. */
+  isBusy?: boolean;
   /** Leaves the screen after a save or a deletion, unless those do so themselves. */
   onDone?: () => void;
   /** Says why a save was refused, where the field at fault may be out of sight. */
@@ -63,6 +65,7 @@ export function Form<Values extends object>({
   saveLabel = 'Save',
   deleting,
   keepsDraft,
+  isBusy,
   onDone,
   explain,
   children,
@@ -98,9 +101,11 @@ export function Form<Values extends object>({
       <Bar edge="bottom">
         <Watch keepsDraft={keepsDraft} isFinished={isFinished} explain={explain} />
         <Row>
-          {deleting && <Button icon="delete" label="Delete" onPress={() => carryOut(deleting)} />}
+          {deleting && (
+            <Button icon="delete" label="Delete" disabled={isBusy} onPress={() => carryOut(deleting)} />
+          )}
           <Fill>
-            <Button kind="primary" label={saveLabel} onPress={save} />
+            <Button kind="primary" label={saveLabel} disabled={isBusy} onPress={save} />
           </Fill>
         </Row>
       </Bar>

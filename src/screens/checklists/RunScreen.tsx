@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/Screen';
 import { RunSheet } from '@/src/containers/checklists/RunSheet';
+import { LogFlightButton } from '@/src/containers/simulation/LogFlightButton';
 import type { ScreenProps } from '../routes';
 
 export function RunScreen({ navigation, route }: ScreenProps<'Run'>): ReactElement {
+  const { rocketId } = route.params;
+  const openNote = (entryId: string): void => navigation.navigate('LogEntry', { rocketId, entryId });
   return (
     <Screen title="Checklist run" onBack={navigation.goBack}>
-      <RunSheet {...route.params} onEnded={navigation.goBack} />
+      <RunSheet
+        {...route.params}
+        whenComplete={<LogFlightButton rocketId={rocketId} onOpen={openNote} />}
+        onEnded={navigation.goBack}
+      />
     </Screen>
   );
 }

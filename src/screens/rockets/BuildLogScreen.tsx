@@ -8,9 +8,8 @@ export function BuildLogScreen({ navigation }: ScreenProps<'BuildLog'>): ReactEl
     <BuildLog
       rocketId={rocketId}
       onEdit={(entryId) => navigation.navigate('LogEntry', { rocketId, entryId })}
-      onView={(entryId, filter) => navigation.navigate('Photo', { rocketId, entryId, filter })}
-      onLabel={(entryIds) => navigation.navigate('PhotoBatch', { rocketId, entryIds })}
-      onChangeSelected={(entryIds) => navigation.navigate('LogSelection', { rocketId, entryIds })}
+      onView={(entryId, among) => navigation.navigate('Photo', { rocketId, entryId, among })}
+      onLabel={(entryIds) => navigation.navigate('Label', { rocketId, entryIds })}
     />
   );
 }

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/Screen';
 import { EntryEditor } from '@/src/containers/build-log/EntryEditor';
 import type { ScreenProps } from '../routes';
 
 export function LogEntryScreen({ navigation, route }: ScreenProps<'LogEntry'>): ReactElement {
+  const { rocketId } = route.params;
   return (
-    <Screen title={route.params.entryId ? 'Edit entry' : 'New note'} onBack={navigation.goBack}>
-      <EntryEditor
-        {...route.params}
-        onAttach={(noteId) => navigation.navigate('NotePhotos', { rocketId: route.params.rocketId, noteId })}
-        onDone={navigation.goBack}
-      />
-    </Screen>
+    <EntryEditor
+      {...route.params}
+      onChoosePhotos={(noteId) => navigation.navigate('NotePhotos', { rocketId, noteId })}
+      onViewPhoto={(entryId, noteId) =>
+        navigation.navigate('Photo', { rocketId, entryId, among: { noteId } })
+      }
+      onDone={navigation.goBack}
+    />
   );
 }

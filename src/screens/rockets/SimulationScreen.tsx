@@ -8,11 +8,14 @@ import { FlightCharts } from '@/src/containers/simulation/FlightCharts';
 import { FlightFigures, FlightHeadline, PadFigures } from '@/src/containers/simulation/FlightResults';
 import { LiftoffMass } from '@/src/containers/simulation/LiftoffMass';
 import { LoadedMotor } from '@/src/containers/simulation/LoadedMotor';
+import { LogFlightButton } from '@/src/containers/simulation/LogFlightButton';
+import { LoggedFlights } from '@/src/containers/simulation/LoggedFlights';
 import { useOpenRocketId, type ScreenProps } from '../routes';
 
 export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): ReactElement {
   const rocketId = useOpenRocketId();
   const weighWhole = (): void => navigation.navigate('WeighIn', { rocketId });
+  const openNote = (entryId: string): void => navigation.navigate('LogEntry', { rocketId, entryId });
   return (
     <Page>
       <FlightHeadline
@@ -26,9 +29,11 @@ export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): Rea
       </LoadedMotor>
       <Findings rocketId={rocketId} place="simulation" onWeighWhole={weighWhole} />
       <PadFigures rocketId={rocketId} />
+      <LogFlightButton rocketId={rocketId} onOpen={openNote} />
       <FlightCharts rocketId={rocketId} />
       <FlightFigures rocketId={rocketId} />
       <LiftoffMass rocketId={rocketId} />
+      <LoggedFlights rocketId={rocketId} onOpen={openNote} />
       <DragBreakdown rocketId={rocketId} />
     </Page>
   );

@@ -1,4 +1,4 @@
-// One slim line each, since a small phone may show both over the log's buttons.
+// One slim line, since a small phone may show it with Undo, over the log's buttons.
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '@/components/buttons';
 import { useAsk } from '@/components/Dialog';
@@ -9,25 +9,9 @@ import { Text } from '@/components/Text';
 import { openSystemSettings } from '@/services/device/system';
 import { MAX_PHOTOS_PER_PICK } from '@/services/limits';
 import { countOf } from '@/services/text';
-import { undoDeletion } from '@/stores/build-log/entries';
 import { importRecorded } from '@/stores/housekeeping';
-import { photoImportChanged, type ImportResult } from '@/stores/build-log/activity';
+import { failedIn, photoImportChanged, type ImportResult } from '@/stores/build-log/activity';
 import { useAppDispatch, useAppSelector } from '../hooks';
-
-export function Undo({ rocketId }: { rocketId: string }): ReactElement | false {
-  const dispatch = useAppDispatch();
-  const count = useAppSelector((state) => state.logActivity.deletions[rocketId]?.flat().length ?? 0);
-  return (
-    count > 0 && (
-      <Row>
-        <Fill>
-          <Text role="alert">{`${countOf(count, 'entry', 'entries')} deleted`}</Text>
-        </Fill>
-        <Button kind="plain" label="Undo" onPress={() => dispatch(undoDeletion(rocketId))} />
-      </Row>
-    )
-  );
-}
 
 function Line({
   text,
@@ -61,20 +45,21 @@ function Line({
 interface Props {
   rocketId: string;
   /** Offered after a batch. */
-  onSort?: (entryIds: string[]) => void;
+  onLabel?: (entryIds: string[]) => void;
 }
 
 function Finished({
   result,
-  onSort,
+  onLabel,
   onDismiss,
-}: { result: ImportResult; onDismiss: () => void } & Pick<Props, 'onSort'>): ReactElement {
+}: { result: ImportResult; onDismiss: () => void } & Pick<Props, 'onLabel'>): ReactElement {
   const ask = useAsk();
-  const { total, addedIds, skipped, unreadable, unsaved } = result;
-  const failed = unreadable.length + unsaved.length;
+  const { noteId, total, addedIds, skipped, unreadable, unsaved } = result;
+  const failed = failedIn(result);
   const text = [
     addedIds.length === total ? `Added ${countOf(total, 'photo')}.` : `Added ${addedIds.length} of ${total}.`,
-    skipped > 0 && `Skipped ${skipped} already in this log.`,
+    skipped > 0 && `Skipped ${skipped} already in this ${noteId ? 'note' : 'log'}.`,
+    failed > 0 && `${failed} failed.`,
     unsaved.length > 0 && 'Storage may be full.',
   ];
   const causes = [
@@ -94,15 +79,15 @@ function Finished({
         {failed > 0 && (
           <Button kind="plain" label="Why" spoken="Why some were not added" onPress={showFailed} />
         )}
-        {onSort && addedIds.length > 1 && (
-          <Button label="Label" spoken="Label these photos" onPress={() => onSort(addedIds)} />
+        {onLabel && !noteId && addedIds.length > 1 && (
+          <Button label="Label" spoken="Label these photos" onPress={() => onLabel(addedIds)} />
         )}
       </>
     </Line>
   );
 }
 
-export function ImportStatus({ rocketId, onSort }: Props): ReactElement | null {
+export function ImportStatus({ rocketId, onLabel }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
   const photoImport = useAppSelector((state) => state.logActivity.photoImports[rocketId]);
   const unfinished = useAppSelector((state) => state.records.housekeeping.imports[rocketId]);
@@ -118,7 +103,7 @@ export function ImportStatus({ rocketId, onSort }: Props): ReactElement | null {
         />
       );
     case 'finished':
-      return <Finished result={photoImport} onSort={onSort} onDismiss={dismiss} />;
+      return <Finished result={photoImport} onLabel={onLabel} onDismiss={dismiss} />;
     case 'too-many':
       return (
         <Line
@@ -154,5 +139,9 @@ export function ImportStatus({ rocketId, onSort }: Props): ReactElement | null {
   }
 }
 
-export const useIsImporting = (rocketId: string): boolean =>
-  useAppSelector((state) => state.logActivity.photoImports[rocketId]?.status === 'running');
+/** Into the rocket's log or any of its notes; or, with `noteId`, into that note. */
+export const useIsImporting = (rocketId: string, noteId?: string): boolean =>
+  useAppSelector((state) => {
+    const photoImport = state.logActivity.photoImports[rocketId];
+    return photoImport?.status === 'running' && (!noteId || photoImport.noteId === noteId);
+  });

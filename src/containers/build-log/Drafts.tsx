@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ListRow';
+import { photosOfDraft } from '@/services/build-log/drafts';
+import { entryIn } from '@/services/build-log/log';
+import type { Draft, LogEntry } from '@/services/records';
+import { countOf, shorten } from '@/services/text';
+import { selectEntries, selectUnfinished } from '@/stores/build-log/selectors';
+import { useAfterPaint, useAppSelector } from '../hooks';
+
+function titleOf({ newNote }: Draft): string {
+  if (!newNote) return 'Unsaved edit';
+  return newNote.flight ? 'Unfinished flight' : 'Unfinished note';
+}
+
+function detailOf(draft: Draft, entries: readonly LogEntry[]): string {
+  const entry = entryIn(entries, draft.id) ?? draft.newNote;
+  const text = draft.edits.text ?? entry?.text ?? '';
+  const photos = photosOfDraft(entries, draft).length;
+  return [
+    entry?.kind === 'note' && entry.flight?.motorName,
+    shorten(text.slice(0, 200).trim().split('\n')[0], 40),
+    photos > 0 && countOf(photos, 'photo'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function Drafts({
+  rocketId,
+  onOpen,
+}: {
+  rocketId: string;
+  onOpen: (id: string) => void;
+}): ReactElement[] {
+  const entries = useAppSelector((state) => selectEntries(state, rocketId));
+  // These lie hidden under the note that is being typed.
+  const drafts = useAfterPaint(useAppSelector((state) => selectUnfinished(state, rocketId)));
+  return drafts.map((draft) => (
+    <ListRow
+      key={draft.id}
+      title={titleOf(draft)}
+      detail={detailOf(draft, entries)}
+      onPress={() => onOpen(draft.id)}
+    />
+  ));
+}
