@@ -88,10 +88,18 @@ test('from a new rocket to an exported card', async () => {
   for (const step of screen.getAllByRole('checkbox')) fireEvent.press(step);
   expect(phone.haptics).toBe(19);
   await press('Finish');
+  await press('Log this flight');
+  phone.camera = 'granted';
+  phone.nextPick = pickOf('zero-date.jpg');
+  await press('Camera');
+  await save({ 'Measured apogee (m)': '150' });
   await press('Done');
 
   await press('Rockets', 'tab');
   await press(/^Check: /);
+  await press('Build log', 'tab');
+  expect(screen.getByTestId('flight')).toHaveTextContent(/^Estes C6-\dPredicted1[56]\d mMeasured150 m/);
+  expect(screen.getByTestId('log-summary')).toHaveTextContent(/1 note, 2 photos, 1 flight$/);
   await press('Flight card', 'tab');
   await press('Export PDF');
   expect(phone.shared).toMatchObject([{ path: phone.path('Caches/flight-cards/Check flight card.pdf') }]);

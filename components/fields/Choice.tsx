@@ -72,7 +72,7 @@ export function Choice<T>({ options, value, onChange, scrolls, ...frame }: Choic
 
 /** Several choices on one line, which scrolls sideways. */
 export const ChoiceStrip = ({ children }: { children: ReactNode }): ReactElement => (
-  <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: SPACE.l }}>
+  <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: SPACE.s }}>
     {children}
   </ScrollView>
 );

@@ -111,7 +111,7 @@ const onPad = aLoadout(
   bundledMotor(ESTES_D12),
 );
 const flown = loggedFlightOf(onPad, flightOf(onPad), verdictOf(onPad, null, createFormat('metric', 'en-US')));
-const READINGS_M = { 19: 312, 23: 298 };
+const READINGS_M = { 19: 254, 23: 271 };
 
 const PORTRAITS = /laid|sanding|jig|four|base coat|Orange|Ready|home|touched/;
 const entries = STORY.map(([make, at, text, stage]) => make(kestrel, `2026-${at}`, text, stage));

@@ -73,6 +73,14 @@ test('a second tap goes back to the same note, which keeps a matched reading and
   expect(log.entry(id).flight).toMatchObject({ predictedApogeeM, measuredApogeeM: 135, cd: 0.75 });
 });
 
+test('a second reading corrects a bare one, but never replaces one that has been written up', () => {
+  const id = begin(153);
+  expect(begin(135)).toBe(id);
+  log.type(id, { measuredApogeeM: 135, text: 'Straight up' });
+  begin(142);
+  expect(log.unfinished().map(({ edits }) => edits.measuredApogeeM)).toEqual([135, 142]);
+});
+
 test('another delay is another flight, and with no motor there is none', () => {
   const id = begin();
   store.dispatch(changeRocket(rocket.id, { delay: '3' }));

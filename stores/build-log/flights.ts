@@ -2,10 +2,17 @@ import { blankNote } from '@/services/build-log/drafts';
 import { isSameLaunch } from '@/services/build-log/flights';
 import { dayOf, toWallTime } from '@/services/dates';
 import { newId } from '@/services/device/system';
+import type { Draft } from '@/services/records';
 import { changeRocket } from '../rockets/thunks';
 import type { SyncThunk } from '../types';
 import { changeDraft } from './drafts';
 import { selectFlightToLog, selectUnfinished } from './selectors';
+
+/** A bare reading may be a slip that is being corrected. One with text or photos is a flight of its own. */
+const isAboutAnotherReading = ({ edits, attached }: Draft, apogeeM: number | undefined): boolean =>
+  apogeeM !== undefined &&
+  (edits.measuredApogeeM ?? apogeeM) !== apogeeM &&
+  (edits.text !== undefined || attached.length > 0);
 
 /**
  * Begins a note of the flight that Simulation shows, or goes back to today's unfinished note of that flight.
@@ -17,10 +24,13 @@ export const beginFlightNote =
     const flight = selectFlightToLog(getState(), rocketId);
     if (!flight) return null;
     const at = toWallTime(new Date());
-    const begun = selectUnfinished(getState(), rocketId).find(
-      ({ newNote }) =>
-        newNote?.flight && dayOf(newNote.at) === dayOf(at) && isSameLaunch(newNote.flight, flight),
-    );
+    const begun = selectUnfinished(getState(), rocketId)
+      .filter(
+        ({ newNote }) =>
+          newNote?.flight && dayOf(newNote.at) === dayOf(at) && isSameLaunch(newNote.flight, flight),
+      )
+      .filter((draft) => !isAboutAnotherReading(draft, measuredApogeeM))
+      .at(-1);
     const note = begun?.newNote ?? blankNote({ id: newId(), rocketId, stage: 'flight', at });
     // Once it has a reading, the Cd may have been matched to that, and a new prediction would only repeat it.
     const keepsPrediction = begun?.edits.measuredApogeeM !== undefined;

@@ -77,7 +77,7 @@ export function BuildLog({ rocketId, onEdit, onView, onLabel }: Props): ReactEle
   if (added && added !== revealed.id) {
     const isHidden = !rowHolding(rows, added);
     const opened = isHidden
-      ? { ...view, ...NO_SEARCH, stage: null, isGrid: view.isGrid && entries.at(-1)?.kind === 'photo' }
+      ? { ...view, ...NO_SEARCH, isGrid: view.isGrid && entries.at(-1)?.kind === 'photo' }
       : view;
     setView(opened);
     setRevealed({ id: added, key: rowHolding(rowsOf(items, opened, format), added)?.key });
@@ -134,7 +134,7 @@ export function BuildLog({ rocketId, onEdit, onView, onLabel }: Props): ReactEle
               title="Nothing matches"
               text="Try other words, or another stage or kind."
             >
-              <Button label="Clear search" onPress={() => change({ ...NO_SEARCH, stage: null })} />
+              <Button label="Clear search" onPress={() => change(NO_SEARCH)} />
             </EmptyState>
           ) : (
             <EmptyState

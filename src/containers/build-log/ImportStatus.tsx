@@ -59,7 +59,7 @@ function Finished({
   const text = [
     addedIds.length === total ? `Added ${countOf(total, 'photo')}.` : `Added ${addedIds.length} of ${total}.`,
     skipped > 0 && `Skipped ${skipped} already in this ${noteId ? 'note' : 'log'}.`,
-    failed > 0 && `${failed} failed.`,
+    failed > 0 && `${failed}\u00a0failed.`,
     unsaved.length > 0 && 'Storage may be full.',
   ];
   const causes = [

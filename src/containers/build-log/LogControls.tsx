@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button, IconButton } from '@/components/buttons';
 import { Choice, ChoiceStrip, type Option } from '@/components/fields/Choice';
 import { TextField } from '@/components/fields/TextField';
-import { Fill, Row } from '@/components/layout';
+import { Fill, LAYOUT, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
+import { SPACE } from '@/components/theme';
 import { summaryText, type LogSummary } from '@/services/build-log/summary';
 import type { LogFilter } from '@/services/build-log/timeline';
 import { capitalize } from '@/services/text';
@@ -19,8 +21,8 @@ interface Props {
   onChange: (changes: Partial<LogView>) => void;
 }
 
-/** A search never stays in force out of sight. */
-export const NO_SEARCH = { isSearching: false, query: '', kind: null };
+/** A search or a filter never stays in force out of sight. */
+export const NO_SEARCH = { isSearching: false, query: '', kind: null, stage: null };
 
 /** The search field takes the place of the order, so that a small phone has room left for what it finds. */
 export const LogToolbar = ({
@@ -30,7 +32,7 @@ export const LogToolbar = ({
 }: Props & { onSelect: (() => void) | null }): ReactElement => (
   <Row gap="xs" wrap>
     {isSearching ? (
-      <Fill>
+      <View style={[LAYOUT.fill, { paddingVertical: SPACE.xs }]}>
         <TextField
           label="Search the log"
           placeholder="Word, stage, month"
@@ -40,7 +42,7 @@ export const LogToolbar = ({
           value={query}
           onChange={(typed) => onChange({ query: typed })}
         />
-      </Fill>
+      </View>
     ) : (
       <>
         <Button

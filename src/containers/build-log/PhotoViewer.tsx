@@ -34,13 +34,12 @@ export function PhotoViewer({ rocketId, entryId, among, onEdit, onClose }: Props
   const ask = useAsk();
   const format = useFormat();
   const cover = useRocketField(rocketId, 'coverEntryId');
-  const photos = useAppSelector(
-    (state) =>
-      'noteId' in among
-        ? selectDraftPhotos(state, rocketId, among.noteId)
-        : photosShown(selectLogItems(state, rocketId), among, format),
+  const items = useAppSelector((state) => selectLogItems(state, rocketId));
+  const ofDraft = useAppSelector(
+    (state) => ('noteId' in among ? selectDraftPhotos(state, rocketId, among.noteId) : []),
     shallowEqual,
   );
+  const photos = 'noteId' in among ? ofDraft : photosShown(items, among, format);
   const order = idsOf(photos);
   const [place, setPlace] = useState({ id: entryId, index: order.indexOf(entryId) });
   const lastDeleted = useRef<typeof place | null>(null);
