@@ -20,11 +20,11 @@ export type PartLabel = Pick<Part, 'id' | 'name' | 'category'>;
 const isSameLabel = (a: PartLabel, b: PartLabel): boolean =>
   a === b || (a.id === b.id && a.name === b.name && a.category === b.category);
 
-const keptWhileSame = lruMemoize(
-  (labels: PartLabel[]) => labels,
-  (a: PartLabel[], b: PartLabel[]) =>
-    a.length === b.length && a.every((each, at) => isSameLabel(each, b[at])),
-);
+const areSameLabels = (a: PartLabel[], b: PartLabel[]): boolean =>
+  a.length === b.length && a.every((each, at) => isSameLabel(each, b[at]));
 
 /** Oldest first. A change of quantity leaves it the same array, so that the list is not sorted and drawn again. */
-export const selectPartLabels = createSelector([selectPartsAsAdded], (parts) => keptWhileSame(parts));
+export const selectPartLabels = createSelector([selectPartsAsAdded], (parts): PartLabel[] => [...parts], {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: areSameLabels },
+});
