@@ -41,6 +41,14 @@ const UNTIL_WEIGHED: Weighting = {
 };
 const UNTIL_CONFIRMED: Weighting = { ...UNTIL_WEIGHED, remedies: ['weigh', 'confirm'] };
 
+const WHY_PARTIAL: Record<DoubtFacts['partial']['cause'], string> = {
+  'front-heavy':
+    'What has been entered balances in the nose or the front fifth of the length, which few rockets do. Add the other parts, or weigh it whole.',
+  'on-deleted-whole': 'What is left was added on top of a whole-rocket weigh-in that has been deleted.',
+  unlisted:
+    'A part was removed only from the list, and the whole-rocket weigh-in that counted it has been deleted. Add the part again, or weigh it whole.',
+};
+
 export const BUILD_FINDINGS: { [Kind in keyof BuildFacts]: Row<Kind> } = {
   'no-mass': {
     level: 'caution',
@@ -64,10 +72,7 @@ export const BUILD_FINDINGS: { [Kind in keyof BuildFacts]: Row<Kind> } = {
   partial: {
     ...UNTIL_CONFIRMED,
     brief: 'Probably not the whole rocket',
-    detail: ({ cause }) =>
-      cause === 'front-heavy'
-        ? 'What has been entered balances in the front fifth of the length, which few rockets do. Add the other parts, or weigh it whole.'
-        : 'These parts were added on top of a whole-rocket weigh-in that has been deleted.',
+    detail: ({ cause }) => WHY_PARTIAL[cause],
   },
   reshaped: {
     ...UNTIL_CONFIRMED,

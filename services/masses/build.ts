@@ -19,7 +19,8 @@ export const PREVIEW: Stamp = { id: 'preview', now: new Date(0) };
 
 export type BuildEdit = (build: Build, stamp: Stamp) => Build;
 
-export const massesOf = ({ rocket, history }: Build): Masses => replay(history, overallLength(rocket));
+export const massesOf = ({ rocket, history }: Build): Masses =>
+  replay(history, rocket.noseLength, overallLength(rocket));
 
 const NAMES_THE_WHOLE =
   /^(the )?(whole|finished|completed?|entire|built|painted|total)( rocket| model| kit| mass| weight)?$|^rocket$/i;

@@ -156,13 +156,35 @@ describe('after a whole-rocket weigh-in', () => {
 
 describe('what is probably not the whole rocket is in doubt until it is confirmed', () => {
   const onWhole = after(empty, WHOLE);
+  const onChute = after(built([['Chute', 15, 200]]), WHOLE);
   test.each([
     [
       'nose weight on a deleted weigh-in',
       after(onWhole, addNoseWeight(point(6, 50)), deleteLine(lastId(onWhole))),
     ],
     ['a bay on a deleted weigh-in', after(onWhole, addComponent(part(60, 380)), deleteLine(lastId(onWhole)))],
+    [
+      'a gain on a deleted weigh-in',
+      after(onWhole, weighWhole({ ...point(4, 420), isRelative: true }), deleteLine(lastId(onWhole))),
+    ],
+    [
+      'a bay on a deleted weigh-in, whose one listed part is off the rocket',
+      after(
+        onChute,
+        removeComponent(onChute.history[0].id),
+        addComponent(part(60, 380)),
+        deleteLine(lastId(onChute)),
+      ),
+    ],
+    [
+      'a list without the fins that a deleted weigh-in had counted',
+      after(weighed, removeComponent(FINS, false), deleteLine(lastId(weighed))),
+    ],
     ['only a nose', built([['Nose', 20, 60]])],
+    [
+      'only a nose that reaches past the front fifth',
+      built([['Nose', 60, 170]], { noseLength: 250, bodyLength: 350 }),
+    ],
     ['balanced at 17 mm', after(empty, weighWhole(point(150, 17)))],
   ])('%s', (_, build) => {
     expect(verdict(build)).toMatchObject({ tone: undefined, alarm: 'Probably not the whole rocket' });

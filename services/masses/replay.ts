@@ -14,9 +14,11 @@ export interface WeighIn {
   at: WallTime;
 }
 
+type PartialCause = 'front-heavy' | 'on-deleted-whole' | 'unlisted';
+
 export type Doubt =
   | { kind: Exclude<Confirmable, 'partial'> }
-  | { kind: 'partial'; cause: 'front-heavy' | 'on-deleted-whole' }
+  | { kind: 'partial'; cause: PartialCause }
   | { kind: 'unbalanced'; name: string };
 
 export interface Masses {
@@ -35,6 +37,9 @@ export interface Masses {
 }
 
 interface State extends Omit<Masses, 'components' | 'dry' | 'doubts'> {
+  /** The rocket's lengths as they are now. */
+  noseMm: number;
+  lengthMm: number;
   ledger: Ledger;
   weighIns: WeighIn[];
   wholeIds: Set<string>;
@@ -47,7 +52,7 @@ interface State extends Omit<Masses, 'components' | 'dry' | 'doubts'> {
   isLost: boolean;
 }
 
-/** A dry CG further forward than this share of the length is probably not the whole rocket's. */
+/** A dry CG in the nose, or further forward than this share of the length, is probably not the whole rocket's. */
 const FRONT_SHARE = 0.2;
 
 const isSameMass = (a: PointMass, b: PointMass | null): boolean =>
@@ -133,24 +138,28 @@ function apply(state: State, line: Line): void {
   }
 }
 
-function partialCause(
-  state: State,
-  history: readonly Line[],
-  dry: PointMass,
-  lengthMm: number,
-): 'front-heavy' | 'on-deleted-whole' | null {
+/** What a deleted whole-rocket weigh-in may have counted, and nothing counts now. A gain weighs only itself. */
+function leftByDeletedWhole({ ledger }: State, history: readonly Line[]): PartialCause | null {
+  if (history.some((line) => line.kind === 'whole' && !line.isRelative)) return null;
+  const first = history.find(({ kind, id }) => kind === 'whole' || ledger.parts.has(id));
+  if (first?.kind !== 'added' || first.after) return 'on-deleted-whole';
+  return history.some((line) => line.kind === 'removed' && !line.isChange) ? 'unlisted' : null;
+}
+
+function partialCause(state: State, history: readonly Line[], dry: PointMass): PartialCause | null {
+  const { noseMm, lengthMm } = state;
   const confirmed = state.confirmedWhole;
   const isConfirmed =
     confirmed !== null &&
     dry.massG >= (1 - MASS_TOLERANCE) * confirmed.massG &&
     dry.cgPositionMm >= confirmed.cgPositionMm - MASS_TOLERANCE * lengthMm;
   if (isConfirmed) return null;
-  if (!state.whole && history.find((line) => line.kind === 'added')?.after) return 'on-deleted-whole';
-  return dry.cgPositionMm < FRONT_SHARE * lengthMm ? 'front-heavy' : null;
+  const isFrontHeavy = dry.cgPositionMm < Math.max(noseMm, FRONT_SHARE * lengthMm);
+  return leftByDeletedWhole(state, history) ?? (isFrontHeavy ? 'front-heavy' : null);
 }
 
-function doubtsOf(state: State, history: readonly Line[], dry: PointMass, lengthMm: number): Doubt[] {
-  const cause = partialCause(state, history, dry, lengthMm);
+function doubtsOf(state: State, history: readonly Line[], dry: PointMass): Doubt[] {
+  const cause = partialCause(state, history, dry);
   const unbalanced = [...state.ledger.parts.values()].find((part) =>
     outgrowsItsBalance(part, dry.massG, part.massG),
   );
@@ -164,8 +173,10 @@ function doubtsOf(state: State, history: readonly Line[], dry: PointMass, length
   return doubts.flatMap((doubt) => doubt || []);
 }
 
-export const replay = weakMapMemoize((history: readonly Line[], lengthMm: number): Masses => {
+export const replay = weakMapMemoize((history: readonly Line[], noseMm: number, lengthMm: number): Masses => {
   const state: State = {
+    noseMm,
+    lengthMm,
     ledger: new Ledger(),
     weighIns: [],
     whole: null,
@@ -192,6 +203,6 @@ export const replay = weakMapMemoize((history: readonly Line[], lengthMm: number
     dry,
     liftoffExtraG,
     isLiftoffReplaced,
-    doubts: dry ? doubtsOf(state, history, dry, lengthMm) : [],
+    doubts: dry ? doubtsOf(state, history, dry) : [],
   };
 });

@@ -91,6 +91,14 @@ test('a kit that was weighed whole before its parts were listed shows no differe
   expect([dry(kit), differences(kit)]).toEqual([near(150, 440), [['whole', null, 150]]]);
 });
 
+test('and its few listed parts are not taken for the rocket if that weigh-in is deleted', () => {
+  const kit = migrated([component('chute', 15, 200)], [], {
+    wholeWeighIns: [whole('whole', 12, point(150, 440), [point(15, 200)], null)],
+  });
+  expect(kinds(kit)).not.toContain('partial');
+  expect(kinds(after(kit, deleteLine('whole')))).toContain('partial');
+});
+
 test('its doubts and its liftoff mass stay, also those that a weigh-in had settled', () => {
   const doubts = { weighedAirframe: anAirframe(), liftoffExtraG: 30 };
   const doubted = migrated([component('rocket', 120, 330, 100)], [], doubts);

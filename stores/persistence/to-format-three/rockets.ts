@@ -100,10 +100,10 @@ function historyOf(rocket: Old, components: Old[], weighIns: Old[]): Old[] {
     sumOf([...listedBy(history), ...(last ? [last, ...negated(last.parts)] : [])]).massG;
   for (let place = 0; ; place++) {
     const [last, whole] = [wholes[place - 1], wholes[place]];
+    // Where a weigh-in found no mass before it, its parts were all listed afterwards.
+    const after = last?.id ?? (whole?.previousMassG === null ? whole.id : null);
     history.push(
-      ...partLines
-        .filter((line) => places.get(line) === place)
-        .map((line) => ({ ...line, after: last?.id ?? null })),
+      ...partLines.filter((line) => places.get(line) === place).map((line) => ({ ...line, after })),
     );
     if (!whole) return [...history, ...doubtLines(rocket, rocket.id, dryG(last), rocket)];
 
