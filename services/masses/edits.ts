@@ -69,22 +69,24 @@ export const weighWhole = (measured: PointMass & { isRelative?: boolean }): Buil
     at: toWallTime(now),
   }));
 
-/** Where the rocket was never weighed whole, nothing rests on its lines. */
+const linesAfter = ({ history }: Build, id: string): Line[] =>
+  history.slice(history.findIndex((line) => line.id === id) + 1);
+
+/** It was said of the rocket's mass as that stood then. */
+const restsOnTheSum = ({ kind }: Line): boolean => kind === 'liftoff' || kind === 'confirmed';
+
+/** Its lines go with it, unless a later one rests on them. */
 export const removeComponent =
   (componentId: string, isChange = true): BuildEdit =>
   (build, stamp) =>
-    massesOf(build).whole
+    massesOf(build).whole || linesAfter(build, componentId).some(restsOnTheSum)
       ? adding(() => ({ kind: 'removed', componentId, ...said(build, stamp, isChange) }))(build, stamp)
       : without((line) => isAbout(componentId, line))(build);
 
 /** Nothing has been said since that rests on what was first entered for it. */
-function isFirstEntry({ history }: Build, { id, onScale }: Component): boolean {
-  const later = history.slice(history.findIndex((line) => line.id === id) + 1);
-  return (
-    !onScale &&
-    !later.some((line) => isAbout(id, line) || line.kind === 'reshaped' || line.kind === 'liftoff')
-  );
-}
+const isFirstEntry = (build: Build, { id, onScale }: Component): boolean =>
+  !onScale &&
+  !linesAfter(build, id).some((line) => isAbout(id, line) || line.kind === 'reshaped' || restsOnTheSum(line));
 
 /** The component's own form. It corrects a first entry, and adds to a history. */
 export const editComponent =

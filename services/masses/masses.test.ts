@@ -212,6 +212,33 @@ describe('what is probably not the whole rocket is in doubt until it is confirme
   });
 });
 
+describe('“The masses are right”, said of thicker fins', () => {
+  const thicker = after(listed, redesigned({ 'finSets.0.finThicknessMm': '12' }));
+  const CONFIRM = confirmMasses('reshaped');
+
+  test('lapses if the weigh-in of those fins is deleted', () => {
+    const heavy = after(thicker, weighComponent(FINS, reads(90)));
+    // (47,100 + 70 × 570) / 200 = 435
+    expect(verdict(after(heavy, CONFIRM))).toMatchObject({ label: '0.79 cal Marginal', alarm: null });
+    expect(verdict(after(heavy, CONFIRM, deleteLine(lastId(heavy))))).toMatchObject({
+      tone: undefined,
+      alarm: 'Shape changed since weighing',
+    });
+  });
+
+  test('does not clear an older doubt, when the whole weigh-in that had cleared it is deleted', () => {
+    const settled = after(thicker, weighWhole(point(200, 435)));
+    const sanded = after(settled, redesigned({ 'finSets.0.finEdge': 'rounded' }), CONFIRM);
+    expect(kinds(after(sanded, deleteLine(lastId(settled))))).toContain('reshaped');
+  });
+
+  test('outlasts what is done to the parts afterwards', () => {
+    const confirmed = after(thicker, addComponent(part(5, 560, 'Fillets')), CONFIRM);
+    for (const edit of [edited('Fillets', reads(6)), edited('Fillets', reads(5, 565)), removeComponent(NOSE)])
+      expect(kinds(after(confirmed, edit))).not.toContain('reshaped');
+  });
+});
+
 describe('a component that is most of the rocket', () => {
   const one = built([['Rocket', 100, 395]]);
   const { id } = one.history[0];
@@ -251,6 +278,12 @@ describe('a liftoff mass', () => {
     const isFound = (extraG) =>
       kinds(after(airframe, weighAtLiftoff(75.9 + extraG)), C6).includes('extra-mass');
     expect([5, 5.1, -5.1].map(isFound)).toEqual([false, true, true]);
+  });
+
+  test('follows a part that is taken off, and goes with the last', () => {
+    // 132 − 20 + 24.1
+    expect(liftoffG(after(listed, weighAtLiftoff(132), removeComponent(NOSE)))).toBeCloseTo(136.1);
+    expect(liftoffG(after(airframe, weighAtLiftoff(78), removeComponent(airframe.history[0].id)))).toBeNull();
   });
 
   test('stays what the scale showed when an earlier slip is corrected, and leaves no trace when cleared', () => {

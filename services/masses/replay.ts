@@ -95,8 +95,10 @@ function describePart(state: State, line: Line<'added' | 'weighed' | 'moved' | '
   if (line.kind === 'added') return ledger.add(line, wasOnScale && !isUnanswered);
   const part = ledger.parts.get(line.componentId);
   if (!part) return;
-  if (line.kind === 'removed') ledger.remove(part, wasOnScale);
-  else restate(state, part, line);
+  if (line.kind !== 'removed') return restate(state, part, line);
+  ledger.remove(part, wasOnScale);
+  // A difference from the computed mass is no rocket on its own.
+  if (!whole && ledger.parts.size === 0) state.liftoffExtraG = null;
 }
 
 function reshape(state: State, { from, to, move }: Line<'reshaped'>): void {
@@ -109,8 +111,10 @@ function reshape(state: State, { from, to, move }: Line<'reshaped'>): void {
 }
 
 function confirm(state: State, line: Line<'confirmed'>): void {
+  if (line.doubt === 'partial') return void (state.confirmedWhole = line);
+  // It was said of other figures, which a correction or a deletion has taken away.
+  if (!isSameMass(line, state.ledger.dry)) return;
   if (line.doubt === 'reshaped') state.beforeReshape = null;
-  else if (line.doubt === 'partial') state.confirmedWhole = line;
   else if (line.doubt === 'unanswered') state.isUnanswered = false;
   else state.isLost = false;
 }
