@@ -77,6 +77,14 @@ test('after a whole weigh-in each form asks whether the rocket changed, but not 
   await app.save({ Mass: '+4' });
   await expect(app.button(/^Fins/)).toContainText('24 g at 570 mm');
   await expect(app.byId('Total mass, no motor')).toHaveText('154 g');
+
+  // A new balance point beside a gain is still a new figure.
+  await app.press('Weigh-in: Tube');
+  await app.fill({ 'Measured mass': '+4', 'Balance point': '300' });
+  await app.press('Record weigh-in');
+  await app.confirm(/better measurement/);
+  // (66,000 + 4 × 570 + 4 × 300) / 158
+  await expect(app.byId('CG, no motor')).toHaveText('439.7 mm');
 });
 
 test('nose weight left by a deleted weigh-in is not taken for the rocket', async ({ app }) => {

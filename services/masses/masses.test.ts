@@ -139,6 +139,15 @@ describe('after a whole-rocket weigh-in', () => {
     ).toBe(154);
   });
 
+  test('a gain counts either way, and the answer is about the balance point given with it', () => {
+    const painted = (isChange) =>
+      after(weighed, edited('Tube', { ...gains(4), cgPositionMm: 300 }, isChange));
+    // (66,000 + 54 × 300 − 50 × 350) / 154; (66,000 + 4 × 300) / 154
+    expect([dry(painted(true)), dry(painted(false))]).toEqual([near(154, 420.13), near(154, 436.36)]);
+    // (66,000 + 40 × 570) / 190
+    expect(dry(after(weighed, weighComponent(FINS, gains(40), false)))).toEqual(near(190, 467.37));
+  });
+
   test('there is no margin once more has been taken away than there was', () => {
     const heavy = after(built([['Bay', 220, 100]]), WHOLE);
     expect(kinds(after(heavy, removeComponent(heavy.history[0].id)))).toContain('impossible-mass');

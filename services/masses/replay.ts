@@ -77,8 +77,9 @@ function restate(state: State, part: Component, line: Line<'weighed' | 'moved'>)
     const { id, isCopied, at } = line;
     state.weighIns.push({ id, componentId: part.id, massG, previousMassG: part.massG, isCopied, at });
   }
-  if (line.isChange) state.ledger.change(part, { massG, cgPositionMm }, isRelative);
-  else state.ledger.remeasure(part, { massG, cgPositionMm });
+  // A gain is always a change, so its answer is only about the balance point.
+  if (!line.isChange) state.ledger.remeasure(part, { massG: isRelative ? part.massG : massG, cgPositionMm });
+  if (line.isChange || isRelative) state.ledger.change(part, { massG, cgPositionMm }, isRelative);
   part.updatedAt = line.at;
   if (line.cgPositionMm === null) return;
   part.balancedAtG = massG;

@@ -62,6 +62,16 @@ export const measurementOf = (values: WeighInValues, { beforeG }: Weighed): Meas
   cgPositionMm: values.cgPositionMm ?? (values.stillBalances ? 'same' : null),
 });
 
+/** Which of a part's new figures may only describe better what the whole-rocket weigh-in had. A gain never does. */
+export function questionAbout(
+  { isRelative, cgPositionMm }: WeighInValues,
+  { component }: Weighed,
+): 'restated' | 'rebalanced' | null {
+  if (!component?.onScale) return null;
+  if (!isRelative) return 'restated';
+  return cgPositionMm === null || cgPositionMm === component.cgPositionMm ? null : 'rebalanced';
+}
+
 function weighing(
   format: Format,
   weighed: Weighed,

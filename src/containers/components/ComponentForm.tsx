@@ -6,6 +6,7 @@ import { overallLength } from '@/services/airframe';
 import {
   componentSchema,
   measurementOf,
+  questionAbout,
   type ComponentFormValues as Values,
   type Weighed,
 } from '@/services/validation/masses';
@@ -17,7 +18,7 @@ import { useAppDispatch, useBuild, useFormat } from '../hooks';
 import { Preview, useLoadoutOf, useMarginChange } from '../rockets/Preview';
 import { landmarks, StillBalances } from './BalanceFields';
 import { PartChoice } from './PartChoice';
-import { useMassAnswers } from './useMassAnswers';
+import { useMassAnswers, type MassQuestion } from './useMassAnswers';
 
 function editOf(values: Values, weighed: Weighed, isChange = true): BuildEdit {
   const { name, partId, massG, cgPositionMm } = values;
@@ -27,14 +28,11 @@ function editOf(values: Values, weighed: Weighed, isChange = true): BuildEdit {
   return editComponent(component, { name, partId, ...measurementOf(retyped, weighed) }, isChange);
 }
 
-/** A gain or a loss is a change to the rocket. Any other new figure may be no more than a better one. */
-function needsAsking({ massG, cgPositionMm, isRelative }: Values, { build, component }: Weighed): boolean {
-  if (!component) return massesOf(build).whole !== null;
-  return (
-    component.onScale !== null &&
-    !isRelative &&
-    (massG !== component.massG || cgPositionMm !== component.cgPositionMm)
-  );
+function questionOf(values: Values, weighed: Weighed): MassQuestion | null {
+  const { build, component } = weighed;
+  if (!component) return massesOf(build).whole && 'added';
+  const isUntouched = values.massG === component.massG && values.cgPositionMm === component.cgPositionMm;
+  return isUntouched ? null : questionAbout(values, weighed);
 }
 
 function LiveDrawing({ form, weighed }: { form: CheckedForm<Values>; weighed: Weighed }): ReactElement {
@@ -45,7 +43,7 @@ function LiveDrawing({ form, weighed }: { form: CheckedForm<Values>; weighed: We
     <Preview
       airframe={build.rocket}
       loadout={values && loadoutOf(editOf(values, weighed)(build, PREVIEW))}
-      lead={values && needsAsking(values, weighed) ? 'If it changed:' : undefined}
+      lead={values && questionOf(values, weighed) ? 'If it changed:' : undefined}
       masses={massesOf(build).components.filter((each) => each !== component)}
       highlightMm={(values ?? component)?.cgPositionMm}
     />
@@ -80,9 +78,8 @@ export function ComponentForm({ rocketId, componentId, onDone }: Props): ReactEl
   const marginChange = useMarginChange(build);
 
   const saving = (values: Values): Outcome => {
-    const asPart =
-      needsAsking(values, weighed) &&
-      askWhether(component ? 'restated' : 'added', (isChange) => editOf(values, weighed, isChange));
+    const question = questionOf(values, weighed);
+    const asPart = question && askWhether(question, (isChange) => editOf(values, weighed, isChange));
     if (
       component ||
       values.cgPositionMm > overallLength(build.rocket) ||

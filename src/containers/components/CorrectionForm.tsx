@@ -74,6 +74,7 @@ export function CorrectionForm({ rocketId, componentId, lineId, onDone }: Props)
           <FormChoice
             name="isChange"
             label="Against the whole-rocket weigh-in before it"
+            help={line.kind === 'weighed' ? 'A mass with + or − is a change either way.' : undefined}
             options={answerOptions(line.kind === 'added' ? 'added' : 'restated')}
           />
         )}

@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { massesOf, PREVIEW, type Build, type BuildEdit } from '@/services/masses/build';
 import { weighComponent, weighWhole } from '@/services/masses/edits';
-import { measurementOf, weighInSchema, type LineValues, type Weighed } from '@/services/validation/masses';
+import {
+  measurementOf,
+  questionAbout,
+  weighInSchema,
+  type LineValues,
+  type Weighed,
+} from '@/services/validation/masses';
 import { editBuild } from '@/stores/rockets/thunks';
 import { Form, type Outcome } from '../forms/Form';
 import { useCheckedForm, useTyped, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
@@ -18,9 +24,6 @@ function editOf(values: LineValues, weighed: Weighed, isChange = true): BuildEdi
     : weighWhole({ ...measured, cgPositionMm: Number(values.cgPositionMm) });
 }
 
-const needsAsking = ({ isRelative }: LineValues, { component }: Weighed): boolean =>
-  !isRelative && Boolean(component?.onScale);
-
 function LiveDrawing({ form, weighed }: { form: CheckedForm<LineValues>; weighed: Weighed }): ReactElement {
   const { build, component } = weighed;
   const loadoutOf = useLoadoutOf(build.rocket.id);
@@ -31,7 +34,7 @@ function LiveDrawing({ form, weighed }: { form: CheckedForm<LineValues>; weighed
     <Preview
       airframe={build.rocket}
       loadout={shown ? loadoutOf(shown) : null}
-      lead={values && needsAsking(values, weighed) ? 'If it changed:' : undefined}
+      lead={values && questionAbout(values, weighed) ? 'If it changed:' : undefined}
       masses={component && massesOf(build).components.filter((each) => each !== component)}
       highlightMm={values?.cgPositionMm ?? component?.cgPositionMm}
     />
@@ -67,10 +70,12 @@ export function WeighInForm({ rocketId, componentId, onCorrect, onDone }: Props)
     dispatch(editBuild(rocketId, edit));
   };
   const { askWhether } = useMassAnswers(build, save);
-  const saving = (values: LineValues): Outcome =>
-    needsAsking(values, weighed)
-      ? askWhether('restated', (isChange) => editOf(values, weighed, isChange))
+  const saving = (values: LineValues): Outcome => {
+    const question = questionAbout(values, weighed);
+    return question
+      ? askWhether(question, (isChange) => editOf(values, weighed, isChange))
       : () => save(editOf(values, weighed));
+  };
 
   return (
     <>

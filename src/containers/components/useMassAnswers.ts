@@ -13,6 +13,11 @@ const QUESTIONS = {
     message: 'If this only describes the part better, the whole-rocket weigh-in already had the truth of it.',
     labels: ['The rocket changed', 'Only a better measurement'],
   },
+  rebalanced: {
+    title: 'Has its balance point moved since you weighed the whole rocket?',
+    message: 'The mass that it gained or lost counts either way.',
+    labels: ['It has moved', 'Only a better measurement'],
+  },
   removed: {
     title: 'Is it off the rocket?',
     message: 'Either way it leaves the list, and its weigh-ins leave the build log.',
@@ -20,15 +25,17 @@ const QUESTIONS = {
   },
 };
 
+export type MassQuestion = keyof typeof QUESTIONS;
+
 /** For the line that holds the answer, where it can be corrected. */
-export const answerOptions = (kind: keyof typeof QUESTIONS): { value: boolean; label: string }[] =>
+export const answerOptions = (kind: MassQuestion): { value: boolean; label: string }[] =>
   QUESTIONS[kind].labels.map((label, at) => ({ value: at === 0, label }));
 
 interface MassAnswers {
   /** An answer with the margin that it would give. */
   answerOf(label: string, edit: BuildEdit): Answer;
   /** Asks, with no default, whether the rocket changed after its whole-rocket weigh-in. */
-  askWhether(kind: keyof typeof QUESTIONS, editOf: (isChange: boolean) => BuildEdit): Fork;
+  askWhether(kind: MassQuestion, editOf: (isChange: boolean) => BuildEdit): Fork;
 }
 
 export function useMassAnswers(build: Build, save: (edit: BuildEdit) => void): MassAnswers {
