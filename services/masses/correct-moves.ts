@@ -6,7 +6,11 @@ import { movedPart } from './move';
 
 type Reshaped = Line<'reshaped'>;
 
+/** A length was mistyped in the last change to it, or else that change was reckoned from a figure already wrong. */
+export type WrongSince = 'last-change' | 'start';
+
 export interface Slip extends Pick<Move, 'noseByMm' | 'tubeByMm'> {
+  since: WrongSince;
   /** Parts whose position is corrected. */
   retyped: Move['carried'];
 }
@@ -17,6 +21,8 @@ export interface Correction {
   historyEndingAs(shape: Airframe): Line[];
   /** False if another move was worked out from the wrong figure, and cannot be worked out again. */
   isExact: boolean;
+  /** The wrong figure is taken to have been typed as a change. */
+  isOfAChange: boolean;
 }
 
 const isNear = (aMm: number, bMm: number): boolean => Math.abs(aMm - bMm) <= TOLERANCE_MM;
@@ -29,8 +35,9 @@ const through = (lines: Reshaped[], positionMm: number): number =>
 
 export function correctMoves(history: readonly Line[], slip: Slip): Correction {
   const before = history.filter((line) => line.kind === 'reshaped');
-  // Each length was last typed in the last change to it, or else when the rocket was entered.
-  const [noseAt, tubeAt] = [lastIndex(before, 'noseByMm'), lastIndex(before, 'tubeByMm')];
+  // −1 stands for the moment when the rocket was entered.
+  const suspects = slip.since === 'start' ? [] : before;
+  const [noseAt, tubeAt] = [lastIndex(suspects, 'noseByMm'), lastIndex(suspects, 'tubeByMm')];
   const after = before.map((line, at): Reshaped => {
     const { noseMm, noseByMm, tube, tubeByMm, carried } = line.move;
     const shiftMm = noseAt >= 0 && at > noseAt ? slip.noseByMm : 0;
@@ -67,6 +74,7 @@ export function correctMoves(history: readonly Line[], slip: Slip): Correction {
       const lines = heldIt ? [...after.slice(0, -1), { ...last, to: airframeOf(shape) }] : after;
       return history.map((line) => (line.kind === 'reshaped' ? lines[before.indexOf(line)] : line));
     },
+    isOfAChange: (slip.noseByMm !== 0 && noseAt >= 0) || (slip.tubeByMm !== 0 && tubeAt >= 0),
     isExact: before.every(
       ({ move }, at) =>
         at <= wrongFrom || (move.carried.length === 0 && (wrongFrom >= 0 || move.tubeByMm === 0)),

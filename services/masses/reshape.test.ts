@@ -147,6 +147,39 @@ describe('a mistyped length', () => {
     expect(positions(moved)).toEqual([50, 310, 560]);
   });
 
+  test('may be older than the last change, and then leaves the fins where that put them', () => {
+    const short = built([], { bodyLength: 470, finPosition: 490 });
+    const outcomes = (build, bodyLength) =>
+      readingsAfter(build, { bodyLength })
+        .filter(({ cause }) => cause === 'mistyped')
+        .map(({ since, apply }) => [
+          since,
+          ...places(after(build, apply)),
+          verdict(after(build, apply)).label,
+        ]);
+    const tried = after(
+      short,
+      redesigned({ bodyLength: '600' }),
+      redesigned({ bodyLength: '470' }),
+      weighWhole(point(150, 405)),
+    );
+    expect(outcomes(tried, '500')).toEqual([
+      ['last-change', 520, '1.31 cal Stable'],
+      ['start', 490, '0.72 cal Marginal'],
+    ]);
+    // 100 mm were added to the wrong figure. CP (2 × 46.6 + 9.081 × 620.5) / 11.081 = 516.92
+    const longer = after(short, redesigned({ bodyLength: '570' }), weighWhole(point(170, 485)));
+    expect(outcomes(longer, '600')).toContainEqual(['start', 590, '0.77 cal Marginal']);
+  });
+
+  test('is one answer where it makes no difference how old it is', () => {
+    const flush = after(built([]), redesigned({ bodyLength: '570' }), weighWhole(point(170, 485)));
+    expect(readingsAfter(flush, { bodyLength: '600' }).map(({ cause, since }) => [cause, since])).toEqual([
+      ['changed', undefined],
+      ['mistyped', undefined],
+    ]);
+  });
+
   test('is still a doubt if a later cut was worked out from it, or another dimension changed too', () => {
     const cut = after(three, redesigned({ bodyLength: '450' }), confirmMasses('reshaped'));
     expect(kinds(after(cut, redesigned({ noseLength: '110' }, 'mistyped')))).toContain('reshaped');

@@ -4,7 +4,7 @@ import type { Design } from '../new-rocket';
 import type { Airframe, Line, Move, Rocket } from '../records';
 import { roundedJson } from '../rounded-json';
 import { massesOf, PREVIEW, type Build, type BuildEdit } from './build';
-import { correctMoves } from './correct-moves';
+import { correctMoves, type WrongSince } from './correct-moves';
 import { FLUSH_WITHIN_MM, movedPart, tubesOf, type Tube } from './move';
 
 /** Which of the stored design's `placedPartsOf` a part is, and whether its position was typed anew. */
@@ -25,6 +25,8 @@ export interface Reading {
   cause: 'changed' | 'mistyped';
   /** The one that changed, where there was a choice. */
   tube?: Tube;
+  /** When the figure went wrong, where there was a choice. */
+  since?: WrongSince;
   /** With its parts where this reading puts them. */
   design: Design;
   apply: BuildEdit;
@@ -120,9 +122,15 @@ function withLengthsAndPlaces(stored: Rocket, design: Design, origins: Origin[])
 }
 
 /** The real rocket is as it was. So only the tail moves, and whatever the wrong figure had itself moved. */
-function asMistyped({ rocket: stored, history }: Build, redesign: Redesign, motorLengthMm: number): Reading {
+function asMistyped(
+  { rocket: stored, history }: Build,
+  redesign: Redesign,
+  motorLengthMm: number,
+  since: WrongSince,
+): Reading & { isOfAChange: boolean } {
   const { noseLength, bodyLength } = redesign.design;
   const correction = correctMoves(history, {
+    since,
     noseByMm: noseLength - stored.noseLength,
     tubeByMm: bodyLength - stored.bodyLength,
     retyped: retypedParts(stored, redesign),
@@ -137,6 +145,7 @@ function asMistyped({ rocket: stored, history }: Build, redesign: Redesign, moto
 
   return {
     cause: 'mistyped',
+    isOfAChange: correction.isOfAChange,
     design,
     apply({ rocket }, { id }) {
       const corrected = withLengthsAndPlaces(stored, design, redesign.origins);
@@ -150,7 +159,17 @@ function asMistyped({ rocket: stored, history }: Build, redesign: Redesign, moto
   };
 }
 
-/** The likeliest first, which is that the longest tube changed. The correction is last. */
+function correctionsOf(build: Build, redesign: Redesign, motorLengthMm: number): Reading[] {
+  const ofChange = asMistyped(build, redesign, motorLengthMm, 'last-change');
+  if (!ofChange.isOfAChange) return [ofChange];
+  const both: Reading[] = [
+    { ...ofChange, since: 'last-change' },
+    { ...asMistyped(build, redesign, motorLengthMm, 'start'), since: 'start' },
+  ];
+  return readingsDiffer(build, both) ? both : [ofChange];
+}
+
+/** The likeliest first, which is that the longest tube changed. Corrections are last. */
 export function readingsOf(build: Build, redesign: Redesign, motorLengthMm = 0): Reading[] {
   const { rocket } = build;
   const byMm = redesign.design.bodyLength - rocket.bodyLength;
@@ -163,7 +182,7 @@ export function readingsOf(build: Build, redesign: Redesign, motorLengthMm = 0):
     }));
   return [
     ...(changes.length ? changes : [asChanged(rocket, redesign, motorLengthMm)]),
-    asMistyped(build, redesign, motorLengthMm),
+    ...correctionsOf(build, redesign, motorLengthMm),
   ];
 }
 

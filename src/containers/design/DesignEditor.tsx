@@ -36,7 +36,8 @@ function LiveDrawing({ form, build, motorLengthMm, focus }: DrawingProps): React
   );
 }
 
-function labelOf({ cause, tube }: Reading): string {
+function labelOf({ cause, tube, since }: Reading): string {
+  if (since) return since === 'start' ? 'It was mistyped from the start' : 'The last change was mistyped';
   if (cause === 'mistyped') return 'A number was mistyped';
   return tube
     ? `The tube from ${tube.ahead} to ${tube.behind} changed`.replace(/(?!^)[A-Z]/g, (letter) =>
@@ -50,6 +51,8 @@ const QUESTION = {
   message:
     'If it did, its parts and masses move with it. If you are only correcting a number, they stay where you measured them from the nose tip.',
 };
+
+const UNDOES_A_MOVE = ' What a mistyped change had moved is put right.';
 
 const NO_ROOM_TO_STAY =
   ' That needs new positions for the parts that would no longer fit: cancel, and type them.';
@@ -87,7 +90,8 @@ export function DesignEditor({ rocketId = '', onSaved }: Props): ReactElement {
       : sound;
     if (!readingsDiffer(build, atStake)) return answers[0].onChoose;
     const canStay = sound.some(({ cause }) => cause === 'mistyped');
-    return { ...QUESTION, message: QUESTION.message + (canStay ? '' : NO_ROOM_TO_STAY), answers };
+    const undoing = sound.some(({ since }) => since === 'last-change') ? UNDOES_A_MOVE : '';
+    return { ...QUESTION, message: QUESTION.message + (canStay ? undoing : NO_ROOM_TO_STAY), answers };
   };
 
   return (
