@@ -98,6 +98,22 @@ test('a mistyped body length leaves the fins where they were typed', async ({ ap
   await expect(app.byId('margin-chip')).toContainText('0.72 cal Marginal');
 });
 
+test('and after a change, a small phone still shows that it can have been mistyped', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openDesign(app, 150, 405, { bodyLength: 470, finPosition: 490 });
+  await app.save({ 'Body length': '570' });
+  await app.confirm(/nose to fins/);
+  await app.tab('Design');
+  await app.save({ 'Body length': '600' });
+  await expect(app.button(/mistyped from the start/)).toBeInViewport({ ratio: 0.4 });
+  await app.confirm(/mistyped from the start/);
+  await app.tab('Design');
+  await expect(app.input('Fin position')).toHaveValue('590');
+});
+
 test('a cut asks which tube it was, and a bay stays in its transition', async ({ app, page }) => {
   const transition = { foreD: 41.6, aftD: 30, length: 100, position: 900 };
   await openDesign(app, 700, 950, { bodyLength: 1500, finPosition: 1530, transition });

@@ -87,6 +87,30 @@ test('after a whole weigh-in each form asks whether the rocket changed, but not 
   await expect(app.byId('CG, no motor')).toHaveText('439.7 mm');
 });
 
+test('a dated line keeps the balance point that was measured, when the nose grows', async ({ app }) => {
+  await open(app, []);
+  await app.press('Weigh the whole rocket');
+  await app.record('150', '440');
+  await app.tab('Design');
+  await app.save({ 'Nose length': '150' });
+  await app.confirm(/^The rocket changed/);
+  await app.tab('Components');
+  await expect(app.byId('CG, no motor')).toHaveText('490 mm');
+  await expect(app.byId('whole-rocket')).toContainText('150 g at 440 mm');
+  await app.press('Weigh-in: whole rocket');
+  await expect(app.byId('weigh-in-history')).toContainText('balanced at 440 mm');
+});
+
+test('a double tap confirms one doubt of two', async ({ app }) => {
+  await open(app, [['Nose', 20, 60]]);
+  await app.tab('Design');
+  await app.save({ 'Semi-span': '60' });
+  await app.tab('Components');
+  await expect(app.button('The masses are right')).toHaveCount(2);
+  await app.doubleTap(app.button('The masses are right').first());
+  await expect(app.button('The masses are right')).toHaveCount(1);
+});
+
 test('nose weight left by a deleted weigh-in is not taken for the rocket', async ({ app }) => {
   await open(app, []);
   await app.press('Weigh the whole rocket');

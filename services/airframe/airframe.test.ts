@@ -179,6 +179,6 @@ test('the card lists every part, and its length includes fins that overhang', ()
     Transition: 'Curved from 41.6, to 30, length 40, at 400 mm',
     'Fin set 1': '3 trapezoids: root 70, tip 30, span 50, sweep 75, at 530 mm',
     'Fin set 2': '4 ellipses: root 35, span 25, at 130 mm',
-    'Fin set 3': '4 with 3 corners each: root 40, span 20, at 300 mm',
+    'Fin set 3': '4 fins of 3 corners: root 40, span 20, at 300 mm',
   });
 });

@@ -19,7 +19,7 @@ function measured<Part>(part: Part, dimensions: Dimension<Part>[], format: Forma
 
 function finFact(fins: Fins, format: Format): Fact {
   const { name, count, outline, corners } = fins;
-  const shape = outline === 'corners' ? `with ${corners.length} corners each` : `${outline}s`;
+  const shape = outline === 'corners' ? `fins of ${corners.length} corners` : `${outline}s`;
   // Corners would fill the card, so it gives their root and span, as for an ellipse.
   const names = [...OUTLINE_DIMENSIONS[outline === 'corners' ? 'ellipse' : outline], 'finPosition' as const];
   const dimensions = names.map((each) => FIN_DIMENSIONS[each]);

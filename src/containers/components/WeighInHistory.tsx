@@ -19,7 +19,8 @@ function wordsOf(
 ): { title: string; gain?: string; detail: string } {
   const date = format.when('date', line.at);
   const at = typeof line.cgPositionMm === 'number' && format.show('length', line.cgPositionMm);
-  const isBetter = line.kind !== 'whole' && !line.isChange;
+  const isOnlyAGain = line.kind === 'weighed' && line.isRelative && !at;
+  const isBetter = line.kind !== 'whole' && !line.isChange && !isOnlyAGain;
   if (line.kind === 'added')
     return { title: `First entered as ${format.show('mass', line.massG)}`, detail: `At ${at}` };
   if (line.kind === 'moved')

@@ -39,23 +39,22 @@ function LiveDrawing({ form, build, motorLengthMm, focus }: DrawingProps): React
 function labelOf({ cause, tube, since }: Reading): string {
   if (since) return since === 'start' ? 'It was mistyped from the start' : 'The last change was mistyped';
   if (cause === 'mistyped') return 'A number was mistyped';
-  return tube
-    ? `The tube from ${tube.ahead} to ${tube.behind} changed`.replace(/(?!^)[A-Z]/g, (letter) =>
-        letter.toLowerCase(),
-      )
-    : 'The rocket changed';
+  // One line each, or on a small phone the tubes would push the correction out of sight.
+  return tube ? `Tube: ${tube.ahead.toLowerCase()} to ${tube.behind.toLowerCase()}` : 'The rocket changed';
 }
 
-const QUESTION = {
-  title: 'Did the rocket change?',
-  message:
-    'If it did, its parts and masses move with it. If you are only correcting a number, they stay where you measured them from the nose tip.',
-};
-
-const UNDOES_A_MOVE = ' What a mistyped change had moved is put right.';
-
-const NO_ROOM_TO_STAY =
-  ' That needs new positions for the parts that would no longer fit: cancel, and type them.';
+function messageOf(readings: Reading[]): string {
+  const sentences = [
+    readings.some(({ tube }) => tube)
+      ? 'If it did, pick the tube, and the parts and masses move with it.'
+      : 'If it did, its parts and masses move with it.',
+    'If a number was mistyped, they stay where you measured them.',
+    readings.some(({ since }) => since === 'last-change') && 'What a mistyped change had moved is put right.',
+    readings.every(({ cause }) => cause === 'changed') &&
+      'That needs new positions for the parts that would no longer fit: cancel, and type them.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
 
 interface Props {
   /** Left out for a new rocket. */
@@ -89,9 +88,7 @@ export function DesignEditor({ rocketId = '', onSaved }: Props): ReactElement {
       ? readingsOf(build, redesignOf(values, build.rocket), motorLengthMm)
       : sound;
     if (!readingsDiffer(build, atStake)) return answers[0].onChoose;
-    const canStay = sound.some(({ cause }) => cause === 'mistyped');
-    const undoing = sound.some(({ since }) => since === 'last-change') ? UNDOES_A_MOVE : '';
-    return { ...QUESTION, message: QUESTION.message + (canStay ? undoing : NO_ROOM_TO_STAY), answers };
+    return { title: 'Did the rocket change?', message: messageOf(sound), answers };
   };
 
   return (
