@@ -15,6 +15,7 @@ import {
   kindsOf,
 } from '../fixtures/advice-samples';
 import { withChanges } from '../loadout';
+import { delayIn, searchMotors } from '../motors/search';
 import { isShownAt } from './finding-table';
 import { loadedMotorTitle } from './motor-name';
 import { adviseNoseWeight } from './nose-weight';
@@ -156,6 +157,18 @@ test.each([
 ])('a loaded %s with the delay %s is named %s', (title, delay, name) => {
   const loadout = kit({ delay }, named(title));
   expect(loadedMotorTitle(loadout, flightOf(loadout))).toBe(name);
+});
+
+test('a search for the name of a loaded motor finds that motor and its delay', () => {
+  const missed = motors.flatMap((motor) =>
+    motor.delays.flatMap((delay) => {
+      const query = loadedMotorTitle(kit({ delay }, motor), null)!;
+      const namesDelay = /^\d+$|P/.test(delay) && !query.endsWith(motor.designation);
+      const isFound = searchMotors([motor], { query }).length === 1;
+      return isFound && (!namesDelay || delayIn(query) === delay) ? [] : query;
+    }),
+  );
+  expect(missed).toEqual([]);
 });
 
 test('the loaded delay has its own row, and the best keeps its place', () => {

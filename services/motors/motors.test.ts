@@ -37,6 +37,8 @@ test.each([
   ['a10-3t', 'Estes A10'],
   ['cti j330', 'Cesaroni 765J330-16A'],
   ['765J330-16A', 'Cesaroni 765J330-16A'],
+  ['H90-LR-8', 'Loki H90-LR'],
+  ['HP-H135W-14A', 'AeroTech HP-H135W'],
 ])('%j finds %s first', (query, title) => {
   expect(find(query)[0]).toBe(title);
 });
@@ -121,10 +123,22 @@ const titled = (title) => motors.find((motor) => motorTitle(motor) === title)!;
 
 test.each([
   ['Cesaroni 273H225-14A', { totalMassG: 293 }],
+  ['Cesaroni 164H90-12A', { totalMassG: 190 }],
+  ['AMW GG-75-6000', { totalMassG: 5851 }],
+  ['Quest A6', { totalMassG: 15.3 }],
+  ['Estes A10', { totalMassG: 8.5 }],
   ['Estes 1/2A6', { totalMassG: 13.8 }],
+  ['Cesaroni 320H565-14A', { totalMassG: 362 }],
   ['Klima B2', { totalMassG: 18.7, propMassG: 8.7 }],
+  ['AeroTech H283ST', { totalMassG: 247, propMassG: 97 }],
+  ['Loki I110-LW', { totalMassG: 589, propMassG: 289 }],
+  ['AeroTech I175WS', { propMassG: 168 }],
   ['Cesaroni 25E75-17A', { propMassG: 16 }],
+  ['Loki H90-LR', { lengthMm: 178 }],
+  ['Loki H160-LB', { lengthMm: 178 }],
+  ['Cesaroni 2014K1200-16A', { lengthMm: 488 }],
   ['Cesaroni 658J357-17A', { lengthMm: 367 }],
+  ['Cesaroni 518I165-17A', { lengthMm: 143 }],
 ])('%s is corrected', (title, figures) => {
   expect(titled(title)).toMatchObject(figures);
 });

@@ -17,8 +17,11 @@ const MAKER_NICKNAMES: Partial<Record<string, string>> = { AeroTech: 'at', Cesar
 // "765j330-16a" and "hp-h195nt" are also "j330-16a" and "h195nt".
 const BEFORE_THE_CLASS = /^(\d+(?=[a-o]\d)|hp-)/;
 
-/** Each closes a gap or evens out a dash, in this order. */
+/** Each turns one way of typing a name into the usual one. They apply in this order. */
 const SPELLINGS: [RegExp, string][] = [
+  // "273h225-14a at 9 s", as the app names it, is "273h225-9".
+  [/-\d\d?a? at (\d\d?)(?: ?s)?\b/g, '-$1'],
+  [/-\d\d?a?, plugged/g, '-p'],
   // "aero tech" is "aerotech", and "q-jet" is "qjet".
   [/\b(aero|hyper|road|q)[ -](?=te|run|jet)/g, '$1'],
   // "estes-c6" and "cti-j330" are a maker and a motor.
@@ -37,6 +40,9 @@ const SPELLINGS: [RegExp, string][] = [
 
 // The code, propellant, delay and propellant again of "h128w-14a", "g80-7t" or "765j330-16a".
 const MOTOR_CODE = /^(?:\d+(?=[a-o]))?((?:\d\/\d)?[a-o][\d.]+)([a-z]*)(?:-(\d+|p)?(\w*))?$/;
+
+// The name and delay of those that do not follow that pattern: "f42t/l-6", "g70-ct-8" or "hp-h135w-14a".
+const NAME_AND_DELAY = /^(.{4,}[a-z])-(?:(\d\d?|p)|\d\d?a)$/;
 
 interface SearchTerms {
   /** The common name, the designation, and the designation from its class letter on. */
@@ -79,6 +85,8 @@ function wordsOf(query: string): QueryWord[] {
     .filter(Boolean)
     .map((word) => {
       const [, code, before, delay, after] = MOTOR_CODE.exec(word) ?? [];
+      const irregular = code ? null : NAME_AND_DELAY.exec(word);
+      if (irregular) return { whole: compact(irregular[1]), delay: irregular[2] };
       // Without its dash, "c6-5" would read as a C65. In "38-640" the dash is only a dash.
       const whole = /\d-\d/.test(word) && !/^\d+-/.test(word) ? word : compact(word);
       if (!code || (!before && after === undefined)) return { whole };
@@ -98,7 +106,7 @@ export const delayIn = (query: string): string | null =>
     ?.delay?.toUpperCase()
     .replace(/^0(?=\d)/, '') ?? null;
 
-/** 3 for the very name, 2 for its code, 1 for a name that starts so, 0 for no match. */
+/** 3 for the exact name, 2 for its code, 1 for the start of a name, 0 for no match. */
 function score({ names, words }: SearchTerms, { whole, code, withPropellant }: QueryWord): number {
   if (names.includes(compact(whole)) && (!code || names[0] === code)) return 3;
   if (withPropellant && names.some((name) => name.startsWith(withPropellant))) return 3;
