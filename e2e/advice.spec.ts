@@ -67,7 +67,7 @@ test('the picker asks for the mount, ranks lowest first, and each row agrees wit
   await app.press('Lowest first');
   await expect(app.byId('motor-trial').first()).toContainText(`${apogees.at(-1)} m`);
   const [, title, chip, apogee, railExit, delay] =
-    /^(.*?) · .*\n(.*)\n[^]*?(\d+ m) · (.*) off the rail.*\n(\d+ s) delay/.exec(
+    /^(.*?) · .*\n(.*)\n[^]*?(\d+ m) high.*\n(.*) off the rail\n(\d+ s) delay/.exec(
       await app.byId('motor-trial').first().innerText(),
     )!;
   await app.byId('motor-trial').first().click();
@@ -121,6 +121,14 @@ test('a first Level 1 flight: the rail is asked, each remedy gives its count, an
   await expect(app.text(/^This is a high-power flight/)).toBeVisible();
   await app.press(/^I have Level 1/);
   await expect(app.byId('alarm')).toBeHidden();
+});
+
+test('a rocket that is too heavy for its mount is told so, and is offered nothing', async ({ app }) => {
+  await openRocket(app, { mountDiameterMm: 13, selectedMotorId: null }, 400, 330);
+  await app.press('Choose motor');
+  await expect(app.text(/^Of these, .*\d+ are too weak for this rocket/)).toBeVisible();
+  await expect(app.text(/would not help\. Check the mass/)).toBeVisible();
+  await expect(app.button(/would be/)).toBeHidden();
 });
 
 test('each delay is timed against apogee; a search picks one, and the card prints it', async ({

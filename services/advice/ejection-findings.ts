@@ -69,7 +69,8 @@ export const EJECTION_FINDINGS: { [Kind in keyof EjectionFacts]: Row<Kind> } = {
     level: 'grave',
     places: FLIGHT,
     brief: 'No ejection charge',
-    detail: 'The motor is plugged, so only electronics can open the parachute.',
+    detail:
+      'The motor is plugged, so only electronics can open the parachute. Without them, choose a motor with a delay.',
   },
   'untimed-ejection': {
     level: 'caution',

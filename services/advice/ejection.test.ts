@@ -57,3 +57,9 @@ test('a delay that must be set says so, and how long it may be as sold', () => {
     mustSet('Estes F15', '4'),
   ]).toEqual([true, false, true, false]);
 });
+
+test('a plugged motor’s warning names the way out for a flier with no electronics', () => {
+  expect(finding(kit({}, named('Quest D5-P')), 'no-ejection').detail).toContain(
+    'choose a motor with a delay',
+  );
+});

@@ -12,7 +12,7 @@ import {
   type FindingKind,
   type RailFacts,
 } from './findings';
-import { levelReasonsText } from './level';
+import { levelReasonsText, wayUnderLevel } from './level';
 import { MIN_RAIL_EXIT_MS, railText, shortestRailMm } from './rail';
 import { impulseText, misfitText, railExitText, ratioText } from './wording';
 
@@ -111,7 +111,7 @@ const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
     remedies: ['level'],
     brief: ({ needed }) => `Needs Level ${needed}`,
     detail: ({ reasons, motor }, format) =>
-      `This is a high-power flight (${levelReasonsText(reasons, motor, format)}). Unless you are certified for it, choose another motor.`,
+      `This is a high-power flight (${levelReasonsText(reasons, motor, format)}). Unless you are certified for it, ${wayUnderLevel(reasons)}.`,
     onRow: ({ needed, reasons, motor }, format) =>
       `Needs Level ${needed}: ${levelReasonsText(reasons, motor, format)}.`,
   },

@@ -70,6 +70,15 @@ describe('the level', () => {
     expect(verdict.alarm).toBe('Needs Level 1');
     expect(verdict.findings[0].detail).toContain('average thrust over 80 N');
   });
+
+  test.each([
+    [267, 'AeroTech G125T', 'choose another motor'],
+    [1600, 'AeroTech G80T', 'make the rocket lighter'],
+    [1600, 'AeroTech G125T', 'make the rocket lighter and choose another motor'],
+  ])('the way out for %d g on an %s is to %s', (massG, title, wayOut) => {
+    const { detail } = finding(build({}, massG, 300, named(title)), 'over-level');
+    expect(detail).toContain(`Unless you are certified for it, ${wayOut}.`);
+  });
 });
 
 describe('a custom motor is held to the curve that is flown', () => {

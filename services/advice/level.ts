@@ -55,3 +55,11 @@ export function levelReasonsText(reasons: LevelReason[], motor: Motor, format: F
   };
   return reasons.map((reason) => texts[reason]).join(', ');
 }
+
+/** What a flier who lacks the level can do. Another motor alone does not help a rocket that is too heavy. */
+export function wayUnderLevel(reasons: LevelReason[]): string {
+  if (!reasons.includes('mass')) return 'choose another motor';
+  return reasons.length === 1
+    ? 'make the rocket lighter'
+    : 'make the rocket lighter and choose another motor';
+}

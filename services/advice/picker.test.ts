@@ -98,10 +98,14 @@ describe('where few motors are recommended', () => {
     [
       'a rail',
       build({ mountDiameterMm: 18, railLength: 400 }, 90, 330),
-      /^With a [\d.]+ m rail, \d+ would be$/,
+      /^With a [\d.]+ m rail, \d+ would be recommended$/,
     ],
-    ['nose weight', build({ mountDiameterMm: 18 }, 50, 420), /^With [\d.]+ g of nose weight, \d+ would be$/],
-    ['a level', levelOne({ railLength: 1000 }, null, 0), /^With Level 1, \d+ would be$/],
+    [
+      'nose weight',
+      build({ mountDiameterMm: 18 }, 50, 420),
+      /^With [\d.]+ g of nose weight, \d+ would be recommended$/,
+    ],
+    ['a level', levelOne({ railLength: 1000 }, null, 0), /^With Level 1, \d+ would be recommended$/],
     [
       'two together',
       build({ ...BODY_57, mountDiameterMm: 38 }, 1600, 850),
@@ -180,10 +184,14 @@ test('the loaded delay has its own row, and the best keeps its place', () => {
   expect(foundItems(loadout, [C6], 'estes c6')[0]).toEqual({ motor: C6, askedDelay: '7' });
 });
 
-test('a row gives the top speed, and says that a C6-9 is not sold', () => {
+test('a row says what each figure is, and that a C6-9 is not sold', () => {
   expect(trialText(tryMotor(kit({ railLength: 1500 }), C6, '9'), metric)).toMatchObject({
     title: 'Estes C6-5 · 18 mm',
-    lines: [expect.stringMatching(/ · top \d\d m\/s$/), expect.stringMatching(/^5 s delay/)],
+    lines: [
+      expect.stringMatching(/^1\d\d m high · top speed \d\d m\/s$/),
+      expect.stringMatching(/^1\d(\.\d)? m\/s off the rail$/),
+      expect.stringMatching(/^5 s delay/),
+    ],
     cautions: 'C6-9 is not sold: its delays are 0, 3, 5, 7.',
   });
 });

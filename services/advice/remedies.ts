@@ -67,8 +67,8 @@ const bySize = (a: Change, b: Change): number =>
   (a.weight?.massG ?? 0) - (b.weight?.massG ?? 0) ||
   (a.railLength ?? 0) - (b.railLength ?? 0);
 
-/** Of changes to the same things, one that serves the `wanted` smallest. It never skips a level. */
-function serving(changes: Change[], wanted: number): Change {
+/** One change that is enough for the `wanted` motors which need the least. It asks for the lowest level among them. */
+function changeForSeveral(changes: Change[], wanted: number): Change {
   const sorted = [...changes].sort(bySize);
   const served = sorted.filter(({ level }) => level === sorted[0].level).slice(0, wanted);
   const largest = served[served.length - 1];
@@ -88,7 +88,7 @@ export function remediesFor(loadout: Loadout, motors: readonly Motor[], format: 
   for (let levers = 1; levers <= LEVERS.length; levers++) {
     const ofThatMany = changes.filter((change) => leversOf(change).length === levers);
     const offers = [...new Set(ofThatMany.map(rank))].sort().flatMap((kind): Offer | [] => {
-      const change = serving(
+      const change = changeForSeveral(
         ofThatMany.filter((each) => rank(each) === kind),
         ENOUGH_MOTORS - already,
       );
@@ -102,7 +102,7 @@ export function remediesFor(loadout: Loadout, motors: readonly Motor[], format: 
 
 const withArticle = (text: string): string => `${text.startsWith('8') ? 'an' : 'a'} ${text}`;
 
-/** "With a 1.8 m rail, 14 would be", and what the flier vouches for by taking it. */
+/** "With a 1.8 m rail, 14 would be recommended", and what must be true before the flier takes it. */
 export function offerText({ change, count }: Offer, format: Format): { promise: string; condition: string } {
   const { railLength, weight, electronicEjection, level } = change;
   const parts: [what: string, condition: string][] = [];
@@ -110,12 +110,12 @@ export function offerText({ change, count }: Offer, format: Format): { promise: 
   if (weight)
     parts.push([
       `${format.show('mass', weight.massG)} of nose weight`,
-      `you fix it within ${format.show('length', weight.cgPositionMm)} of the tip`,
+      `you fasten it within ${format.show('length', weight.cgPositionMm)} of the tip`,
     ]);
   if (electronicEjection) parts.push(['electronic ejection', 'an altimeter opens the parachute']);
   if (level) parts.push([`Level ${level}`, 'you are certified, or flying to certify']);
   return {
-    promise: `With ${parts.map(([what]) => what).join(' and ')}, ${count} would be`,
+    promise: `With ${parts.map(([what]) => what).join(' and ')}, ${count} would be recommended`,
     condition: `Tap if ${parts.map(([, condition]) => condition).join(', and ')}`,
   };
 }

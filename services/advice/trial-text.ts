@@ -40,7 +40,8 @@ export function trialText(trial: MotorTrial, format: Format): TrialText {
   const lines: string[] = [];
   if (flight?.outcome === 'flies')
     lines.push(
-      `${format.show('altitude', flight.apogeeM)} · ${railExitText(flight.railExitMs, format)} off the rail · top ${format.show('speed', flight.maxVelMs, 0)}`,
+      `${format.show('altitude', flight.apogeeM)} high · top speed ${format.show('speed', flight.maxVelMs, 0)}`,
+      `${railExitText(flight.railExitMs, format)} off the rail`,
     );
   const delay = flight && delayText(ejectionOf(loadout, flight), format);
   // Where the delay's own words are the objection, they are said once.

@@ -17,8 +17,8 @@ function Offers({ loadout, hasNone }: { loadout: Loadout; hasNone: boolean }): R
   if (offers.length === 0 && hasNone)
     return (
       <Text variant="figure">
-        No longer rail, nose weight, electronics or level would help. Check the mass, the fins, the mount and
-        its limits.
+        The longest usual rail, nose weight, electronics or a level would not help. Check the mass, the fins,
+        the mount and its limits.
       </Text>
     );
   return offers.map((offer) => {
