@@ -31,6 +31,8 @@ for (const [kind, setKeyboard] of Object.entries(KEYBOARDS)) {
     await expect(app.input('Body length')).toBeInViewport({ ratio: 0.95 });
     const save = (await app.button('Save').boundingBox())!;
     expect(save.y + save.height).toBeLessThanOrEqual(aboveKeyboard);
+    const pinned = (await app.byId('preview').boundingBox())!;
+    expect(save.y - (pinned.y + pinned.height), 'Room for the fields').toBeGreaterThan(aboveKeyboard / 2);
 
     // Android's Back puts the keyboard away and leaves the focus where it is.
     await setKeyboard(page, false);
