@@ -1,4 +1,4 @@
-// The one judge. The chips, the screens, the motor picker and the flight card all say what this finds.
+// Checks a rocket and its flight. The chips, the screens, the picker and the card all show these findings.
 import type { Ascent, FailedFlight, FlightSummary } from '../flight';
 import { thrustToWeight, type Loadout } from '../loadout';
 import { isSameSize, type Misfit } from '../motors/placement';

@@ -94,7 +94,7 @@ export function rankForMount(
   for (const motor of motorsForMount(loadout.rocket.mountDiameterMm, motors)) {
     const loaded = withMotor(loadout, motor);
     const onPad = objectionsTo(loaded, null);
-    // What rules a motor out on the pad saves its flight.
+    // A motor that is ruled out on the pad need not be flown.
     const trial = isNearMiss(onPad) ? trialOf(loaded, motor) : null;
     if (trial?.flight?.outcome === 'flies' && isNearMiss(trial.objections))
       flown.push({ trial, apogeeM: trial.flight.apogeeM });

@@ -6,7 +6,7 @@ import { railExitText } from './wording';
 const changeText = (name: string, from: string, to: string): string =>
   from === to ? `The ${name} stays about ${to}.` : `The ${name} goes from ${from} to ${to}.`;
 
-/** What nose weight does to the flight, and whatever new it gives the judge to say. */
+/** What nose weight does to the flight, and any new warning that it brings. */
 export function weightCost(loadout: Loadout, weighted: Loadout, format: Format): string {
   const [before, after] = [flightOf(loadout), flightOf(weighted)];
   if (!before || !after) return 'With a motor it will need more.';

@@ -8,7 +8,7 @@ export const asyncStorage: KeyValueStore = {
     return keys.map((key) => values.get(key) ?? null);
   },
   async write(entries) {
-    // iOS carries on past a value that it could not write, so the last goes by itself.
+    // iOS carries on past a value that it could not write, so the last entry is written separately.
     if (entries.length > 1) await AsyncStorage.multiSet(entries.slice(0, -1));
     await AsyncStorage.multiSet(entries.slice(-1));
   },

@@ -14,10 +14,10 @@ export interface KeyValueStore {
 }
 
 export interface RecordStores {
-  /** The truth. */
+  /** Every save goes here first. */
   main: KeyValueStore;
   backup: KeyValueStore | null;
-  /** Where release 1.0 kept its two replicas. The backup is among them. */
+  /** Where release 1.0 kept its two copies. The backup is among them. */
   formatOne: KeyValueStore[];
 }
 

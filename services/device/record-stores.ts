@@ -7,7 +7,7 @@ const PATIENCE_MS = 5000;
 
 const uriOf = (key = ''): string => `${FileSystem.documentDirectory}records/${key}`;
 
-/** Nothing waits long for a mere backup. */
+/** A backup that hangs must not hold up the app. */
 function inTime<T>(work: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error('The backup did not answer.')), PATIENCE_MS);
@@ -21,7 +21,7 @@ async function oneByOne<T, Result>(items: T[], work: (item: T) => Promise<Result
   return results;
 }
 
-/** A file a key, beside the photos. A kill can leave half a file, which its checksum gives away. */
+/** Keeps each key in its own file, beside the photos. If a kill leaves half a file, its checksum fails. */
 const files: KeyValueStore = {
   keys: async () =>
     (await inTime(FileSystem.getInfoAsync(uriOf()))).exists

@@ -12,7 +12,7 @@ const createChannel = (): Promise<unknown> =>
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 
-/** By identifiers that say what they are, so that what is scheduled already can be left alone. */
+/** Each trigger's identifier holds its time, so that one which is scheduled already can be left alone. */
 function triggersOf(
   schedule: ReminderSchedule,
 ): Map<string, Notifications.SchedulableNotificationTriggerInput> {

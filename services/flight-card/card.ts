@@ -130,7 +130,7 @@ export function flightCardOf(
   };
 }
 
-/** The rocket's name, less whatever a file system or a URI would read as syntax. */
+/** The rocket's name, without whatever a file system or a URI would read as syntax. */
 export function cardFileName(rocketName: string): string {
   const safe = rocketName
     .replace(/[\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069<>:"/\\|?*#%\s]+/g, ' ')

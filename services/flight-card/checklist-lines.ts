@@ -7,7 +7,7 @@ import type { Format } from '../units';
 
 const MAX_CHECKLISTS = 5;
 
-/** Those that do not vouch for this rocket come first, so that one page always has room for them. */
+/** Unfinished runs and those of a changed rocket come first, so that one page always has room for them. */
 export function checklistLines(loadout: Loadout, runs: readonly ChecklistRun[], format: Format): string[] {
   if (runs.length === 0) return ['Not run for this rocket'];
   const vouches = (run: ChecklistRun): boolean =>

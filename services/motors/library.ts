@@ -29,7 +29,7 @@ const bundledWithCurve = weakMapMemoize((curve: readonly ThrustPoint[]): Motor[]
   bundledMotors().filter((motor) => isSameCurve(motor.curve, curve)),
 );
 
-/** The bundled motor that a custom one has the very curve of. The source gives a few motors one between them. */
+/** The bundled motor with the same curve as a custom one. Where several share that curve, the name decides. */
 export function originalOf({ designation, curve }: Pick<Motor, 'designation' | 'curve'>): Motor | undefined {
   const twins = bundledWithCurve(curve);
   return twins.find((twin) => `${designation} `.startsWith(`${twin.designation} `)) ?? twins[0];

@@ -27,7 +27,7 @@ const reconcile = (): AppThunk => async (dispatch, getState) => {
   dispatch(sessionChanged({ reminderAccess: access }));
 };
 
-// In turn, or an earlier schedule could land after a later one.
+// Schedules are set one at a time, or an earlier one could overwrite a later one.
 const inTurn = inTurns();
 
 /** Brings the system's schedule into line with the settings and the stock. If it refuses, the banner takes over. */

@@ -13,7 +13,7 @@ export const saveCustomMotor =
   (values: MotorValues, motorId: string = newId()): SyncThunk<string> =>
   (dispatch, getState) => {
     const motor = customMotorOf(motorId, values);
-    // To its rockets, an edited motor is a change of motor.
+    // Rockets that use it load it again, since a new length moves its position.
     for (const { id, delay } of selectRocketsUsing(getState(), motor.id))
       dispatch(chooseMotor(id, motor, delay));
     dispatch(motorSaved(motor));
