@@ -81,9 +81,9 @@ export const BUILD_FINDINGS: { [Kind in keyof BuildFacts]: Row<Kind> } = {
   },
   unanswered: {
     ...UNTIL_CONFIRMED,
-    brief: 'Parts rest on a deleted weigh-in',
+    brief: 'Unclear what was weighed',
     detail:
-      'Some figures were said to be included in a whole-rocket weigh-in that has been deleted. New parts among them now count as added since the one before.',
+      'After a deletion or a correction, it is not known whether the whole-rocket weigh-in included some of the figures given since. New parts among them count as added to it.',
   },
   unbalanced: {
     ...UNTIL_WEIGHED,

@@ -16,16 +16,17 @@ const without =
   (isUnwanted: (line: Line) => boolean) =>
   (build: Build): Build => ({ ...build, history: build.history.filter((line) => !isUnwanted(line)) });
 
-const said = (
+/** A new figure for a part that came after the whole-rocket weigh-in says nothing of that weigh-in. */
+function said(
   build: Build,
   { id, now }: Stamp,
   isChange: boolean,
-): Omit<Line<'removed'>, 'kind' | 'componentId'> => ({
-  id,
-  after: massesOf(build).whole?.id ?? null,
-  isChange,
-  at: toWallTime(now),
-});
+  restatedId?: string,
+): Omit<Line<'removed'>, 'kind' | 'componentId'> {
+  const { whole, components } = massesOf(build);
+  const isUnasked = components.some((part) => part.id === restatedId && !part.onScale);
+  return { id, after: whole && !isUnasked ? whole.id : null, isChange, at: toWallTime(now) };
+}
 
 export const isAbout = (componentId: string, line: Line): boolean =>
   ('componentId' in line ? line.componentId : line.id) === componentId;
@@ -53,11 +54,16 @@ export const weighComponent = (componentId: string, measured: Measurement, isCha
     componentId,
     ...measured,
     isCopied: false,
-    ...said(build, stamp, isChange),
+    ...said(build, stamp, isChange, componentId),
   }));
 
 export const moveComponent = (componentId: string, cgPositionMm: number, isChange = true): BuildEdit =>
-  adding((build, stamp) => ({ kind: 'moved', componentId, cgPositionMm, ...said(build, stamp, isChange) }));
+  adding((build, stamp) => ({
+    kind: 'moved',
+    componentId,
+    cgPositionMm,
+    ...said(build, stamp, isChange, componentId),
+  }));
 
 export const weighWhole = (measured: PointMass & { isRelative?: boolean }): BuildEdit =>
   adding((_, { id, now }) => ({

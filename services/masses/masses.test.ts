@@ -18,6 +18,7 @@ import {
 import { ESTES_C6 } from '../fixtures/samples';
 import { loadoutOf } from '../loadout';
 import { bundledMotor } from '../motors/library';
+import { correctionOf } from '../validation/corrections';
 import { looksLikeWholeRocket, massesOf } from './build';
 import {
   addComponent,
@@ -89,6 +90,25 @@ describe('a slip that is corrected leaves no trace', () => {
     // (150 × 440 + 20 × 150) / 170. The camera may have been there the first time too, so it is not green yet.
     expect([dry(deleted), kinds(deleted)]).toEqual([near(170, 405.88), ['unanswered', 'no-motor']]);
     expect(verdict(after(deleted, confirmMasses('unanswered'))).tone).toBe('stable');
+  });
+
+  test('in the answer that a part was added since, though its next figure was never asked about', () => {
+    const slipped = after(empty, WHOLE, addComponent(part(20, 60, 'Nose'), true));
+    const corrected = (measured) =>
+      after(
+        slipped,
+        weighComponent(lastId(slipped), measured),
+        correctLine(lastId(slipped), { isChange: false }),
+      );
+    // 8 g more in the nose give 1.13 calibers. If 28 g was only the better figure, it has 0.67.
+    expect([verdict(corrected(reads(28))), verdict(corrected(gains(8)))]).toMatchObject([
+      { tone: undefined, alarm: 'Unclear what was weighed' },
+      { tone: 'stable', label: '1.13 cal Stable' },
+    ]);
+    const build = corrected(reads(28));
+    const { editOf } = correctionOf(build.history.at(-1), build, metric);
+    const answered = after(build, editOf({ ...reads(28), stillBalances: false, isChange: false }));
+    expect(verdict(answered)).toMatchObject({ label: '0.67 cal Marginal', alarm: null });
   });
 
   test('in the figure that a gain was added to', () => {

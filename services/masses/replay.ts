@@ -77,6 +77,9 @@ function restate(state: State, part: Component, line: Line<'weighed' | 'moved'>)
     const { id, isCopied, at } = line;
     state.weighIns.push({ id, componentId: part.id, massG, previousMassG: part.massG, isCopied, at });
   }
+  // The part was only later said to have been on the scale, so nobody was asked about this figure.
+  if (part.onScale && line.after === null && (!isRelative || cgPositionMm !== part.cgPositionMm))
+    state.isUnanswered = true;
   // A gain is always a change, so its answer is only about the balance point.
   if (!line.isChange) state.ledger.remeasure(part, { massG: isRelative ? part.massG : massG, cgPositionMm });
   if (line.isChange || isRelative) state.ledger.change(part, { massG, cgPositionMm }, isRelative);

@@ -9,7 +9,7 @@ export type PointMass = Of<typeof pointMass>;
 const span = v.object({ fromMm: number, toMm: number });
 
 const aboutPart = {
-  /** The whole-rocket weigh-in that was the latest when this was said. It may have been deleted since. */
+  /** The whole-rocket weigh-in that `isChange` was said of. It may have been deleted since. */
   after: maybe(text),
   /** The rocket itself changed. Otherwise the line only describes better what that weigh-in had on the scale. */
   isChange: flag,

@@ -26,6 +26,8 @@ export function correctionOf(line: CorrectableLine, build: Build, format: Format
   const component = components.find(({ id }) => id === ('componentId' in line ? line.componentId : line.id));
   const beforeG = line.kind === 'added' ? null : ((component ?? dry)?.massG ?? null);
   const weighed = { build: before, component, beforeG };
+  const hasAnswer =
+    line.kind !== 'whole' && whole !== null && (line.kind === 'added' || Boolean(component?.onScale));
 
   const massG = 'massG' in line ? line.massG : (beforeG ?? 0);
   const isRelative = 'isRelative' in line && line.isRelative;
@@ -42,7 +44,7 @@ export function correctionOf(line: CorrectableLine, build: Build, format: Format
       after: whole?.id ?? null,
     };
     const changes = Object.entries(corrected).filter(
-      ([field]) => field in line && (field !== 'after' || whole),
+      ([field]) => field in line && (field !== 'after' || hasAnswer),
     );
     return correctLine(line.id, Object.fromEntries(changes));
   };
@@ -56,8 +58,7 @@ export function correctionOf(line: CorrectableLine, build: Build, format: Format
       stillBalances: line.cgPositionMm === 'same',
       isChange: line.kind === 'whole' || line.isChange || (line.kind === 'added' && !component?.onScale),
     },
-    hasAnswer:
-      line.kind !== 'whole' && whole !== null && (line.kind === 'added' || Boolean(component?.onScale)),
+    hasAnswer,
     editOf,
   };
 }
