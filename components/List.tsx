@@ -34,6 +34,7 @@ export function List<T>({
 }: Props<T>): ReactElement {
   const list = useRef<FlatList<T>>(null);
   const [layout] = useState(() => new RowLayout());
+  const listed = useRef(subject);
   const isShown = useRef(false);
   // A far row's place is a guess until the rows around it are measured, so the list follows it until then.
   const followUntil = useRef(0);
@@ -49,7 +50,11 @@ export function List<T>({
     followUntil.current = Infinity;
     follow();
   });
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
+  useEffect(() => {
+    // A new list is at its top already, and scrolling would make a browser lay it out twice.
+    if (subject !== listed.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    listed.current = subject;
+  }, [subject]);
   useEffect(() => void (reveal && startFollowing()), [reveal]);
 
   const measuring =

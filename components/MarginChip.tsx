@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Verdict } from '@/services/advice/verdict';
+import type { Chip } from '@/services/advice/verdict';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { SPACE } from './theme';
 
 interface Props {
-  verdict: Verdict;
+  verdict: Chip;
   /** For a header, which puts what the margin includes under the chip, and the alarm under its title. */
   stacked?: boolean;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { spokenVerdict, type Verdict } from '@/services/advice/verdict';
+import { spokenVerdict, type Chip } from '@/services/advice/verdict';
 import { thumbnailOf, tileAspectOf } from '@/services/build-log/photos';
 import type { PhotoEntry, Rocket } from '@/services/records';
 import type { Format } from '@/services/units';
@@ -18,7 +18,7 @@ const COVER_HEIGHT = 112;
 
 interface Props {
   rocket: Rocket;
-  verdict: Verdict;
+  verdict: Chip;
   cover: PhotoEntry | undefined;
   format: Format;
   onOpen: () => void;

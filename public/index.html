@@ -28,9 +28,9 @@
       #root {
         display: flex;
       }
-      /* A field is scrolled into view with its label, and its help or error. */
+      /* A field is scrolled into view with its label, and its help or error, clear of "Not saved". */
       input {
-        scroll-margin: 28px 0 44px;
+        scroll-margin: 28px 0 72px;
       }
       @media (prefers-color-scheme: dark) {
         body {

@@ -92,15 +92,15 @@ report(
 if (paths.flights) {
   const flights = read<{ curve: [number, number][] }>(paths.flights);
   type Flight = (typeof flights)[number];
-  const apogeeOf = (row: Flight, conditions: Pick<FlightInput, 'cd' | 'site'>): number =>
+  const predictedM = (row: Flight, conditions: Pick<FlightInput, 'cd' | 'site'>): number =>
     fly({ ...row, curve: row.curve.map(([t, n]) => ({ t, n })), ...conditions }).apogeeM;
   const predictions: Record<string, (row: Flight) => number> = {
     'from the shape, default fins and finish, at its field': (row) =>
-      apogeeOf(row, {
+      predictedM(row, {
         cd: dragOf(row.airframe),
         site: { elevationM: row.siteElevationM, temperatureC: row.siteTemperatureC },
       }),
-    'at Cd 0.75, from sea level': (row) => apogeeOf(row, { cd: TEXTBOOK_CD }),
+    'at Cd 0.75, from sea level': (row) => predictedM(row, { cd: TEXTBOOK_CD }),
     'by OpenRocket’s defaults': (row) => row.openRocketApogeeM,
   };
   for (const [method, predict] of Object.entries(predictions))

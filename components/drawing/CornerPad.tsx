@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
@@ -31,6 +31,10 @@ function gripsOf(frame: FinFrame, corners: readonly Corner[]): Point[] {
     if (!grips.some(([px, py]) => Math.hypot(px - x, py - y) < TARGET / 3)) grips.push([x, y]);
   return grips;
 }
+
+const Grip = memo(function Grip(place: { left: number; top: number }): ReactElement {
+  return <View testID="corner-grip" collapsable={false} style={[styles.grip, place]} />;
+});
 
 const within = (value: number, most: number): number => Math.min(Math.max(value, 0), most);
 
@@ -83,7 +87,7 @@ export function CornerPad({ corners, selected, faulty, onSelect, onDrag }: Props
       <GestureDetector gesture={drag}>
         <View aria-hidden collapsable={false} style={styles.grips}>
           {gripsOf(frame, held?.corners ?? corners).map(([left, top], at) => (
-            <View key={at} testID="corner-grip" collapsable={false} style={[styles.grip, { left, top }]} />
+            <Grip key={at} left={Math.round(left)} top={Math.round(top)} />
           ))}
         </View>
       </GestureDetector>

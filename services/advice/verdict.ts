@@ -11,14 +11,17 @@ export function flightOf(loadout: Loadout): FlightSummary | null {
   return input && integrateFlight(input);
 }
 
-/** What a margin's chip says, and all that was found. */
-export interface Verdict {
+/** What a margin's chip says. */
+export interface Chip {
   label: string;
   basis: string | null;
   /** None where there is no margin, or a stable one is in doubt. */
   tone: StabilityState | undefined;
   /** The gravest finding that the label does not say already, and how many more there are. */
   alarm: string | null;
+}
+
+export interface Verdict extends Chip {
   findings: WordedFinding[];
 }
 
@@ -37,7 +40,7 @@ export function verdictOf(loadout: Loadout, flight: FlightSummary | null, format
 }
 
 /** For screen readers. */
-export const spokenVerdict = ({ label, basis, alarm }: Verdict): string =>
+export const spokenVerdict = ({ label, basis, alarm }: Chip): string =>
   [label.replace(' cal ', ' calibers, ').toLowerCase(), basis, alarm && `– ${alarm}`]
     .filter(Boolean)
     .join(' ');

@@ -1,11 +1,12 @@
 // What a search of the log looks at: an item's words, its stage and its date.
 import { weakMapMemoize } from 'reselect';
+import { STAGES, type Stage } from '../records';
 import { fold } from '../text';
 import type { Format } from '../units';
 import type { LogItem } from './timeline';
 
-// Fewer letters than this would match a stage or a month by accident.
-const SHORTEST_NAME = 3;
+/** One or two letters would match a stage or a month by accident. */
+const isStartOf = (word: string, name: string): boolean => word.length >= 3 && name.startsWith(word);
 
 const textOf = weakMapMemoize((item: LogItem): string => {
   if (item.kind === 'weigh-in') return fold(`weigh-ins ${item.text} ${item.change ?? ''}`);
@@ -23,22 +24,23 @@ const monthNamesIn = weakMapMemoize((format: Format): [month: string, name: stri
 /** Gives the test of whether every word is found in one or another of some items that are shown together. */
 export function searchFor(words: readonly string[], format: Format): (group: readonly LogItem[]) => boolean {
   const monthsOf = (word: string): string[] =>
-    word.length < SHORTEST_NAME
-      ? []
-      : monthNamesIn(format).flatMap(([month, name]) => (name.startsWith(word) ? month : []));
-  const namesMonth = words.some((word) => monthsOf(word).length > 0);
+    monthNamesIn(format).flatMap(([month, name]) => (isStartOf(word, name) ? month : []));
+  const hasMonth = words.some((word) => monthsOf(word).length > 0);
 
   const tests = words.map((word) => {
     const months = monthsOf(word);
     // A number is a day only beside a month, as in "nov 14".
-    const day = namesMonth ? /^(\d\d?)[.,]?$/.exec(word)?.[1].padStart(2, '0') : undefined;
+    const day = hasMonth ? /^(\d\d?)[.,]?$/.exec(word)?.[1].padStart(2, '0') : undefined;
     const isYear = /^\d{4}$/.test(word);
+    const stages: (Stage | null)[] = STAGES.filter((stage) =>
+      stage.split(' ').some((name) => isStartOf(word, name)),
+    );
     return (item: LogItem): boolean =>
-      textOf(item).includes(word) ||
-      (word.length >= SHORTEST_NAME && ` ${item.stage ?? ''}`.includes(` ${word}`)) ||
+      stages.includes(item.stage) ||
       (months.length > 0 && months.includes(item.at.slice(5, 7))) ||
       (day !== undefined && item.at.slice(8, 10) === day) ||
-      (isYear && item.at.startsWith(word));
+      (isYear && item.at.startsWith(word)) ||
+      textOf(item).includes(word);
   });
   return (group) => tests.every((test) => group.some(test));
 }

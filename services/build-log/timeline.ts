@@ -64,8 +64,11 @@ export function filterLog(
   const words = wordsIn(query);
   const hasWords = searchFor(words, format);
   const notes = notesWithPhotos(items);
-  const groupOf = (item: LogItem): LogItem[] =>
-    [item].concat((isPhoto(item) ? notes.get(item.noteId)?.note : notes.get(item.id)?.photos) ?? []);
+  const groupOf = (item: LogItem): LogItem[] => {
+    const held = notes.get(isPhoto(item) ? item.noteId : item.id);
+    if (!held) return [item];
+    return isPhoto(item) ? [item, held.note] : [item, ...held.photos];
+  };
   const passes = (item: LogItem): boolean => {
     if (kind && item.kind !== kind) return false;
     if (!stage && words.length === 0) return true;

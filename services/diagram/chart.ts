@@ -29,6 +29,7 @@ export interface ChartAxes {
 const TEXT_SIZE = 11;
 const PIXELS_PER_BUCKET = 4;
 const PIXELS_PER_TIME_TICK = 70;
+const EDGE_ROOM = 6;
 const VALUE_TICKS = 4;
 
 /** Interpolated, and level beyond either end. */
@@ -133,7 +134,7 @@ export function markShapes(
   let taken = 0;
   const labels = ordered.map(({ name, t }, index) => {
     const needed = widths.slice(index).reduce((sum, each) => sum + each, 0);
-    const left = Math.min(Math.max(scale.x(t) - widths[index] / 2, taken), width - needed);
+    const left = Math.min(Math.max(scale.x(t) - widths[index] / 2, taken), width - EDGE_ROOM - needed);
     taken = left + widths[index];
     return label(name, [left + widths[index] / 2, 16], 'line', TEXT_SIZE, width);
   });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { Button } from '@/components/buttons';
 import { Columns, Section } from '@/components/layout';
@@ -45,6 +45,8 @@ function PlacedParts({ build, onFocus }: Props): ReactElement {
   const finSets = useFieldArray<DesignForm, 'finSets'>({ name: 'finSets' });
   const shown = useShownPositions(build);
   const [transitionCount, setCount] = [transitions.fields.length, finSets.fields.length];
+  // A phone's first screen ends before the second set, so the others can follow a moment later.
+  const mountedSets = useDeferredValue(MAX_FIN_SETS, 1);
   const keepKeyboardDown = { shouldFocus: false };
   return (
     <>
@@ -66,7 +68,7 @@ function PlacedParts({ build, onFocus }: Props): ReactElement {
           onPress={() => transitions.append(blankTransition(getValues()), keepKeyboardDown)}
         />
       )}
-      {finSets.fields.map(({ id }, index) => (
+      {finSets.fields.slice(0, mountedSets).map(({ id }, index) => (
         <FinSetFields
           key={id}
           name={finSetName(index, setCount)}

@@ -50,7 +50,7 @@ interface Props extends Pick<Marks, 'masses' | 'highlightMm'> {
   /** What saving would give. Null while the form would be refused, so that no figure is ever of half an entry. */
   loadout: Loadout | null;
   focus?: Focus | null;
-  /** A few words before the margin. */
+  /** A few words before the margin. They leave the alarm no room, so it then has its own line. */
   lead?: string;
 }
 
@@ -72,6 +72,7 @@ export function Preview({ airframe, loadout, focus = null, lead, masses, highlig
   const cgMm = loadout?.stability?.cgMm;
   const cpMm = loadout?.pressure.cpMm;
   const verdict = loadout?.stability && verdictOf(loadout, flightOf(loadout), format);
+  const alarm = verdict?.alarm && <Alarm text={verdict.alarm} lines={1} />;
   return (
     <Bar edge="top">
       {height > 0 && (
@@ -112,14 +113,15 @@ export function Preview({ airframe, loadout, focus = null, lead, masses, highlig
               {loadout ? 'No margin until it is weighed.' : 'No margin until the fields are right.'}
             </Text>
           )}
-          {verdict?.alarm && <Alarm text={verdict.alarm} lines={1} />}
+          {!lead && alarm}
         </View>
+        {lead && <View style={styles.line}>{alarm}</View>}
       </View>
     </Bar>
   );
 }
 
-// Two lines whatever they say, so that the fields under them stay put while they are typed in.
+// The same lines whatever they say, so that the fields under them stay put while they are typed in.
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: 22 },
   hidden: { display: 'none' },

@@ -7,8 +7,10 @@ import { Columns } from '@/components/layout';
 import { RocketCard } from '@/components/RocketCard';
 import { List } from '@/components/List';
 import { Bar } from '@/components/Screen';
+import { flightOf, verdictOf, type Chip } from '@/services/advice/verdict';
+import type { Rocket } from '@/services/records';
 import { selectCover } from '@/stores/build-log/selectors';
-import { selectRocket, selectRockets, selectVerdict } from '@/stores/rockets/selectors';
+import { selectLoadout, selectRockets } from '@/stores/rockets/selectors';
 import { createExample, deleteRocket, duplicateRocket } from '@/stores/rockets/thunks';
 import { useAfterPaint, useAppDispatch, useAppSelector, useFormat } from '../hooks';
 import { KeepingNotice, useIsKeepingDue } from '../storage/KeepingNotice';
@@ -18,19 +20,22 @@ interface Props {
   onNew: () => void;
 }
 
-const Card = memo(function Card({
-  rocketId,
+type CardProps = Pick<Props, 'onOpen'>;
+
+/** The chip comes as plain values, so that the card is not drawn again unless they or the rocket change. */
+function JudgedCard({
+  rocket,
+  label,
+  basis,
+  tone,
+  alarm,
   onOpen,
-}: { rocketId: string } & Pick<Props, 'onOpen'>): ReactElement | null {
+}: { rocket: Rocket } & Chip & CardProps): ReactElement {
+  const rocketId = rocket.id;
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const format = useFormat();
-  // This card lies hidden under the screen that is being edited.
-  const rocket = useAfterPaint(useAppSelector((state) => selectRocket(state, rocketId)));
-  const verdict = useAfterPaint(useAppSelector((state) => selectVerdict(state, rocketId)));
   const cover = useAppSelector((state) => selectCover(state, rocketId));
-  if (!rocket || !verdict) return null;
-
   const askToDelete = (): void =>
     confirm(
       {
@@ -44,13 +49,23 @@ const Card = memo(function Card({
   return (
     <RocketCard
       rocket={rocket}
-      verdict={verdict}
+      verdict={{ label, basis, tone, alarm }}
       cover={cover}
       format={format}
       onOpen={() => onOpen(rocketId)}
       onDuplicate={() => onOpen(dispatch(duplicateRocket(rocketId)))}
       onDelete={askToDelete}
     />
+  );
+}
+
+const Card = memo(function Card({ rocketId, onOpen }: { rocketId: string } & CardProps): ReactElement | null {
+  const format = useFormat();
+  // This card lies hidden under the screen that is being edited, and a change of field flies every rocket again.
+  const loadout = useAfterPaint(useAppSelector((state) => selectLoadout(state, rocketId)));
+  if (!loadout) return null;
+  return (
+    <JudgedCard rocket={loadout.rocket} {...verdictOf(loadout, flightOf(loadout), format)} onOpen={onOpen} />
   );
 });
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/Badge';
 import { MarginDiagram } from '@/components/drawing/diagrams';
 import { Answer, Figure } from '@/components/figures';
-import { Columns } from '@/components/layout';
+import { Spread } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { marginText } from '@/services/advice/wording';
 import { MEANINGS } from '@/services/glossary';
@@ -38,15 +38,15 @@ export function MarginFigures({ rocketId }: { rocketId: string }): ReactElement 
   const share = stability && (100 * (stability.cpMm - stability.cgMm)) / geometry.lengthMm;
   return (
     <>
-      <Columns least={88}>
+      <Spread>
         <Figure label="CG" color="cg" value={stability ? format.show('length', stability.cgMm) : '–'} />
         <Figure label="CP" color="cp" value={format.show('length', pressure.cpMm)} />
         <Figure label="Diameter" value={format.show('length', geometry.widestMm)} />
-      </Columns>
-      <Columns least={88}>
+      </Spread>
+      <Spread>
         <Figure label="Margin as % of length" value={share === null ? '–' : `${format.fixed(share, 1)} %`} />
         <Figure label="CP in a breeze" value={format.show('length', pressure.breezeCpMm)} />
-      </Columns>
+      </Spread>
       <Text variant="note">{`${MEANINGS.cg} ${MEANINGS.cp} ${MEANINGS.caliber}`}</Text>
     </>
   );
