@@ -50,7 +50,7 @@ test('a selection lasts through a search, asks before deleting what is hidden, a
   await app.press('Search and filter');
   await app.fill({ 'Search the log': 'three' });
   await app.press('Select all');
-  await expect(app.byId('selected')).toHaveText('2 selected, 1 not shown');
+  await expect(app.byId('selected')).toHaveText('2 selected, 1 hidden');
   await app.press('Delete');
   await expect(page.getByRole('dialog')).toContainText('hides 1 of what is selected');
   await app.confirm('Cancel');

@@ -1,4 +1,5 @@
 import { aFleet } from '../services/fixtures/samples';
+import { piecesIn } from '../stores/fakes/tables';
 import formatOne from '../stores/persistence/fixtures/format-1.json';
 import { POINTER, RESERVE } from '../stores/persistence/keys';
 import { App } from './support/app';
@@ -8,7 +9,6 @@ import {
   fillQuota,
   mainStore,
   photoNames,
-  piecesIn,
   putRecords,
   seed,
   storedEntries,

@@ -1,6 +1,6 @@
 // Reads and writes the browser's stores from outside the app, by the layout in docs/data.md.
 import type { Page } from '@playwright/test';
-import { POINTER } from '../../stores/persistence/keys';
+import { tablesIn } from '../../stores/fakes/tables';
 import { entriesOf, nextSave, pointerTo } from '../../stores/persistence/pieces';
 
 /** A page on the app's origin that does not run the app. */
@@ -45,20 +45,10 @@ export async function mainStore(page: Page): Promise<Record<string, string>> {
   return Object.fromEntries(entries);
 }
 
-export const piecesIn = (stored: Record<string, string>): string[][] =>
-  JSON.parse(stored[JSON.parse(stored[POINTER]).head]).pieces;
-
 export async function storedRecords(page: Page) {
   // A change is written within half a second.
   await page.waitForTimeout(500);
-  const stored = await mainStore(page);
-  const records: any = {};
-  for (const [slice, ...keys] of piecesIn(stored)) {
-    const table = (records[slice] ??= {});
-    for (const [key, value] of Object.entries(JSON.parse(keys.map((each) => stored[each]).join(''))))
-      table[key] = Array.isArray(value) ? [...(table[key] ?? []), ...value] : value;
-  }
-  return records;
+  return tablesIn(await mainStore(page));
 }
 
 export const storedEntries = async (page: Page): Promise<any[]> =>

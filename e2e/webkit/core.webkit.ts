@@ -43,6 +43,17 @@ for (const isPrivate of [false, true]) {
   });
 }
 
+test('a flight is logged with a photo, which its draft holds through a reload', async ({ app }) => {
+  await app.tap('Try an example', 'Simulation', 'Log this flight');
+  await app.fill({ 'Measured apogee': '160' });
+  await app.addPhoto('upright.jpg');
+  await app.showsPhotos([640]);
+  await app.reloadOnceStored('photo');
+  await app.tap(/^Example.*: /, 'Build log', /^Unfinished flight/, 'Save');
+  await app.shows(/Measured\s+160 m/);
+  await app.showsPhotos([640]);
+});
+
 test('saving goes on each time that the storage process dies', async ({ app }) => {
   await app.tap('Try an example', 'Build log');
   await app.addPhoto('upright.jpg');

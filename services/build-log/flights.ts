@@ -3,7 +3,7 @@ import { loadedMotorTitle } from '../advice/motor-name';
 import type { Verdict } from '../advice/verdict';
 import { conditionsText, marginLabel } from '../advice/wording';
 import { airframeOf, isSameShape, widestDiameter } from '../airframe';
-import { dragOf, type FlightInput, type FlightSummary } from '../flight';
+import { curveImpulse, dragOf, type FlightInput, type FlightSummary } from '../flight';
 import type { Loadout } from '../loadout';
 import type { LogEntry, LoggedFlight, NoteEntry } from '../records';
 import type { Format } from '../units';
@@ -40,9 +40,9 @@ export function loggedFlightOf(
   };
 }
 
-/** Whether the same rocket stood on the same pad, whatever drag was assumed for it. */
+/** Whether the same rocket and motor stood on the same pad, whatever drag and delay were assumed. */
 export const isSameLaunch = (a: LoggedFlight, b: LoggedFlight): boolean =>
-  a.motorName === b.motorName &&
+  curveImpulse(a.curve) === curveImpulse(b.curve) &&
   a.liftoffMassG === b.liftoffMassG &&
   a.margin?.calibers === b.margin?.calibers &&
   a.railLength === b.railLength &&

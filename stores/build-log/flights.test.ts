@@ -73,6 +73,15 @@ test('a second tap goes back to the same note, which keeps a matched reading and
   expect(log.entry(id).flight).toMatchObject({ predictedApogeeM, measuredApogeeM: 135, cd: 0.75 });
 });
 
+test('a match that makes another delay the best still leads to the note that has its reading', () => {
+  store.dispatch(changeRocket(rocket.id, { delay: null, cd: 0.3 }));
+  const id = begin(120);
+  store.dispatch(fixCd(rocket.id, 1.4));
+  expect([flightNow().motorName, begin()]).toEqual(['Estes C6-3', id]);
+  log.save(id);
+  expect(log.entry(id).flight).toMatchObject({ motorName: 'Estes C6-5', measuredApogeeM: 120 });
+});
+
 test('a second reading corrects a bare one, but never replaces one that has been written up', () => {
   const id = begin(153);
   expect(begin(135)).toBe(id);

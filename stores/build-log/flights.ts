@@ -2,7 +2,8 @@ import { blankNote } from '@/services/build-log/drafts';
 import { isSameLaunch } from '@/services/build-log/flights';
 import { dayOf, toWallTime } from '@/services/dates';
 import { newId } from '@/services/device/system';
-import type { Draft } from '@/services/records';
+import type { Draft, LoggedFlight } from '@/services/records';
+import { selectRocket } from '../rockets/selectors';
 import { changeRocket } from '../rockets/thunks';
 import type { SyncThunk } from '../types';
 import { changeDraft } from './drafts';
@@ -24,10 +25,13 @@ export const beginFlightNote =
     const flight = selectFlightToLog(getState(), rocketId);
     if (!flight) return null;
     const at = toWallTime(new Date());
+    // A matched Cd can make another delay the best, which does not make it another flight.
+    const isDelayChosen = selectRocket(getState(), rocketId)?.delay !== null;
+    const isThisFlight = (other: LoggedFlight): boolean =>
+      isSameLaunch(other, flight) && (!isDelayChosen || other.motorName === flight.motorName);
     const begun = selectUnfinished(getState(), rocketId)
       .filter(
-        ({ newNote }) =>
-          newNote?.flight && dayOf(newNote.at) === dayOf(at) && isSameLaunch(newNote.flight, flight),
+        ({ newNote }) => newNote?.flight && dayOf(newNote.at) === dayOf(at) && isThisFlight(newNote.flight),
       )
       .filter((draft) => !isAboutAnotherReading(draft, measuredApogeeM))
       .at(-1);

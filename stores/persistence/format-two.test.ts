@@ -1,6 +1,7 @@
 import { phone } from '@/services/device/fakes/phone';
 import { launch, wait } from '../fakes/launch';
 import { expectSameLog, expectSameRockets } from '../fakes/released';
+import { tablesIn } from '../fakes/tables';
 import { selectLoadout, selectVerdict } from '../rockets/selectors';
 import { changeRocket } from '../rockets/thunks';
 import formatTwo from './fixtures/format-2.json';
@@ -8,10 +9,7 @@ import formatTwo from './fixtures/format-2.json';
 // The fixture is what release 1.1 writes. It is never edited: a later format adds its own.
 const FIRST = '3c6ef362-0000-4000-8000-000000000000';
 
-const { head } = JSON.parse(formatTwo['records.999999999999999.0.index']);
-const { housekeeping, ...written } = Object.fromEntries(
-  JSON.parse(formatTwo[head]).pieces.map(([slice, key]) => [slice, JSON.parse(formatTwo[key])]),
-);
+const { housekeeping, ...written } = tablesIn(formatTwo);
 
 test('format 2 opens whole, through open, edit and reopen', async () => {
   phone.database = new Map(Object.entries(formatTwo));

@@ -35,7 +35,7 @@ export const LogToolbar = ({
       <View style={[LAYOUT.fill, { paddingVertical: SPACE.xs }]}>
         <TextField
           label="Search the log"
-          placeholder="Word, stage, month"
+          placeholder="Search the log"
           hideLabel
           autoFocus
           verbatim

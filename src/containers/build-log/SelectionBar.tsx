@@ -51,7 +51,7 @@ export function SelectionBar({ rocketId, selection, shownIds, onLabel }: Props):
       <IconButton icon="close" label="Stop selecting" onPress={() => dispatch(selectionChanged(null))} />
       <Fill>
         <Text variant="label" testID="selected">
-          {`${size} selected${hidden > 0 ? `, ${hidden}\u00a0not\u00a0shown` : ''}`}
+          {`${size} selected${hidden > 0 ? `, ${hidden}\u00a0hidden` : ''}`}
         </Text>
       </Fill>
       <Button

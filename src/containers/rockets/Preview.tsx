@@ -50,7 +50,7 @@ interface Props extends Pick<Marks, 'masses' | 'highlightMm'> {
   /** What saving would give. Null while the form would be refused, so that no figure is ever of half an entry. */
   loadout: Loadout | null;
   focus?: Focus | null;
-  /** A few words before the margin. They leave the alarm no room, so it then has its own line. */
+  /** A few words before the margin. */
   lead?: string;
 }
 
@@ -73,6 +73,8 @@ export function Preview({ airframe, loadout, focus = null, lead, masses, highlig
   const cpMm = loadout?.pressure.cpMm;
   const verdict = loadout?.stability && verdictOf(loadout, flightOf(loadout), format);
   const alarm = verdict?.alarm && <Alarm text={verdict.alarm} lines={1} />;
+  // Beside a lead and the chip there is no room for it, so it takes the place of the CG and CP.
+  const isAlarmAbove = Boolean(alarm && lead) && !isTyping;
   return (
     <Bar edge="top">
       {height > 0 && (
@@ -86,16 +88,22 @@ export function Preview({ airframe, loadout, focus = null, lead, masses, highlig
       )}
       <View testID="preview">
         <View style={[styles.line, isTyping && styles.hidden]}>
-          <Text
-            variant="label"
-            color="cg"
-            style={styles.whole}
-          >{`CG ${cgMm === undefined ? '–' : format.show('length', cgMm)}`}</Text>
-          <Text
-            variant="label"
-            color="cp"
-            style={styles.whole}
-          >{`CP ${cpMm === undefined ? '–' : format.show('length', cpMm)}`}</Text>
+          {isAlarmAbove ? (
+            alarm
+          ) : (
+            <>
+              <Text
+                variant="label"
+                color="cg"
+                style={styles.whole}
+              >{`CG ${cgMm === undefined ? '–' : format.show('length', cgMm)}`}</Text>
+              <Text
+                variant="label"
+                color="cp"
+                style={styles.whole}
+              >{`CP ${cpMm === undefined ? '–' : format.show('length', cpMm)}`}</Text>
+            </>
+          )}
           <Text variant="note" numberOfLines={1}>
             {verdict?.basis}
           </Text>
@@ -113,15 +121,14 @@ export function Preview({ airframe, loadout, focus = null, lead, masses, highlig
               {loadout ? 'No margin until it is weighed.' : 'No margin until the fields are right.'}
             </Text>
           )}
-          {!lead && alarm}
+          {!isAlarmAbove && alarm}
         </View>
-        {lead && <View style={styles.line}>{alarm}</View>}
       </View>
     </Bar>
   );
 }
 
-// The same lines whatever they say, so that the fields under them stay put while they are typed in.
+// Two lines whatever they say, so that the fields under them stay put while they are typed in.
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: 22 },
   hidden: { display: 'none' },
