@@ -17,6 +17,8 @@ interface Props<T> {
   subject?: string;
   /** The key of a row that was just added, to be brought into view. */
   reveal?: string | null;
+  /** What was added to that row, so that a row which gains something more is brought into view again. */
+  revealFor?: string | null;
 }
 
 const SETTLE_MS = 400;
@@ -31,6 +33,7 @@ export function List<T>({
   firstRows = 10,
   subject,
   reveal,
+  revealFor,
 }: Props<T>): ReactElement {
   const list = useRef<FlatList<T>>(null);
   const [layout] = useState(() => new RowLayout());
@@ -55,7 +58,7 @@ export function List<T>({
     if (subject !== listed.current) list.current?.scrollToOffset({ offset: 0, animated: false });
     listed.current = subject;
   }, [subject]);
-  useEffect(() => void (reveal && startFollowing()), [reveal]);
+  useEffect(() => void (reveal && startFollowing()), [reveal, revealFor]);
 
   const measuring =
     (record: (height: number) => void) =>

@@ -114,13 +114,13 @@ export function BuildLog({ rocketId, onEdit, onView, onLabel }: Props): ReactEle
         </Bar>
       )}
       <List
-        key={revealed.id}
         data={rows}
         keyOf={({ key }) => key}
         renderItem={renderRow}
         firstRows={6}
         subject={JSON.stringify(view)}
         reveal={revealed.key}
+        revealFor={revealed.id}
         header={
           <Stack gap="xs">
             {summary && <BuildSummary summary={summary} view={view} onChange={change} />}

@@ -33,8 +33,10 @@ export function Drafts({
   onOpen: (id: string) => void;
 }): ReactElement[] {
   const entries = useAppSelector((state) => selectEntries(state, rocketId));
-  // These lie hidden under the note that is being typed.
-  const drafts = useAfterPaint(useAppSelector((state) => selectUnfinished(state, rocketId)));
+  const current = useAppSelector((state) => selectUnfinished(state, rocketId));
+  // Their words can wait, hidden under the note that is being typed. One that has been saved must go at once.
+  const late = useAfterPaint(current);
+  const drafts = late.length === current.length ? late : current;
   return drafts.map((draft) => (
     <ListRow
       key={draft.id}

@@ -45,8 +45,8 @@ function PlacedParts({ build, onFocus }: Props): ReactElement {
   const finSets = useFieldArray<DesignForm, 'finSets'>({ name: 'finSets' });
   const shown = useShownPositions(build);
   const [transitionCount, setCount] = [transitions.fields.length, finSets.fields.length];
-  // A phone's first screen ends before the second set, so the others can follow a moment later.
-  const mountedSets = useDeferredValue(MAX_FIN_SETS, 1);
+  // A phone's first screen ends above the fins, so they can follow a moment later.
+  const mountedSets = useDeferredValue(MAX_FIN_SETS, 0);
   const keepKeyboardDown = { shouldFocus: false };
   return (
     <>
