@@ -24,13 +24,13 @@ function foldWithPlaces(text: string): { folded: string; places: number[] } {
 }
 
 function merged(ranges: Range[]): Range[] {
-  const joined: Range[] = [];
+  const disjoint: Range[] = [];
   for (const [from, to] of [...ranges].sort((a, b) => a[0] - b[0])) {
-    const last = joined.at(-1);
+    const last = disjoint.at(-1);
     if (last && from <= last[1]) last[1] = Math.max(last[1], to);
-    else joined.push([from, to]);
+    else disjoint.push([from, to]);
   }
-  return joined;
+  return disjoint;
 }
 
 /** A text with the searched words marked. A long one is cut down to where each word first stands. */

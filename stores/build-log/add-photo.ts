@@ -41,10 +41,11 @@ async function samePictureIn(entries: LogEntry[], photo: PhotoEntry): Promise<Ph
   return undefined;
 }
 
-/** The entry and its place in the draft are one action, so that no kill can part them. Null if it was there already. */
+/** The entry and its place in the draft are one action, so that no kill can part them. */
 const place =
   ({ rocketId, noteId }: PhotoTarget, photo: PhotoEntry): SyncThunk<string | null> =>
   (dispatch, getState) => {
+    if (!selectRocket(getState(), rocketId)) return null;
     const stored = selectLog(getState(), rocketId);
     const isNew = !selectEntry(getState(), rocketId, photo.id);
     const entries = isNew ? withRows(stored.entries, [photo]) : stored.entries;
@@ -78,12 +79,11 @@ export const addPhoto =
       (each) => each.fingerprint === fingerprint,
     );
     if (known) {
-      const placedId = dispatch(place(target, known));
       // Picking a photo again is also how a missing file is put back.
       const opened = await photoFiles.open(known.photoUri);
       if (opened) opened.close();
       else await photoFiles.store(picked.uri, known.photoUri);
-      return placedId;
+      return dispatch(place(target, known));
     }
 
     const photoUri = photoUriFor(id, picked);
@@ -99,11 +99,8 @@ export const addPhoto =
     const everyEntry = [...selectEntries(getState(), rocketId), ...selectJustDeleted(getState(), rocketId)];
     const same = await samePictureIn(everyEntry, photo);
     const isListed = same !== undefined && selectEntry(getState(), rocketId, same.id) !== undefined;
-    const hasRocket = selectRocket(getState(), rocketId) !== undefined;
     // One that has just been deleted comes back under its old id, so that Undo does not add it a second time.
-    const placedId = hasRocket
-      ? dispatch(place(target, isListed ? same : { ...photo, id: same?.id ?? id }))
-      : null;
-    if (isListed || !hasRocket) await photoFiles.remove(photoUri);
+    const placedId = dispatch(place(target, isListed ? same : { ...photo, id: same?.id ?? id }));
+    if (isListed || !placedId) await photoFiles.remove(photoUri);
     return placedId;
   };
