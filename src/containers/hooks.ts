@@ -59,9 +59,6 @@ export function useRocketField<Name extends keyof Rocket>(
   return { value, onChange: (next) => dispatch(changeRocket(rocketId, { [name]: next })) };
 }
 
-/** For work that should not hold up the frame which shows an edit. */
-export const useAfterPaint = useDeferredValue;
-
 /** For detail that can wait a frame, while the answer and its picture are drawn. */
 export function useLateResults(rocketId: string): { loadout: Loadout; flight: SimResult | null } {
   return useDeferredValue(useOfRocket(selectResults, rocketId));

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ListRow } from '@/components/ListRow';
 import { photosOfDraft } from '@/services/build-log/drafts';
 import { entryIn } from '@/services/build-log/log';
 import type { Draft, LogEntry } from '@/services/records';
 import { countOf, shorten } from '@/services/text';
 import { selectEntries, selectUnfinished } from '@/stores/build-log/selectors';
-import { useAfterPaint, useAppSelector } from '../hooks';
+import { useAppSelector } from '../hooks';
 
 function titleOf({ newNote }: Draft): string {
   if (!newNote) return 'Unsaved edit';
@@ -35,7 +35,7 @@ export function Drafts({
   const entries = useAppSelector((state) => selectEntries(state, rocketId));
   const current = useAppSelector((state) => selectUnfinished(state, rocketId));
   // Their words can wait, hidden under the note that is being typed. One that has been saved must go at once.
-  const late = useAfterPaint(current);
+  const late = useDeferredValue(current);
   const drafts = late.length === current.length ? late : current;
   return drafts.map((draft) => (
     <ListRow

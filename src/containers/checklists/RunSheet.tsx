@@ -92,7 +92,9 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
   const stored = useAppSelector((state) => selectRun(state, blank.id));
   const rocketName = useAppSelector((state) => selectRocket(state, rocketId)?.name);
   const needsRecheck = useAppSelector((state) => selectNeedsRecheck(state, blank.id));
-  const hasChanged = useAppSelector((state) => selectHasRocketChanged(state, blank.id));
+  const isCompleteForThisRocket = useAppSelector(
+    (state) => stored?.state === 'complete' && !selectHasRocketChanged(state, blank.id),
+  );
 
   const run = stored ?? blank;
   const isOpen = run.state === 'in_progress';
@@ -169,7 +171,7 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
         <Bar edge="bottom">
           <ProgressBar label="Checklist complete" done={run.ticked.length} total={run.steps.length} />
           <Columns>
-            {!hasChanged && whenComplete}
+            {isCompleteForThisRocket && whenComplete}
             <Button label="Done" onPress={onEnded} />
           </Columns>
         </Bar>

@@ -10,7 +10,7 @@ import { selectBuild, selectLoadout } from '@/stores/rockets/selectors';
 import { createRocket, editBuild } from '@/stores/rockets/thunks';
 import { Form, type Outcome } from '../forms/Form';
 import { useCheckedForm, useTyped, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
-import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { useAppDispatch, useAppSelector, useFormat, useValueOnOpening } from '../hooks';
 import { Preview, useLoadoutOf, useMarginWords } from '../rockets/Preview';
 import { DesignFields } from './DesignFields';
 
@@ -68,7 +68,7 @@ export function DesignEditor({ rocketId = '', onSaved }: Props): ReactElement {
   const marginWords = useMarginWords(rocketId);
   const motorLengthMm = useAppSelector((state) => selectLoadout(state, rocketId)?.placed?.motor.lengthMm);
   // As it was on opening, since the form's untouched positions belong to that shape.
-  const [build] = useState(useAppSelector((state) => selectBuild(state, rocketId)));
+  const build = useValueOnOpening((state) => selectBuild(state, rocketId));
   const form = useCheckedForm(designSchema(format, build), designForm(build?.rocket));
   const [focus, setFocus] = useState<Focus | null>(null);
 

@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, type RefObject } from 'react';
+import { useDeferredValue, useEffect, type RefObject } from 'react';
 import { useConfirm } from '@/components/Dialog';
 import { browserTab } from '@/services/device/browser-tab';
-import { useAfterPaint } from '../hooks';
 
 /** Asks before a changed form is left. */
 export function useLeaveGuard(hasChanges: boolean, mayLeave: RefObject<boolean>): void {
@@ -10,7 +9,7 @@ export function useLeaveGuard(hasChanges: boolean, mayLeave: RefObject<boolean>)
   const confirm = useConfirm();
 
   // Disarming redraws the navigators, which can wait until a saved value is on screen.
-  const hadChanges = useAfterPaint(hasChanges);
+  const hadChanges = useDeferredValue(hasChanges);
   usePreventRemove(hasChanges || hadChanges, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (mayLeave.current || !hasChanges) return leave();

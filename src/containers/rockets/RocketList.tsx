@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Button } from '@/components/buttons';
 import { useConfirm } from '@/components/Dialog';
@@ -12,7 +12,7 @@ import type { Rocket } from '@/services/records';
 import { selectCover } from '@/stores/build-log/selectors';
 import { selectLoadout, selectRockets } from '@/stores/rockets/selectors';
 import { createExample, deleteRocket, duplicateRocket } from '@/stores/rockets/thunks';
-import { useAfterPaint, useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
 import { KeepingNotice, useIsKeepingDue } from '../storage/KeepingNotice';
 
 interface Props {
@@ -62,7 +62,7 @@ function JudgedCard({
 const Card = memo(function Card({ rocketId, onOpen }: { rocketId: string } & CardProps): ReactElement | null {
   const format = useFormat();
   // This card lies hidden under the screen that is being edited, and a change of field flies every rocket again.
-  const loadout = useAfterPaint(useAppSelector((state) => selectLoadout(state, rocketId)));
+  const loadout = useDeferredValue(useAppSelector((state) => selectLoadout(state, rocketId)));
   if (!loadout) return null;
   return (
     <JudgedCard rocket={loadout.rocket} {...verdictOf(loadout, flightOf(loadout), format)} onOpen={onOpen} />

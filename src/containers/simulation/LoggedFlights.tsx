@@ -12,7 +12,7 @@ import { errorText, type FlightEntry } from '@/services/build-log/flights';
 import { fixCd } from '@/stores/build-log/flights';
 import { selectLoggedFlights } from '@/stores/build-log/selectors';
 import { selectRocket } from '@/stores/rockets/selectors';
-import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { useAppDispatch, useAppSelector, useAppStore, useFormat } from '../hooks';
 
 const PAGE_FLIGHTS = 5;
 
@@ -27,20 +27,19 @@ function MatchButton({
   onOpen,
 }: RowProps & { apogeeM: number }): ReactElement {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const ask = useAsk();
   const format = useFormat();
   const fixedCd = useAppSelector((state) => {
     const rocket = selectRocket(state, rocketId);
     return rocket?.dragFrom === 'fixed' ? rocket.cd : null;
   });
-  const hasSameShape = useAppSelector((state) =>
-    isSameShape(selectRocket(state, rocketId) ?? flight.shape, flight.shape),
-  );
   if (fixedCd !== null && fixedCd === matchReading(flight, apogeeM).cd)
     return <Badge tone="accent" text={`${cdText(fixedCd, format)} in use`} />;
 
   const match = (): void => {
     const { cd, isBelievable } = matchReading(flight, apogeeM);
+    const rocket = selectRocket(store.getState(), rocketId);
     const use: Answer[] = cd
       ? [{ label: `Use ${cdText(cd, format)}`, onChoose: () => dispatch(fixCd(rocketId, cd)) }]
       : [];
@@ -50,7 +49,7 @@ function MatchButton({
         message: doubtText(flight, apogeeM, format),
         answers: [{ label: 'Correct the reading', onChoose: () => onOpen(id) }, ...use],
       });
-    else if (!hasSameShape)
+    else if (rocket && !isSameShape(rocket, flight.shape))
       ask({
         title: 'The shape has changed since',
         message: 'This Cd is that of the rocket as it was flown, and may not suit it now.',

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Button } from '@/components/buttons';
 import { Fill, Row, Stack } from '@/components/layout';
 import { List } from '@/components/List';
@@ -12,7 +12,7 @@ import { searchMotors } from '@/services/motors/search';
 import { countOf } from '@/services/text';
 import { selectMotors } from '@/stores/motors/selectors';
 import { chooseMotor } from '@/stores/rockets/thunks';
-import { useAfterPaint, useAppDispatch, useAppSelector, useLoadout } from '../hooks';
+import { useAppDispatch, useAppSelector, useLoadout } from '../hooks';
 import { MotorSearch, NoMotorsFound } from '../motors/MotorSearch';
 import { Findings } from '../rockets/Findings';
 import { Conditions } from './Conditions';
@@ -35,7 +35,7 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
   // It stops following the store once a motor is chosen, or all would be flown again as the screen slides away.
   const [frozen, setFrozen] = useState<Loadout>();
   // A frame late, so that a key in one of the inputs above shows before every motor is flown again.
-  const stored = useAfterPaint(useLoadout(rocketId));
+  const stored = useDeferredValue(useLoadout(rocketId));
   const loadout = frozen ?? stored;
   const { mountDiameterMm } = loadout.rocket;
   const isAsking = mountDiameterMm === null && !query;
