@@ -1,6 +1,6 @@
 import { aFleet } from '../services/fixtures/samples';
 import { piecesIn } from '../stores/fakes/tables';
-import formatOne from '../stores/persistence/fixtures/format-1.json';
+import formatOne from '../stores/persistence/migrations/fixtures/format-1.json';
 import { POINTER, RESERVE } from '../stores/persistence/keys';
 import { App } from './support/app';
 import { seriousViolations } from './support/axe';

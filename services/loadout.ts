@@ -1,4 +1,5 @@
-import { dragOn, GRAVITY, type Drag, type FlightInput } from './flight';
+import { balanceLimitOf, type BalanceLimit } from './balance-limit';
+import { dragOn, type Drag } from './flight';
 import { massesOf, type Build } from './masses/build';
 import type { Masses } from './masses/replay';
 import { motorChoice, placeMotor, type PlacedMotor } from './motors/placement';
@@ -14,6 +15,7 @@ export interface Loadout extends Flier {
   rocket: Rocket;
   geometry: Geometry;
   pressure: CenterOfPressure;
+  balanceLimit: BalanceLimit;
   drag: Drag;
   masses: Masses;
   /** Without the motor. */
@@ -46,6 +48,7 @@ function load(
     level,
     geometry,
     pressure,
+    balanceLimit: balanceLimitOf(pressure, geometry.widestMm),
     drag,
     masses,
     dry,
@@ -83,7 +86,13 @@ export const withChanges = (
   inputs: Partial<
     Pick<
       Rocket,
-      'railLength' | 'electronicEjection' | 'delay' | 'largestClass' | 'mountDiameterMm' | 'mountLengthMm'
+      | 'railLength'
+      | 'guideHeightMm'
+      | 'electronicEjection'
+      | 'delay'
+      | 'largestClass'
+      | 'mountDiameterMm'
+      | 'mountLengthMm'
     >
   >,
   flier: Partial<Flier> = {},
@@ -95,29 +104,3 @@ export const withWeight = (loadout: Loadout, weight: PointMass): Loadout =>
     loadout.rocket,
     loadout.placed?.motor ?? null,
   );
-
-export function flightInputOf({
-  rocket,
-  site,
-  geometry,
-  drag,
-  placed,
-  liftoffMassG,
-}: Loadout): FlightInput | null {
-  if (!placed || liftoffMassG === null) return null;
-  return {
-    curve: placed.motor.curve,
-    propMassG: placed.motor.propMassG,
-    liftoffMassG,
-    diameterMm: geometry.widestMm,
-    cd: rocket.dragFrom === 'shape' ? drag : rocket.cd,
-    railLengthM: rocket.railLength / 1000,
-    site,
-  };
-}
-
-/** Average thrust over liftoff weight. */
-export function thrustToWeight({ placed, liftoffMassG }: Loadout): number | null {
-  if (!placed || liftoffMassG === null) return null;
-  return placed.motor.avgThrustN / ((liftoffMassG / 1000) * GRAVITY);
-}

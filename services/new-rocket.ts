@@ -21,6 +21,7 @@ export const newRocket = (design: Design, id = '', createdAt = ''): Rocket => ({
   dragFrom: 'shape',
   cd: TEXTBOOK_CD,
   railLength: 1000,
+  guideHeightMm: null,
   coverEntryId: null,
   lastStage: null,
   lastExportAt: null,

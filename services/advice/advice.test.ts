@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { airframes, between, SEEDED } from '../fixtures/arbitraries';
 import { aLoadout, aComponent, aRocket, ESTES_C6, ESTES_D12 } from '../fixtures/samples';
 import { simulateFlight } from '../flight';
-import { flightInputOf } from '../loadout';
+import { flightInputOf } from '../flight-input';
 import { bundledMotor, bundledMotors } from '../motors/library';
 import { centerOfPressure, stabilityOf } from '../stability';
 import { createFormat } from '../units';

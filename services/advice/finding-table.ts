@@ -1,6 +1,6 @@
 // How each finding is worded, how much it weighs and where it is shown. The flight card prints them all.
 import { MAX_FLIGHT_S } from '../limits';
-import { flightInputOf } from '../loadout';
+import { flightInputOf } from '../flight-input';
 import type { Format } from '../units';
 import { BUILD_FINDINGS } from './build-findings';
 import { EJECTION_FINDINGS } from './ejection-findings';

@@ -1,6 +1,7 @@
 // Checks a rocket and its flight. The chips, the screens, the picker and the card all show these findings.
 import type { Ascent, FailedFlight, FlightSummary } from '../flight';
-import { thrustToWeight, type Loadout } from '../loadout';
+import { thrustToWeight } from '../flight-input';
+import type { Loadout } from '../loadout';
 import { isSameSize, type Misfit } from '../motors/placement';
 import { conflictingImpulse, limitingClass } from '../motors/specs';
 import type { ImpulseClass, Motor } from '../records';

@@ -1,5 +1,6 @@
 // What the flier could change so that more motors are recommended, and how many then would be.
-import { flightInputOf, withChanges, withMotor, withWeight, type Loadout } from '../loadout';
+import { flightInputOf } from '../flight-input';
+import { withChanges, withMotor, withWeight, type Loadout } from '../loadout';
 import type { Level, Motor, PointMass } from '../records';
 import type { Format } from '../units';
 import { flightLevelOf } from './level';

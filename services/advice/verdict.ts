@@ -1,5 +1,6 @@
 import { integrateFlight, type FlightSummary } from '../flight';
-import { flightInputOf, type Loadout } from '../loadout';
+import { flightInputOf } from '../flight-input';
+import type { Loadout } from '../loadout';
 import type { StabilityState } from '../stability';
 import type { Format } from '../units';
 import { raisesAlarm, wordFindings, type WordedFinding } from './finding-table';

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { between, SEEDED } from '../fixtures/arbitraries';
 import references from '../fixtures/flights.json';
 import { aLoadout, aComponent, aRocket, ESTES_C6 } from '../fixtures/samples';
-import { flightInputOf } from '../loadout';
+import { flightInputOf } from '../flight-input';
 import { bundledMotor, bundledMotors } from '../motors/library';
 import { integrateFlight, simulateFlight } from '.';
 import { airAt } from './atmosphere';

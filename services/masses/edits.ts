@@ -1,5 +1,6 @@
 // Every edit adds, corrects or deletes a line of the history. None works out a mass.
 import { toWallTime } from '../dates';
+import type { Design } from '../new-rocket';
 import type { Confirmable, Line, PointMass } from '../records';
 import { massesOf, type Build, type BuildEdit, type Stamp } from './build';
 import type { Component } from './ledger';
@@ -74,6 +75,11 @@ export const weighWhole = (measured: PointMass & { isRelative?: boolean }): Buil
     isCopied: false,
     at: toWallTime(now),
   }));
+
+/** Saves a design as it was typed. */
+export const redesign =
+  (design: Design): BuildEdit =>
+  (build) => ({ ...build, rocket: { ...build.rocket, ...design } });
 
 const linesAfter = ({ history }: Build, id: string): Line[] =>
   history.slice(history.findIndex((line) => line.id === id) + 1);

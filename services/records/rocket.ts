@@ -21,6 +21,8 @@ export const rocket = v.object({
   dragFrom: v.picklist(['shape', 'fixed']),
   cd: number,
   railLength: number,
+  /** How far the lug, or the upper button, is above the tail. Null until it is typed. */
+  guideHeightMm: maybe(number),
   coverEntryId: maybe(text),
   lastStage: stage,
   lastExportAt: maybe(instant),

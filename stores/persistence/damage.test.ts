@@ -22,7 +22,7 @@ import { selectVerdict } from '../rockets/selectors';
 import { changeRocket, createExample } from '../rockets/thunks';
 import { settingsChanged } from '../settings/slice';
 import { bringBack } from './bring-back';
-import formatTwo from './fixtures/format-2.json';
+import formatTwo from './migrations/fixtures/format-2.json';
 import { POINTER } from './keys';
 import { openOffered } from './thunks';
 

@@ -1,6 +1,6 @@
 // Decides what opens at launch. Nothing in this file writes.
 import type { RecordStores } from '@/services/device/contracts';
-import { readFormatOne } from './format-one';
+import { readFormatOne } from './migrations/format-one';
 import { generationAfter, headsOf, parseKeys, POINTER } from './keys';
 import { FORMAT } from './migrations';
 import {

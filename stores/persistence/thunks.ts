@@ -5,7 +5,7 @@ import { housekeepingChanged } from '../housekeeping';
 import { FRESH_RECORDS } from '../records-reducer';
 import { sessionChanged, type RecordsStatus } from '../session';
 import type { AppThunk } from '../types';
-import { finishFormatOneImport } from './format-one';
+import { finishFormatOneImport } from './migrations/format-one';
 import { dateOf, generationAfter } from './keys';
 import { readOpening, type Opening } from './opening';
 import { InvalidRecordError } from './pieces';

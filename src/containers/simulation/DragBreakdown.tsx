@@ -4,7 +4,7 @@ import { Section } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { apogeeOf, dragOn, meanDrag, totalCd, type DragParts } from '@/services/flight';
 import { MEANINGS } from '@/services/glossary';
-import { flightInputOf } from '@/services/loadout';
+import { flightInputOf } from '@/services/flight-input';
 import { useFormat, useLateResults } from '../hooks';
 
 const PART_NAMES: [keyof DragParts, string][] = [

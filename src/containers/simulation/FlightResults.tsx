@@ -4,7 +4,7 @@ import { Spread } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { marginBasis, railExitText, ratioText } from '@/services/advice/wording';
 import { apogeeOf, TEXTBOOK_CD } from '@/services/flight';
-import { flightInputOf, thrustToWeight } from '@/services/loadout';
+import { flightInputOf, thrustToWeight } from '@/services/flight-input';
 import { NeedsMass, type MassRoutes } from '../components/NeedsMass';
 import { useFlight, useFormat, useLateResults, useLoadout } from '../hooks';
 

@@ -1,9 +1,9 @@
 import { phone } from '@/services/device/fakes/phone';
-import { launch, wait } from '../fakes/launch';
-import { expectSameLog, expectSameRockets } from '../fakes/released';
-import { tablesIn } from '../fakes/tables';
-import { selectLoadout, selectVerdict } from '../rockets/selectors';
-import { changeRocket } from '../rockets/thunks';
+import { launch, wait } from '../../fakes/launch';
+import { expectSameLog, expectSameRockets } from '../../fakes/released';
+import { tablesIn } from '../../fakes/tables';
+import { selectLoadout, selectVerdict } from '../../rockets/selectors';
+import { changeRocket } from '../../rockets/thunks';
 import formatTwo from './fixtures/format-2.json';
 
 // The fixture is what release 1.1 writes. It is never edited: a later format adds its own.

@@ -1,7 +1,7 @@
 import { isUnchanged } from '@/services/ran-with';
-import { selectLoadout } from '../../rockets/selectors';
+import { selectLoadout } from '../../../rockets/selectors';
 import formatTwo from '../fixtures/format-2.json';
-import { upToDate } from '../migrations';
+import { upToDate } from '..';
 
 const WEIGHED_WHOLE = '3c6ef362-0000-4000-8000-000000000000';
 const REDUCER = 'daa66d13-0000-4000-8000-000000000000';

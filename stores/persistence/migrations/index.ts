@@ -2,13 +2,14 @@ import { createMigrate, type MigrationManifest } from 'redux-persist';
 import { is } from 'valibot';
 import { RECORDS, type Records } from '@/services/records';
 import type { Old } from './old-records';
+import { toFormatFour } from './to-format-four';
 import { toFormatThree } from './to-format-three';
 import { toFormatTwo } from './to-format-two';
 
-export const FORMAT = 3;
+export const FORMAT = 4;
 
 /** Each turns the format before it into its own, without changing what it is given. */
-const STEPS: Record<number, (old: Old) => Old> = { 2: toFormatTwo, 3: toFormatThree };
+const STEPS: Record<number, (old: Old) => Old> = { 2: toFormatTwo, 3: toFormatThree, 4: toFormatFour };
 
 const migrate = createMigrate(
   Object.fromEntries(

@@ -1,16 +1,16 @@
 import fs from 'node:fs';
 import { phone } from '@/services/device/fakes/phone';
 import { aFleet } from '@/services/fixtures/samples';
-import { expectWhole, FIRST, written } from '../fakes/format-one';
-import { failOn, hangOn, heal, install, killedAtEveryStep, launch, wait } from '../fakes/launch';
-import { expectSameLog } from '../fakes/released';
-import { lossesOf, restoredFrom, setAsideIn } from '../fakes/stored';
-import { selectVerdict } from '../rockets/selectors';
-import { changeRocket } from '../rockets/thunks';
-import { bringBack } from './bring-back';
+import { expectWhole, FIRST, written } from '../../fakes/format-one';
+import { failOn, hangOn, heal, install, killedAtEveryStep, launch, wait } from '../../fakes/launch';
+import { expectSameLog } from '../../fakes/released';
+import { lossesOf, restoredFrom, setAsideIn } from '../../fakes/stored';
+import { selectVerdict } from '../../rockets/selectors';
+import { changeRocket } from '../../rockets/thunks';
+import { bringBack } from '../bring-back';
 import formatOne from './fixtures/format-1.json';
-import { POINTER, withChecksum } from './keys';
-import { openOffered, openRecords } from './thunks';
+import { POINTER, withChecksum } from '../keys';
+import { openOffered, openRecords } from '../thunks';
 
 // The fixture is what a released version wrote. It is never edited: a later format adds its own.
 const REVISION = 1799229600000;

@@ -1,9 +1,9 @@
 import { phone } from '@/services/device/fakes/phone';
-import { selectHasRocketChanged } from '../checklists/selectors';
-import { logOf } from '../fakes/build-log';
-import { launch, wait } from '../fakes/launch';
-import { tablesIn } from '../fakes/tables';
-import { selectLoadout, selectVerdict } from '../rockets/selectors';
+import { selectHasRocketChanged } from '../../checklists/selectors';
+import { logOf } from '../../fakes/build-log';
+import { launch, wait } from '../../fakes/launch';
+import { tablesIn } from '../../fakes/tables';
+import { selectLoadout, selectVerdict } from '../../rockets/selectors';
 import formatThree from './fixtures/format-3.json';
 
 // The fixture is what release 1.2 writes. It is never edited: a later format adds its own.

@@ -3,7 +3,7 @@ import { str as crc32 } from 'crc-32';
 import { bundledMotor } from '@/services/motors/library';
 import { ranWithOf } from '@/services/ran-with';
 import type { Records } from '@/services/records';
-import { selectLoadout } from '../../rockets/selectors';
+import { selectLoadout } from '../../../rockets/selectors';
 import { withFields, type Old } from '../old-records';
 
 // From here to `checksumOf` is release 1.1's arithmetic. It must not follow the live code,

@@ -1,0 +1,3 @@
+import type { Old } from '../old-records';
+
+export const migrateFlights = (old: Old): Old => old;

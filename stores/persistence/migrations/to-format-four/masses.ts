@@ -1,0 +1,3 @@
+import type { Old } from '../old-records';
+
+export const migrateMasses = (old: Old): Old => old;
