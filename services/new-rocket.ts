@@ -20,6 +20,7 @@ export const newRocket = (design: Design, id = '', createdAt = ''): Rocket => ({
   largestClass: null,
   dragFrom: 'shape',
   cd: TEXTBOOK_CD,
+  targetApogeeM: null,
   railLength: 1000,
   guideHeightMm: null,
   coverEntryId: null,

@@ -9,6 +9,9 @@ export const STAGES = ['planning', 'airframe', 'fins', 'motor mount', 'recovery'
 export type Stage = (typeof STAGES)[number];
 export const stage = maybe(v.picklist(STAGES));
 
+/** With `flights`, a motor that has no logged readings still takes its drag from the shape. */
+export const dragFrom = v.picklist(['shape', 'flights', 'fixed']);
+
 export const pixelSize = v.object({ width: number, height: number });
 export type PixelSize = Of<typeof pixelSize>;
 
@@ -25,7 +28,7 @@ const loggedFlight = v.object({
   ),
   shape: airframe,
   finish: v.picklist(FINISHES),
-  dragFrom: v.picklist(['shape', 'fixed']),
+  dragFrom,
   cd: number,
   railLength: number,
   site,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { flag, instant, maybe, number, text, type Of } from './fields';
 import { airframe, FINISHES } from './airframe';
-import { stage } from './log';
+import { dragFrom, stage } from './log';
 import { IMPULSE_CLASSES } from './motor';
 
 export const rocket = v.object({
@@ -18,8 +18,10 @@ export const rocket = v.object({
   mountDiameterMm: maybe(number),
   mountLengthMm: maybe(number),
   largestClass: maybe(v.picklist(IMPULSE_CLASSES)),
-  dragFrom: v.picklist(['shape', 'fixed']),
+  dragFrom,
+  /** The fixed one. A Cd that is matched to flights is never stored. */
   cd: number,
+  targetApogeeM: maybe(number),
   railLength: number,
   /** How far the lug, or the upper button, is above the tail. Null until it is typed. */
   guideHeightMm: maybe(number),

@@ -7,7 +7,7 @@ import { loadoutOf, type Loadout } from '@/services/loadout';
 import { massesOf, type Build } from '@/services/masses/build';
 import { loggedWeighIns } from '@/services/masses/logged-weigh-ins';
 import type { Masses } from '@/services/masses/replay';
-import type { Level, Line, Motor, Rocket, Site } from '@/services/records';
+import type { Level, Line, LogEntry, LoggedFlight, Motor, Rocket, Site } from '@/services/records';
 import { compareText } from '@/services/text';
 import { selectMotor } from '../motors/selectors';
 import { NONE } from '../rows';
@@ -29,6 +29,20 @@ export const selectBuild = createSelector(
   [selectRocket, selectHistory],
   (rocket, history): Build | undefined => rocket && { rocket, history },
 );
+
+// The same flights give the same array, so that a new note or photo flies nothing again.
+const asOneArray = weakMapMemoize((...flights: LoggedFlight[]) => flights);
+
+const flightsIn = weakMapMemoize((entries: readonly LogEntry[]) =>
+  asOneArray(...entries.flatMap((entry) => (entry.kind === 'note' && entry.flight) || [])),
+);
+
+/** The logged flights that a loadout takes its Cd from. None unless the rocket is set to. */
+export const selectFlightsToMatch = (
+  { records }: Pick<RootState, 'records'>,
+  rocketId: string,
+): readonly LoggedFlight[] =>
+  records.rockets[rocketId]?.dragFrom === 'flights' ? flightsIn(records.log[rocketId] ?? NONE) : NONE;
 
 const rememberedLoadout = weakMapMemoize(
   (rocket: Rocket, history: readonly Line[], motor: Motor | null, site: Site, level: Level) =>

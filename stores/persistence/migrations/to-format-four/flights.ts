@@ -1,3 +1,6 @@
-import type { Old } from '../old-records';
+import { withFields, type Old } from '../old-records';
 
-export const migrateFlights = (old: Old): Old => old;
+export const migrateFlights = (old: Old): Old => ({
+  ...old,
+  rockets: withFields(old.rockets, () => ({ targetApogeeM: null })),
+});
