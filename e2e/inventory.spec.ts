@@ -11,6 +11,8 @@ test('check 8: at its minimum a part gets the badge, and the banner counts it', 
   await app.choose('Category', 'Motors');
   await app.save({ Name: 'C6-5', Quantity: '2.5', Minimum: '2' });
   await expect(app.field('Quantity')).toContainText('whole number');
+  await app.save({ Quantity: 'a few' });
+  await expect(app.field('Quantity')).toContainText('Use a whole number, as in 3 or 1200.');
   await app.save({ Quantity: '3' });
   await expect(app.text('1 part is low on stock')).toBeVisible();
   await expect(app.button(/^C6-5/)).not.toContainText('Low stock');

@@ -1,4 +1,4 @@
-import { byName } from './text';
+import { byName, copyName } from './text';
 
 test.each([
   [['1.25 in', '1.5 in', '2 in', '10 in']],
@@ -27,3 +27,12 @@ test.each([
   const rows = names.map((name) => ({ name })).reverse();
   expect(rows.sort(byName).map(({ name }) => name)).toEqual(names);
 });
+
+test.each([
+  ['HP', 'HP copy'],
+  ['HP copy', 'HP copy'],
+  ['HP copy 2', 'HP copy'],
+  ['HP copy copy', 'HP copy'],
+  ['Level 2', 'Level 2 copy'],
+  ['Photocopy', 'Photocopy copy'],
+])('a copy of %s is named %s', (name, expected) => expect(copyName(name, 60)).toBe(expected));

@@ -45,5 +45,6 @@ export const truncate = (text: string, length: number): string => [...text].slic
 export const shorten = (text: string, length: number): string =>
   [...text].length > length ? `${truncate(text, length - 1)}…` : text;
 
+/** A copy of "HP copy" or "HP copy 2" is another "HP copy". */
 export const copyName = (name: string, maxChars: number): string =>
-  `${truncate(name, maxChars - 5).trim()} copy`;
+  `${truncate(name.replace(/( copy( \d+)?)+$/, ''), maxChars - 5).trim()} copy`;

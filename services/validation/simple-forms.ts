@@ -13,8 +13,10 @@ import type { Format } from '../units';
 import { measure, name, text } from './fields';
 import { altimeterSchema } from './flight-inputs';
 
+const WHOLE_NUMBER = 'Use a whole number, as in 3 or 1200.';
+
 const count = (format: Format): NumberSchema<number> =>
-  measure(format, 'plain', { min: 0, max: MAX_QUANTITY }).integer('Use a whole number.');
+  measure(format, 'plain', { min: 0, max: MAX_QUANTITY }).typeError(WHOLE_NUMBER).integer(WHOLE_NUMBER);
 
 export type PartValues = Omit<Part, 'id'>;
 
