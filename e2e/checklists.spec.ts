@@ -21,7 +21,6 @@ test('check 9: a dragged step stays on top, and a run completes once all is tick
 
   await openChecklists(app);
   await app.press('Run Pre-flight safety');
-  await app.press('Check rocket');
   const steps = page.getByRole('checkbox');
   await expect(steps.first()).toContainText('The shock cord');
   await expect(app.text(/range’s own rules/)).toBeVisible();
@@ -29,7 +28,7 @@ test('check 9: a dragged step stays on top, and a run completes once all is tick
   await expect(app.button('Finish')).toBeDisabled();
 
   await openChecklists(app);
-  await app.press(/In progress, 18 of 19 ticked/);
+  await app.press(/In progress, 19 of 20 ticked/);
   await steps.first().click();
   await app.press('Finish');
   await app.press('Done');
@@ -51,7 +50,6 @@ test('a template is built and changed, and a run keeps the steps that it started
   await app.press('Move up');
   await app.press('Back');
   await app.press('Run Dual deploy');
-  await app.press('Check rocket');
   await app.checkbox(/^Battery/).click();
   await expect(app.button('Finish')).toBeEnabled();
   await app.press('Back');
@@ -81,8 +79,8 @@ test('a change of motor during a run stops it until the steps are checked again'
     recordsWith({ rockets: [rocket], components: [aComponent(rocket, 'Airframe', 75.9, 330)] }),
   );
   await app.press('Run Pre-flight safety');
-  await app.press('Check rocket');
   await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox').nth(2).click();
   await app.press('Back');
   await app.tab('Rockets');
   await app.openRocket('Check rocket');
@@ -93,9 +91,59 @@ test('a change of motor during a run stops it until the steps are checked again'
   await app.press(/In progress/);
   await expect(app.text(/^It had Estes C6-\d, and now has Estes D12-\d\./)).toBeVisible();
   await expect(page.getByRole('checkbox').nth(1)).toBeDisabled();
+  await page.getByRole('checkbox').nth(2).uncheck();
   await app.press('Checked again');
   await page.getByRole('checkbox').nth(1).click();
-  await expect(app.text('15 required steps left')).toBeVisible();
+  await expect(app.text('16 required steps left')).toBeVisible();
+});
+
+test('five weeks after a scrubbed launch the run starts afresh, though its screen stayed open', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install({ time: new Date(2027, 0, 3, 10) });
+  await openChecklists(app, recordsWith({ rockets: [aRocket()] }));
+  await app.press('Run Pre-flight safety');
+  const steps = page.getByRole('checkbox');
+  await expect(steps).toHaveCount(20);
+  for (const step of (await steps.all()).slice(1)) await step.click();
+  await expect(app.text('1 required step left')).toBeVisible();
+
+  await page.clock.setSystemTime(new Date(2027, 1, 7, 10));
+  await page.clock.fastForward(10_000);
+  await expect(app.text(/the ticks of Jan 3, 2027 do not hold today/)).toBeVisible();
+  await app.press('Back');
+  await app.press(/Not finished, 19 of 20 ticked · Jan 3, 2027/);
+  await steps.first().click();
+  await expect(app.text('17 required steps left')).toBeVisible();
+  await app.press('Back');
+  await expect(app.byId('run')).toHaveText([/In progress, 1 of 20 ticked · Feb 7, 2027/]);
+});
+
+test('the card starts its rocket’s checklist, resumes it, and asks which only if there are several', async ({
+  app,
+  page,
+}) => {
+  await app.open(recordsWith({ rockets: [aRocket(), aRocket({ name: 'Other' })] }));
+  const openCard = async () => (await app.openRocket('Check rocket'), app.tab('Flight card'));
+  await openCard();
+  await app.press('Run checklist');
+  await expect(app.text('Pre-flight safety: Check rocket')).toBeVisible();
+  await page.getByRole('checkbox').first().click();
+  await app.press('Back');
+  await app.press('Resume checklist');
+  for (const step of await page.getByRole('checkbox').all()) await step.check();
+  await app.press('Finish');
+  await app.press('Done');
+  await expect(app.byId('checklist-line')).toHaveText([/^Pre-flight safety: Complete, 20 of 20/]);
+
+  const templates = byId([DEFAULT_TEMPLATE, aTemplate('Packing', 2, true), aTemplate('Empty', 0, true)]);
+  await app.open(recordsWith({ rockets: [aRocket()], templates }));
+  await openCard();
+  await app.press('Run checklist');
+  await expect(app.button('Empty')).toBeHidden();
+  await app.confirm('Packing');
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
 });
 
 const aTemplate = (name, count, required) => ({
@@ -120,7 +168,7 @@ test('the card gives each list’s latest run, with its count and its motor, and
     app,
     recordsWith({ rockets: [rocket], components: [aComponent(rocket, 'Airframe', 75.9, 330)], templates }),
   );
-  const start = async (name) => (await app.press(`Run ${name}`), app.press('Check rocket'));
+  const start = (name) => app.press(`Run ${name}`);
   const expectLines = async (lines) => {
     await app.tab('Rockets');
     await app.openRocket('Check rocket');
@@ -138,7 +186,7 @@ test('the card gives each list’s latest run, with its count and its motor, and
   await start('Packing');
   await app.press('Back');
   await expectLines([
-    /^Pre-flight safety: Abandoned, 1 of 19 ticked/,
+    /^Pre-flight safety: Abandoned, 1 of 20 ticked/,
     /^Packing: Complete, 0 of 2 ticked, .*, with Estes C6-\d\.$/,
   ]);
   expect(Object.keys((await storedRecords(page)).runs)).toHaveLength(2);
@@ -158,7 +206,7 @@ test('a double tap does what one tap does', async ({ app, page }) => {
   await app.doubleTap(app.button('Run Pre-flight safety'));
   await expect(app.text('For which rocket?')).toBeVisible();
   await app.doubleTap(app.button('C'), 250);
-  await expect(page.getByRole('checkbox', { checked: false })).toHaveCount(19);
+  await expect(page.getByRole('checkbox', { checked: false })).toHaveCount(20);
   await app.doubleTap(page.getByRole('checkbox').first());
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Tap } from '../buttons';
 import { Icon } from '../Icon';
 import { Fill, LAYOUT } from '../layout';
@@ -22,12 +22,17 @@ export const Checkbox = ({ label, help, value, onChange, disabled }: CheckboxPro
     onPress={() => onChange(!value)}
     style={[LAYOUT.row, styles.row]}
   >
-    <Icon name={value ? 'ticked' : 'unticked'} color={value ? 'accent' : 'outline'} size={28} />
+    <View style={disabled && styles.unavailable}>
+      <Icon name={value ? 'ticked' : 'unticked'} color={value ? 'accent' : 'outline'} size={28} />
+    </View>
     <Fill>
-      <Text>{label}</Text>
+      <Text color={disabled ? 'faint' : undefined}>{label}</Text>
       {help !== undefined && <Text variant="note">{help}</Text>}
     </Fill>
   </Tap>
 );
 
-const styles = StyleSheet.create({ row: { gap: SPACE.m, paddingVertical: SPACE.s } });
+const styles = StyleSheet.create({
+  row: { gap: SPACE.m, paddingVertical: SPACE.s },
+  unavailable: { opacity: 0.35 },
+});

@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { runDate } from '@/services/checklists';
 import { isUnchanged, ranWithOf } from '@/services/ran-with';
 import type { ChecklistRun, ChecklistTemplate } from '@/services/records';
 import { byName, compareText } from '@/services/text';
@@ -25,18 +24,24 @@ export function selectHasRocketChanged(state: RootState, runId: string): boolean
   return !!loadout && !isUnchanged(run.ranWith, loadout);
 }
 
-export const selectNeedsRecheck = (state: RootState, runId: string): boolean =>
-  selectRun(state, runId)?.state === 'in_progress' && selectHasRocketChanged(state, runId);
-
 export function selectLoadedMotorName(state: RootState, rocketId: string): string | null {
   const loadout = selectLoadout(state, rocketId);
   return loadout ? ranWithOf(loadout).motor : null;
 }
 
-/** The latest to start or end first. */
+/** The latest first. */
 export const selectRuns = createSelector([(state: RootState) => state.records.runs], (runs) =>
-  Object.values(runs).sort((a, b) => compareText(runDate(b), runDate(a))),
+  Object.values(runs).sort((a, b) => compareText(b.startedAt, a.startedAt)),
 );
+
+export const selectUnfinishedRun = (
+  state: RootState,
+  templateId: string,
+  rocketId: string,
+): ChecklistRun | undefined =>
+  selectRuns(state).find(
+    (run) => run.templateId === templateId && run.rocketId === rocketId && run.state === 'in_progress',
+  );
 
 /** The latest run of each list, so that finishing one list never hides how another ended. */
 export const selectLatestRuns = createSelector(

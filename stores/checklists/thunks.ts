@@ -1,4 +1,4 @@
-import { requiredStepsLeft } from '@/services/checklists';
+import { hasLapsed, requiredStepsLeft } from '@/services/checklists';
 import { instantNow } from '@/services/dates';
 import { isUnchanged, ranWithOf } from '@/services/ran-with';
 import type { Loadout } from '@/services/loadout';
@@ -11,17 +11,19 @@ import { runDeleted, runSaved } from './slices';
 /** Null refuses the change. */
 type Change = (run: ChecklistRun, loadout: Loadout) => Partial<ChecklistRun> | null;
 
-/** A run is stored from its first tick, with the rocket as it was then. Until that it leaves no trace. */
+/**
+ * A run is stored from its first tick, with the rocket as it was then. Until that it leaves no trace.
+ * One that was left unfinished on an earlier day starts again from `blank`.
+ */
 const changeRun =
   (blank: ChecklistRun, change: Change): SyncThunk =>
   (dispatch, getState) => {
     const loadout = selectLoadout(getState(), blank.rocketId);
     if (!loadout) return;
-    const run = selectRun(getState(), blank.id) ?? {
-      ...blank,
-      startedAt: instantNow(),
-      ranWith: ranWithOf(loadout),
-    };
+    const now = instantNow();
+    const stored = selectRun(getState(), blank.id);
+    const run =
+      stored && !hasLapsed(stored, now) ? stored : { ...blank, startedAt: now, ranWith: ranWithOf(loadout) };
     const changes = run.state === 'in_progress' && change(run, loadout);
     if (!changes) return;
     const changed = { ...run, ...changes };
@@ -30,13 +32,13 @@ const changeRun =
     );
   };
 
-/** Refused while the rocket differs from the one noted, so that all of a run's ticks are about one rocket. */
-export const toggleStep = (run: ChecklistRun, stepId: string): SyncThunk =>
-  changeRun(run, ({ ticked, ranWith }, loadout) =>
-    isUnchanged(ranWith, loadout)
-      ? { ticked: ticked.includes(stepId) ? ticked.filter((id) => id !== stepId) : [...ticked, stepId] }
-      : null,
-  );
+/** No tick is added while the rocket differs from the one noted, so that all of a run's ticks are about one rocket. */
+export const markStep = (run: ChecklistRun, stepId: string, isTicked: boolean): SyncThunk =>
+  changeRun(run, ({ ticked, ranWith }, loadout) => {
+    const others = ticked.filter((id) => id !== stepId);
+    if (!isTicked) return { ticked: others };
+    return isUnchanged(ranWith, loadout) ? { ticked: [...others, stepId] } : null;
+  });
 
 /** The user has checked the ticked steps again, on the rocket as it is now. */
 export const confirmRecheck = (run: ChecklistRun): SyncThunk =>

@@ -5,31 +5,48 @@ import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme';
-import { DEFAULT_TEMPLATE, RANGE_RULES, runDate, runStatus } from '@/services/checklists';
-import type { ChecklistRun, ChecklistTemplate } from '@/services/records';
+import { DEFAULT_TEMPLATE, isUnderWay, RANGE_RULES, runStatus } from '@/services/checklists';
+import type { ChecklistRun, ChecklistTemplate, Instant } from '@/services/records';
 import { countOf } from '@/services/text';
 import { selectRuns, selectTemplate, selectTemplates } from '@/stores/checklists/selectors';
 import { defaultTemplateRestored } from '@/stores/checklists/slices';
-import { selectRocket } from '@/stores/rockets/selectors';
+import { selectRocket, selectRockets } from '@/stores/rockets/selectors';
 import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { useToday } from '../useToday';
+import type { RunRoute } from './RunSheet';
 
 interface Props {
   onEdit: (templateId: string) => void;
-  onStart: (templateId: string) => void;
-  onOpenRun: (run: ChecklistRun) => void;
+  onAskWhichRocket: (templateId: string) => void;
+  onRun: (route: RunRoute) => void;
 }
 
-function RunRow({ run, onOpenRun }: { run: ChecklistRun } & Pick<Props, 'onOpenRun'>): ReactElement {
-  const rocketName = useAppSelector((state) => selectRocket(state, run.rocketId)?.name ?? '');
-  const detail = `${run.name} · ${runStatus(run)} · ${useFormat().when('date', runDate(run))}`;
-  return <ListRow testID="run" title={rocketName} detail={detail} onPress={() => onOpenRun(run)} />;
+function RunRow({
+  run,
+  today,
+  onRun,
+}: { run: ChecklistRun; today: Instant } & Pick<Props, 'onRun'>): ReactElement {
+  const { id: runId, templateId, rocketId } = run;
+  const rocketName = useAppSelector((state) => selectRocket(state, rocketId)?.name ?? '');
+  const detail = `${run.name} · ${runStatus(run, today)} · ${useFormat().when('date', run.startedAt)}`;
+  return (
+    <ListRow
+      testID="run"
+      title={rocketName}
+      detail={detail}
+      onPress={() => onRun({ runId, templateId, rocketId })}
+    />
+  );
 }
 
 const TemplateRow = ({
   template: { id, name, steps },
   onEdit,
   onStart,
-}: { template: ChecklistTemplate } & Omit<Props, 'onOpenRun'>): ReactElement => (
+}: { template: ChecklistTemplate; onStart: (templateId: string) => void } & Pick<
+  Props,
+  'onEdit'
+>): ReactElement => (
   <ListRow
     title={name}
     detail={`${countOf(steps.length, 'step')} · tap to edit`}
@@ -70,17 +87,23 @@ function RunsHeading({ isEmpty }: { isEmpty: boolean }): ReactElement {
   );
 }
 
-const isOpen = (run: ChecklistRun): number => Number(run.state === 'in_progress');
-
-export function ChecklistOverview({ onEdit, onStart, onOpenRun }: Props): ReactElement {
+export function ChecklistOverview({ onEdit, onAskWhichRocket, onRun }: Props): ReactElement {
   const templates = useAppSelector(selectTemplates);
   const runs = useAppSelector(selectRuns);
+  const today = useToday();
+  const onlyRocketId = useAppSelector((state) => {
+    const rockets = selectRockets(state);
+    return rockets.length === 1 ? rockets[0].id : null;
+  });
+  const start = (templateId: string): void =>
+    onlyRocketId ? onRun({ templateId, rocketId: onlyRocketId }) : onAskWhichRocket(templateId);
+  const isOpen = (run: ChecklistRun): number => Number(isUnderWay(run, today));
   const renderItem = (row: ChecklistTemplate | ChecklistRun | 'runs'): ReactElement => {
     if (row === 'runs') return <RunsHeading isEmpty={runs.length === 0} />;
     return 'ticked' in row ? (
-      <RunRow run={row} onOpenRun={onOpenRun} />
+      <RunRow run={row} today={today} onRun={onRun} />
     ) : (
-      <TemplateRow template={row} onEdit={onEdit} onStart={onStart} />
+      <TemplateRow template={row} onEdit={onEdit} onStart={start} />
     );
   };
   return (

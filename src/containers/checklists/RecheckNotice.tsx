@@ -14,7 +14,7 @@ export function RecheckNotice({ run: { rocketId, ranWith } }: { run: ChecklistRu
     <Notice
       tone="warning"
       title={ranWith ? 'The rocket has changed' : 'The rocket may have changed'}
-      text={`${motorChange}Check the ticked steps again.`}
+      text={`${motorChange}Check the ticked steps again, and untick any that no longer hold.`}
     />
   );
 }

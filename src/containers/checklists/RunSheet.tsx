@@ -1,17 +1,18 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Button, IconButton } from '@/components/buttons';
 import { useConfirm } from '@/components/Dialog';
 import { Checkbox } from '@/components/fields/Checkbox';
 import { Columns, Fill, Row } from '@/components/layout';
 import { List } from '@/components/List';
+import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Bar } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import {
   blankRun,
+  hasLapsed,
   RANGE_RULES,
   requiredStepsLeft,
-  runDate,
   runStatus,
   stepDetail,
 } from '@/services/checklists';
@@ -20,20 +21,21 @@ import type { ChecklistRun, ChecklistStep } from '@/services/records';
 import { countOf } from '@/services/text';
 import {
   selectHasRocketChanged,
-  selectNeedsRecheck,
   selectRun,
   selectTemplate,
+  selectUnfinishedRun,
 } from '@/stores/checklists/selectors';
 import { runDeleted } from '@/stores/checklists/slices';
-import { abandonRun, confirmRecheck, finishRun, toggleStep } from '@/stores/checklists/thunks';
+import { abandonRun, confirmRecheck, finishRun, markStep } from '@/stores/checklists/thunks';
 import { selectRocket } from '@/stores/rockets/selectors';
-import { useAppDispatch, useAppSelector, useFormat } from '../hooks';
+import { useAppDispatch, useAppSelector, useFormat, useValueOnOpening } from '../hooks';
+import { useToday } from '../useToday';
 import { RecheckNotice } from './RecheckNotice';
 
 export interface RunRoute {
   templateId: string;
   rocketId: string;
-  /** Left out for a new run. */
+  /** Left out, the rocket's unfinished run of this list goes on, or else a new one starts. */
   runId?: string;
 }
 
@@ -41,16 +43,16 @@ const Step = memo(function Step({
   blank,
   step,
   isTicked,
-  canTick,
+  canChange,
 }: {
   blank: ChecklistRun;
   step: ChecklistStep;
   isTicked: boolean;
-  canTick: boolean;
+  canChange: boolean;
 }): ReactElement {
   const dispatch = useAppDispatch();
   const tick = (ticked: boolean): void => {
-    dispatch(toggleStep(blank, step.id));
+    dispatch(markStep(blank, step.id, ticked));
     if (ticked) void hapticTick();
   };
   return (
@@ -58,7 +60,7 @@ const Step = memo(function Step({
       label={step.text}
       help={stepDetail(step)}
       value={isTicked}
-      disabled={!canTick}
+      disabled={!canChange}
       onChange={tick}
     />
   );
@@ -85,19 +87,19 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const format = useFormat();
-  const source = useAppSelector(
-    (state) => selectRun(state, runId ?? '') ?? selectTemplate(state, templateId),
-  );
-  const [blank] = useState(() => blankRun(runId ?? newId(), templateId, rocketId, source));
+  const today = useToday();
+  const blank = useValueOnOpening((state) => {
+    const begun = runId ? selectRun(state, runId) : selectUnfinishedRun(state, templateId, rocketId);
+    return blankRun(begun?.id ?? newId(), templateId, rocketId, selectTemplate(state, templateId) ?? begun);
+  });
   const stored = useAppSelector((state) => selectRun(state, blank.id));
   const rocketName = useAppSelector((state) => selectRocket(state, rocketId)?.name);
-  const needsRecheck = useAppSelector((state) => selectNeedsRecheck(state, blank.id));
-  const isCompleteForThisRocket = useAppSelector(
-    (state) => stored?.state === 'complete' && !selectHasRocketChanged(state, blank.id),
-  );
+  const hasRocketChanged = useAppSelector((state) => selectHasRocketChanged(state, blank.id));
 
-  const run = stored ?? blank;
+  const startsAfresh = stored !== undefined && hasLapsed(stored, today);
+  const run = stored && !startsAfresh ? stored : blank;
   const isOpen = run.state === 'in_progress';
+  const needsRecheck = isOpen && !startsAfresh && hasRocketChanged;
   const left = requiredStepsLeft(run).length;
   const abandon = (): void => {
     dispatch(abandonRun(blank));
@@ -118,7 +120,7 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
             blank={blank}
             step={step}
             isTicked={run.ticked.includes(step.id)}
-            canTick={isOpen && !needsRecheck}
+            canChange={isOpen && (!needsRecheck || run.ticked.includes(step.id))}
           />
         )}
         firstRows={20}
@@ -126,7 +128,7 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
           <Row>
             <Fill>
               <Text variant="heading">{`${run.name}: ${rocketName}`}</Text>
-              {!isOpen && <Text>{`${runStatus(run)}, ${format.when('date', runDate(run))}`}</Text>}
+              {!isOpen && <Text>{`${runStatus(run, today)}, ${format.when('date', run.startedAt)}`}</Text>}
               <Text variant="note">{RANGE_RULES}</Text>
             </Fill>
             <IconButton
@@ -140,6 +142,12 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
       />
       {isOpen && (
         <Bar edge="bottom">
+          {startsAfresh && (
+            <Notice
+              tone="info"
+              text={`This starts afresh: the ticks of ${format.when('date', stored.startedAt)} do not hold today.`}
+            />
+          )}
           {needsRecheck ? (
             <RecheckNotice run={run} />
           ) : (
@@ -152,10 +160,10 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
           <Columns>
             <Button
               label="Abandon"
-              onPress={() => (run.ticked.length ? confirm(ABANDON, abandon) : abandon())}
+              onPress={() => (run.ticked.length ? confirm(ABANDON, abandon) : onEnded())}
             />
             {needsRecheck ? (
-              <Button kind="primary" label="Checked again" onPress={() => dispatch(confirmRecheck(run))} />
+              <Button kind="primary" label="Checked again" onPress={() => dispatch(confirmRecheck(blank))} />
             ) : (
               <Button
                 kind="primary"
@@ -171,7 +179,7 @@ export function RunSheet({ templateId, rocketId, runId, whenComplete, onEnded }:
         <Bar edge="bottom">
           <ProgressBar label="Checklist complete" done={run.ticked.length} total={run.steps.length} />
           <Columns>
-            {isCompleteForThisRocket && whenComplete}
+            {!hasRocketChanged && whenComplete}
             <Button label="Done" onPress={onEnded} />
           </Columns>
         </Bar>

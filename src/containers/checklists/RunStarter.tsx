@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
+import { isUnderWay } from '@/services/checklists';
 import { selectRuns } from '@/stores/checklists/selectors';
 import { selectRockets } from '@/stores/rockets/selectors';
 import { useAppSelector } from '../hooks';
+import { useToday } from '../useToday';
 import type { RunRoute } from './RunSheet';
 
 export function RunStarter({
@@ -15,23 +17,23 @@ export function RunStarter({
   onChosen: (route: RunRoute) => void;
 }): ReactElement {
   const rockets = useAppSelector(selectRockets);
-  const openRuns = useAppSelector(selectRuns).filter(
-    (run) => run.templateId === templateId && run.state === 'in_progress',
+  const today = useToday();
+  const underWay = useAppSelector(selectRuns).filter(
+    (run) => run.templateId === templateId && isUnderWay(run, today),
   );
   return (
     <List
       data={rockets}
       keyOf={({ id }) => id}
-      renderItem={({ id: rocketId, name }) => {
-        const runId = openRuns.find((run) => run.rocketId === rocketId)?.id;
-        return (
-          <ListRow
-            title={name}
-            detail={runId && 'Continue the run in progress'}
-            onPress={() => onChosen({ templateId, rocketId, runId })}
-          />
-        );
-      }}
+      renderItem={({ id: rocketId, name }) => (
+        <ListRow
+          title={name}
+          detail={
+            underWay.some((run) => run.rocketId === rocketId) ? 'Continue the run in progress' : undefined
+          }
+          onPress={() => onChosen({ templateId, rocketId })}
+        />
+      )}
       empty={
         <EmptyState
           icon="rocket"

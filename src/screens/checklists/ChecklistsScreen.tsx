@@ -19,10 +19,8 @@ export function ChecklistsScreen({ navigation }: ScreenProps<'Checklists'>): Rea
     >
       <ChecklistOverview
         onEdit={(templateId) => navigation.navigate('Template', { templateId })}
-        onStart={(templateId) => navigation.navigate('RunStart', { templateId })}
-        onOpenRun={({ id, templateId, rocketId }) =>
-          navigation.navigate('Run', { runId: id, templateId, rocketId })
-        }
+        onAskWhichRocket={(templateId) => navigation.navigate('RunStart', { templateId })}
+        onRun={(run) => navigation.navigate('Run', run)}
       />
     </Screen>
   );

@@ -94,7 +94,7 @@ test('release 1.0 would take today’s format for a newer one, and write nothing
   store(formatOne, formatOne);
   await launch();
   const indexes = [...phone.database].filter(([key]) => /^records\.\d+\.\d+\.index$/.test(key));
-  expect(indexes.map(([, json]) => JSON.parse(json).format)).toEqual([3]);
+  expect(indexes.map(([, json]) => JSON.parse(json).format)).toEqual([4]);
 });
 
 test('a kill at every step of the migration loses nothing', () =>
