@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Starts or resumes a checklist for one rocket. It asks which only if there are several. */
-export function RunChecklistButton({ rocketId, onRun }: Props): ReactElement | null {
+export function RunChecklistButton({ rocketId, onRun }: Props): ReactElement {
   const ask = useAsk();
   const today = useToday();
   const templates = useAppSelector(selectTemplates);
@@ -31,13 +31,13 @@ export function RunChecklistButton({ rocketId, onRun }: Props): ReactElement | n
     })),
     ...toStart.map(({ id, name }) => ({ label: name, onChoose: () => onRun({ templateId: id, rocketId }) })),
   ];
-  if (answers.length === 0) return null;
   const askWhich = (): void =>
     ask({ title: 'Which checklist?', message: 'Its result goes on this card.', answers });
   return (
     <Button
       icon="checklist"
       label={underWay.length > 0 ? 'Resume checklist' : 'Run checklist'}
+      disabled={answers.length === 0}
       onPress={answers.length === 1 ? answers[0].onChoose : askWhich}
     />
   );
