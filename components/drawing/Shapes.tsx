@@ -12,6 +12,9 @@ const INKS: Record<Exclude<Ink, 'band'>, ColorName> = {
   cg: 'cg',
   cp: 'cp',
   highlight: 'accent',
+  stable: 'stableBand',
+  marginal: 'marginalBand',
+  unstable: 'unstableBand',
 };
 
 type Painted = Omit<Extract<Shape, { kind: 'path' }>, 'fill' | 'stroke'> & { fill: string; stroke: string };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
+import { balanceLimitText } from '@/services/advice/limit-text';
 import { spokenVerdict, type Verdict } from '@/services/advice/verdict';
 import { dimensionOf, type Focus } from '@/services/airframe/dimensions';
 import { designDrawing, type Marks } from '@/services/diagram/design-drawing';
@@ -20,15 +21,16 @@ interface MarginProps {
 }
 
 function summaryOf({
-  loadout: { geometry, stability, pressure },
+  loadout: { geometry, stability, balanceLimit },
   verdict,
   format,
   masses,
 }: MarginProps): string {
   const at = (mm: number): string => format.show('length', mm);
   const view = `Side view of the rocket, ${at(geometry.lengthMm)} long${masses?.length ? ', with a pointer at each mass' : ''}.`;
-  if (!stability) return view;
-  return `${view} CG at ${at(stability.cgMm)} and CP at ${at(stability.cpMm)} from the nose tip, or ${at(pressure.breezeCpMm)} in a breeze: ${spokenVerdict(verdict)}.`;
+  const limit = `The balance limit is ${balanceLimitText(balanceLimit, format)} from the nose tip.`;
+  if (!stability) return `${view} ${limit}`;
+  return `${view} CG at ${at(stability.cgMm)} and CP at ${at(stability.cpMm)} from the nose tip: ${spokenVerdict(verdict)}. ${limit}`;
 }
 
 export function MarginDiagram(props: MarginProps): ReactElement {

@@ -1,5 +1,8 @@
+import type { StabilityState } from '../stability';
+
 /** What a shape is for. The screen and the flight card each give these their own colours. */
-export type Ink = 'line' | 'faint' | 'paper' | 'fin' | 'motor' | 'cg' | 'cp' | 'band' | 'highlight';
+export type Ink =
+  'line' | 'faint' | 'paper' | 'fin' | 'motor' | 'cg' | 'cp' | 'band' | 'highlight' | StabilityState;
 
 export type Shape =
   | { kind: 'path'; d: string; fill?: Ink; stroke?: Ink; width?: number; dash?: string; opacity?: number }

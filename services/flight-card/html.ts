@@ -19,6 +19,7 @@ const INKS: Omit<Record<Ink, string>, 'band'> = {
   cg: '#1450b4',
   cp: '#b3261e',
   highlight: '#000',
+  ...BANDS,
 };
 
 // A phone's printer may lay out a CSS pixel as a point, on 612 × 792, and a browser as 1/96 in.
