@@ -1,5 +1,5 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View, type ModalProps } from 'react-native';
 import { Button, type ButtonProps } from './buttons';
 import { Columns } from './layout';
 import { TapShield } from './TapShield';
@@ -41,6 +41,9 @@ export function useConfirm(): (question: Question, onConfirm: () => void) => voi
   return (question, onConfirm) => ask(confirmation(question, onConfirm));
 }
 
+// On an iPhone a Modal is otherwise portrait only, and would turn the app with it.
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
+
 export function DialogHost({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const [asked, ask] = useState<Fork | null>(null);
@@ -70,6 +73,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
           transparent
           statusBarTranslucent
           navigationBarTranslucent
+          supportedOrientations={ORIENTATIONS}
           onRequestClose={close}
           aria-label={asked.title}
         >
