@@ -7,16 +7,16 @@ import { Text } from './Text';
 import { SPACE, themedStyles } from './theme';
 
 interface Props {
-  /** Names the inputs, for screen readers. */
+  /** Names what is inside. With a summary, only screen readers say it. */
   label: string;
-  /** Their values, in a line. */
-  summary: string;
-  /** One of them has an error. */
+  /** The values of the inputs inside, in a line. */
+  summary?: string;
+  /** One of the inputs has an error. */
   mustShow?: boolean;
   children: ReactNode;
 }
 
-/** A line that states some inputs, and opens them. */
+/** A line that opens to show inputs or figures. */
 export function Disclosure({ label, summary, mustShow, children }: Props): ReactElement {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
@@ -24,14 +24,14 @@ export function Disclosure({ label, summary, mustShow, children }: Props): React
   return (
     <View style={useSurfaces().sheet}>
       <Tap
-        aria-label={`${label}: ${summary}`}
+        aria-label={summary ? `${label}: ${summary}` : label}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
         style={[LAYOUT.row, styles.line]}
       >
         <Fill>
           <Text variant="figure" color="accent">
-            {summary}
+            {summary ?? label}
           </Text>
         </Fill>
         <Icon name={isOpen ? 'up' : 'down'} color="accent" />

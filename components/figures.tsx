@@ -37,8 +37,10 @@ export const Figure = ({ label, value, color }: FigureProps): ReactElement => (
   </View>
 );
 
+export type Fact = [label: string, value: string];
+
 /** Labels and values, a ruled line each. */
-export function Facts({ facts }: { facts: [label: string, value: string][] }): ReactElement {
+export function Facts({ facts }: { facts: Fact[] }): ReactElement {
   const { ruled } = useSurfaces();
   return (
     <View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Facts } from '@/components/figures';
+import { Facts, type Fact } from '@/components/figures';
 import { Section } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { useFormat, useLateResults } from '../hooks';
@@ -8,7 +8,7 @@ export function Breakdown({ rocketId }: { rocketId: string }): ReactElement {
   const format = useFormat();
   const { parts, cpMm, textbookCpMm, corrections } = useLateResults(rocketId).loadout.pressure;
   const at = (mm: number): string => format.show('length', mm);
-  const facts = parts.map((part): [string, string] => [
+  const facts = parts.map((part): Fact => [
     part.name,
     `CNα ${format.fixed(part.cnAlpha, 2)} at ${at(part.cpMm)}`,
   ]);
@@ -21,10 +21,6 @@ export function Breakdown({ rocketId }: { rocketId: string }): ReactElement {
           {`The CP lies ${at(Math.abs(cpMm - textbookCpMm))} ${cpMm < textbookCpMm ? 'ahead of' : 'behind'} the textbook’s, because ${corrections.join(', and ')}.`}
         </Text>
       )}
-      <Text variant="note">
-        Positions run from the nose tip. CNα is how hard a part pushes back when the rocket turns. In a
-        breeze, taken as 5° of attack, the tube pushes too.
-      </Text>
     </Section>
   );
 }

@@ -3,7 +3,8 @@ import { Page } from '@/components/Screen';
 import { Findings } from '@/src/containers/rockets/Findings';
 import { LoadedMotor } from '@/src/containers/simulation/LoadedMotor';
 import { Breakdown } from '@/src/containers/stability/Breakdown';
-import { MarginFigures, MarginPanel } from '@/src/containers/stability/MarginPanel';
+import { MarginFigures, MoreFigures } from '@/src/containers/stability/MarginFigures';
+import { MarginPanel } from '@/src/containers/stability/MarginPanel';
 import { MotorPosition } from '@/src/containers/stability/MotorPosition';
 import { NoseWeightPanel } from '@/src/containers/stability/NoseWeightPanel';
 import { useOpenRocketId, type ScreenProps } from '../routes';
@@ -24,6 +25,7 @@ export function StabilityScreen({ navigation }: ScreenProps<'Stability'>): React
       <LoadedMotor rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })} />
       <MotorPosition rocketId={rocketId} />
       <Breakdown rocketId={rocketId} />
+      <MoreFigures rocketId={rocketId} />
     </Page>
   );
 }
