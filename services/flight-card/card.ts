@@ -127,7 +127,7 @@ export function flightCardOf(
       { title: 'Design', facts: designFacts(loadout, format) },
       { title: 'Flight', facts: flightFacts(loadout, flight, verdict, format) },
     ],
-    checklists: checklistLines(loadout, latestRuns, format),
+    checklists: checklistLines(loadout, latestRuns, today, format),
   };
 }
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlightCardPanel } from '@/src/containers/flight-card/FlightCardPanel';
-import { useOpenRocketId } from '../routes';
+import { useOpenRocketId, type ScreenProps } from '../routes';
 
-export function FlightCardScreen(): ReactElement {
-  return <FlightCardPanel rocketId={useOpenRocketId()} />;
+export function FlightCardScreen({ navigation }: ScreenProps<'FlightCard'>): ReactElement {
+  return (
+    <FlightCardPanel rocketId={useOpenRocketId()} onRunChecklist={(run) => navigation.navigate('Run', run)} />
+  );
 }
