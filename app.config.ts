@@ -77,7 +77,7 @@ const withoutPushEntitlement: ConfigPlugin = (config) =>
 const config: ExpoConfig = {
   name: 'Rocket Stability',
   slug: 'rocket-stability-calculator',
-  version: '1.2.0',
+  version: '1.3.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
