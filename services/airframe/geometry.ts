@@ -1,11 +1,12 @@
 // The record, turned into body segments and fin polygons. The CP, the drag, the drawings and the card read only this.
 import type { Airframe, Corner, FinEdge, NoseType, Transition } from '../records';
 import { diameterAt, frustumsOf, segmentsOf, type Frustum, type Segment } from './body';
-import { cornersOf, outlineOf, planformOf, rootLengthOf, type Outline, type Planform } from './fin-outline';
+import { cornersOf, outlineOf, planformOf, type Outline, type Planform } from './fin-outline';
 import {
   finSetName,
   finSetsOf,
   overallLength,
+  rootOf,
   transitionName,
   transitionsOf,
   usualFinThicknessMm,
@@ -46,8 +47,8 @@ export function geometryOf(airframe: Airframe): Geometry {
   const finSets = finSetsOf(airframe).map((set, index, all): Fins => {
     const corners = cornersOf(set);
     const outline = outlineOf(set);
-    const [fromMm, rootMm] = [set.finPosition, rootLengthOf(set)];
-    const bodyRadiusMm = diameterAt(segments, fromMm + rootMm / 2) / 2;
+    const { fromMm, toMm } = rootOf(airframe, set);
+    const bodyRadiusMm = diameterAt(segments, (fromMm + toMm) / 2) / 2;
     return {
       name: finSetName(index, all.length),
       count: set.finCount,
@@ -55,7 +56,7 @@ export function geometryOf(airframe: Airframe): Geometry {
       corners,
       ...planformOf(corners),
       fromMm,
-      toMm: fromMm + rootMm,
+      toMm,
       thicknessMm: set.finThicknessMm ?? usualFinThicknessMm(airframe.bodyDiameter),
       edge: set.finEdge,
       bodyRadiusMm,

@@ -72,6 +72,26 @@ export const finSetName = (index: number, count: number): string =>
 export const transitionName = (index: number, count: number): string =>
   count > 1 ? `Transition ${index + 1}` : 'Transition';
 
+/** A stub that holds under half of the root, such as a nozzle behind a boat tail, does not count as a tube. */
+function endOfLastTube(airframe: Airframe, rootMm: number): number {
+  const tapers = transitionsOf(airframe)
+    .filter(({ foreD, aftD }) => foreD !== aftD)
+    .sort((a, b) => b.position - a.position);
+  let endMm = overallLength(airframe);
+  for (const { position, length } of tapers) {
+    if (endMm - (position + length) >= rootMm / 2) return endMm;
+    endMm = position;
+  }
+  return endMm - airframe.noseLength >= rootMm / 2 ? endMm : overallLength(airframe);
+}
+
+/** Where a set's root lies: as typed, or else at the end of the last straight tube. */
+export function rootOf(airframe: Airframe, set: FinSet): Span {
+  const rootMm = rootLengthOf(set);
+  const fromMm = set.finPosition ?? endOfLastTube(airframe, rootMm) - rootMm;
+  return { fromMm, toMm: fromMm + rootMm };
+}
+
 /** What stands on the body: the transitions, then the fin roots, each in the order of entry. */
 export const placedPartsOf = (airframe: Airframe): (Span & { name: string })[] => [
   ...transitionsOf(airframe).map(({ position, length }, index, all) => ({
@@ -81,8 +101,7 @@ export const placedPartsOf = (airframe: Airframe): (Span & { name: string })[] =
   })),
   ...finSetsOf(airframe).map((set, index, all) => ({
     name: finSetName(index, all.length),
-    fromMm: set.finPosition,
-    toMm: set.finPosition + rootLengthOf(set),
+    ...rootOf(airframe, set),
   })),
 ];
 
@@ -111,7 +130,7 @@ function measurementsOf(airframe: Airframe): number[][] {
   ]);
   const finSets = finSetsOf(airframe).map((set) => {
     const thicknessMm = set.finThicknessMm ?? usualFinThicknessMm(bodyDiameter);
-    const row = [set.finPosition, set.finCount, thicknessMm, Number(set.finEdge === 'rounded')];
+    const row = [rootOf(airframe, set).fromMm, set.finCount, thicknessMm, Number(set.finEdge === 'rounded')];
     for (const { x, y } of cornersOf(set)) row.push(x, y);
     return row;
   });

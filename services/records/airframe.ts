@@ -29,7 +29,8 @@ const finSet = v.object({
   finTip: number,
   finSpan: number,
   finSweep: number,
-  finPosition: number,
+  /** With null, the root ends where the last straight tube does. */
+  finPosition: maybe(number),
   /** With none, it is a trapezoid. An ellipse uses only the root and the span, and corners none of the four. */
   finOutline: v.nullish(v.union([v.literal('ellipse'), v.array(corner)])),
   /** With none, it is the usual one for the body's diameter. */

@@ -1,15 +1,11 @@
 // Something drawable from a half-filled form: what is missing takes a typical rocket's proportions.
-import { cornersOf, overallLength, placedPartsOf, withPositions } from '../airframe';
+import { cornersOf, overallLength, placedPartsOf, rootOf, withPositions, type Span } from '../airframe';
 import { MAX_POSITION_MM } from '../limits';
-import type { Build } from '../masses/build';
-import type { Design } from '../new-rocket';
 import type { Airframe, Corner } from '../records';
 import type { Format } from '../units';
-import { soundReadings, withOrigin } from './design';
-import { readingsOf } from '../masses/reshape';
 import {
-  finOutlineOf,
-  redesignOf,
+  designFrom,
+  finSetFrom,
   type DesignForm,
   type DesignValues,
   type FinSetForm,
@@ -38,8 +34,7 @@ export function sketchedCorners(typed: FinSetForm['corners'], format: Format): C
 function sketchedFinSet(set: FinSetForm, bodyDiameter: number, format: Format): FinSetValues {
   const finRoot = readOr(2 * bodyDiameter, set.finRoot, format);
   return {
-    ...withOrigin(set, set.finPosition),
-    storedAt: Number(set.storedAt),
+    ...set,
     finCount: Number(set.finCount),
     finRoot,
     finTip: readOr(finRoot / 2, set.finTip, format, 0),
@@ -58,8 +53,7 @@ function sketchedValues(form: DesignForm, format: Format): DesignValues {
   const transitions = form.transitions.map((each, at) => {
     const foreD = readOr(bodyDiameter, each.foreD, format);
     return {
-      ...withOrigin(each, each.position),
-      storedAt: Number(each.storedAt),
+      ...each,
       foreD,
       aftD: readOr(0.7 * foreD, each.aftD, format),
       length: readOr(1.5 * bodyDiameter, each.length, format),
@@ -76,18 +70,23 @@ function sketchedValues(form: DesignForm, format: Format): DesignValues {
   return { ...form, noseLength, bodyDiameter, bodyLength, transitions, finSets };
 }
 
-/** With the positions that have not been retyped where the likeliest reading of the edit puts them. */
-export function likelyDesign(form: DesignForm, build: Build | undefined, format: Format): Design {
+/** Where a set's root would lie with no position, once all that decides it has been typed. */
+export function unplacedRootOf(form: DesignForm, index: number, format: Format): Span | null {
+  const { outline, corners, finRoot } = form.finSets[index];
+  const deciding = [
+    form.noseLength,
+    form.bodyLength,
+    outline === 'corners' ? corners[corners.length - 1].x : finRoot,
+    ...form.transitions.flatMap(({ position, length }) => [position, length]),
+  ];
+  if (!deciding.every((typed) => readOr(0, typed, format) > 0)) return null;
   const values = sketchedValues(form, format);
-  const redesign = redesignOf(values, build?.rocket);
-  return build
-    ? (soundReadings(values, build, format)[0] ?? readingsOf(build, redesign)[0]).design
-    : redesign.design;
+  return rootOf(designFrom(values), { ...finSetFrom(values.finSets[index]), finPosition: null });
 }
 
 /** Its parts are kept on the body, whatever digits have been typed so far. */
-export function sketchOf(form: DesignForm, build: Build | undefined, format: Format): Airframe {
-  const design = likelyDesign(form, build, format);
+export function sketchOf(form: DesignForm, format: Format): Airframe {
+  const design = designFrom(sketchedValues(form, format));
   const positions = placedPartsOf(design).map(({ fromMm, toMm }) =>
     Math.max(design.noseLength, Math.min(fromMm, overallLength(design) - (toMm - fromMm))),
   );
@@ -100,7 +99,7 @@ const ELLIPSE_EDGES = 12;
 /** The outline that is there, as corners to start from. */
 export function asCorners(form: DesignForm, index: number, format: Format): Corner[] {
   const set = sketchedValues(form, format).finSets[index];
-  const corners = cornersOf({ ...set, finOutline: finOutlineOf(set) }, ELLIPSE_EDGES);
+  const corners = cornersOf(finSetFrom(set), ELLIPSE_EDGES);
   const tidy = (mm: number): number => (set.outline === 'ellipse' ? Number(mm.toFixed(2)) : mm);
   return corners.map(({ x, y }) => ({ x: tidy(x), y: tidy(y) }));
 }

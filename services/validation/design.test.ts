@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import { airframeOf } from '../airframe';
 import { airframes, finSets, SEEDED } from '../fixtures/arbitraries';
-import { after, metric, typedInto } from '../fixtures/builds';
+import { metric, typedInto } from '../fixtures/builds';
 import { errorsOf, only } from '../fixtures/form-errors';
 import { aRocket } from '../fixtures/samples';
 import shapes from '../fixtures/shapes.json';
 import { centerOfPressure } from '../stability';
 import { createFormat } from '../units';
 import { cornerFault } from './corners';
-import { designSchema, soundReadings } from './design';
-import { blankFinSet, blankTransition, designForm, redesignOf } from './design-form';
+import { designSchema } from './design';
+import { blankFinSet, blankTransition, designForm, designFrom } from './design-form';
 import { asCorners, sketchOf } from './design-sketch';
 import { conflictPaths } from './fields';
 
@@ -151,9 +151,9 @@ test('corners start from the outline that is there, a long tip too', () => {
 
 test.each<any>(shapes)('$name passes the form, and keeps its CP', ({ airframe }) => {
   const typed = JSON.parse(JSON.stringify(designForm({ name: 'Kit', ...airframe })), (key, value) =>
-    typeof value === 'number' && key !== 'finCount' && key !== 'storedAt' ? String(value) : value,
+    typeof value === 'number' && key !== 'finCount' ? String(value) : value,
   );
-  const { design } = redesignOf(designSchema(metric).validateSync(typed));
+  const design = designFrom(designSchema(metric).validateSync(typed));
   expect(centerOfPressure(design).cpMm).toBeCloseTo(centerOfPressure(airframe).cpMm, 9);
 });
 
@@ -166,10 +166,8 @@ test('saved untouched, a design is the same to the last bit, in either unit syst
       fc.oneof(airframes(0.1, 9999), several),
       fc.constantFrom(metric, imperial),
       (airframe, format) => {
-        const build = { rocket: aRocket(airframe), history: [] };
-        build.rocket = { ...build.rocket, ...airframeOf(build.rocket) };
-        const values = designSchema(format, build).validateSync(designForm(build.rocket));
-        expect(after(build, soundReadings(values, build, format)[0].apply)).toEqual(build);
+        const design = { name: 'Kit', ...airframeOf(aRocket(airframe)) };
+        expect(designFrom(designSchema(format).validateSync(designForm(design)))).toEqual(design);
       },
     ),
     SEEDED,
@@ -183,5 +181,5 @@ test('an empty form with every kind of part can be drawn', () => {
     transitions: [blankTransition(form), blankTransition(form)],
     finSets: [blankFinSet(), blankFinSet()],
   };
-  expect(centerOfPressure(sketchOf(full, undefined, metric)).cpMm).toBeGreaterThan(0);
+  expect(centerOfPressure(sketchOf(full, metric)).cpMm).toBeGreaterThan(0);
 });

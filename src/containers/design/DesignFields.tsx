@@ -1,49 +1,25 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import { useFieldArray, useFormContext } from 'react-hook-form';
 import { Button } from '@/components/buttons';
 import { Columns, Section } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { finSetName, placedPartsOf, transitionName } from '@/services/airframe';
+import { finSetName, transitionName } from '@/services/airframe';
 import { NOSE_NAMES } from '@/services/airframe/dimensions';
 import { MEANINGS, NOT_MODELLED } from '@/services/glossary';
 import { MAX_FIN_SETS, MAX_TRANSITIONS } from '@/services/limits';
-import type { Build } from '@/services/masses/build';
 import { NOSE_TYPES } from '@/services/records';
 import { blankFinSet, blankTransition, type DesignForm } from '@/services/validation/design-form';
-import { likelyDesign } from '@/services/validation/design-sketch';
 import { FormChoice, FormText } from '../forms/fields';
-import { useFormat } from '../hooks';
 import { DimensionField, type OnFocus } from './DimensionField';
 import { FinSetFields } from './FinSetFields';
 import { TransitionFields } from './TransitionFields';
 
 const NOSES = NOSE_TYPES.map((value) => ({ value, label: NOSE_NAMES[value] }));
 
-interface Props {
-  build: Build | undefined;
-  onFocus: OnFocus;
-}
-
-/** Where the new lengths carry the stored positions: the transitions', then the fin sets'. */
-function useShownPositions(build: Build | undefined): (number | undefined)[] {
-  const format = useFormat();
-  return useWatch({
-    compute: (typed: DesignForm) => {
-      const parts = build ? placedPartsOf(likelyDesign(typed, build, format)) : [];
-      const held = [
-        ...typed.transitions.map((each) => each.position),
-        ...typed.finSets.map((set) => set.finPosition),
-      ];
-      return parts.map(({ fromMm }, at) => (typeof held[at] === 'number' ? fromMm : undefined));
-    },
-  });
-}
-
-function PlacedParts({ build, onFocus }: Props): ReactElement {
+function PlacedParts({ onFocus }: { onFocus: OnFocus }): ReactElement {
   const { getValues } = useFormContext<DesignForm>();
   const transitions = useFieldArray<DesignForm, 'transitions'>({ name: 'transitions' });
   const finSets = useFieldArray<DesignForm, 'finSets'>({ name: 'finSets' });
-  const shown = useShownPositions(build);
   const [transitionCount, setCount] = [transitions.fields.length, finSets.fields.length];
   // A phone's first screen ends above the fins, so they can follow a moment later.
   const mountedSets = useDeferredValue(MAX_FIN_SETS, 0);
@@ -55,7 +31,6 @@ function PlacedParts({ build, onFocus }: Props): ReactElement {
           key={id}
           name={transitionName(index, transitionCount)}
           index={index}
-          shownPosition={shown[index]}
           onFocus={onFocus}
           onRemove={transitions.remove}
         />
@@ -73,7 +48,6 @@ function PlacedParts({ build, onFocus }: Props): ReactElement {
           key={id}
           name={finSetName(index, setCount)}
           index={index}
-          shownPosition={shown[transitionCount + index]}
           onFocus={onFocus}
           onRemove={setCount > 1 ? finSets.remove : undefined}
         />
@@ -90,10 +64,10 @@ function PlacedParts({ build, onFocus }: Props): ReactElement {
   );
 }
 
-export function DesignFields({ build, onFocus }: Props): ReactElement {
+export function DesignFields({ isNew, onFocus }: { isNew: boolean; onFocus: OnFocus }): ReactElement {
   return (
     <>
-      {!build && <Text variant="note">{`${MEANINGS.cg} ${MEANINGS.cp}`}</Text>}
+      {isNew && <Text variant="note">{`${MEANINGS.cg} ${MEANINGS.cp}`}</Text>}
       <FormText name="name" label="Name" onFocus={() => onFocus(null)} />
       <Section title="Nose">
         <FormChoice name="noseType" label="Nose type" options={NOSES} />
@@ -105,7 +79,7 @@ export function DesignFields({ build, onFocus }: Props): ReactElement {
           <DimensionField part="body" dimension="bodyLength" onFocus={onFocus} />
         </Columns>
       </Section>
-      <PlacedParts build={build} onFocus={onFocus} />
+      <PlacedParts onFocus={onFocus} />
       <Text variant="note">{NOT_MODELLED}</Text>
     </>
   );

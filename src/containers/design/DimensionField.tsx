@@ -8,23 +8,22 @@ const LISTS = { transition: 'transitions', fins: 'finSets' };
 
 type Props = Focus & {
   onFocus: OnFocus;
-  /** Where new lengths carry a position that has not been retyped. */
-  shown?: number;
-  mayBeFlush?: boolean;
+  placeholder?: string;
+  /** Follows the dimension's own help. */
+  moreHelp?: string;
 };
 
-export function DimensionField({ onFocus, shown, mayBeFlush, ...focus }: Props): ReactElement {
+export function DimensionField({ onFocus, placeholder, moreHelp, ...focus }: Props): ReactElement {
   const { label, help } = dimensionOf(focus);
   return (
     <FormNumber
       name={
         focus.part === 'body' ? focus.dimension : `${LISTS[focus.part]}.${focus.index}.${focus.dimension}`
       }
-      shown={shown}
       quantity="length"
       label={label}
-      help={mayBeFlush ? `${help} Leave empty if the root ends at the tail.` : help}
-      placeholder={mayBeFlush ? 'Flush with the tail' : undefined}
+      help={moreHelp ? `${help} ${moreHelp}` : help}
+      placeholder={placeholder}
       onFocus={() => onFocus(focus)}
     />
   );

@@ -10,7 +10,7 @@ import { FIN_EDGES } from '@/services/records';
 import { FIN_COUNTS } from '@/services/validation/design';
 import { TIP_TOO_LONG } from '@/services/validation/design-conflicts';
 import type { DesignForm } from '@/services/validation/design-form';
-import { asCorners } from '@/services/validation/design-sketch';
+import { asCorners, unplacedRootOf } from '@/services/validation/design-sketch';
 import { readTyped } from '@/services/validation/fields';
 import { FormChoice, FormNumber, useFieldError } from '../forms/fields';
 import { useFormat } from '../hooks';
@@ -93,20 +93,37 @@ function OutlineFields({ index, onFocus }: Pick<PartProps, 'index' | 'onFocus'>)
   );
 }
 
+/** Only the first set's may be left empty. The field then shows the figure that this gives. */
+function FinPosition({ index, onFocus }: Pick<PartProps, 'index' | 'onFocus'>): ReactElement {
+  const format = useFormat();
+  const rootFrontMm = useWatch({
+    compute: (form: DesignForm) => unplacedRootOf(form, 0, format)?.fromMm ?? null,
+  });
+  const whenEmpty = {
+    placeholder:
+      rootFrontMm === null
+        ? 'At the tube’s end'
+        : `${format.toField('length', rootFrontMm)}, at the tube’s end`,
+    moreHelp: 'Leave empty if the root ends at the tail, or where a boat tail starts.',
+  };
+  return (
+    <DimensionField
+      part="fins"
+      index={index}
+      dimension="finPosition"
+      onFocus={onFocus}
+      {...(index === 0 && whenEmpty)}
+    />
+  );
+}
+
 export const FinSetFields = memo(function FinSetFields(props: PartProps): ReactElement {
-  const { index, shownPosition, onFocus } = props;
+  const { index, onFocus } = props;
   return (
     <PartSection {...props}>
       <FormChoice name={`finSets.${index}.finCount`} label="Fin count" options={optionsOf(FIN_COUNTS)} />
       <OutlineFields index={index} onFocus={onFocus} />
-      <DimensionField
-        part="fins"
-        index={index}
-        dimension="finPosition"
-        shown={shownPosition}
-        mayBeFlush={index === 0}
-        onFocus={onFocus}
-      />
+      <FinPosition index={index} onFocus={onFocus} />
       <ThicknessAndEdges index={index} onFocus={onFocus} />
     </PartSection>
   );

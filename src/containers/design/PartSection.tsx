@@ -9,7 +9,6 @@ import type { OnFocus } from './DimensionField';
 export interface PartProps {
   name: string;
   index: number;
-  shownPosition: number | undefined;
   onFocus: OnFocus;
   /** Left out for a part that the rocket cannot do without. */
   onRemove?: (index: number) => void;

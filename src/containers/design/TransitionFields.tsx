@@ -10,7 +10,7 @@ const SHAPES = [
 ];
 
 export const TransitionFields = memo(function TransitionFields(props: PartProps): ReactElement {
-  const { index, shownPosition, onFocus } = props;
+  const { index, onFocus } = props;
   const shared = { part: 'transition', index, onFocus } as const;
   return (
     <PartSection {...props}>
@@ -19,7 +19,7 @@ export const TransitionFields = memo(function TransitionFields(props: PartProps)
         <DimensionField {...shared} dimension="foreD" />
         <DimensionField {...shared} dimension="aftD" />
         <DimensionField {...shared} dimension="length" />
-        <DimensionField {...shared} dimension="position" shown={shownPosition} />
+        <DimensionField {...shared} dimension="position" />
       </Columns>
     </PartSection>
   );
