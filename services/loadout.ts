@@ -3,7 +3,14 @@ import { dragOn, type Drag } from './flight';
 import { massesOf, type Build } from './masses/build';
 import type { Masses } from './masses/replay';
 import { motorChoice, placeMotor, type PlacedMotor } from './motors/placement';
-import { DEFAULT_SETTINGS, type Motor, type PointMass, type Rocket, type Settings } from './records';
+import {
+  DEFAULT_SETTINGS,
+  type LoggedFlight,
+  type Motor,
+  type PointMass,
+  type Rocket,
+  type Settings,
+} from './records';
 import { geometryOf, type Geometry } from './airframe';
 import { combinedMass, marginOf, pressureOn, type CenterOfPressure, type StabilityResult } from './stability';
 
@@ -17,6 +24,8 @@ export interface Loadout extends Flier {
   pressure: CenterOfPressure;
   balanceLimit: BalanceLimit;
   drag: Drag;
+  /** The logged flights that a Cd may be matched to. */
+  flights: readonly LoggedFlight[];
   masses: Masses;
   /** Without the motor. */
   dry: PointMass | null;
@@ -30,10 +39,10 @@ export interface Loadout extends Flier {
   liftoffMassG: number | null;
 }
 
-type Unloaded = Pick<Loadout, keyof Flier | 'geometry' | 'pressure' | 'drag' | 'masses' | 'dry'>;
+type Unloaded = Pick<Loadout, keyof Flier | 'geometry' | 'pressure' | 'drag' | 'flights' | 'masses' | 'dry'>;
 
 function load(
-  { site, level, geometry, pressure, drag, masses, dry }: Unloaded,
+  { site, level, geometry, pressure, drag, flights, masses, dry }: Unloaded,
   rocket: Rocket,
   motor: Motor | null,
 ): Loadout {
@@ -50,6 +59,7 @@ function load(
     pressure,
     balanceLimit: balanceLimitOf(pressure, geometry.widestMm),
     drag,
+    flights,
     masses,
     dry,
     placed,
@@ -64,12 +74,13 @@ export function loadoutOf(
   build: Build,
   motor: Motor | null,
   { site, level }: Flier = DEFAULT_SETTINGS,
+  flights: readonly LoggedFlight[] = [],
 ): Loadout {
   const { rocket } = build;
   const geometry = geometryOf(rocket);
   const masses = massesOf(build);
   const [pressure, drag] = [pressureOn(geometry), dragOn(geometry, rocket.finish)];
-  return load({ site, level, geometry, pressure, drag, masses, dry: masses.dry }, rocket, motor);
+  return load({ site, level, geometry, pressure, drag, flights, masses, dry: masses.dry }, rocket, motor);
 }
 
 /** Exactly as it would be after choosing this motor. What the shape alone decides is shared, drag table and all. */

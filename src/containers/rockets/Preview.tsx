@@ -15,7 +15,7 @@ import { loadoutOf, type Loadout } from '@/services/loadout';
 import { PREVIEW, type Build, type BuildEdit } from '@/services/masses/build';
 import type { Airframe } from '@/services/records';
 import { selectMotor } from '@/stores/motors/selectors';
-import { selectRocket } from '@/stores/rockets/selectors';
+import { selectFlightsToMatch, selectRocket } from '@/stores/rockets/selectors';
 import { useAppSelector, useFormat } from '../hooks';
 
 /** Makes the loadout that a build would have once saved. */
@@ -24,7 +24,8 @@ export function useLoadoutOf(rocketId: string | undefined): (build: Build) => Lo
     selectMotor(state, selectRocket(state, rocketId ?? '')?.selectedMotorId),
   );
   const settings = useAppSelector((state) => state.records.settings);
-  return (build) => loadoutOf(build, motor, settings);
+  const flights = useAppSelector((state) => selectFlightsToMatch(state, rocketId ?? ''));
+  return (build) => loadoutOf(build, motor, settings, flights);
 }
 
 /** What an answer in a dialog would make of the margin; or of the CP, while there is no mass. */
@@ -52,6 +53,8 @@ interface Props extends Pick<Marks, 'masses' | 'highlightMm'> {
   focus?: Focus | null;
   /** A few words before the margin. */
   lead?: string;
+  /** What stands in the margin's place while there is no loadout. */
+  waiting?: string;
 }
 
 const TALL_SCREEN = 700;
@@ -65,7 +68,15 @@ function useDrawingHeight(isTyping: boolean): number {
 }
 
 /** Pinned over a form: the drawing and the margin of what is being typed. */
-export function Preview({ airframe, loadout, focus = null, lead, masses, highlightMm }: Props): ReactElement {
+export function Preview({
+  airframe,
+  loadout,
+  focus = null,
+  lead,
+  waiting = 'No margin until the fields are right.',
+  masses,
+  highlightMm,
+}: Props): ReactElement {
   const format = useFormat();
   const isTyping = useIsKeyboardOpen();
   const height = useDrawingHeight(isTyping);
@@ -118,7 +129,7 @@ export function Preview({ airframe, loadout, focus = null, lead, masses, highlig
             <Badge tone={verdict.tone} text={verdict.label} testID="preview-margin" />
           ) : (
             <Text variant="note" numberOfLines={1}>
-              {loadout ? 'No margin until it is weighed.' : 'No margin until the fields are right.'}
+              {loadout ? 'No margin until it is weighed.' : waiting}
             </Text>
           )}
           {!isAlarmAbove && alarm}
