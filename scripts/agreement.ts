@@ -1,11 +1,12 @@
 // Prints the agreement figures of docs/method.md. The measured flights and the kits belong to others, so their files
 // are named here:
-//   npm run agreement -- --flights path/to/measured-flights.json --kits path/to/kits.json
+//   npm run agreement -- --flights path/to/measured-flights.json --club path/to/club-flights.json --kits path/to/kits.json
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { dragOf, integrateFlight, TEXTBOOK_CD, type Ascent, type FlightInput } from '../services/flight';
 import { bundledMotor } from '../services/motors/library';
-import type { Airframe } from '../services/records';
+import { publishedCurveOf } from '../services/motors/published';
+import type { Airframe, Motor } from '../services/records';
 import { finSetsOf, widestDiameter } from '../services/airframe';
 import { centerOfPressure } from '../services/stability';
 
@@ -17,9 +18,10 @@ const fixture = <Row>(name: string): (Reference & Row)[] => read<Row>(`services/
 function report(figure: string, differences: number[], unit: '%' | 'cal'): void {
   const show = (value: number): string => value.toFixed(unit === '%' ? 1 : 3);
   const mean = differences.reduce((sum, each) => sum + Math.abs(each), 0) / differences.length;
+  const bias = differences.reduce((sum, each) => sum + each, 0) / differences.length;
   const range = `${show(Math.min(...differences))} to ${show(Math.max(...differences))}`;
   console.log(
-    `${figure}: ${differences.length} cases, mean size ${show(mean)} ${unit}, from ${range} ${unit}`,
+    `${figure}: ${differences.length} cases, mean ${show(bias)}, mean size ${show(mean)} ${unit}, from ${range} ${unit}`,
   );
 }
 
@@ -41,7 +43,9 @@ for (const [file, figure, expected] of [
   report(`${figure} against OpenRocket`, calibers, 'cal');
 }
 
-const { values: paths } = parseArgs({ options: { flights: { type: 'string' }, kits: { type: 'string' } } });
+const { values: paths } = parseArgs({
+  options: { flights: { type: 'string' }, club: { type: 'string' }, kits: { type: 'string' } },
+});
 
 /** OpenRocket leaves out the downwash, so where there is a wake only the plain sum can be held against it. */
 function reportShapes(name: string, rows: Reference[]): void {
@@ -66,9 +70,16 @@ function reportShapes(name: string, rows: Reference[]): void {
 reportShapes('other shapes', fixture('shapes'));
 if (paths.kits) reportShapes('kits', read(paths.kits));
 
+function motorOf(id: string): Motor {
+  const motor = bundledMotor(id);
+  if (!motor) throw new Error(`A reference flight's motor, ${id}, is not bundled.`);
+  return motor;
+}
+
+/** The other simulators flew the curves as published. */
 const withCurve = (row: Reference & { motorId: string }): FlightInput => ({
   ...row,
-  curve: bundledMotor(row.motorId)?.curve ?? [],
+  curve: publishedCurveOf(motorOf(row.motorId)),
 });
 
 const rocketPy = fixture<{ motorId: string; expected: Ascent }>('flights');
@@ -109,4 +120,40 @@ if (paths.flights) {
       flights.map((row) => percent(predict(row), row.measuredApogeeM)),
       '%',
     );
+}
+
+/** One design, flown many times from one field. */
+interface Club {
+  airframe: Airframe;
+  elevationM: number;
+  flights: {
+    motor: string;
+    motorId: string;
+    liftoffMassG: number;
+    temperatureC: number | null;
+    apogeeM: number;
+  }[];
+}
+
+// The log gives no rail, whose length does not change a vertical flight's apogee.
+const CLUB_RAIL_M = 1.8;
+
+if (paths.club) {
+  const { airframe, elevationM, flights }: Club = JSON.parse(readFileSync(paths.club, 'utf8'));
+  const errorOf = ({ motorId, liftoffMassG, temperatureC, apogeeM }: Club['flights'][number]): number => {
+    const { curve, propMassG } = motorOf(motorId);
+    const predicted = fly({
+      curve,
+      propMassG,
+      liftoffMassG,
+      diameterMm: widestDiameter(airframe),
+      cd: dragOf(airframe),
+      railLengthM: CLUB_RAIL_M,
+      site: { elevationM, temperatureC },
+    });
+    return percent(predicted.apogeeM, apogeeM);
+  };
+  report('Apogee of a club’s small rockets, against altimeters', flights.map(errorOf), '%');
+  for (const name of new Set(flights.map(({ motor }) => motor)))
+    report(`  on the ${name}`, flights.filter(({ motor }) => motor === name).map(errorOf), '%');
 }

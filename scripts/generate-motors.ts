@@ -6,12 +6,17 @@ import type { Motor, ThrustPoint } from '../services/records';
 import { oddReloads } from '../services/motors/case-check';
 import { corrected } from '../services/motors/corrections';
 import type { LeftOutMotor } from '../services/motors/library';
-import { motorTitle } from '../services/motors/specs';
+import { scaledCurve } from '../services/motors/published';
+import { classTopNs, motorTitle } from '../services/motors/specs';
 import { compareText } from '../services/text';
 
 const MAX_IMPULSE_ERROR = 0.2;
 // Anything higher is a hybrid listed without its oxidizer.
 const MAX_SPECIFIC_IMPULSE_S = 300;
+// Anything lower is not the composite propellant that a reload burns. Black powder and hybrids do go lower.
+const MIN_RELOAD_SPECIFIC_IMPULSE_S = 100;
+// A curve that is closer needs no scaling. Of one that is further off, either figure may be the wrong one.
+const SCALED_ERRORS = { least: 0.02, most: 0.1 };
 const NUDGE_S = 0.0001;
 
 const nudged = (t: number): number => Number((t + NUDGE_S).toFixed(6));
@@ -53,15 +58,35 @@ const toMotor = (motor: Listed): Motor => ({
   curve: repairCurve(motor.samples ?? []),
 });
 
-function flawOf({ curve, propMassG, totalMassG, totalImpulseNs }: Motor): LeftOutMotor['flaw'] | null {
+function flawOf({
+  curve,
+  propMassG,
+  totalMassG,
+  totalImpulseNs,
+  isReload,
+}: Motor): LeftOutMotor['flaw'] | null {
   if (!(propMassG > 0 && totalMassG > 0)) return 'no-mass';
   if (curve.length === 0) return 'no-curve';
   const impulse = curveImpulse(curve);
+  const specificImpulseS = impulse / ((propMassG / 1000) * GRAVITY);
   const isConsistent =
     propMassG < totalMassG &&
     Math.abs(impulse / totalImpulseNs - 1) <= MAX_IMPULSE_ERROR &&
-    impulse / ((propMassG / 1000) * GRAVITY) <= MAX_SPECIFIC_IMPULSE_S;
+    specificImpulseS <= MAX_SPECIFIC_IMPULSE_S &&
+    (!isReload || specificImpulseS >= MIN_RELOAD_SPECIFIC_IMPULSE_S);
   return isConsistent ? null : 'contradictory';
+}
+
+/** What the thrust is multiplied by to give the certified impulse; or null, to fly the curve as published. */
+function scaleOf({ curve, totalImpulseNs, impulseClass }: Motor, certifiedBy: string): number | null {
+  const impulse = curveImpulse(curve);
+  const error = Math.abs(impulse / totalImpulseNs - 1);
+  // A figure that is the very top of its class is a rating, and was not measured.
+  const isMeasured =
+    !['Uncertified', 'Unknown'].includes(certifiedBy) && totalImpulseNs !== classTopNs(impulseClass);
+  return isMeasured && error >= SCALED_ERRORS.least && error <= SCALED_ERRORS.most
+    ? Number((totalImpulseNs / impulse).toFixed(4))
+    : null;
 }
 
 function write(path: string, rows: object[]): void {
@@ -76,8 +101,18 @@ const motors = listed
   .sort((a, b) => a.totalImpulseNs - b.totalImpulseNs || compareText(a.id, b.id));
 
 const kept = motors.filter((motor) => !flawOf(motor));
+const certifiers = Object.fromEntries(listed.map(({ motorId, certOrg }) => [motorId, certOrg]));
+const scales: Record<string, number> = {};
+for (const motor of kept) {
+  const scale = scaleOf(motor, certifiers[motor.id]);
+  if (!scale) continue;
+  scales[motor.id] = scale;
+  motor.curve = scaledCurve(motor.curve, scale);
+}
 
 write('assets/motors.json', kept);
+writeFileSync('assets/motors-scaled.json', `${JSON.stringify(scales, null, 2)}\n`);
+console.log(`${Object.keys(scales).length} of them scaled, as assets/motors-scaled.json lists`);
 write(
   'assets/motors-left-out.json',
   motors.flatMap((motor): LeftOutMotor | [] => {

@@ -3,6 +3,7 @@ import { airframes, between, SEEDED } from '../fixtures/arbitraries';
 import { anAirframe, ESTES_C6 } from '../fixtures/samples';
 import references from '../fixtures/small-flights.json';
 import { bundledMotor } from '../motors/library';
+import { publishedCurveOf } from '../motors/published';
 import { apogeeOf, dragOf, matchApogee, meanDrag, SEA_LEVEL, simulateFlight, totalCd } from '.';
 import { airAt } from './atmosphere';
 import { cdTableOf, dragPartsAt } from './drag-table';
@@ -16,7 +17,7 @@ test.each(references)(
   ({ airframe, finThicknessMm, motorId, openRocketApogeeM, ...input }) => {
     const apogeeM = apogeeOf({
       ...input,
-      curve: bundledMotor(motorId)!.curve,
+      curve: publishedCurveOf(bundledMotor(motorId)!),
       cd: dragOf({ ...airframe, finThicknessMm }),
     });
     expect(Math.abs(apogeeM / openRocketApogeeM - 1)).toBeLessThan(0.08);

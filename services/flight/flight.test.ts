@@ -4,6 +4,7 @@ import references from '../fixtures/flights.json';
 import { aLoadout, aComponent, aRocket, ESTES_C6 } from '../fixtures/samples';
 import { flightInputOf } from '../flight-input';
 import { bundledMotor, bundledMotors } from '../motors/library';
+import { publishedCurveOf } from '../motors/published';
 import { integrateFlight, simulateFlight } from '.';
 import { airAt } from './atmosphere';
 
@@ -15,7 +16,7 @@ const inVacuum = (changes): any =>
 const errorOf = (actual, expected) => Math.abs(actual / expected - 1);
 
 test.each(references)('$name agrees with RocketPy', ({ motorId, expected, ...input }) => {
-  const flight: any = simulateFlight({ ...input, curve: bundledMotor(motorId)!.curve });
+  const flight: any = simulateFlight({ ...input, curve: publishedCurveOf(bundledMotor(motorId)!) });
   expect(errorOf(flight.apogeeM, expected.apogeeM)).toBeLessThan(0.035);
   expect(errorOf(flight.maxVelMs, expected.maxVelMs)).toBeLessThan(0.035);
   expect(errorOf(flight.timeToApogeeS, expected.timeToApogeeS)).toBeLessThan(0.02);
