@@ -11,7 +11,7 @@ async function logCheckAndExport(app, name) {
   await app.tab('Checklists');
   await app.press('Run Pre-flight safety');
   await app.press(name);
-  await expect(app.page.getByRole('checkbox')).toHaveCount(19);
+  await expect(app.page.getByRole('checkbox')).toHaveCount(20);
   for (const step of await app.page.getByRole('checkbox').all()) await step.click();
   await app.press('Finish');
   await app.press('Done');

@@ -1,21 +1,23 @@
 import { phone } from '@/services/device/fakes/phone';
 import { selectHasRocketChanged } from '../../checklists/selectors';
 import { logOf } from '../../fakes/build-log';
+import { expectSameChecklists } from '../../fakes/checklists';
 import { launch, wait } from '../../fakes/launch';
 import { tablesIn } from '../../fakes/tables';
 import { selectLoadout, selectVerdict } from '../../rockets/selectors';
 import formatThree from './fixtures/format-3.json';
 
 // The fixture is what release 1.2 writes. It is never edited: a later format adds its own.
-const { housekeeping, ...written } = tablesIn(formatThree);
+const { housekeeping, templates, ...written } = tablesIn(formatThree);
 const idOf = (name) => Object.values<any>(written.rockets).find((rocket) => rocket.name === name).id;
 
 test('format 3 opens whole, through open, edit and reopen', async () => {
   phone.database = new Map(Object.entries(formatThree));
   const app = await launch();
   const state = app.getState();
-  expect(Object.keys(written)).toHaveLength(9);
+  expect(Object.keys(written)).toHaveLength(8);
   expect(state.records).toMatchObject(written);
+  expectSameChecklists(state.records, templates);
 
   // Weighed whole at 150 g and 400 mm. Then 4 g came at 570, 25 g moved 10 forward, and 15 g went from 200.
   const check = idOf('Check rocket');

@@ -1,4 +1,5 @@
 import { phone } from '@/services/device/fakes/phone';
+import { expectSameChecklists } from '../../fakes/checklists';
 import { launch, wait } from '../../fakes/launch';
 import { expectSameLog, expectSameRockets } from '../../fakes/released';
 import { tablesIn } from '../../fakes/tables';
@@ -15,9 +16,10 @@ test('format 2 opens whole, through open, edit and reopen', async () => {
   phone.database = new Map(Object.entries(formatTwo));
   const app = await launch();
   // The runs' checksums become facts, which to-format-three/runs.test.ts follows.
-  const { rockets, components, weighIns, runs, log, drafts, ...kept } = written;
+  const { rockets, components, weighIns, runs, log, drafts, templates, ...kept } = written;
   expect(Object.keys(written)).toHaveLength(10);
   expect(app.getState().records).toMatchObject(kept);
+  expectSameChecklists(app.getState().records, templates);
   expectSameRockets(app.getState(), written);
   expectSameLog(app.getState(), written);
   // As release 1.1 showed them. The first was weighed whole at 90 g, and its C6 weighs 24.1 g.
