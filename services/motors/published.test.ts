@@ -8,7 +8,7 @@ const titled = (title) => bundledMotors().find((motor) => motorTitle(motor) === 
 const strengthOf = (motor) => curveImpulse(motor.curve) / motor.totalImpulseNs;
 
 test.each([
-  ['AeroTech F42T', 1.06],
+  ['AeroTech F42T/L', 1.06],
   ['AeroTech F51NT', 0.96],
 ])('the %s, published at %d of its certified impulse, is flown at all of it', (title, published) => {
   const motor = titled(title);
