@@ -27,7 +27,7 @@ export const mountLengthSchema = (format: Format): Optional =>
   optionalMeasure(format, 'length', { max: MAX_LENGTH_MM });
 
 /** Only the motor's mass is allowed on top of the usual limit, since the largest motors weigh 30 kg. */
-export const liftoffMassSchema = (format: Format, motor: Motor): Optional =>
+export const liftoffMassSchema = (format: Format, motor: Pick<Motor, 'totalMassG'>): Optional =>
   optionalMeasure(format, 'mass', { max: MAX_MASS_G + motor.totalMassG }).test(
     'heavier-than-motor',
     `Must be more than the motor’s own ${format.show('mass', motor.totalMassG)}.`,
