@@ -3,11 +3,23 @@ import { GRAVITY, type FlightInput } from './flight';
 import type { Loadout } from './loadout';
 import type { Rocket } from './records';
 
+type Rail = Pick<Rocket, 'railLength' | 'guideHeightMm'>;
+
+/** Until it is typed, the guide is this share of the way up the rocket, or up the rail if that is shorter. */
+const GUIDE_SHARE = 1 / 4;
+// A rail can be shortened to below a typed guide. The rocket then leaves it at next to no speed.
+const LEAST_GUIDED_MM = 1;
+
+export const guideHeightMmOf = ({ railLength, guideHeightMm }: Rail, rocketLengthMm: number): number =>
+  guideHeightMm ?? GUIDE_SHARE * Math.min(rocketLengthMm, railLength);
+
 /** The rocket can turn as soon as its lug, or its upper button, has left the rail. */
-export const guidedLengthMm = (
-  { railLength, guideHeightMm }: Pick<Rocket, 'railLength' | 'guideHeightMm'>,
-  rocketLengthMm: number,
-): number => railLength - (guideHeightMm ?? Math.min(rocketLengthMm, railLength) / 4);
+export const guidedLengthMm = (rail: Rail, rocketLengthMm: number): number =>
+  Math.max(LEAST_GUIDED_MM, rail.railLength - guideHeightMmOf(rail, rocketLengthMm));
+
+/** The rail that guides this rocket for `guidedMm`. */
+export const railGuidingFor = (guidedMm: number, { rocket, geometry }: Loadout): number =>
+  guidedMm + guideHeightMmOf({ ...rocket, railLength: guidedMm / (1 - GUIDE_SHARE) }, geometry.lengthMm);
 
 export function flightInputOf({
   rocket,
@@ -24,7 +36,7 @@ export function flightInputOf({
     liftoffMassG,
     diameterMm: geometry.widestMm,
     cd: rocket.dragFrom === 'shape' ? drag : rocket.cd,
-    railLengthM: rocket.railLength / 1000,
+    railLengthM: guidedLengthMm(rocket, geometry.lengthMm) / 1000,
     site,
   };
 }

@@ -3,8 +3,7 @@ import type { FlightSummary } from '../flight';
 import type { Loadout } from '../loadout';
 import type { Motor } from '../records';
 import { adjustableFromS, ejectionOf, MAX_DELAY_ERROR_S, MIN_EJECTION_M, type TimedDelay } from './delay';
-import type { Place, Row } from './finding-row';
-import type { Finding } from './findings';
+import type { FindingRows, Found, Place } from './finding-row';
 import { motorLevelOf } from './level';
 import { timingText } from './wording';
 
@@ -23,12 +22,12 @@ export interface EjectionFacts {
 /** A small single-use motor comes with its charge sealed in, and may not be altered. */
 const canLeaveChargeOut = (motor: Motor): boolean => motor.isReload || motorLevelOf(motor).needed > 0;
 
-function judgeDelaySetting(motor: Motor, { delayS }: TimedDelay, found: Finding[]): void {
+function judgeDelaySetting(motor: Motor, { delayS }: TimedDelay, found: Found<EjectionFacts>): void {
   const soldS = adjustableFromS(motor);
   if (soldS !== null && delayS < soldS) found.push({ kind: 'set-delay', delayS, soldS });
 }
 
-function judgeTimedCharge(motor: Motor, chosen: TimedDelay, found: Finding[]): void {
+function judgeTimedCharge(motor: Motor, chosen: TimedDelay, found: Found<EjectionFacts>): void {
   const { lateS, altitudeM } = chosen;
   if (Math.abs(lateS) > MAX_DELAY_ERROR_S) found.push({ kind: 'delay-off', ...chosen, isElectronic: false });
   if (altitudeM < MIN_EJECTION_M && lateS >= -MAX_DELAY_ERROR_S)
@@ -37,7 +36,7 @@ function judgeTimedCharge(motor: Motor, chosen: TimedDelay, found: Finding[]): v
 }
 
 /** Behind electronics a late charge does no harm. An early one still opens the parachute at speed. */
-function judgeBackupCharge(motor: Motor, chosen: TimedDelay | null, found: Finding[]): void {
+function judgeBackupCharge(motor: Motor, chosen: TimedDelay | null, found: Found<EjectionFacts>): void {
   if (chosen && chosen.lateS >= -MAX_DELAY_ERROR_S) {
     found.push({ kind: 'electronic', isPlugged: false });
     judgeDelaySetting(motor, chosen, found);
@@ -46,7 +45,11 @@ function judgeBackupCharge(motor: Motor, chosen: TimedDelay | null, found: Findi
     found.push(chosen ? { kind: 'delay-off', ...chosen, isElectronic: true } : { kind: 'untimed-ejection' });
 }
 
-export function judgeEjection(loadout: Loadout, flight: FlightSummary | null, found: Finding[]): void {
+export function judgeEjection(
+  loadout: Loadout,
+  flight: FlightSummary | null,
+  found: Found<EjectionFacts>,
+): void {
   if (!loadout.placed) return;
   const { motor } = loadout.placed;
   const ejection = ejectionOf(loadout, flight);
@@ -64,7 +67,7 @@ export function judgeEjection(loadout: Loadout, flight: FlightSummary | null, fo
 
 const FLIGHT: Place[] = ['simulation'];
 
-export const EJECTION_FINDINGS: { [Kind in keyof EjectionFacts]: Row<Kind> } = {
+export const EJECTION_FINDINGS: FindingRows<EjectionFacts> = {
   'no-ejection': {
     level: 'grave',
     places: FLIGHT,

@@ -1,14 +1,20 @@
+// The types that every group of findings shares. `Facts` maps each kind to the facts that its wording needs.
 import type { Format } from '../units';
-import type { Finding, FindingKind } from './findings';
+import type { FindingFacts } from './findings';
 
-/** A grave finding stands beside every chip. A motor is recommended only with nothing but notes. */
+export type FindingOf<Facts> = { [Kind in keyof Facts]: { kind: Kind } & Facts[Kind] }[keyof Facts];
+
+/** The list that a judge adds its findings to. */
+export type Found<Facts> = Pick<FindingOf<Facts>[], 'push'>;
+
+/** A grave finding stands beside every chip. All but a note keep a motor from being recommended. */
 export type Severity = 'grave' | 'caution' | 'note';
 export type Place = 'components' | 'stability' | 'simulation' | 'picker';
 export type Remedy = 'weigh' | 'confirm' | 'level';
 
-export type Words<Kind extends FindingKind> = string | ((finding: Finding<Kind>, format: Format) => string);
+export type Words<Given> = string | ((facts: Given, format: Format) => string);
 
-export interface Row<Kind extends FindingKind> {
+export interface FindingRow<Given> {
   level: Severity;
   /** Stability also shows whatever raises the alarm in the header. */
   places: Place[];
@@ -18,8 +24,12 @@ export interface Row<Kind extends FindingKind> {
   isOnChip?: true;
   remedies?: Remedy[];
   /** A few words, for a chip or a title. */
-  brief: Words<Kind>;
-  detail: Words<Kind>;
+  brief: Words<Given>;
+  detail: Words<Given>;
   /** For a motor's row in the picker, which otherwise gives the brief of an objection and no note. */
-  onRow?: Words<Kind>;
+  onRow?: Words<Given>;
 }
+
+export type FindingRows<Facts> = { [Kind in keyof Facts]: FindingRow<Facts[Kind]> };
+
+export type Row<Kind extends keyof FindingFacts> = FindingRow<FindingFacts[Kind]>;

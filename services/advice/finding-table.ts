@@ -1,14 +1,14 @@
 // How each finding is worded, how much it weighs and where it is shown. The flight card prints them all.
 import { MAX_FLIGHT_S } from '../limits';
-import { flightInputOf } from '../flight-input';
 import type { Format } from '../units';
 import { BUILD_FINDINGS } from './build-findings';
 import { EJECTION_FINDINGS } from './ejection-findings';
-import type { Place, Row, Severity, Words } from './finding-row';
+import type { FindingRow, FindingRows, Place, Severity, Words } from './finding-row';
 import {
   MAX_MODELLED_MACH,
   MIN_THRUST_TO_WEIGHT,
   type Finding,
+  type FindingFacts,
   type FindingKind,
   type RailFacts,
 } from './findings';
@@ -22,12 +22,11 @@ const STRONGER = 'Choose a stronger motor.';
 
 /** "1.08 m", or null if no rail would do. */
 function railNeeded({ loadout }: RailFacts, format: Format): string | null {
-  const input = flightInputOf(loadout);
-  const railMm = input && shortestRailMm(input);
+  const railMm = shortestRailMm(loadout);
   return railMm === null ? null : railText(railMm, format);
 }
 
-const railRow = (level: Severity, brief: string): Row<'slow-rail' | 'slowish-rail'> => ({
+const railRow = (level: Severity, brief: string): FindingRow<RailFacts> => ({
   level,
   places: FLIGHT,
   brief,
@@ -44,7 +43,7 @@ const railRow = (level: Severity, brief: string): Row<'slow-rail' | 'slowish-rai
   },
 });
 
-const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
+const TABLE: FindingRows<FindingFacts> = {
   ...BUILD_FINDINGS,
   ...EJECTION_FINDINGS,
   unstable: {
@@ -184,7 +183,7 @@ const TABLE: { [Kind in FindingKind]: Row<Kind> } = {
   },
 };
 
-export interface WordedFinding extends Omit<Row<FindingKind>, 'brief' | 'detail' | 'onRow'> {
+export interface WordedFinding extends Omit<FindingRow<unknown>, 'brief' | 'detail' | 'onRow'> {
   kind: FindingKind;
   brief: string;
   detail: string;
@@ -200,9 +199,13 @@ export const raisesAlarm = ({ level, isOnChip }: Pick<WordedFinding, 'level' | '
 export const isShownAt = (place: Place, finding: WordedFinding): boolean =>
   finding.places.includes(place) || (place === 'stability' && raisesAlarm(finding));
 
-function worded<Kind extends FindingKind>(finding: Finding<Kind>, format: Format): WordedFinding {
-  const { brief, detail, onRow, ...row } = TABLE[finding.kind];
-  const say = (words: Words<Kind>): string => (typeof words === 'string' ? words : words(finding, format));
+function worded<Kind extends FindingKind>(
+  finding: { kind: Kind } & FindingFacts[Kind],
+  format: Format,
+): WordedFinding {
+  const { brief, detail, onRow, ...row }: FindingRow<FindingFacts[Kind]> = TABLE[finding.kind];
+  const say = (words: Words<FindingFacts[Kind]>): string =>
+    typeof words === 'string' ? words : words(finding, format);
   return {
     ...row,
     kind: finding.kind,

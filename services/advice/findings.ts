@@ -8,6 +8,7 @@ import type { ImpulseClass, Motor } from '../records';
 import type { CenterOfPressure } from '../stability';
 import { judgeBuild, type BuildFacts } from './build-findings';
 import { judgeEjection, type EjectionFacts } from './ejection-findings';
+import type { FindingOf } from './finding-row';
 import { flightLevelOf, type LevelNeed } from './level';
 import { LEAST_RAIL_EXIT_MS, MIN_RAIL_EXIT_MS } from './rail';
 
@@ -39,9 +40,7 @@ export interface FindingFacts extends BuildFacts, EjectionFacts, Record<FailedFl
 }
 
 export type FindingKind = keyof FindingFacts;
-export type Finding<Kind extends FindingKind = FindingKind> = {
-  [K in Kind]: { kind: K } & FindingFacts[K];
-}[Kind];
+export type Finding = FindingOf<FindingFacts>;
 
 export const isUnstableInBreeze = ({ breezeCpMm }: CenterOfPressure, cgMm: number): boolean =>
   breezeCpMm <= cgMm;

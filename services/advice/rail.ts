@@ -1,23 +1,26 @@
-import { integrateFlight, type FlightInput, type FlightSample } from '../flight';
+import { integrateFlight, type FlightSample } from '../flight';
+import { flightInputOf, railGuidingFor } from '../flight-input';
+import type { Loadout } from '../loadout';
 import type { Format } from '../units';
 
 export const MIN_RAIL_EXIT_MS = 15;
 /** 44 ft/s, the other limit in common use. Between the two, a flight is a near miss. */
 export const LEAST_RAIL_EXIT_MS = 13.4;
-const LONGEST_RAIL_M = 6;
+const LONGEST_RAIL_MM = 6000;
 
 /** The rail has no friction, so one flight tells where the rocket is first fast enough. Null past 6 m. */
-export function shortestRailMm(input: FlightInput): number | null {
+export function shortestRailMm(loadout: Loadout, speedMs = MIN_RAIL_EXIT_MS): number | null {
+  const input = flightInputOf(loadout);
+  if (!input) return null;
   const series: FlightSample[] = [];
   integrateFlight(input, series);
-  const at = series.findIndex(
-    ({ altitudeM, velMs }) => velMs >= MIN_RAIL_EXIT_MS && altitudeM >= input.railLengthM,
-  );
+  const at = series.findIndex(({ altitudeM, velMs }) => velMs >= speedMs && altitudeM >= input.railLengthM);
   if (at < 1) return null;
   const [from, to] = [series[at - 1], series[at]];
   const accelerationMs2 = (to.velMs - from.velMs) / (to.t - from.t);
-  const railM = from.altitudeM + (MIN_RAIL_EXIT_MS ** 2 - from.velMs ** 2) / (2 * accelerationMs2);
-  return railM <= LONGEST_RAIL_M ? railM * 1000 : null;
+  const guidedM = from.altitudeM + (speedMs ** 2 - from.velMs ** 2) / (2 * accelerationMs2);
+  const railMm = railGuidingFor(guidedM * 1000, loadout);
+  return railMm <= LONGEST_RAIL_MM ? railMm : null;
 }
 
 /** Rounded up, so that the length on screen is itself enough. */
@@ -41,3 +44,14 @@ export function usualRailsMm(mountMm: number | null, format: Format): number[] {
   const longestMm = longestUsualMm(mountMm ?? 29);
   return USUAL_RAILS[symbol].map((length) => length * size).filter((railMm) => railMm <= longestMm);
 }
+
+/** The usual rails, with the one in use in its place among them. */
+export function railChoicesMm(railMm: number, mountMm: number | null, format: Format): number[] {
+  const others = usualRailsMm(mountMm, format).filter(
+    (usualMm) => format.show('rail', usualMm) !== format.show('rail', railMm),
+  );
+  return [...others, railMm].sort((a, b) => a - b);
+}
+
+/** 0.9 m or 3 ft. */
+export const isStarterRod = (railMm: number): boolean => railMm >= 900 && railMm <= 915;

@@ -56,7 +56,7 @@ function changeFor(unloaded: Loadout, motor: Motor, format: Format): Change | nu
     change.electronicEjection = true;
   }
   if (flight.railExitMs >= MIN_RAIL_EXIT_MS) return change;
-  const neededMm = shortestRailMm(input) ?? Infinity;
+  const neededMm = shortestRailMm(loaded) ?? Infinity;
   const railLength = usualRailsMm(bare.rocket.mountDiameterMm, format).find((railMm) => railMm >= neededMm);
   return railLength ? { ...change, railLength } : null;
 }

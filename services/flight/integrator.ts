@@ -20,6 +20,7 @@ export interface FlightInput {
   liftoffMassG: number;
   diameterMm: number;
   cd: number | Drag;
+  /** How far the rocket is guided: the rail's length less the height of its guide. */
   railLengthM: number;
   /** Left out, it is sea level on a standard day. */
   site?: Site;

@@ -32,14 +32,24 @@ export function misfitAt({ lengthMm, segments }: Geometry, motor: Motor, positio
   return motor.diameterMm > diameterAt(segments, frontMm) + TOLERANCE_MM ? { cause: 'too-long' } : null;
 }
 
-function misfitInMount(
-  { mountDiameterMm, mountLengthMm }: Rocket,
-  { diameterMm, lengthMm }: Motor,
-): Misfit | null {
+/** The two lengths of case that kits of up to 24 mm are built around. */
+export const SHORT_CASE_MM = 70;
+export const LONG_CASE_MM = 95;
+const LONGEST_NOZZLE_MM = 18;
+
+/** Composite motors for kits are listed with their nozzle, which stands out of the mount. */
+function lengthInMountMm({ diameterMm, lengthMm, isReload }: Motor): number {
+  if (isReload || diameterMm > 24) return lengthMm;
+  const caseMm = lengthMm >= LONG_CASE_MM ? LONG_CASE_MM : Math.min(lengthMm, SHORT_CASE_MM);
+  return lengthMm - caseMm <= LONGEST_NOZZLE_MM ? caseMm : lengthMm;
+}
+
+function misfitInMount({ mountDiameterMm, mountLengthMm }: Rocket, motor: Motor): Misfit | null {
+  const { diameterMm } = motor;
   if (mountDiameterMm !== null && diameterMm > mountDiameterMm && !isSameSize(mountDiameterMm, diameterMm))
     return { cause: 'wider-than-mount', mountMm: mountDiameterMm };
   // Motor lengths are listed to the millimetre: a 2¾ in mount takes a "70 mm" motor.
-  return mountLengthMm !== null && lengthMm > mountLengthMm + 0.5
+  return mountLengthMm !== null && lengthInMountMm(motor) > mountLengthMm + 0.5
     ? { cause: 'longer-than-mount', mountMm: mountLengthMm }
     : null;
 }

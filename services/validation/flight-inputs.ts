@@ -15,6 +15,15 @@ export const cdSchema = (format: Format): Required => measure(format, 'plain', {
 
 export const railLengthSchema = (format: Format): Required => measure(format, 'rail', { max: MAX_LENGTH_MM });
 
+export const guideHeightSchema = (format: Format, railMm: number, rocketMm: number): Optional =>
+  optionalMeasure(format, 'length', { min: 0, max: MAX_POSITION_MM }).test(
+    'on-both',
+    railMm < rocketMm
+      ? `Must be less than the rail’s ${format.show('rail', railMm)}.`
+      : `Must be less than the rocket’s ${format.show('length', rocketMm)}.`,
+    (heightMm) => heightMm === null || heightMm < Math.min(railMm, rocketMm),
+  );
+
 export const elevationSchema = (format: Format): Required =>
   measure(format, 'altitude', { min: -500, max: 5000 });
 

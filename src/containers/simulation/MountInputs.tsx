@@ -11,8 +11,8 @@ import { LiveNumber } from '../forms/LiveNumber';
 import { useAppSelector, useFormat, useLoadout, useRocketField } from '../hooks';
 import { LevelChoice } from '../motors/LevelChoice';
 import { diameterOptions } from '../motors/MotorSearch';
-import { UsualRails } from './Conditions';
 import { ElectronicEjection } from './DelayChoice';
+import { UsualRails } from './RailInputs';
 
 const CLASSES = [{ value: null, label: 'Any' }, ...optionsOf(IMPULSE_CLASSES)];
 
