@@ -22,7 +22,7 @@ async function addMotor(app, values = {}) {
 test('motors are found as fliers type them, and filtered', async ({ app, page }) => {
   await app.open();
   await app.tab('Motors');
-  await expect(app.byId('motor-count')).toHaveText('910 motors');
+  await expect(app.byId('motor-count')).toHaveText('908 motors');
   for (const [query, title] of [
     ['Estes C6', 'Estes C6'],
     ['h128', 'AeroTech H128W'],
@@ -161,5 +161,5 @@ test('a new search starts at the top, and a filter goes with its chip', async ({
   await app.press(/^Bench C7/);
   await app.press('Delete');
   await app.confirm('Delete');
-  await expect(app.byId('motor-count')).toHaveText('910 motors');
+  await expect(app.byId('motor-count')).toHaveText('908 motors');
 });

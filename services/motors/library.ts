@@ -2,6 +2,7 @@ import { weakMapMemoize } from 'reselect';
 import leftOutData from '../../assets/motors-left-out.json';
 import motorData from '../../assets/motors.json';
 import type { Motor, ThrustPoint } from '../records';
+import { publishedCurveOf } from './published';
 
 export const bundledMotors = (): readonly Motor[] => motorData as Motor[];
 
@@ -25,8 +26,11 @@ export function bundledMotor(id: string): Motor | undefined {
 const isSameCurve = (a: readonly ThrustPoint[], b: readonly ThrustPoint[]): boolean =>
   a.length === b.length && a.every(({ t, n }, at) => t === b[at].t && n === b[at].n);
 
+// A copy that was made before a curve was scaled has the published one.
 const bundledWithCurve = weakMapMemoize((curve: readonly ThrustPoint[]): Motor[] =>
-  bundledMotors().filter((motor) => isSameCurve(motor.curve, curve)),
+  bundledMotors().filter(
+    (motor) => isSameCurve(motor.curve, curve) || isSameCurve(publishedCurveOf(motor), curve),
+  ),
 );
 
 /** The bundled motor with the same curve as a custom one. Where several share that curve, the name decides. */

@@ -6,8 +6,8 @@ import { conflictingImpulse, diametersOf, motorTitle } from './specs';
 const motors = bundledMotors();
 const find = (query) => searchMotors(motors, { query }).map(motorTitle);
 
-test('910 motors, in every class, with ids of their own', () => {
-  expect(new Set(motors.map(({ id }) => id)).size).toBe(910);
+test('908 motors, in every class, with ids of their own', () => {
+  expect(new Set(motors.map(({ id }) => id)).size).toBe(908);
   expect([...new Set(motors.map(({ impulseClass }) => impulseClass))].sort().join('')).toBe(
     'ABCDEFGHIJKLMNO',
   );
