@@ -44,17 +44,25 @@ export const delayText = (ejection: Ejection, format: Format): string =>
     ? `${format.show('time', ejection.chosen.delayS)} delay, ${timingText(ejection.chosen, format)}`
     : NO_DELAY[ejection.kind];
 
-/** What a flight was worked out for. */
-export function conditionsText(
-  { rocket, site }: { rocket: Pick<Rocket, 'railLength' | 'dragFrom' | 'cd'>; site: Site },
+/** The rail and the field. */
+export function padText(
+  { rocket, site }: { rocket: Pick<Rocket, 'railLength'>; site: Site },
   format: Format,
 ): string {
   const { elevationM, temperatureC } = site;
   const height = elevationM === 0 ? 'sea level' : `field at ${format.show('altitude', elevationM)}`;
   const day = temperatureC === null ? 'standard day' : format.show('temperature', temperatureC);
+  return `${format.show('rail', rocket.railLength)} rail · ${height}, ${day}`;
+}
+
+/** What a flight was worked out for. */
+export function conditionsText(
+  { rocket, site }: { rocket: Pick<Rocket, 'railLength' | 'dragFrom' | 'cd'>; site: Site },
+  format: Format,
+): string {
   const drag =
     rocket.dragFrom === 'shape' ? 'drag from the shape' : `fixed Cd ${format.show('plain', rocket.cd, 3)}`;
-  return `${format.show('rail', rocket.railLength)} rail · ${height}, ${day} · ${drag}`;
+  return `${padText({ rocket, site }, format)} · ${drag}`;
 }
 
 export function misfitText(motor: Motor, misfit: Misfit, format: Format): string {
