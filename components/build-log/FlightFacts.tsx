@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { errorText, launchText } from '@/services/build-log/flights';
+import { errorText, launchText, motorNameOf } from '@/services/build-log/flights';
 import type { LoggedFlight } from '@/services/records';
 import type { Format } from '@/services/units';
 import { Figure } from '../figures';
@@ -15,11 +15,11 @@ interface Props {
 
 /** Predicted beside measured, and what was flown. */
 export function FlightFacts({ flight, format, query = '' }: Props): ReactElement {
-  const { motorName, predictedApogeeM, measuredApogeeM } = flight;
+  const { predictedApogeeM, measuredApogeeM } = flight;
   const error = errorText(flight, format);
   return (
     <Stack gap="xs" testID="flight">
-      <MarkedText variant="strong" text={motorName} query={query} />
+      <MarkedText variant="strong" text={motorNameOf(flight)} query={query} />
       <Spread>
         <Figure label="Predicted" value={format.show('altitude', predictedApogeeM)} />
         {measuredApogeeM !== null && (

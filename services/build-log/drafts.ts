@@ -1,6 +1,6 @@
 // A note's text and its photos are one draft. Nothing that is saved changes until the draft is.
 import type { Draft, LogEntry, NoteEntry, PhotoEntry } from '../records';
-import { editsTo, fieldsOf, withEdits } from './entry-edits';
+import { editsTo, fieldsOf, FLIGHT_FIELDS, withEdits } from './entry-edits';
 import { entryIn, idsOf, photosWhere, withRows, type Log } from './log';
 
 export const blankNote = (fields: Pick<NoteEntry, 'id' | 'rocketId' | 'stage' | 'at'>): NoteEntry => ({
@@ -45,13 +45,13 @@ export function ownPhotosOf(log: Log, noteIds: ReadonlySet<string>): PhotoEntry[
   );
 }
 
-/** Whether dropping the draft would lose anything. A new note's stage and date are nothing by themselves. */
+/** Whether dropping the draft would lose anything. A new note's stage and date are nothing by themselves, and nor is an untouched flight. */
 export function hasChanges(entries: readonly LogEntry[], draft: Draft): boolean {
-  const { id, newNote, edits, attached, detached } = draft;
+  const { id, edits, attached, detached } = draft;
   const entry = entryIn(entries, id);
   const isEdited = entry
     ? Object.keys(editsTo(entry, fieldsOf(entry, edits))).length > 0
-    : Boolean(edits.text?.trim() || newNote?.flight);
+    : Boolean(edits.text?.trim()) || FLIGHT_FIELDS.some((name) => name in edits);
   return (
     isEdited ||
     photosWhere(entries, (photo) => (photo.noteId === id ? detached : attached).includes(photo.id)).length > 0

@@ -1,3 +1,4 @@
+import type { LoggedWeighIn } from '../masses/logged-weigh-ins';
 import type { Draft, LogEntry, PhotoEntry } from '../records';
 
 /** One rocket's build log. Every edit is a function from one `Log` to the next. */
@@ -6,6 +7,9 @@ export interface Log {
   entries: readonly LogEntry[];
   drafts: readonly Draft[];
 }
+
+/** What the timeline shows. */
+export type LogItem = LogEntry | LoggedWeighIn;
 
 export const isPhoto = (item: { kind: string }): item is PhotoEntry => item.kind === 'photo';
 

@@ -3,14 +3,15 @@ import { weakMapMemoize } from 'reselect';
 import { STAGES, type Stage } from '../records';
 import { fold } from '../text';
 import type { Format } from '../units';
-import type { LogItem } from './timeline';
+import { motorNameOf } from './flights';
+import type { LogItem } from './log';
 
 /** One or two letters would match a stage or a month by accident. */
 const isStartOf = (word: string, name: string): boolean => word.length >= 3 && name.startsWith(word);
 
 const textOf = weakMapMemoize((item: LogItem): string => {
   if (item.kind === 'weigh-in') return fold(`weigh-ins ${item.text} ${item.change ?? ''}`);
-  const flight = item.kind === 'note' && item.flight ? ` flights ${item.flight.motorName}` : '';
+  const flight = item.kind === 'note' && item.flight ? ` flights ${motorNameOf(item.flight)}` : '';
   return fold((item.text ?? '') + flight);
 });
 

@@ -2,7 +2,8 @@ import { dayOf } from '../dates';
 import { STAGES, type Stage, type WallTime } from '../records';
 import { countOf } from '../text';
 import type { Format } from '../units';
-import { onTimeline, type LogItem } from './timeline';
+import type { LogItem } from './log';
+import { onTimeline } from './timeline';
 
 export interface LogSummary {
   from: WallTime;

@@ -4,7 +4,7 @@ import type { LoggedWeighIn } from '../masses/logged-weigh-ins';
 import type { LogEntry, NoteEntry, PhotoEntry, Stage, WallTime } from '../records';
 import { compareText, wordsIn } from '../text';
 import type { Format } from '../units';
-import { isPhoto } from './log';
+import { isPhoto, type LogItem } from './log';
 import { searchFor } from './search';
 
 export interface LogFilter {
@@ -13,8 +13,6 @@ export interface LogFilter {
   kind: LogItem['kind'] | null;
   oldestFirst: boolean;
 }
-
-export type LogItem = LogEntry | LoggedWeighIn;
 
 export type ItemRow = { key: string } & (
   | { type: 'note'; entry: NoteEntry; photos: readonly PhotoEntry[] }

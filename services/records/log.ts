@@ -15,13 +15,23 @@ export const dragFrom = v.picklist(['shape', 'flights', 'fixed']);
 export const pixelSize = v.object({ width: number, height: number });
 export type PixelSize = Of<typeof pixelSize>;
 
-/** A copy of all that the flight was predicted from, so that no later edit to the rocket or the motor alters it. */
-const loggedFlight = v.object({
-  /** With its delay: "Estes C6-5". */
-  motorName: text,
+const flownMotor = v.object({
+  id: text,
+  /** Without a delay: "Estes C6". */
+  title: text,
   curve: v.array(thrustPoint),
   propMassG: number,
+  totalMassG: number,
+});
+export type FlownMotor = Of<typeof flownMotor>;
+
+/** A copy of all that the flight was predicted from, so that no later edit to the rocket or the motor alters it. */
+const loggedFlight = v.object({
+  motor: flownMotor,
+  delay: maybe(text),
   liftoffMassG: number,
+  /** The loading when it was logged. The margin and a matched Cd hold for this, and not for a corrected one. */
+  loadedAs: v.object({ motorId: text, dryG: number }),
   /** Null if only a liftoff mass was known. */
   margin: maybe(
     v.object({ calibers: number, state: v.picklist(['stable', 'marginal', 'unstable']), isInDoubt: flag }),
@@ -29,11 +39,14 @@ const loggedFlight = v.object({
   shape: airframe,
   finish: v.picklist(FINISHES),
   dragFrom,
+  /** Fixed, or matched to the flights before it. */
   cd: number,
   railLength: number,
   site,
   predictedApogeeM: number,
   measuredApogeeM: maybe(number),
+  /** The flier does not want a Cd matched to it. */
+  isLeftOut: flag,
 });
 export type LoggedFlight = Of<typeof loggedFlight>;
 
@@ -64,6 +77,9 @@ export type PhotoEntry = Of<typeof photoEntry>;
 export const logEntry = v.variant('kind', [noteEntry, photoEntry]);
 export type LogEntry = Of<typeof logEntry>;
 
+/** It stays as typed while it cannot be read. */
+const typedNumber = maybe(v.union([number, text]));
+
 /** Only the fields that were edited, so that saving them undoes nothing that was changed elsewhere. */
 const entryEdits = v.partial(
   v.object({
@@ -73,8 +89,10 @@ const entryEdits = v.partial(
     day: text,
     /** HH:mm */
     clock: text,
-    /** It stays as typed while it cannot be read as a height. */
-    measuredApogeeM: maybe(v.union([number, text])),
+    motor: maybe(flownMotor),
+    delay: maybe(text),
+    liftoffMassG: typedNumber,
+    measuredApogeeM: typedNumber,
   }),
 );
 export type EntryEdits = Of<typeof entryEdits>;

@@ -2,8 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { draftOf, hasChanges, isDraftOnly, photosOfDraft } from '@/services/build-log/drafts';
 import { entriesDeletedBy } from '@/services/build-log/deleting';
 import { isFlight, loggedFlightOf } from '@/services/build-log/flights';
-import { entryIn, isPhoto, type Log } from '@/services/build-log/log';
-import type { LogItem } from '@/services/build-log/timeline';
+import { entryIn, isPhoto, type Log, type LogItem } from '@/services/build-log/log';
 import type { Draft, LogEntry, PhotoEntry } from '@/services/records';
 import { compareText } from '@/services/text';
 import {

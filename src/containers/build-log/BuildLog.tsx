@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Stack, useContentWidth } from '@/components/layout';
 import { List } from '@/components/List';
 import { Bar } from '@/components/Screen';
-import { idsOf } from '@/services/build-log/log';
+import { idsOf, type LogItem } from '@/services/build-log/log';
 import { summaryOf } from '@/services/build-log/summary';
 import {
   entriesByDay,
@@ -16,7 +16,6 @@ import {
   photosShown,
   timelineRows,
   type LogFilter,
-  type LogItem,
   type LogRow,
 } from '@/services/build-log/timeline';
 import type { LogEntry } from '@/services/records';

@@ -1,6 +1,8 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { ListRow } from '@/components/ListRow';
+import { nameWithDelay } from '@/services/advice/motor-name';
 import { photosOfDraft } from '@/services/build-log/drafts';
+import { fieldsOf } from '@/services/build-log/entry-edits';
 import { entryIn } from '@/services/build-log/log';
 import type { Draft, LogEntry } from '@/services/records';
 import { countOf, shorten } from '@/services/text';
@@ -14,10 +16,11 @@ function titleOf({ newNote }: Draft): string {
 
 function detailOf(draft: Draft, entries: readonly LogEntry[]): string {
   const entry = entryIn(entries, draft.id) ?? draft.newNote;
-  const text = draft.edits.text ?? entry?.text ?? '';
+  if (!entry) return '';
+  const { text, motor, delay } = fieldsOf(entry, draft.edits);
   const photos = photosOfDraft(entries, draft).length;
   return [
-    entry?.kind === 'note' && entry.flight?.motorName,
+    motor && nameWithDelay(motor.title, delay),
     shorten(text.slice(0, 200).trim().split('\n')[0], 40),
     photos > 0 && countOf(photos, 'photo'),
   ]

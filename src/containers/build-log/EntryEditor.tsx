@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import { FlightFacts } from '@/components/build-log/FlightFacts';
 import { StoredPhoto } from '@/components/build-log/StoredPhoto';
 import { Button } from '@/components/buttons';
 import { useAsk } from '@/components/Dialog';
-import { Columns, Sheet, useContentWidth } from '@/components/layout';
+import { Columns, useContentWidth } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { ownPhotosOf } from '@/services/build-log/drafts';
 import { editsTo } from '@/services/build-log/entry-edits';
@@ -12,13 +11,14 @@ import { idsOf } from '@/services/build-log/log';
 import { thumbnailOf } from '@/services/build-log/photos';
 import { newId } from '@/services/device/system';
 import type { LogEntry } from '@/services/records';
-import type { EntryValues } from '@/services/validation/simple-forms';
+import type { EntryValues } from '@/services/validation/log-forms';
 import { choosePhotos, discardDraft, draftFor, saveDraft } from '@/stores/build-log/drafts';
 import { deleteEntries } from '@/stores/build-log/entries';
 import { selectDraftPhotos, selectEntry, selectLog, selectUnfinished } from '@/stores/build-log/selectors';
-import { FormChoice, FormMoment, FormNumber, FormText } from '../forms/fields';
+import { FormChoice, FormMoment, FormText } from '../forms/fields';
 import { Form, type Outcome } from '../forms/Form';
-import { useAppDispatch, useAppSelector, useFormat, useValueOnOpening } from '../hooks';
+import { useAppDispatch, useAppSelector, useValueOnOpening } from '../hooks';
+import { FlightFields } from './FlightFields';
 import { useIsImporting } from './ImportStatus';
 import { NotePhotos, useOtherNoteMark, type PhotoRoutes } from './NotePhotos';
 import { aboutDeleting, aboutDiscarding, aboutMoving } from './questions';
@@ -36,7 +36,6 @@ interface Props extends PhotoRoutes {
 export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const ask = useAsk();
-  const format = useFormat();
   const width = useContentWidth();
   const draft = useValueOnOpening((state) => {
     const unfinished = selectUnfinished(state, rocketId).find(({ newNote }) => newNote?.flight === null);
@@ -100,19 +99,7 @@ export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props
             height={200}
           />
         )}
-        {flight && (
-          <>
-            <Sheet>
-              <FlightFacts flight={{ ...flight, measuredApogeeM: null }} format={format} />
-            </Sheet>
-            <FormNumber
-              name="measuredApogeeM"
-              label="Measured apogee"
-              quantity="altitude"
-              help="If it carried an altimeter."
-            />
-          </>
-        )}
+        {flight && <FlightFields flight={flight} />}
         <FormText
           name="text"
           label={isNote ? 'Note' : 'Caption'}
@@ -121,7 +108,7 @@ export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props
           help="Kept as you type, even if you leave."
         />
         {isNote && <NotePhotos rocketId={rocketId} noteId={id} photos={photos} {...photoRoutes} />}
-        <FormChoice name="stage" label="Build stage" options={STAGE_OPTIONS} />
+        {!flight && <FormChoice name="stage" label="Build stage" options={STAGE_OPTIONS} />}
         <Columns least={150}>
           <FormMoment name="at" mode="date" label="Date" />
           <FormMoment name="at" mode="time" label="Time" />

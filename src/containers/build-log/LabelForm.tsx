@@ -5,7 +5,7 @@ import { isPhoto } from '@/services/build-log/log';
 import { summaryOf, summaryText } from '@/services/build-log/summary';
 import { dayOf, toWallTime } from '@/services/dates';
 import { countOf } from '@/services/text';
-import { labelSchema, type LabelValues } from '@/services/validation/simple-forms';
+import { labelSchema, type LabelValues } from '@/services/validation/log-forms';
 import { labelEntries } from '@/stores/build-log/entries';
 import { selectEntries } from '@/stores/build-log/selectors';
 import { FormCheckbox, FormChoice, FormMoment, FormText } from '../forms/fields';

@@ -1,29 +1,30 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Disclosure } from '@/components/Disclosure';
-import { Choice } from '@/components/fields/Choice';
+import { Choice, optionsOf } from '@/components/fields/Choice';
 import { Columns } from '@/components/layout';
 import { usualRailsMm } from '@/services/advice/rail';
 import { conditionsText } from '@/services/advice/wording';
 import { standardTemperatureC } from '@/services/flight';
 import { MEANINGS } from '@/services/glossary';
+import { FINISHES } from '@/services/records';
 import {
   cdSchema,
   elevationSchema,
   railLengthSchema,
   temperatureSchema,
 } from '@/services/validation/flight-inputs';
+import { selectLoggedFlights } from '@/stores/build-log/selectors';
 import { selectLoadout } from '@/stores/rockets/selectors';
 import { selectFormat } from '@/stores/settings/selectors';
 import { settingsChanged } from '@/stores/settings/slice';
 import { LiveNumber } from '../forms/LiveNumber';
 import { useAppDispatch, useAppSelector, useFormat, useRocketField } from '../hooks';
-import { AltimeterMatch } from './AltimeterMatch';
-import { Finish } from './Finish';
 
 type Props = { rocketId: string };
 
 const DRAG_SOURCES = [
   { value: 'shape', label: 'From the shape' },
+  { value: 'flights', label: 'From flights' },
   { value: 'fixed', label: 'Fixed Cd' },
 ] as const;
 
@@ -96,31 +97,41 @@ function FixedCd({ rocketId }: Props): ReactElement {
   );
 }
 
+const Finish = ({ rocketId }: Props): ReactElement => (
+  <Choice
+    label="Finish"
+    help="The fins’ thickness and edges are in Design."
+    options={optionsOf(FINISHES)}
+    {...useRocketField(rocketId, 'finish')}
+  />
+);
+
 function Drag({ rocketId }: Props): ReactElement {
   const dragFrom = useRocketField(rocketId, 'dragFrom');
+  const isMatched = dragFrom.value === 'flights';
+  const hasFlights = useAppSelector((state) => selectLoggedFlights(state, rocketId).length > 0);
   return (
     <>
-      <Choice label="Drag" help={MEANINGS.cd} options={DRAG_SOURCES} {...dragFrom} />
-      {dragFrom.value === 'shape' ? (
-        <Finish rocketId={rocketId} />
-      ) : (
-        <>
-          <FixedCd rocketId={rocketId} />
-          <AltimeterMatch rocketId={rocketId} />
-        </>
-      )}
+      <Choice
+        label="Drag"
+        help={isMatched ? 'Each motor is matched to its own logged flights. Any other goes by the shape.' : MEANINGS.cd}
+        options={DRAG_SOURCES.filter(({ value }) => value !== 'flights' || hasFlights || isMatched)}
+        {...dragFrom}
+      />
+      {dragFrom.value === 'fixed' ? <FixedCd rocketId={rocketId} /> : <Finish rocketId={rocketId} />}
     </>
   );
 }
 
-/** Rail, field and drag in one line, which opens them. */
-export function Conditions({ rocketId }: Props): ReactElement {
+/** Rail, field and drag in one line, which opens them. Any children come first, nearest to the apogee. */
+export function Conditions({ rocketId, children }: Props & { children?: ReactNode }): ReactElement {
   const summary = useAppSelector((state) => {
     const loadout = selectLoadout(state, rocketId);
     return loadout ? conditionsText(loadout, selectFormat(state)) : '';
   });
   return (
     <Disclosure label="Conditions" summary={summary}>
+      {children}
       <RailLength rocketId={rocketId} />
       <UsualRails rocketId={rocketId} />
       <Field />

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { Answer, Facts, Figure } from '@/components/figures';
-import { Spread } from '@/components/layout';
+import { Answer, Figure } from '@/components/figures';
+import { Columns } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import { marginBasis, railExitText, ratioText } from '@/services/advice/wording';
-import { apogeeOf, TEXTBOOK_CD } from '@/services/flight';
-import { flightInputOf, thrustToWeight } from '@/services/flight-input';
+import { marginBasis, railExitText } from '@/services/advice/wording';
 import { NeedsMass, type MassRoutes } from '../components/NeedsMass';
 import { useFlight, useFormat, useLateResults, useLoadout } from '../hooks';
 
@@ -32,45 +30,22 @@ export function FlightHeadline({ rocketId, ...routes }: { rocketId: string } & M
   );
 }
 
-/** What the safety officer asks for. */
-export function PadFigures({ rocketId }: { rocketId: string }): ReactElement | null {
-  const format = useFormat();
-  const { loadout, flight } = useLateResults(rocketId);
-  const ratio = thrustToWeight(loadout);
-  if (flight?.outcome !== 'flies' || ratio === null) return null;
-  return (
-    <Spread>
-      <Figure label="Rail-exit speed" value={railExitText(flight.railExitMs, format)} />
-      <Figure label="Thrust-to-weight" value={ratioText(ratio, format)} />
-      <Figure
-        label="Coast time"
-        value={flight.coastS === null ? 'None' : format.show('time', flight.coastS)}
-      />
-    </Spread>
-  );
-}
-
 export function FlightFigures({ rocketId }: { rocketId: string }): ReactElement | null {
   const format = useFormat();
   const { loadout, flight } = useLateResults(rocketId);
-  const input = flightInputOf(loadout);
-  if (flight?.outcome !== 'flies' || !input) return null;
-  const textbookM = apogeeOf({ ...input, cd: TEXTBOOK_CD });
+  if (flight?.outcome !== 'flies' || loadout.liftoffMassG === null) return null;
   const isFalling = flight.coastS === null;
   return (
-    <Facts
-      facts={[
-        ['Liftoff mass', format.show('mass', input.liftoffMassG)],
-        ['Apogee', format.show('altitude', flight.apogeeM)],
-        [
-          `Apogee at Cd ${format.fixed(TEXTBOOK_CD, 2)}`,
-          textbookM > 0 && textbookM < Infinity ? format.show('altitude', textbookM) : 'None',
-        ],
-        ['Max velocity', format.show('speed', flight.maxVelMs)],
-        ['Time to apogee', format.show('time', flight.timeToApogeeS)],
-        ['Burnout altitude', isFalling ? 'Past apogee' : format.show('altitude', flight.burnoutAltitudeM)],
-        ['Burnout velocity', isFalling ? 'Falling' : format.show('speed', flight.burnoutVelMs)],
-      ]}
-    />
+    <Columns least={104}>
+      <Figure label="Liftoff mass" value={format.show('mass', loadout.liftoffMassG)} />
+      <Figure label="Rail-exit speed" value={railExitText(flight.railExitMs, format)} />
+      <Figure label="Max velocity" value={format.show('speed', flight.maxVelMs)} />
+      <Figure
+        label="Burnout altitude"
+        value={isFalling ? 'Past apogee' : format.show('altitude', flight.burnoutAltitudeM)}
+      />
+      <Figure label="Burnout velocity" value={isFalling ? 'Falling' : format.show('speed', flight.burnoutVelMs)} />
+      <Figure label="Time to apogee" value={format.show('time', flight.timeToApogeeS)} />
+    </Columns>
   );
 }

@@ -1,111 +1,110 @@
 import { useState, type ReactElement } from 'react';
-import { Badge } from '@/components/Badge';
-import { Button } from '@/components/buttons';
-import { useAsk, type Answer } from '@/components/Dialog';
-import { Section, Stack } from '@/components/layout';
+import { Tick } from '@/components/build-log/Tick';
+import { Button, Tap } from '@/components/buttons';
+import { LAYOUT, Section, Stack } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { pageOf, Pager } from '@/components/Pager';
 import { Text } from '@/components/Text';
-import { isSameShape } from '@/services/airframe';
-import { cdText, doubtText, matchReading, unitQuestion } from '@/services/build-log/altimeter';
-import { errorText, type FlightEntry } from '@/services/build-log/flights';
-import { fixCd } from '@/stores/build-log/flights';
+import { errorText, motorNameOf, type FlightEntry } from '@/services/build-log/flights';
+import { countedFlights, dragText, flawOf } from '@/services/build-log/matching';
+import { capitalize, countOf } from '@/services/text';
+import { leaveFlightOut } from '@/stores/build-log/flights';
 import { selectLoggedFlights } from '@/stores/build-log/selectors';
-import { selectRocket } from '@/stores/rockets/selectors';
-import { useAppDispatch, useAppSelector, useAppStore, useFormat } from '../hooks';
+import { useAppDispatch, useAppSelector, useFormat, useLateResults, useRocketField } from '../hooks';
 
-const PAGE_FLIGHTS = 5;
+const PAGE_FLIGHTS = 6;
+
+const FLAWS = {
+  unmeasured: null,
+  unbelievable: 'Too far out to match. Check its unit, motor and mass.',
+  reshaped: 'Not matched: the shape has changed since.',
+};
 
 interface RowProps {
   entry: FlightEntry;
+  flaw: ReturnType<typeof flawOf>;
+  isMatching: boolean;
   onOpen: (noteId: string) => void;
 }
 
-function MatchButton({
-  entry: { id, rocketId, flight, at },
-  apogeeM,
-  onOpen,
-}: RowProps & { apogeeM: number }): ReactElement {
+function FlightRow({ entry: { id, rocketId, at, flight }, flaw, isMatching, onOpen }: RowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
-  const ask = useAsk();
   const format = useFormat();
-  const fixedCd = useAppSelector((state) => {
-    const rocket = selectRocket(state, rocketId);
-    return rocket?.dragFrom === 'fixed' ? rocket.cd : null;
-  });
-  if (fixedCd !== null && fixedCd === matchReading(flight, apogeeM).cd)
-    return <Badge tone="accent" text={`${cdText(fixedCd, format)} in use`} />;
-
-  const match = (): void => {
-    const { cd, isBelievable } = matchReading(flight, apogeeM);
-    const rocket = selectRocket(store.getState(), rocketId);
-    const use: Answer[] = cd
-      ? [{ label: `Use ${cdText(cd, format)}`, onChoose: () => dispatch(fixCd(rocketId, cd)) }]
-      : [];
-    if (!isBelievable)
-      ask({
-        title: unitQuestion(format),
-        message: doubtText(flight, apogeeM, format),
-        answers: [{ label: 'Correct the reading', onChoose: () => onOpen(id) }, ...use],
-      });
-    else if (rocket && !isSameShape(rocket, flight.shape))
-      ask({
-        title: 'The shape has changed since',
-        message: 'This Cd is that of the rocket as it was flown, and may not suit it now.',
-        answers: use,
-      });
-    else use[0].onChoose();
-  };
-  return (
-    <Button
-      label="Match Cd"
-      spoken={`Match Cd to the flight of ${format.when('moment', at)}`}
-      onPress={match}
-    />
-  );
-}
-
-function FlightRow({ entry, onOpen }: RowProps): ReactElement {
-  const format = useFormat();
-  const { motorName, predictedApogeeM, measuredApogeeM } = entry.flight;
-  const predicted = `Predicted ${format.show('altitude', predictedApogeeM)}`;
+  const { liftoffMassG, predictedApogeeM, measuredApogeeM, isLeftOut } = flight;
+  const loading = `${motorNameOf(flight)} at ${format.show('mass', liftoffMassG)}`;
+  const title = measuredApogeeM === null ? loading : `${format.show('altitude', measuredApogeeM)} on ${loading}`;
+  const when = format.when('moment', at);
+  const problem = flaw && FLAWS[flaw];
   return (
     <ListRow
       testID="logged-flight"
-      title={
-        measuredApogeeM === null ? motorName : `${format.show('altitude', measuredApogeeM)} on ${motorName}`
-      }
-      detail={format.when('moment', entry.at)}
-      onPress={() => onOpen(entry.id)}
+      title={title}
+      detail={`${when} · predicted ${format.show('altitude', predictedApogeeM)}, ${errorText(flight, format) ?? 'not measured'}`}
+      onPress={() => onOpen(id)}
       trailing={
-        measuredApogeeM !== null && <MatchButton entry={entry} apogeeM={measuredApogeeM} onOpen={onOpen} />
+        isMatching &&
+        !flaw && (
+          <Tap
+            role="checkbox"
+            aria-checked={!isLeftOut}
+            aria-label={`Match to ${title}, ${when}`}
+            onPress={() => dispatch(leaveFlightOut(rocketId, id, !isLeftOut))}
+            style={[LAYOUT.row, { justifyContent: 'center' }]}
+          >
+            <Tick isOn={!isLeftOut} />
+          </Tap>
+        )
       }
     >
-      <Text variant="figure">{`${predicted}, ${errorText(entry.flight, format) ?? 'not measured'}`}</Text>
+      {problem ? <Text variant="note" color="marginal">{problem}</Text> : null}
     </ListRow>
   );
 }
 
-export function LoggedFlights({
-  rocketId,
-  onOpen,
-}: { rocketId: string } & Pick<RowProps, 'onOpen'>): ReactElement | null {
-  const flights = useAppSelector((state) => selectLoggedFlights(state, rocketId));
+interface Props extends Pick<RowProps, 'onOpen'> {
+  rocketId: string;
+}
+
+function FlightList({ rocketId, entries, onOpen }: Props & { entries: FlightEntry[] }): ReactElement {
+  const format = useFormat();
+  const { loadout } = useLateResults(rocketId);
+  const dragFrom = useRocketField(rocketId, 'dragFrom');
   const [wanted, setPage] = useState(0);
-  if (flights.length === 0) return null;
-  const page = Math.min(wanted, pageOf(flights.length - 1, PAGE_FLIGHTS));
+  const page = Math.min(wanted, pageOf(entries.length - 1, PAGE_FLIGHTS));
+  const isMatching = dragFrom.value === 'flights';
+  const counted = countedFlights({ ...loadout, flights: entries.map(({ flight }) => flight) });
   return (
     <Section title="Logged flights">
       <Stack gap="xs">
-        {flights.slice(page * PAGE_FLIGHTS, (page + 1) * PAGE_FLIGHTS).map((entry) => (
-          <FlightRow key={entry.id} entry={entry} onOpen={onOpen} />
+        {entries.slice(page * PAGE_FLIGHTS, (page + 1) * PAGE_FLIGHTS).map((entry) => (
+          <FlightRow
+            key={entry.id}
+            entry={entry}
+            flaw={flawOf(entry.flight, loadout.rocket)}
+            isMatching={isMatching}
+            onOpen={onOpen}
+          />
         ))}
       </Stack>
-      <Pager noun="flights" count={flights.length} page={page} pageRows={PAGE_FLIGHTS} onChange={setPage} />
-      <Text variant="note">
-        Match Cd sets the fixed Cd that gives a flight’s reading, with its own motor, mass and field.
-      </Text>
+      <Pager noun="flights" count={entries.length} page={page} pageRows={PAGE_FLIGHTS} onChange={setPage} />
+      {isMatching ? (
+        <Text role="status" testID="match-status">
+          {`${capitalize(dragText(loadout, format))}. Untick a flight to leave it out.`}
+        </Text>
+      ) : (
+        counted.length > 0 && (
+          <Button
+            label="Match Cd"
+            detail={`${countOf(counted.length, 'flight')} on ${counted[0].motor.title}`}
+            onPress={() => dragFrom.onChange('flights')}
+          />
+        )
+      )}
     </Section>
   );
+}
+
+export function LoggedFlights(props: Props): ReactElement | false {
+  const entries = useAppSelector((state) => selectLoggedFlights(state, props.rocketId));
+  return entries.length > 0 && <FlightList {...props} entries={entries} />;
 }

@@ -3,9 +3,9 @@ import { Page } from '@/components/Screen';
 import { Findings } from '@/src/containers/rockets/Findings';
 import { Conditions } from '@/src/containers/simulation/Conditions';
 import { DelayChoice } from '@/src/containers/simulation/DelayChoice';
-import { DragBreakdown } from '@/src/containers/simulation/DragBreakdown';
 import { FlightCharts } from '@/src/containers/simulation/FlightCharts';
-import { FlightFigures, FlightHeadline, PadFigures } from '@/src/containers/simulation/FlightResults';
+import { FlightDetail } from '@/src/containers/simulation/FlightDetail';
+import { FlightFigures, FlightHeadline } from '@/src/containers/simulation/FlightResults';
 import { LiftoffMass } from '@/src/containers/simulation/LiftoffMass';
 import { LoadedMotor } from '@/src/containers/simulation/LoadedMotor';
 import { LogFlightButton } from '@/src/containers/simulation/LogFlightButton';
@@ -23,18 +23,18 @@ export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): Rea
         onWeighWhole={weighWhole}
         onAddComponent={() => navigation.navigate('Component', { rocketId })}
       />
-      <Conditions rocketId={rocketId} />
+      <Conditions rocketId={rocketId}>
+        <LiftoffMass rocketId={rocketId} />
+      </Conditions>
       <LoadedMotor rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })}>
         <DelayChoice rocketId={rocketId} />
       </LoadedMotor>
       <Findings rocketId={rocketId} place="simulation" onWeighWhole={weighWhole} />
-      <PadFigures rocketId={rocketId} />
+      <FlightFigures rocketId={rocketId} />
       <LogFlightButton rocketId={rocketId} onOpen={openNote} />
       <FlightCharts rocketId={rocketId} />
-      <FlightFigures rocketId={rocketId} />
-      <LiftoffMass rocketId={rocketId} />
+      <FlightDetail rocketId={rocketId} />
       <LoggedFlights rocketId={rocketId} onOpen={openNote} />
-      <DragBreakdown rocketId={rocketId} />
     </Page>
   );
 }
