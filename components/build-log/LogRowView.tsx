@@ -1,6 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { inThrees, type ItemRow } from '@/services/build-log/timeline';
+import { dayOf } from '@/services/dates';
 import type { Stage, WallTime } from '@/services/records';
 import { capitalize } from '@/services/text';
 import type { Format } from '@/services/units';
@@ -85,6 +86,7 @@ export const LogRowView = memo(function LogRowView({
                 <Tiles
                   entries={entries}
                   width={width - GUTTER - 2 * NOTE_PADDING - 2}
+                  day={dayOf(row.entry.at)}
                   maxHeight={at ? LATER_ROW_HEIGHT : FIRST_ROW_HEIGHT}
                   {...tiles}
                 />

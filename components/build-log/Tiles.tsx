@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { thumbnailOf, tileAspectOf } from '@/services/build-log/photos';
 import { GRID_COLUMNS } from '@/services/build-log/timeline';
+import { dayOf } from '@/services/dates';
 import type { LogEntry, PhotoEntry } from '@/services/records';
 import type { Format } from '@/services/units';
 import { Tap } from '../buttons';
@@ -56,6 +57,8 @@ interface Props extends EntryHandlers {
   maxHeight?: number;
   showsCaptions?: boolean;
   query?: string;
+  /** The day that they are shown on. A photo of another day says which. */
+  day?: string;
 }
 
 /** One row of photos, each shown whole. */
@@ -65,6 +68,7 @@ export function Tiles({
   maxHeight,
   showsCaptions,
   query = '',
+  day,
   ...handlers
 }: Props): ReactElement {
   const styles = useStyles();
@@ -110,6 +114,11 @@ export function Tiles({
                 style={[styles.caption, { width: tileWidth }]}
               />
             ) : null}
+            {day !== undefined && dayOf(entry.at) !== day && (
+              <Text variant="note" style={{ width: tileWidth }}>
+                {handlers.format.when('date', entry.at)}
+              </Text>
+            )}
           </EntryTap>
         );
       })}

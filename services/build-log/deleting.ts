@@ -1,6 +1,6 @@
-import type { Draft, LogEntry } from '../records';
-import { withPhotosShown } from './drafts';
-import { isPhoto, withRows, type Log } from './log';
+import type { Draft, LogEntry, PhotoEntry } from '../records';
+import { ownPhotosOf, withPhotosShown } from './drafts';
+import { idsOf, isPhoto, photosWhere, withRows, type Log } from './log';
 
 /** What a deletion took, which is all that undoing it needs. */
 export interface Deletion {
@@ -16,6 +16,18 @@ export const deletionOf = (log: Log, ids: ReadonlySet<string>, alsoDraftId?: str
   removed: log.entries.flatMap((entry, index) => (ids.has(entry.id) ? { entry, index } : [])),
   drafts: log.drafts.filter(({ id }) => ids.has(id) || id === alsoDraftId),
 });
+
+/**
+ * What deleting a selection takes for certain, and the photos to ask about. There is a question only if a note has
+ * photos that are not ticked. It then covers the ticked photos too, so that keeping the photos keeps every one.
+ */
+export function deletingOf(log: Log, selection: ReadonlySet<string>): { ids: string[]; photos: PhotoEntry[] } {
+  const unticked = ownPhotosOf(log, selection).filter(({ id }) => !selection.has(id));
+  if (unticked.length === 0) return { ids: [...selection], photos: [] };
+  const photos = [...photosWhere(log.entries, ({ id }) => selection.has(id)), ...unticked];
+  const photoIds = new Set(idsOf(photos));
+  return { ids: [...selection].filter((id) => !photoIds.has(id)), photos };
+}
 
 export const entriesDeletedBy = ({ removed }: Deletion): LogEntry[] => removed.map(({ entry }) => entry);
 

@@ -1,7 +1,7 @@
 // A note's text and its photos are one draft. Nothing that is saved changes until the draft is.
 import type { Draft, LogEntry, NoteEntry, PhotoEntry } from '../records';
 import { editsTo, fieldsOf, FLIGHT_FIELDS, withEdits } from './entry-edits';
-import { entryIn, idsOf, photosWhere, withRows, type Log } from './log';
+import { entryIn, idsOf, isPhoto, photosWhere, withRows, type Log } from './log';
 
 export const blankNote = (fields: Pick<NoteEntry, 'id' | 'rocketId' | 'stage' | 'at'>): NoteEntry => ({
   ...fields,
@@ -32,6 +32,16 @@ export const isInAnotherNote = (entries: readonly LogEntry[], photo: PhotoEntry,
 /** It came in for a draft, and no note has been saved with it yet. */
 export const isDraftOnly = (photo: PhotoEntry, importedIds: readonly string[]): boolean =>
   photo.noteId === null && importedIds.includes(photo.id);
+
+/** What the log shows: no photo that only a draft has, and no note that has lost the photos that were all it had. */
+export function shownEntriesOf(entries: readonly LogEntry[], importedIds: readonly string[]): LogEntry[] {
+  const holderIds = new Set(entries.map((entry) => isPhoto(entry) && entry.noteId));
+  return entries.filter((entry) =>
+    isPhoto(entry)
+      ? !isDraftOnly(entry, importedIds)
+      : entry.text !== null || entry.flight !== null || holderIds.has(entry.id),
+  );
+}
 
 /** The photos that may be deleted along with these notes: none that was only borrowed, or that another draft wants. */
 export function ownPhotosOf(log: Log, noteIds: ReadonlySet<string>): PhotoEntry[] {

@@ -17,6 +17,9 @@ export type FlightEntry = NoteEntry & { flight: LoggedFlight };
 export const isFlight = (entry: LogEntry): entry is FlightEntry =>
   entry.kind === 'note' && entry.flight !== null;
 
+/** What the flier calls an entry. */
+export const kindOf = (entry: LogEntry): 'flight' | 'note' | 'photo' => (isFlight(entry) ? 'flight' : entry.kind);
+
 export function flownMotorOf(motor: Motor): FlownMotor {
   const { id, curve, propMassG, totalMassG } = motor;
   return { id, title: motorTitle(motor), curve, propMassG, totalMassG };

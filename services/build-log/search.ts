@@ -3,11 +3,9 @@ import { weakMapMemoize } from 'reselect';
 import { STAGES, type Stage } from '../records';
 import { fold } from '../text';
 import type { Format } from '../units';
+import { dateAtStartOf, isOnDate, isStartOf, type SoughtDate } from './date-search';
 import { motorNameOf } from './flights';
 import type { LogItem } from './log';
-
-/** One or two letters would match a stage or a month by accident. */
-const isStartOf = (word: string, name: string): boolean => word.length >= 3 && name.startsWith(word);
 
 const textOf = weakMapMemoize((item: LogItem): string => {
   if (item.kind === 'weigh-in') return fold(`weigh-ins ${item.text} ${item.change ?? ''}`);
@@ -15,33 +13,23 @@ const textOf = weakMapMemoize((item: LogItem): string => {
   return fold((item.text ?? '') + flight);
 });
 
-const monthNamesIn = weakMapMemoize((format: Format): [month: string, name: string][] =>
-  Array.from({ length: 12 }, (_, at) => {
-    const month = String(at + 1).padStart(2, '0');
-    return [month, fold(format.when('month', `2001-${month}-15T12:00`))];
-  }),
-);
+type Test = (item: LogItem) => boolean;
 
-/** Gives the test of whether every word is found in one or another of some items that are shown together. */
+function testFor(phrase: string, date?: SoughtDate): Test {
+  const stages: (Stage | null)[] = STAGES.filter((stage) => stage.split(' ').some((name) => isStartOf(phrase, name)));
+  // A date may stand in the text too, and "3/4" may be a size. But "mar 1" is not in "Mar 12".
+  const isIn = (text: string): boolean =>
+    date?.day ? text.split(phrase).slice(1).some((after) => !/^\d/.test(after)) : text.includes(phrase);
+  return (item) => stages.includes(item.stage) || (date !== undefined && isOnDate(item.at, date)) || isIn(textOf(item));
+}
+
+/** Gives the test of whether each word, and each whole date, is found in one or another of some items. */
 export function searchFor(words: readonly string[], format: Format): (group: readonly LogItem[]) => boolean {
-  const monthsOf = (word: string): string[] =>
-    monthNamesIn(format).flatMap(([month, name]) => (isStartOf(word, name) ? month : []));
-  const hasMonth = words.some((word) => monthsOf(word).length > 0);
-
-  const tests = words.map((word) => {
-    const months = monthsOf(word);
-    // A number is a day only beside a month, as in "nov 14".
-    const day = hasMonth ? /^(\d\d?)[.,]?$/.exec(word)?.[1].padStart(2, '0') : undefined;
-    const isYear = /^\d{4}$/.test(word);
-    const stages: (Stage | null)[] = STAGES.filter((stage) =>
-      stage.split(' ').some((name) => isStartOf(word, name)),
-    );
-    return (item: LogItem): boolean =>
-      stages.includes(item.stage) ||
-      (months.length > 0 && months.includes(item.at.slice(5, 7))) ||
-      (day !== undefined && item.at.slice(8, 10) === day) ||
-      (isYear && item.at.startsWith(word)) ||
-      textOf(item).includes(word);
-  });
+  const tests: Test[] = [];
+  for (let at = 0; at < words.length; ) {
+    const { date, length = 1 } = dateAtStartOf(words.slice(at, at + 3), format) ?? {};
+    tests.push(testFor(words.slice(at, at + length).join(' '), date));
+    at += length;
+  }
   return (group) => tests.every((test) => group.some(test));
 }

@@ -2,6 +2,7 @@ import { dayOf } from '../dates';
 import { STAGES, type Stage, type WallTime } from '../records';
 import { countOf } from '../text';
 import type { Format } from '../units';
+import { kindOf } from './flights';
 import type { LogItem } from './log';
 import { onTimeline } from './timeline';
 
@@ -21,7 +22,7 @@ export function summaryOf(items: readonly LogItem[]): LogSummary | null {
   const kinds = { note: 0, photo: 0, flight: 0, 'weigh-in': 0 };
   const inStage: Partial<Record<Stage, number>> = {};
   for (const item of items) {
-    kinds[item.kind === 'note' && item.flight ? 'flight' : item.kind]++;
+    kinds[item.kind === 'weigh-in' ? item.kind : kindOf(item)]++;
     if (item.stage) inStage[item.stage] = (inStage[item.stage] ?? 0) + 1;
   }
   return {

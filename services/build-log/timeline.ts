@@ -15,7 +15,8 @@ export interface LogFilter {
 }
 
 export type ItemRow = { key: string } & (
-  | { type: 'note'; entry: NoteEntry; photos: readonly PhotoEntry[] }
+  /** A note that `isOnlyHolder` is shown for the sake of photos that match, and does not match itself. */
+  | { type: 'note'; entry: NoteEntry; photos: readonly PhotoEntry[]; isOnlyHolder: boolean }
   | { type: 'photos'; entries: PhotoEntry[]; startsSitting: boolean }
   | { type: 'grid'; entries: PhotoEntry[] }
   | { type: 'weigh-in'; weighIn: LoggedWeighIn }
@@ -53,37 +54,36 @@ export const onTimeline = weakMapMemoize((items: readonly LogItem[]) => {
   return inOrderOfTime(items).filter((item) => !(isPhoto(item) && notes.has(item.noteId)));
 });
 
-/** What passes the filter, in its order. A note is found by its photos, and a photo by its note. */
-export function filterLog(
-  items: readonly LogItem[],
-  { query, stage, kind, oldestFirst }: LogFilter,
-  format: Format,
-): LogItem[] {
-  const words = wordsIn(query);
-  const hasWords = searchFor(words, format);
+interface Found {
+  item: LogItem;
+  /** Those of a note's photos that pass the filter. */
+  photos: readonly PhotoEntry[];
+  isOnlyHolder: boolean;
+}
+
+/** What passes the filter, in its order. A photo is found by its note's words too, and is shown in its note. */
+function foundIn(items: readonly LogItem[], { query, stage, kind, oldestFirst }: LogFilter, format: Format): Found[] {
+  const hasWords = searchFor(wordsIn(query), format);
   const notes = notesWithPhotos(items);
-  const groupOf = (item: LogItem): LogItem[] => {
-    const held = notes.get(isPhoto(item) ? item.noteId : item.id);
-    if (!held) return [item];
-    return isPhoto(item) ? [item, held.note] : [item, ...held.photos];
-  };
   const passes = (item: LogItem): boolean => {
-    if (kind && item.kind !== kind) return false;
-    if (!stage && words.length === 0) return true;
-    const group = groupOf(item);
+    const note = isPhoto(item) && notes.get(item.noteId)?.note;
+    const group = note ? [item, note] : [item];
     return (!stage || group.some((each) => each.stage === stage)) && hasWords(group);
   };
-  const matching = (kind === 'photo' ? inOrderOfTime(items) : onTimeline(items)).filter(passes);
-  return oldestFirst ? matching : matching.reverse();
+  const found: Found[] = [];
+  for (const item of kind === 'photo' ? inOrderOfTime(items) : onTimeline(items)) {
+    if (kind && item.kind !== kind) continue;
+    const held = notes.get(item.id)?.photos ?? NO_PHOTOS;
+    const isOnlyHolder = !passes(item);
+    const photos = isOnlyHolder ? held.filter(passes) : held;
+    if (!isOnlyHolder || photos.length > 0) found.push({ item, photos, isOnlyHolder });
+  }
+  return oldestFirst ? found : found.reverse();
 }
 
 /** The photos that the log shows under this filter, in its order. */
-export function photosShown(items: readonly LogItem[], filter: LogFilter, format: Format): PhotoEntry[] {
-  const notes = notesWithPhotos(items);
-  return filterLog(items, filter, format).flatMap((item) =>
-    isPhoto(item) ? item : (notes.get(item.id)?.photos ?? []),
-  );
-}
+export const photosShown = (items: readonly LogItem[], filter: LogFilter, format: Format): PhotoEntry[] =>
+  foundIn(items, filter, format).flatMap(({ item, photos }) => (isPhoto(item) ? item : photos));
 
 const minuteOfDay = (time: WallTime): number => Number(time.slice(11, 13)) * 60 + Number(time.slice(14, 16));
 
@@ -92,10 +92,9 @@ const isOneSitting = (a: LogEntry, b: LogEntry): boolean =>
 
 /** A heading a day, then its items, with the photos of one sitting side by side. */
 export function timelineRows(all: readonly LogItem[], filter: LogFilter, format: Format): LogRow[] {
-  const notes = notesWithPhotos(all);
   const rows: LogRow[] = [];
   let day = '';
-  for (const item of filterLog(all, filter, format)) {
+  for (const { item, photos, isOnlyHolder } of foundIn(all, filter, format)) {
     if (!day || !item.at.startsWith(day)) {
       day = dayOf(item.at);
       rows.push({ key: day, type: 'day', at: item.at });
@@ -103,7 +102,7 @@ export function timelineRows(all: readonly LogItem[], filter: LogFilter, format:
     const above = rows[rows.length - 1];
     if (item.kind === 'weigh-in') rows.push({ key: item.id, type: 'weigh-in', weighIn: item });
     else if (item.kind === 'note')
-      rows.push({ key: item.id, type: 'note', entry: item, photos: notes.get(item.id)?.photos ?? NO_PHOTOS });
+      rows.push({ key: item.id, type: 'note', entry: item, photos, isOnlyHolder });
     else if (above.type !== 'photos' || !isOneSitting(above.entries[above.entries.length - 1], item)) {
       rows.push({ key: item.id, type: 'photos', entries: [item], startsSitting: true });
     } else if (above.entries.length < GRID_COLUMNS) above.entries.push(item);
@@ -125,13 +124,17 @@ export function entriesIn(row: LogRow): readonly LogEntry[] {
   return 'entries' in row ? row.entries : [];
 }
 
-/** The entries that are shown under each day's heading, by the heading's key. */
+/** What All, or a day's tick, takes of a row. */
+export const matchesIn = (row: LogRow): readonly LogEntry[] =>
+  row.type === 'note' && row.isOnlyHolder ? row.photos : entriesIn(row);
+
+/** The entries that match under each day's heading, by the heading's key. */
 export const entriesByDay = weakMapMemoize((rows: readonly LogRow[]) => {
   const byDay = new Map<string, LogEntry[]>();
   let ofDay: LogEntry[] = [];
   for (const row of rows) {
     if (row.type === 'day') byDay.set(row.key, (ofDay = []));
-    else ofDay.push(...entriesIn(row));
+    else ofDay.push(...matchesIn(row));
   }
   return byDay;
 });

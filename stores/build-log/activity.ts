@@ -17,8 +17,8 @@ export interface ImportResult {
 
 export type PhotoImport =
   | { status: 'running'; noteId: string | null; done: number; total: number }
-  | { status: 'denied' | 'picker-failed' }
-  | { status: 'too-many'; total: number }
+  | { status: 'denied' | 'picker-failed'; noteId: string | null }
+  | { status: 'too-many'; noteId: string | null; total: number }
   | ImportResult;
 
 export const failedIn = ({ unreadable, unsaved }: ImportResult): number => unreadable.length + unsaved.length;

@@ -37,7 +37,7 @@ export const importPhotos =
     };
 
     if (total > MAX_PHOTOS_PER_PICK)
-      dispatch(photoImportChanged({ rocketId, photoImport: { status: 'too-many', total } }));
+      dispatch(photoImportChanged({ rocketId, photoImport: { status: 'too-many', noteId, total } }));
     else {
       for (const [done, photo] of photos.entries()) {
         if (!selectRocket(getState(), rocketId)) break;

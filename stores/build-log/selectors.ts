@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { draftOf, hasChanges, isDraftOnly, photosOfDraft } from '@/services/build-log/drafts';
+import { draftOf, hasChanges, photosOfDraft, shownEntriesOf } from '@/services/build-log/drafts';
 import { entriesDeletedBy } from '@/services/build-log/deleting';
 import { isFlight, loggedFlightOf } from '@/services/build-log/flights';
 import { entryIn, isPhoto, type Log, type LogItem } from '@/services/build-log/log';
@@ -14,6 +14,7 @@ import {
 } from '../rockets/selectors';
 import { NONE } from '../rows';
 import type { RootState } from '../types';
+import { failedIn, type PhotoImport } from './activity';
 
 /** All that are stored, also the photos that only a draft shows. */
 export const selectEntries = (state: RootState, rocketId: string): readonly LogEntry[] =>
@@ -54,10 +55,9 @@ const selectImportedIds = (state: RootState, rocketId: string): string =>
     .flatMap(({ imported }) => imported)
     .join();
 
-export const selectShownEntries = createSelector([selectEntries, selectImportedIds], (entries, imported) => {
-  const importedIds = imported.split(',');
-  return entries.filter((entry) => !(isPhoto(entry) && isDraftOnly(entry, importedIds)));
-});
+export const selectShownEntries = createSelector([selectEntries, selectImportedIds], (entries, imported) =>
+  shownEntriesOf(entries, imported.split(',')),
+);
 
 export const selectLogItems = createSelector(
   [selectShownEntries, selectLoggedWeighIns],
@@ -69,6 +69,18 @@ export const selectJustDeleted = ({ logActivity }: RootState, rocketId: string):
   (logActivity.undoable[rocketId] ?? []).flatMap((step) =>
     step.kind === 'deletion' ? entriesDeletedBy(step) : [],
   );
+
+/**
+ * What to say of the last pick in a note, or with null in the log. A result belongs where its photos went,
+ * and lasts while any of them is there. The log also says what went wrong in a note, which may have been left.
+ */
+export function selectPhotoImport(state: RootState, rocketId: string, noteId: string | null): PhotoImport | null {
+  const last = state.logActivity.photoImports[rocketId] ?? null;
+  if (!last || last.status === 'running') return last;
+  if (last.status !== 'finished' || failedIn(last) > 0) return noteId === null || noteId === last.noteId ? last : null;
+  const isGone = last.addedIds.length > 0 && !last.addedIds.some((id) => selectEntry(state, rocketId, id));
+  return last.noteId === noteId && !isGone ? last : null;
+}
 
 /** The latest first. */
 export const selectLoggedFlights = createSelector([selectEntries], (entries) =>

@@ -150,12 +150,12 @@ export function BuildLog({ rocketId, onEdit, onView, onLabel }: Props): ReactEle
           <SelectionBar
             rocketId={rocketId}
             selection={selection}
-            shownIds={idsOf(rows.flatMap(entriesIn))}
+            rows={rows}
             onLabel={onLabel}
           />
         ) : (
           <>
-            <ImportStatus rocketId={rocketId} onLabel={onLabel} />
+            <ImportStatus rocketId={rocketId} noteId={null} onLabel={onLabel} />
             <PhotoButtons
               rocketId={rocketId}
               noteId={null}

@@ -5,8 +5,10 @@ import { Button } from '@/components/buttons';
 import { useAsk } from '@/components/Dialog';
 import { Columns, useContentWidth } from '@/components/layout';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { ownPhotosOf } from '@/services/build-log/drafts';
 import { editsTo } from '@/services/build-log/entry-edits';
+import { kindOf } from '@/services/build-log/flights';
 import { idsOf } from '@/services/build-log/log';
 import { thumbnailOf } from '@/services/build-log/photos';
 import { newId } from '@/services/device/system';
@@ -17,12 +19,13 @@ import { deleteEntries } from '@/stores/build-log/entries';
 import { selectDraftPhotos, selectEntry, selectLog, selectUnfinished } from '@/stores/build-log/selectors';
 import { FormChoice, FormMoment, FormText } from '../forms/fields';
 import { Form, type Outcome } from '../forms/Form';
-import { useAppDispatch, useAppSelector, useValueOnOpening } from '../hooks';
+import { useAppDispatch, useAppSelector, useFormat, useValueOnOpening } from '../hooks';
 import { FlightFields } from './FlightFields';
 import { useIsImporting } from './ImportStatus';
 import { NotePhotos, useOtherNoteMark, type PhotoRoutes } from './NotePhotos';
 import { aboutDeleting, aboutDiscarding, aboutMoving } from './questions';
 import { STAGE_OPTIONS } from './stages';
+import { Undo, useHasUndo } from './Undo';
 import { useDraftForm } from './useDraftForm';
 
 interface Props extends PhotoRoutes {
@@ -36,6 +39,7 @@ interface Props extends PhotoRoutes {
 export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const ask = useAsk();
+  const format = useFormat();
   const width = useContentWidth();
   const draft = useValueOnOpening((state) => {
     const unfinished = selectUnfinished(state, rocketId).find(({ newNote }) => newNote?.flight === null);
@@ -66,20 +70,23 @@ export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props
       if (!movesPhotos) dispatch(choosePhotos(rocketId, id, idsOf(free)));
       dispatch(saveDraft(rocketId, id, { newNote, edits: editsTo(entry, values) }));
     };
-    return free.length < photos.length ? aboutMoving(photos.length - free.length, save) : save;
+    const hasMore = free.length > 0 || values.text !== '' || flight !== null;
+    return free.length < photos.length ? aboutMoving(photos.length - free.length, hasMore, save) : save;
   };
   const remove = (photoIds: string[] = []): void => dispatch(deleteEntries(rocketId, [id, ...photoIds]));
   const question = {
-    title: `Delete this ${isNew ? 'unfinished ' : ''}${flight ? 'flight' : 'note'}?`,
-    message: isNew ? 'It was never added to the log.' : 'The build log can undo this for a few seconds.',
+    title: `Delete this ${isNew ? 'unfinished ' : ''}${kindOf(entry)}?`,
+    message: isNew ? 'It was never added to the log.' : 'You can undo this for a few seconds.',
   };
-  // The log offers Undo at once, but a flight may have been opened from Simulation.
-  const asksFirst = isNew || flight !== null || ownPhotos.length > 0;
+  const asksFirst = isNew || ownPhotos.length > 0;
   const discard = (photoIds: string[]): void => {
     dispatch(photoIds.length > 0 ? deleteEntries(rocketId, photoIds, id) : discardDraft(rocketId, id));
     onDone();
   };
   const isImporting = useIsImporting(rocketId, id);
+  // A note's photo is deleted from its viewer, which then leads back here.
+  const hasUndo = useHasUndo(rocketId) && isNote;
+  const holder = useValueOnOpening((state) => (isNote ? undefined : selectEntry(state, rocketId, entry.noteId)));
 
   return (
     <Screen title={flight ? 'Flight' : isNew ? 'New note' : 'Edit entry'} onBack={onDone}>
@@ -88,6 +95,8 @@ export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props
         form={form}
         saving={saving}
         deleting={canDelete && (asksFirst ? aboutDeleting(question, ownPhotos, remove) : remove)}
+        deleteLabel={`Delete ${kindOf(entry)}`}
+        footer={hasUndo && <Undo rocketId={rocketId} />}
         isBusy={isImporting}
         onDone={onDone}
       >
@@ -113,6 +122,9 @@ export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props
           <FormMoment name="at" mode="date" label="Date" />
           <FormMoment name="at" mode="time" label="Time" />
         </Columns>
+        {holder && (
+          <Text variant="note">{`It stays in its note of ${format.when('date', holder.at)}, which shows this date under it.`}</Text>
+        )}
         {!isNew && hasDraft && (
           <Button
             kind="plain"

@@ -11,6 +11,7 @@ import { MAX_PHOTOS_PER_PICK } from '@/services/limits';
 import { countOf } from '@/services/text';
 import { importRecorded } from '@/stores/housekeeping';
 import { failedIn, photoImportChanged, type ImportResult } from '@/stores/build-log/activity';
+import { selectPhotoImport } from '@/stores/build-log/selectors';
 import { useAppDispatch, useAppSelector } from '../hooks';
 
 function Line({
@@ -44,6 +45,8 @@ function Line({
 
 interface Props {
   rocketId: string;
+  /** The note that it is shown in; or null, in the log. */
+  noteId: string | null;
   /** Offered after a batch. */
   onLabel?: (entryIds: string[]) => void;
 }
@@ -87,9 +90,9 @@ function Finished({
   );
 }
 
-export function ImportStatus({ rocketId, onLabel }: Props): ReactElement | null {
+export function ImportStatus({ rocketId, noteId, onLabel }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
-  const photoImport = useAppSelector((state) => state.logActivity.photoImports[rocketId]);
+  const photoImport = useAppSelector((state) => selectPhotoImport(state, rocketId, noteId));
   const unfinished = useAppSelector((state) => state.records.housekeeping.imports[rocketId]);
   const dismiss = (): void => void dispatch(photoImportChanged({ rocketId, photoImport: null }));
 
@@ -128,7 +131,7 @@ export function ImportStatus({ rocketId, onLabel }: Props): ReactElement | null 
         </Notice>
       );
     case undefined:
-      if (!unfinished) return null;
+      if (!unfinished || noteId) return null;
       return (
         <Line
           isFault

@@ -33,6 +33,7 @@ export function LabelForm({ rocketId, entryIds, onDone }: Props): ReactElement {
   const summary = summaryOf(entries);
   const photos = entries.filter(isPhoto);
   const captions = photos.filter(({ text }) => text).length;
+  const hasHeldPhoto = photos.some(({ noteId }) => noteId !== null && !entryIds.includes(noteId));
   const form = useCheckedForm(labelSchema(), {
     stage: 'keep',
     caption: '',
@@ -61,7 +62,7 @@ export function LabelForm({ rocketId, entryIds, onDone }: Props): ReactElement {
           help={`For ${countOf(photos.length, 'photo')}.${captions > 0 ? ` It replaces ${countOf(captions, 'caption')}.` : ''}`}
         />
       )}
-      <FormCheckbox name="setsDate" label="Move to another date" help="Each keeps its time of day." />
+      <FormCheckbox name="setsDate" label="Move to another date" help={`Each keeps its time of day.${hasHeldPhoto ? ' A note’s photo stays in its note, with the new date under it.' : ''}`} />
       {isDateShown && <FormMoment name="at" mode="date" label="Date" />}
     </Form>
   );

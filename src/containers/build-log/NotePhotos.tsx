@@ -46,7 +46,7 @@ export function NotePhotos({ rocketId, noteId, photos, onChoosePhotos, onViewPho
           onPress={({ id }) => onViewPhoto(id, noteId)}
         />
       ))}
-      <ImportStatus rocketId={rocketId} />
+      <ImportStatus rocketId={rocketId} noteId={noteId} />
       <PhotoButtons
         rocketId={rocketId}
         noteId={noteId}

@@ -12,7 +12,7 @@ import { photosShown, type LogFilter } from '@/services/build-log/timeline';
 import { capitalize } from '@/services/text';
 import { choosePhotos } from '@/stores/build-log/drafts';
 import { deleteEntries } from '@/stores/build-log/entries';
-import { selectDraft, selectDraftPhotos, selectLogItems } from '@/stores/build-log/selectors';
+import { selectDraft, selectDraftPhotos, selectLogItems, selectUnfinished } from '@/stores/build-log/selectors';
 import { useAppDispatch, useAppSelector, useAppStore, useFormat, useRocketField } from '../hooks';
 import { aboutTakingOut } from './questions';
 import { Undo } from './Undo';
@@ -48,6 +48,7 @@ export function PhotoViewer({ rocketId, entryId, among, onEdit, onClose }: Props
   const index = order.includes(place.id) ? order.indexOf(place.id) : Math.min(place.index, photos.length - 1);
   const photo = photos.at(index);
   const isEmpty = !photo;
+  const edits = useAppSelector((state) => selectUnfinished(state, rocketId).find(({ id }) => id === photo?.id)?.edits);
   useEffect(() => {
     if (isEmpty) onClose();
   }, [isEmpty, onClose]);
@@ -71,6 +72,7 @@ export function PhotoViewer({ rocketId, entryId, among, onEdit, onClose }: Props
       ask(aboutTakingOut(keep, remove));
     else keep();
   };
+  const caption = (edits?.text ?? photo.text)?.trim();
   const isCover = photo.id === cover.value;
   const facts = [
     format.when('day', photo.at),
@@ -111,9 +113,14 @@ export function PhotoViewer({ rocketId, entryId, among, onEdit, onClose }: Props
           />
           <Fill>
             <Tap onPress={() => onEdit(photo.id)} testID="caption">
-              <Text color={photo.text ? 'ink' : 'accent'} numberOfLines={4}>
-                {photo.text ?? 'Add a caption'}
+              <Text color={caption ? 'ink' : 'accent'} numberOfLines={4}>
+                {caption || 'Add a caption'}
               </Text>
+              {edits && (
+                <Text variant="label" color="accent">
+                  Not saved yet. Tap to finish.
+                </Text>
+              )}
               <Text variant="note">{[...facts, ...(isCover ? ['Cover photo'] : [])].join(' · ')}</Text>
             </Tap>
           </Fill>

@@ -28,24 +28,22 @@ function aboutPhotos(
   };
 }
 
-export const aboutDeleting = (words: Words, photos: PhotoEntry[], remove: Remove): Fork =>
-  aboutPhotos('Delete', 'attached', words, photos, remove);
+export const aboutDeleting = (words: Words, photos: PhotoEntry[], remove: Remove, adjective = 'attached'): Fork =>
+  aboutPhotos('Delete', adjective, words, photos, remove);
 
 const DISCARD = { title: 'Discard your changes?', message: 'The entry stays as it was last saved.' };
 
 export const aboutDiscarding = (newPhotos: PhotoEntry[], remove: Remove): Fork =>
   aboutPhotos('Discard', 'new since then', DISCARD, newPhotos, remove);
 
-/** Asked on saving a note that would take photos from other notes. */
-export function aboutMoving(count: number, save: (movesThem: boolean) => void): Fork {
+/** Asked on saving a note that would take photos from other notes. It cannot do without them if they are all it has. */
+export function aboutMoving(count: number, hasMore: boolean, save: (movesThem: boolean) => void): Fork {
   const them = count === 1 ? 'it' : 'them';
+  const move = { label: `Move ${them} here`, onChoose: () => save(true) };
   return {
     title: `Move ${countOf(count, 'photo')} from another note?`,
     message: 'A photo can be in only one note.',
-    answers: [
-      { label: `Move ${them} here`, onChoose: () => save(true) },
-      { label: `Save without ${them}`, onChoose: () => save(false) },
-    ],
+    answers: hasMore ? [move, { label: `Save without ${them}`, onChoose: () => save(false) }] : [move],
   };
 }
 

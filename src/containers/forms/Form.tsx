@@ -25,6 +25,9 @@ interface Props<Values extends object> {
   saveLabel?: string;
   /** Adds a Delete button. */
   deleting?: Outcome | false;
+  deleteLabel?: string;
+  /** Stands above the buttons. */
+  footer?: ReactNode;
   /** For a form that stores its own draft, and so loses nothing when left. */
   keepsDraft?: boolean;
   /** Save and Delete wait for something that is still coming in. */
@@ -64,6 +67,8 @@ export function Form<Values extends object>({
   saving,
   saveLabel = 'Save',
   deleting,
+  deleteLabel = 'Delete',
+  footer,
   keepsDraft,
   isBusy,
   onDone,
@@ -99,10 +104,11 @@ export function Form<Values extends object>({
         <Page>{children}</Page>
       </FormEvents>
       <Bar edge="bottom">
+        {footer}
         <Watch keepsDraft={keepsDraft} isFinished={isFinished} explain={explain} />
         <Row>
           {deleting && (
-            <Button icon="delete" label="Delete" disabled={isBusy} onPress={() => carryOut(deleting)} />
+            <Button icon="delete" label={deleteLabel} disabled={isBusy} onPress={() => carryOut(deleting)} />
           )}
           <Fill>
             <Button kind="primary" label={saveLabel} disabled={isBusy} onPress={save} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Page } from '@/components/Screen';
+import { UndoBar } from '@/src/containers/build-log/Undo';
 import { Findings } from '@/src/containers/rockets/Findings';
 import { Conditions } from '@/src/containers/simulation/Conditions';
 import { DelayChoice } from '@/src/containers/simulation/DelayChoice';
@@ -17,7 +18,8 @@ export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): Rea
   const weighWhole = (): void => navigation.navigate('WeighIn', { rocketId });
   const openNote = (entryId: string): void => navigation.navigate('LogEntry', { rocketId, entryId });
   return (
-    <Page>
+    <>
+<Page>
       <FlightHeadline
         rocketId={rocketId}
         onWeighWhole={weighWhole}
@@ -36,5 +38,7 @@ export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): Rea
       <FlightDetail rocketId={rocketId} />
       <LoggedFlights rocketId={rocketId} onOpen={openNote} />
     </Page>
+<UndoBar rocketId={rocketId} />
+</>
   );
 }
