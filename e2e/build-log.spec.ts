@@ -231,7 +231,7 @@ test('a deletion can be undone; then the files go, even if the app was closed', 
   await openLog(app, threePhotos());
   await app.press('Select entries');
   for (const name of ['Photo: One', 'Photo: Two']) await app.checkbox(name).click();
-  await app.press('Delete');
+  await app.press('Delete note');
   await expect(app.byId('entry:photo')).toHaveCount(1);
   await app.press('Undo');
   await expect(app.byId('entry:photo')).toHaveText(['Three', 'Two', 'One']);
@@ -273,7 +273,6 @@ test('check 11: a deleted rocket takes its records and files, and no others', as
   await app.press('Back');
   await app.tab('Checklists');
   await app.press('Run Pre-flight safety');
-  await app.press('Check rocket');
   await page.getByRole('checkbox').first().click();
   await app.open();
 

@@ -75,7 +75,7 @@ test('a double tap on the viewer’s bin deletes one photo, and its Undo stays i
   await openLog(app, recordsWith({ rockets: [rocket, aRocket({ name: 'Other' })], log: threePhotos() }));
   await app.press('Photo: Three');
   await app.doubleTap(app.button('Delete photo'));
-  await expect(app.text('1 entry deleted')).toBeVisible();
+  await expect(app.text('1 photo deleted')).toBeVisible();
   await app.press('Back');
   await app.press('Back');
   await app.openRocket('Other');

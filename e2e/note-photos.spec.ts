@@ -21,7 +21,7 @@ test('a note holds new and existing photos, and deleting it asks about them', as
 
   const remove = async (answer) => (
     await app.press('Fillets on.'),
-    await app.press('Delete'),
+    await app.press('Delete note'),
     app.confirm(answer)
   );
   await remove('Delete, but keep the photos');
@@ -76,7 +76,7 @@ test('a picked photo that another note holds is marked, asked about, and moves o
   await pickAgain('Given up');
   await app.press('Back');
   await app.press(/^Unfinished note/);
-  await app.press('Delete');
+  await app.press('Delete note');
   await expect(app.button('Delete the photos too')).toBeHidden();
   await app.confirm('Delete');
   await expect(photosOf(app, 'First')).toHaveCount(1);
@@ -126,7 +126,7 @@ test('an unsaved edit outlasts a label and an undone deletion, and changes only 
   await openLog(app, withLog(note));
   await app.press('Fillets on.');
   await app.fill({ Note: 'Fillets on, twice.' });
-  await app.press('Delete');
+  await app.press('Delete note');
   await app.press('Undo');
   await expect(app.button(/^Unsaved edit/)).toContainText('Fillets on, twice.');
 

@@ -4,7 +4,12 @@ const MOST_STEPS = 60;
  * Where a function crosses zero between two ends, to within `tolerance` of its value; null if it does not.
  * This is false position with the Illinois step, which needs few calls where the function is nearly straight.
  */
-export function zeroBetween(valueAt: (x: number) => number, from: number, to: number, tolerance: number): number | null {
+export function zeroBetween(
+  valueAt: (x: number) => number,
+  from: number,
+  to: number,
+  tolerance: number,
+): number | null {
   let [kept, latest] = [from, to].map((x) => ({ x, value: valueAt(x) }));
   if (kept.value * latest.value > 0) return null;
   for (let step = 0; step < MOST_STEPS && Math.abs(latest.value) > tolerance; step++) {
@@ -17,7 +22,12 @@ export function zeroBetween(valueAt: (x: number) => number, from: number, to: nu
 }
 
 /** Where a function with one peak is highest, to within `tolerance`. A level stretch is taken to lie past the peak. */
-export function peakBetween(valueAt: (x: number) => number, from: number, to: number, tolerance: number): number {
+export function peakBetween(
+  valueAt: (x: number) => number,
+  from: number,
+  to: number,
+  tolerance: number,
+): number {
   while (to - from > tolerance) {
     const middle = (from + to) / 2;
     if (valueAt(middle + tolerance / 4) > valueAt(middle - tolerance / 4)) from = middle;

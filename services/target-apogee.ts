@@ -24,7 +24,9 @@ export function massForApogee(input: FlightInput, motorG: number, targetM: numbe
     const massG = crossing(nowG, tooHeavyG);
     return massG === null ? { massG, highestM: apogeeAt(nowG) } : { massG };
   }
-  const bestG = Math.exp(peakBetween((log) => apogeeAt(Math.exp(log)), Math.log(motorG), Math.log(tooHeavyG), 0.01));
+  const bestG = Math.exp(
+    peakBetween((log) => apogeeAt(Math.exp(log)), Math.log(motorG), Math.log(tooHeavyG), 0.01),
+  );
   const massG = crossing(nowG, bestG);
   return massG === null ? { massG, highestM: apogeeAt(bestG) } : { massG };
 }
@@ -73,7 +75,8 @@ export function targetAnswerOf(loadout: Loadout, format: Format): TargetAnswer |
   const sentences = [
     changeFrom(fromG, dry ? 'the computed' : 'your'),
     // The flier who has the rocket on a scale needs the difference from that.
-    fromG !== input.liftoffMassG && `That is ${format.change('mass', massG - input.liftoffMassG)} on the override.`,
+    fromG !== input.liftoffMassG &&
+      `That is ${format.change('mass', massG - input.liftoffMassG)} on the override.`,
     objections.length > 0 && `At that mass: ${objections.join('; ')}.`,
   ];
   return {

@@ -38,8 +38,10 @@ function numericDateOf(word: string, format: Format): SoughtDate | null {
   };
 }
 
-const numberIn = (pattern: RegExp, word = ''): number | undefined => Number(pattern.exec(word)?.[1]) || undefined;
-const dayIn = (word?: string): number | undefined => numberIn(/^([0-2]?\d|3[01])(?:st|nd|rd|th)?[.,]?$/, word);
+const numberIn = (pattern: RegExp, word = ''): number | undefined =>
+  Number(pattern.exec(word)?.[1]) || undefined;
+const dayIn = (word?: string): number | undefined =>
+  numberIn(/^([0-2]?\d|3[01])(?:st|nd|rd|th)?[.,]?$/, word);
 const yearIn = (word?: string): number | undefined => numberIn(/^(\d{4})$/, word);
 
 function monthsIn(word = '', format: Format): number[] | undefined {
@@ -49,7 +51,10 @@ function monthsIn(word = '', format: Format): number[] | undefined {
 }
 
 /** The date that these words begin with, and how many of them it takes. A number is a day only beside a month. */
-export function dateAtStartOf(words: readonly string[], format: Format): { date: SoughtDate; length: number } | null {
+export function dateAtStartOf(
+  words: readonly string[],
+  format: Format,
+): { date: SoughtDate; length: number } | null {
   const [first, second] = words;
   const numeric = yearIn(first) ? { year: yearIn(first) } : numericDateOf(first, format);
   if (numeric) return { date: numeric, length: 1 };

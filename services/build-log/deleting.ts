@@ -21,7 +21,10 @@ export const deletionOf = (log: Log, ids: ReadonlySet<string>, alsoDraftId?: str
  * What deleting a selection takes for certain, and the photos to ask about. There is a question only if a note has
  * photos that are not ticked. It then covers the ticked photos too, so that keeping the photos keeps every one.
  */
-export function deletingOf(log: Log, selection: ReadonlySet<string>): { ids: string[]; photos: PhotoEntry[] } {
+export function deletingOf(
+  log: Log,
+  selection: ReadonlySet<string>,
+): { ids: string[]; photos: PhotoEntry[] } {
   const unticked = ownPhotosOf(log, selection).filter(({ id }) => !selection.has(id));
   if (unticked.length === 0) return { ids: [...selection], photos: [] };
   const photos = [...photosWhere(log.entries, ({ id }) => selection.has(id)), ...unticked];

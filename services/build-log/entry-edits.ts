@@ -58,5 +58,7 @@ export function flightWith(
 export function withEdits(entry: LogEntry, edits: EntryEdits): LogEntry {
   const fields = fieldsOf(entry, edits);
   const edited = { ...entry, stage: fields.stage, at: fields.at, text: fields.text.trim() || null };
-  return edited.kind === 'note' && edited.flight ? { ...edited, flight: flightWith(edited.flight, fields) } : edited;
+  return edited.kind === 'note' && edited.flight
+    ? { ...edited, flight: flightWith(edited.flight, fields) }
+    : edited;
 }

@@ -18,7 +18,8 @@ export const isFlight = (entry: LogEntry): entry is FlightEntry =>
   entry.kind === 'note' && entry.flight !== null;
 
 /** What the flier calls an entry. */
-export const kindOf = (entry: LogEntry): 'flight' | 'note' | 'photo' => (isFlight(entry) ? 'flight' : entry.kind);
+export const kindOf = (entry: LogEntry): 'flight' | 'note' | 'photo' =>
+  isFlight(entry) ? 'flight' : entry.kind;
 
 export function flownMotorOf(motor: Motor): FlownMotor {
   const { id, curve, propMassG, totalMassG } = motor;

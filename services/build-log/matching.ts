@@ -24,13 +24,17 @@ const dragSizeOf = weakMapMemoize((shape: Airframe): number => {
 });
 
 /** Why no Cd can be matched to a flight, for the rocket as it is now. */
-export function flawOf(flight: LoggedFlight, shape: Airframe): 'unmeasured' | 'reshaped' | 'unbelievable' | null {
+export function flawOf(
+  flight: LoggedFlight,
+  shape: Airframe,
+): 'unmeasured' | 'reshaped' | 'unbelievable' | null {
   if (flight.measuredApogeeM === null) return 'unmeasured';
   if (!isBelievable(flight, flight.measuredApogeeM)) return 'unbelievable';
   return Math.abs(dragSizeOf(flight.shape) / dragSizeOf(shape) - 1) > SAME_DRAG ? 'reshaped' : null;
 }
 
-const counts = (flight: LoggedFlight, shape: Airframe): boolean => !flight.isLeftOut && !flawOf(flight, shape);
+const counts = (flight: LoggedFlight, shape: Airframe): boolean =>
+  !flight.isLeftOut && !flawOf(flight, shape);
 
 /** Those on the loaded motor that its Cd is matched to. */
 export const countedFlights = ({ rocket, placed, flights }: Flown): LoggedFlight[] =>
@@ -43,7 +47,8 @@ export const countedFlights = ({ rocket, placed, flights }: Flown): LoggedFlight
 const fittedCd = weakMapMemoize(({ curve, propMassG }: Motor, ...flights: LoggedFlight[]): number | null => {
   const meanErrorAt = (cd: number): number =>
     flights.reduce(
-      (sum, flight) => sum + Number(flight.measuredApogeeM) / apogeeOf({ ...inputOf(flight), curve, propMassG, cd }) - 1,
+      (sum, flight) =>
+        sum + Number(flight.measuredApogeeM) / apogeeOf({ ...inputOf(flight), curve, propMassG, cd }) - 1,
       0,
     ) / flights.length;
   const cd = zeroBetween(meanErrorAt, MIN_CD, MAX_CD, 1e-4);
@@ -68,7 +73,8 @@ export function dragText(flown: Flown, format: Format): string {
   if (rocket.dragFrom === 'fixed') return `fixed ${cdText(rocket.cd, format)}`;
   const counted = countedFlights(flown);
   const cd = matchedCdOf(flown);
-  if (cd !== null) return `${cdText(cd, format)} from ${countOf(counted.length, 'flight')} on ${counted[0].motor.title}`;
+  if (cd !== null)
+    return `${cdText(cd, format)} from ${countOf(counted.length, 'flight')} on ${counted[0].motor.title}`;
   if (counted.length > 0) return 'drag from the shape, since no Cd gives the logged readings';
   const others = new Set(flights.flatMap((flight) => (counts(flight, rocket) ? flight.motor.title : [])));
   return `drag from the shape${others.size > 0 ? ` (the matched Cd is only for ${[...others].join(', ')})` : ''}`;

@@ -7,17 +7,15 @@ import type { Format } from '../units';
 import { QUANTITIES } from '../units/quantities';
 
 /** To fly a logged flight again, with the drag of the shape that it had. */
-export const inputOf = weakMapMemoize(
-  (flight: LoggedFlight): FlightInput => ({
-    curve: flight.motor.curve,
-    propMassG: flight.motor.propMassG,
-    liftoffMassG: flight.liftoffMassG,
-    diameterMm: widestDiameter(flight.shape),
-    cd: dragOf({ ...flight.shape, finish: flight.finish }),
-    railLengthM: flight.railLength / 1000,
-    site: flight.site,
-  }),
-);
+export const inputOf = weakMapMemoize((flight: LoggedFlight): FlightInput => ({
+  curve: flight.motor.curve,
+  propMassG: flight.motor.propMassG,
+  liftoffMassG: flight.liftoffMassG,
+  diameterMm: widestDiameter(flight.shape),
+  cd: dragOf({ ...flight.shape, finish: flight.finish }),
+  railLengthM: flight.railLength / 1000,
+  site: flight.site,
+}));
 
 const { metric: METRES, imperial: FEET } = QUANTITIES.altitude;
 

@@ -16,17 +16,25 @@ const textOf = weakMapMemoize((item: LogItem): string => {
 type Test = (item: LogItem) => boolean;
 
 function testFor(phrase: string, date?: SoughtDate): Test {
-  const stages: (Stage | null)[] = STAGES.filter((stage) => stage.split(' ').some((name) => isStartOf(phrase, name)));
+  const stages: (Stage | null)[] = STAGES.filter((stage) =>
+    stage.split(' ').some((name) => isStartOf(phrase, name)),
+  );
   // A date may stand in the text too, and "3/4" may be a size. But "mar 1" is not in "Mar 12".
   const isIn = (text: string): boolean =>
-    date?.day ? text.split(phrase).slice(1).some((after) => !/^\d/.test(after)) : text.includes(phrase);
-  return (item) => stages.includes(item.stage) || (date !== undefined && isOnDate(item.at, date)) || isIn(textOf(item));
+    date?.day
+      ? text
+          .split(phrase)
+          .slice(1)
+          .some((after) => !/^\d/.test(after))
+      : text.includes(phrase);
+  return (item) =>
+    stages.includes(item.stage) || (date !== undefined && isOnDate(item.at, date)) || isIn(textOf(item));
 }
 
 /** Gives the test of whether each word, and each whole date, is found in one or another of some items. */
 export function searchFor(words: readonly string[], format: Format): (group: readonly LogItem[]) => boolean {
   const tests: Test[] = [];
-  for (let at = 0; at < words.length; ) {
+  for (let at = 0; at < words.length;) {
     const { date, length = 1 } = dateAtStartOf(words.slice(at, at + 3), format) ?? {};
     tests.push(testFor(words.slice(at, at + length).join(' '), date));
     at += length;

@@ -6,15 +6,14 @@ import { summaryOf } from './summary';
 import * as timeline from './timeline';
 
 const { NO_FILTER } = timeline;
-const [filterLog, photosShown, timelineRows] = [
-  timeline.filterLog,
-  timeline.photosShown,
-  timeline.timelineRows,
-].map(
+const [photosShown, timelineRows] = [timeline.photosShown, timeline.timelineRows].map(
   (each) =>
     (items, filter, locale = 'en-US') =>
       each(items, filter, createFormat('metric', locale)),
 );
+
+const filterLog = (items, filter, locale?) =>
+  timelineRows(items, filter, locale).flatMap((row: any) => row.entry ?? row.entries ?? row.weighIn ?? []);
 
 const rocket = aRocket();
 const photo = (at, stage = null) => aPhoto(rocket, `2026-11-${at}`, null, stage);
@@ -138,6 +137,60 @@ test.each([
     aNote(rocket, '2027-03-03T10:00', 'Primer', 'finishing'),
   ];
   expect(filterLog(notes, { ...NO_FILTER, query }, locale).map(({ text }: any) => text)).toEqual(found);
+});
+
+test.each([
+  ['mar 1', 'en-US', ['First', 'Ordered on Mar 1.']],
+  ['March 1st', 'en-US', ['First']],
+  ['1 mar', 'en-GB', ['First']],
+  ['mar 21 coat', 'en-US', ['1 coat on Mar 12']],
+  ['mar 2026', 'en-US', ['Pi', '1 coat on Mar 12', '1/8 ply', 'First']],
+  ['3/14', 'en-US', ['Pi']],
+  ['3/14', 'en-GB', ['Pi']],
+  ['14/3/26', 'en-US', ['Pi']],
+  ['3/14/2025', 'en-US', []],
+  ['2026-03-14', 'de-DE', ['Pi']],
+  ['2026-01', 'en-US', ['Ordered on Mar 1.']],
+  ['14.3.', 'de-DE', ['Pi']],
+  ['3.14', 'en-US', []],
+  ['3/1', 'en-US', ['First']],
+  ['3/1', 'en-GB', ['Ordered on Mar 1.']],
+  ['1/8', 'en-US', ['1/8 ply']],
+])('the date in "%s" is one term in %s', (query, locale, found) => {
+  const notes = [
+    aNote(rocket, '2026-03-01T10:00', 'First'),
+    aNote(rocket, '2026-03-02T10:00', '1/8 ply'),
+    aNote(rocket, '2026-03-21T10:00', '1 coat on Mar 12'),
+    aNote(rocket, '2026-03-14T10:00', 'Pi'),
+    aNote(rocket, '2026-01-03T10:00', 'Ordered on Mar 1.'),
+  ];
+  const texts = filterLog(notes, { ...NO_FILTER, query }, locale).map(({ text }) => text);
+  expect(texts.sort()).toEqual(found.sort());
+});
+
+test('a month and a day must be of one item', () => {
+  const note = aNote(rocket, '2026-12-01T10:00', 'Fillets');
+  const items = [note, { ...aPhoto(rocket, '2026-11-14T10:00'), noteId: note.id }];
+  const counts = ['dec 1', 'nov 14', 'nov 1', 'dec 14'].map(
+    (query) => filterLog(items, { ...NO_FILTER, query }).length,
+  );
+  expect(counts).toEqual([1, 1, 0, 0]);
+});
+
+test('a caption finds its photo, in a note that does not itself match', () => {
+  const note = aNote(rocket, '2026-11-14T10:00', 'Fillets');
+  const [crack, jig] = ['Crack', 'Jig'].map((text) => ({
+    ...aPhoto(rocket, '2026-11-14T10:00', text),
+    noteId: note.id,
+  }));
+  const matches = (query) =>
+    timelineRows([note, crack, jig], { ...NO_FILTER, query }).flatMap(timeline.matchesIn);
+  expect(['crack', 'fillets', 'fillets jig', 'crack jig'].map(matches)).toEqual([
+    [crack],
+    [note, crack, jig],
+    [jig],
+    [],
+  ]);
 });
 
 describe('an excerpt', () => {

@@ -14,13 +14,14 @@ export interface LogFilter {
   oldestFirst: boolean;
 }
 
-export type ItemRow = { key: string } & (
+export type ItemRow = { key: string } &
   /** A note that `isOnlyHolder` is shown for the sake of photos that match, and does not match itself. */
-  | { type: 'note'; entry: NoteEntry; photos: readonly PhotoEntry[]; isOnlyHolder: boolean }
-  | { type: 'photos'; entries: PhotoEntry[]; startsSitting: boolean }
-  | { type: 'grid'; entries: PhotoEntry[] }
-  | { type: 'weigh-in'; weighIn: LoggedWeighIn }
-);
+  (
+    | { type: 'note'; entry: NoteEntry; photos: readonly PhotoEntry[]; isOnlyHolder: boolean }
+    | { type: 'photos'; entries: PhotoEntry[]; startsSitting: boolean }
+    | { type: 'grid'; entries: PhotoEntry[] }
+    | { type: 'weigh-in'; weighIn: LoggedWeighIn }
+  );
 
 export type LogRow = ItemRow | { key: string; type: 'day'; at: WallTime };
 
@@ -62,7 +63,11 @@ interface Found {
 }
 
 /** What passes the filter, in its order. A photo is found by its note's words too, and is shown in its note. */
-function foundIn(items: readonly LogItem[], { query, stage, kind, oldestFirst }: LogFilter, format: Format): Found[] {
+function foundIn(
+  items: readonly LogItem[],
+  { query, stage, kind, oldestFirst }: LogFilter,
+  format: Format,
+): Found[] {
   const hasWords = searchFor(wordsIn(query), format);
   const notes = notesWithPhotos(items);
   const passes = (item: LogItem): boolean => {

@@ -11,7 +11,11 @@ import { liftoffMassSchema } from './flight-inputs';
 export const apogeeSchema = (format: Format): NumberSchema<number | null> =>
   optionalMeasure(format, 'altitude', { max: 200_000 });
 
-export const flownMassSchema = (format: Format, flight: LoggedFlight, motor: FlownMotor): NumberSchema<number | null> =>
+export const flownMassSchema = (
+  format: Format,
+  flight: LoggedFlight,
+  motor: FlownMotor,
+): NumberSchema<number | null> =>
   liftoffMassSchema(format, motor)
     .test('given', 'Enter a number.', (massG) => massG !== null)
     .test('flies', `${motor.title} would not fly this mass.`, (massG) => {
@@ -29,9 +33,15 @@ export interface EntryValues extends Pick<LogEntry, 'stage' | 'at'> {
 }
 
 /** A photo, a flight and a note with photos are worth saving without any text. */
-export const entrySchema = (format: Format, needsText: boolean, flight: LoggedFlight | null): ObjectSchema<EntryValues> =>
+export const entrySchema = (
+  format: Format,
+  needsText: boolean,
+  flight: LoggedFlight | null,
+): ObjectSchema<EntryValues> =>
   object({
-    text: needsText ? text(MAX_NOTE_CHARS).required('Write something, or add a photo.') : text(MAX_NOTE_CHARS),
+    text: needsText
+      ? text(MAX_NOTE_CHARS).required('Write something, or add a photo.')
+      : text(MAX_NOTE_CHARS),
     stage: string().oneOf(STAGES).defined().nullable(),
     at: string().required(),
     motor: mixed<FlownMotor>().defined().nullable(),

@@ -141,3 +141,40 @@ describe('a label', () => {
     expect(log.entry(first.id)).toEqual({ ...first, text: 'Only the paint' });
   });
 });
+
+test('deleting a ticked note but keeping the photos keeps the ticked ones too', async () => {
+  await log.pick('fillets', 'upright.jpg');
+  const { ids, photos: asked } = log.deleting(idsOf(log.shown()));
+  expect(asked).toHaveLength(log.entries().length - 1);
+  log.remove(ids);
+  expect(log.shown()).toEqual(asked);
+});
+
+test('the line about added photos shows only where they went, and while any of them is there', async () => {
+  await log.pick(null, 'upright.jpg', 'panorama.jpg');
+  const { addedIds } = log.importLine(null);
+  expect([addedIds.length, log.importLine('new')]).toEqual([2, null]);
+  log.remove(addedIds);
+  expect(log.importLine(null)).toBeNull();
+
+  await log.pick('new', 'empty.jpg');
+  expect([null, 'new', 'fillets'].map((id) => log.importLine(id)?.unreadable)).toEqual([
+    ['empty.jpg'],
+    ['empty.jpg'],
+    undefined,
+  ]);
+});
+
+test('a note with no text leaves the log with its last photo, whether that is deleted or moved', async () => {
+  const isShown = () => idsOf(log.shown()).includes('new');
+  await log.pick('new', 'upright.jpg');
+  log.save('new');
+  const photoIds = idsOf(log.draftPhotos('new'));
+  log.remove(photoIds);
+  expect(isShown()).toBe(false);
+  log.undo();
+  expect(isShown()).toBe(true);
+  log.choose('fillets', photoIds);
+  log.save('fillets');
+  expect(isShown()).toBe(false);
+});

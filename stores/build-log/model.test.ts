@@ -1,6 +1,7 @@
 // The model is a paper notebook: its pages, where each print is stuck, and a slip of pending changes for each page.
 import * as fc from 'fast-check';
 import { idsOf } from '@/services/build-log/log';
+import { matchesIn } from '@/services/build-log/timeline';
 import { phone } from '@/services/device/fakes/phone';
 import { SEEDED } from '@/services/fixtures/arbitraries';
 import { aRocket, recordsWith } from '@/services/fixtures/samples';
@@ -87,7 +88,7 @@ class Notebook {
 }
 
 // prettier-ignore
-const ACTS = ['type', 'pick', 'pick', 'pick for the log', 'choose', 'save', 'save', 'discard', 'delete note', 'delete photo', 'label', 'undo', 'undo', 'wait', 'restart'];
+const ACTS = ['type', 'pick', 'pick', 'pick for the log', 'choose', 'save', 'save', 'discard', 'delete note', 'delete photo', 'delete from the viewer', 'delete what is found', 'delete a day', 'delete a day', 'label', 'undo', 'undo', 'wait', 'restart'];
 
 const step = fc.record({
   act: fc.constantFrom(...ACTS),
@@ -97,11 +98,25 @@ const step = fc.record({
   stage: fc.constantFrom('fins', 'repair', null),
 });
 
-/** Each run starts with one saved note of two photos. */
-const OPENING = ['pick', 'save'].map((act) => ({ act, which: 0, names: Object.values(PICTURES).slice(1) }));
+/** Each run starts with one saved note of two photos, and a third that has been picked for it since. */
+const [FIRST, ...OTHERS] = Object.values(PICTURES);
+const OPENING = [
+  ['pick', OTHERS],
+  ['save', OTHERS],
+  ['pick', [FIRST]],
+].map(([act, names]) => ({ act, which: 0, names }));
 
 test('no run of drafts, attaching, discarding, deleting and undoing changes a saved note, or loses a photo unasked', async () => {
-  const seen = { moved: 0, discarded: 0, undone: 0, pickedAgain: 0 };
+  const seen = {
+    moved: 0,
+    discarded: 0,
+    undone: 0,
+    pickedAgain: 0,
+    viewed: 0,
+    found: 0,
+    kept: 0,
+    emptied: 0,
+  };
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 20, maxLength: 40 }), async (steps) => {
       phone.reset();
@@ -157,6 +172,29 @@ test('no run of drafts, attaching, discarding, deleting and undoing changes a sa
         } else if (act === 'delete photo' && named.length > 0) {
           log.remove(idsOf(named));
           book.remove(namesOf(named));
+        } else if (act === 'delete from the viewer' && log.draftPhotos(id).length > 0) {
+          // A note's viewer leads to each photo's own form, whether the note holds it, borrows it or took it.
+          const photo = log.draftPhotos(id).at(photosToo ? 0 : -1);
+          seen.viewed++;
+          log.remove([photo.id]);
+          book.remove([nameOf(photo)]);
+        } else if (act === 'delete what is found' || act === 'delete a day') {
+          // No note is of a picture's day, so a search for that day matches the picture alone.
+          const day = Object.keys(PICTURES).find((each) => PICTURES[each] === names[0]);
+          const isSearch = act === 'delete what is found';
+          const rows = isSearch ? log.rows(day) : log.rows().filter(({ key }) => key === id);
+          const selection = idsOf(rows.flatMap(matchesIn));
+          const { ids, photos: asked } = log.deleting(selection);
+          const isKeeping = asked.length > 0 && !photosToo;
+          if (selection.length > 0) {
+            const expected = isSearch
+              ? [names[0]]
+              : [...new Set([...book.printsOn(id), ...namesOf(offered)])];
+            seen.found += Number(isSearch && book.pages.has(book.prints.get(names[0])));
+            seen.kept += Number(isKeeping);
+            log.remove([...ids, ...(photosToo ? idsOf(asked) : [])]);
+            book.remove(isKeeping ? [] : expected, isSearch ? undefined : id);
+          }
         } else if (act === 'label' && book.pages.has(id) && book.pages.get(id).stage !== stage) {
           const restage = (to) => book.pages.set(id, { ...book.pages.get(id), stage: to });
           book.undoable.push({ isDeletion: false, undo: restage.bind(null, book.pages.get(id).stage) });
@@ -173,13 +211,12 @@ test('no run of drafts, attaching, discarding, deleting and undoing changes a sa
         }
 
         const notes = log.rows().filter((row: any) => row.type === 'note') as any[];
+        // A page with neither words nor prints is not shown.
+        const pages = [...book.pages].filter(([each, { text }]) => text || book.printsOn(each).length > 0);
+        seen.emptied += book.pages.size - pages.length;
         expect(
           new Map(notes.map((row) => [row.key, [row.entry.text, row.entry.stage, namesOf(row.photos)]])),
-        ).toEqual(
-          new Map(
-            [...book.pages].map(([each, page]) => [each, [page.text, page.stage, book.printsOn(each)]]),
-          ),
-        );
+        ).toEqual(new Map(pages.map(([each, page]) => [each, [page.text, page.stage, book.printsOn(each)]])));
         expect(namesOf(photos())).toEqual([...book.prints.keys()].sort());
         const onScreen = [...log.shown(), ...log.unfinished().flatMap((draft) => log.draftPhotos(draft.id))];
         for (const photo of photos()) {
@@ -192,5 +229,5 @@ test('no run of drafts, attaching, discarding, deleting and undoing changes a sa
     }),
     { ...SEEDED, numRuns: 80 },
   );
-  expect(Math.min(...Object.values(seen))).toBeGreaterThan(5);
+  expect(Object.entries(seen).filter(([, count]) => count <= 5)).toEqual([]);
 });

@@ -24,7 +24,12 @@ export const addPhotos =
     dispatch(housekeepingChanged({ picking: { ...target, isCamera: source === 'camera', since } }));
     const picked = await photoPicker.pick(source, dispatch(saveNow())).catch(() => 'picker-failed' as const);
     if (typeof picked === 'string')
-      dispatch(photoImportChanged({ rocketId: target.rocketId, photoImport: { status: picked, noteId: target.noteId } }));
+      dispatch(
+        photoImportChanged({
+          rocketId: target.rocketId,
+          photoImport: { status: picked, noteId: target.noteId },
+        }),
+      );
     else if (picked.length) await dispatch(importPhotos(target, picked));
     dispatch(endPicking(since));
   };

@@ -74,10 +74,15 @@ export const selectJustDeleted = ({ logActivity }: RootState, rocketId: string):
  * What to say of the last pick in a note, or with null in the log. A result belongs where its photos went,
  * and lasts while any of them is there. The log also says what went wrong in a note, which may have been left.
  */
-export function selectPhotoImport(state: RootState, rocketId: string, noteId: string | null): PhotoImport | null {
+export function selectPhotoImport(
+  state: RootState,
+  rocketId: string,
+  noteId: string | null,
+): PhotoImport | null {
   const last = state.logActivity.photoImports[rocketId] ?? null;
   if (!last || last.status === 'running') return last;
-  if (last.status !== 'finished' || failedIn(last) > 0) return noteId === null || noteId === last.noteId ? last : null;
+  if (last.status !== 'finished' || failedIn(last) > 0)
+    return noteId === null || noteId === last.noteId ? last : null;
   const isGone = last.addedIds.length > 0 && !last.addedIds.some((id) => selectEntry(state, rocketId, id));
   return last.noteId === noteId && !isGone ? last : null;
 }

@@ -45,8 +45,14 @@ export const selectFlightsToMatch = (
   records.rockets[rocketId]?.dragFrom === 'flights' ? flightsIn(records.log[rocketId] ?? NONE) : NONE;
 
 const rememberedLoadout = weakMapMemoize(
-  (rocket: Rocket, history: readonly Line[], motor: Motor | null, site: Site, level: Level, flights: readonly LoggedFlight[]) =>
-    loadoutOf({ rocket, history }, motor, { site, level }, flights),
+  (
+    rocket: Rocket,
+    history: readonly Line[],
+    motor: Motor | null,
+    site: Site,
+    level: Level,
+    flights: readonly LoggedFlight[],
+  ) => loadoutOf({ rocket, history }, motor, { site, level }, flights),
 );
 
 export function selectLoadout(state: Pick<RootState, 'records'>, rocketId: string): Loadout | undefined {

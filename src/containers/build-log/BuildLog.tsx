@@ -147,12 +147,7 @@ export function BuildLog({ rocketId, onEdit, onView, onLabel }: Props): ReactEle
       <Bar edge="bottom">
         <Undo rocketId={rocketId} />
         {selection ? (
-          <SelectionBar
-            rocketId={rocketId}
-            selection={selection}
-            rows={rows}
-            onLabel={onLabel}
-          />
+          <SelectionBar rocketId={rocketId} selection={selection} rows={rows} onLabel={onLabel} />
         ) : (
           <>
             <ImportStatus rocketId={rocketId} noteId={null} onLabel={onLabel} />

@@ -86,7 +86,9 @@ export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props
   const isImporting = useIsImporting(rocketId, id);
   // A note's photo is deleted from its viewer, which then leads back here.
   const hasUndo = useHasUndo(rocketId) && isNote;
-  const holder = useValueOnOpening((state) => (isNote ? undefined : selectEntry(state, rocketId, entry.noteId)));
+  const holder = useValueOnOpening((state) =>
+    isNote ? undefined : selectEntry(state, rocketId, entry.noteId),
+  );
 
   return (
     <Screen title={flight ? 'Flight' : isNew ? 'New note' : 'Edit entry'} onBack={onDone}>

@@ -55,7 +55,8 @@ export function FlightFields({ flight }: { flight: LoggedFlight }): ReactElement
   const [isFinding, setFinding] = useState(false);
   const sold = useAppSelector((state) => selectMotor(state, edited.motor.id)?.delays);
   const delays = [...new Set([sold ?? [], edited.delay ?? []].flat())];
-  const otherUnit = typeof fields.measuredApogeeM === 'number' && inOtherUnit(edited, fields.measuredApogeeM, format);
+  const otherUnit =
+    typeof fields.measuredApogeeM === 'number' && inOtherUnit(edited, fields.measuredApogeeM, format);
 
   const choose = (chosen: Motor, askedDelay: string | null): void => {
     const motor = chosen.id === flight.motor.id ? flight.motor : flownMotorOf(chosen);

@@ -62,7 +62,11 @@ export function LabelForm({ rocketId, entryIds, onDone }: Props): ReactElement {
           help={`For ${countOf(photos.length, 'photo')}.${captions > 0 ? ` It replaces ${countOf(captions, 'caption')}.` : ''}`}
         />
       )}
-      <FormCheckbox name="setsDate" label="Move to another date" help={`Each keeps its time of day.${hasHeldPhoto ? ' A note’s photo stays in its note, with the new date under it.' : ''}`} />
+      <FormCheckbox
+        name="setsDate"
+        label="Move to another date"
+        help={`Each keeps its time of day.${hasHeldPhoto ? ' A note’s photo stays in its note, with the new date under it.' : ''}`}
+      />
       {isDateShown && <FormMoment name="at" mode="date" label="Date" />}
     </Form>
   );

@@ -12,7 +12,12 @@ import { photosShown, type LogFilter } from '@/services/build-log/timeline';
 import { capitalize } from '@/services/text';
 import { choosePhotos } from '@/stores/build-log/drafts';
 import { deleteEntries } from '@/stores/build-log/entries';
-import { selectDraft, selectDraftPhotos, selectLogItems, selectUnfinished } from '@/stores/build-log/selectors';
+import {
+  selectDraft,
+  selectDraftPhotos,
+  selectLogItems,
+  selectUnfinished,
+} from '@/stores/build-log/selectors';
 import { useAppDispatch, useAppSelector, useAppStore, useFormat, useRocketField } from '../hooks';
 import { aboutTakingOut } from './questions';
 import { Undo } from './Undo';
@@ -48,7 +53,9 @@ export function PhotoViewer({ rocketId, entryId, among, onEdit, onClose }: Props
   const index = order.includes(place.id) ? order.indexOf(place.id) : Math.min(place.index, photos.length - 1);
   const photo = photos.at(index);
   const isEmpty = !photo;
-  const edits = useAppSelector((state) => selectUnfinished(state, rocketId).find(({ id }) => id === photo?.id)?.edits);
+  const edits = useAppSelector(
+    (state) => selectUnfinished(state, rocketId).find(({ id }) => id === photo?.id)?.edits,
+  );
   useEffect(() => {
     if (isEmpty) onClose();
   }, [isEmpty, onClose]);

@@ -54,7 +54,14 @@ export function SelectionBar({ rocketId, selection, rows, onLabel }: Props): Rea
       hidden > 0
         ? `The search or filter hides ${hidden} of what is selected.`
         : 'You can undo this only for a few seconds.';
-    ask(aboutDeleting({ title, message }, photos, remove, ids.length < size ? 'ticked or attached' : 'attached'));
+    ask(
+      aboutDeleting(
+        { title, message },
+        photos,
+        remove,
+        ids.length < size ? 'ticked or attached' : 'attached',
+      ),
+    );
   };
   return (
     <Row gap="xs">

@@ -20,7 +20,9 @@ const entriesOf = (step: UndoStep): LogEntry[] =>
 /** "1 note and 3 photos deleted" */
 function textOf(steps: UndoStep[]): string {
   const kinds = steps.flatMap(entriesOf).map(kindOf);
-  const counts = [...new Set(kinds)].sort().map((kind) => countOf(kinds.filter((each) => each === kind).length, kind));
+  const counts = [...new Set(kinds)]
+    .sort()
+    .map((kind) => countOf(kinds.filter((each) => each === kind).length, kind));
   return `${counts.join(' and ')} ${steps[0].kind === 'deletion' ? 'deleted' : 'labelled'}`;
 }
 

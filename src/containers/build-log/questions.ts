@@ -28,8 +28,12 @@ function aboutPhotos(
   };
 }
 
-export const aboutDeleting = (words: Words, photos: PhotoEntry[], remove: Remove, adjective = 'attached'): Fork =>
-  aboutPhotos('Delete', adjective, words, photos, remove);
+export const aboutDeleting = (
+  words: Words,
+  photos: PhotoEntry[],
+  remove: Remove,
+  adjective = 'attached',
+): Fork => aboutPhotos('Delete', adjective, words, photos, remove);
 
 const DISCARD = { title: 'Discard your changes?', message: 'The entry stays as it was last saved.' };
 

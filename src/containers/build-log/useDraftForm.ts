@@ -3,8 +3,13 @@ import type { NumberSchema } from 'yup';
 import { editsTo, fieldsOf, type EntryFields } from '@/services/build-log/entry-edits';
 import type { Draft, LogEntry, LoggedFlight } from '@/services/records';
 import type { Format } from '@/services/units';
-import { checkField, type Typed } from '@/services/validation/fields';
-import { apogeeSchema, entrySchema, flownMassSchema, type EntryValues } from '@/services/validation/log-forms';
+import { checkField, type FormOf, type Typed } from '@/services/validation/fields';
+import {
+  apogeeSchema,
+  entrySchema,
+  flownMassSchema,
+  type EntryValues,
+} from '@/services/validation/log-forms';
 import { changeDraft } from '@/stores/build-log/drafts';
 import { useCheckedForm, type CheckedForm } from '../forms/useCheckedForm';
 import { useAppDispatch, useFormat } from '../hooks';
@@ -19,7 +24,10 @@ export function draftFieldsOf(values: EntryFields, flight: LoggedFlight | null, 
   if (!flight) return { ...values, liftoffMassG: null, measuredApogeeM: null };
   return {
     ...values,
-    liftoffMassG: storedOrTyped(flownMassSchema(format, flight, values.motor ?? flight.motor), values.liftoffMassG),
+    liftoffMassG: storedOrTyped(
+      flownMassSchema(format, flight, values.motor ?? flight.motor),
+      values.liftoffMassG,
+    ),
     measuredApogeeM: storedOrTyped(apogeeSchema(format), values.measuredApogeeM),
   };
 }
@@ -36,7 +44,11 @@ export function useDraftForm(
   const fields = fieldsOf(entry, edits);
   const form = useCheckedForm(
     entrySchema(format, needsText, flight),
-    { ...fields, liftoffMassG: fields.liftoffMassG ?? '', measuredApogeeM: fields.measuredApogeeM ?? '' },
+    {
+      ...fields,
+      liftoffMassG: fields.liftoffMassG ?? '',
+      measuredApogeeM: fields.measuredApogeeM ?? '',
+    } as FormOf<EntryValues>,
     'onSubmit',
   );
   const { subscribe, clearErrors } = form;

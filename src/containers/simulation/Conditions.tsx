@@ -2,23 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { Disclosure } from '@/components/Disclosure';
 import { Choice, optionsOf } from '@/components/fields/Choice';
 import { Columns } from '@/components/layout';
-import { usualRailsMm } from '@/services/advice/rail';
 import { conditionsText } from '@/services/advice/wording';
 import { standardTemperatureC } from '@/services/flight';
 import { MEANINGS } from '@/services/glossary';
 import { FINISHES } from '@/services/records';
-import {
-  cdSchema,
-  elevationSchema,
-  railLengthSchema,
-  temperatureSchema,
-} from '@/services/validation/flight-inputs';
+import { cdSchema, elevationSchema, temperatureSchema } from '@/services/validation/flight-inputs';
 import { selectLoggedFlights } from '@/stores/build-log/selectors';
 import { selectLoadout } from '@/stores/rockets/selectors';
 import { selectFormat } from '@/stores/settings/selectors';
 import { settingsChanged } from '@/stores/settings/slice';
 import { LiveNumber } from '../forms/LiveNumber';
 import { useAppDispatch, useAppSelector, useFormat, useRocketField } from '../hooks';
+import { RailInputs } from './RailInputs';
 
 type Props = { rocketId: string };
 
@@ -27,38 +22,6 @@ const DRAG_SOURCES = [
   { value: 'flights', label: 'From flights' },
   { value: 'fixed', label: 'Fixed Cd' },
 ] as const;
-
-export function UsualRails({ rocketId }: Props): ReactElement {
-  const format = useFormat();
-  const mountMm = useRocketField(rocketId, 'mountDiameterMm').value;
-  const rail = useRocketField(rocketId, 'railLength');
-  const labelOf = (railMm: number): string => format.show('rail', railMm);
-  const usual = usualRailsMm(mountMm, format);
-  const chosen = usual.find((railMm) => labelOf(railMm) === labelOf(rail.value));
-  // The length in use stays on show, also where it is not a usual one.
-  const offered = chosen ? usual : [...usual, rail.value];
-  return (
-    <Choice
-      hideLabel
-      label="Usual rail lengths"
-      options={offered.map((value) => ({ value, label: labelOf(value) }))}
-      value={chosen ?? rail.value}
-      onChange={rail.onChange}
-    />
-  );
-}
-
-function RailLength({ rocketId }: Props): ReactElement {
-  return (
-    <LiveNumber
-      label="Rail length"
-      quantity="rail"
-      help="Or the launch rod’s."
-      schema={railLengthSchema(useFormat())}
-      {...useRocketField(rocketId, 'railLength')}
-    />
-  );
-}
 
 function Field(): ReactElement {
   const dispatch = useAppDispatch();
@@ -114,7 +77,11 @@ function Drag({ rocketId }: Props): ReactElement {
     <>
       <Choice
         label="Drag"
-        help={isMatched ? 'Each motor is matched to its own logged flights. Any other goes by the shape.' : MEANINGS.cd}
+        help={
+          isMatched
+            ? 'Each motor is matched to its own logged flights. Any other goes by the shape.'
+            : MEANINGS.cd
+        }
         options={DRAG_SOURCES.filter(({ value }) => value !== 'flights' || hasFlights || isMatched)}
         {...dragFrom}
       />
@@ -132,8 +99,7 @@ export function Conditions({ rocketId, children }: Props & { children?: ReactNod
   return (
     <Disclosure label="Conditions" summary={summary}>
       {children}
-      <RailLength rocketId={rocketId} />
-      <UsualRails rocketId={rocketId} />
+      <RailInputs rocketId={rocketId} />
       <Field />
       <Drag rocketId={rocketId} />
     </Disclosure>

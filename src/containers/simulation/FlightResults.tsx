@@ -44,7 +44,10 @@ export function FlightFigures({ rocketId }: { rocketId: string }): ReactElement 
         label="Burnout altitude"
         value={isFalling ? 'Past apogee' : format.show('altitude', flight.burnoutAltitudeM)}
       />
-      <Figure label="Burnout velocity" value={isFalling ? 'Falling' : format.show('speed', flight.burnoutVelMs)} />
+      <Figure
+        label="Burnout velocity"
+        value={isFalling ? 'Falling' : format.show('speed', flight.burnoutVelMs)}
+      />
       <Figure label="Time to apogee" value={format.show('time', flight.timeToApogeeS)} />
     </Columns>
   );

@@ -15,7 +15,11 @@ import { useAppDispatch, useAppSelector, useFormat, useLateResults, useRocketFie
 
 type Props = { rocketId: string };
 
-function Override({ rocketId, motor, extraG }: Props & { motor: Motor; extraG: number | null }): ReactElement {
+function Override({
+  rocketId,
+  motor,
+  extraG,
+}: Props & { motor: Motor; extraG: number | null }): ReactElement {
   const dispatch = useAppDispatch();
   const format = useFormat();
   const computedG = useAppSelector((state) => selectLoadout(state, rocketId)?.computedMassG ?? 0);
@@ -49,7 +53,9 @@ function Target({ rocketId }: Props): ReactElement {
 
 function Ballast({ rocketId }: Props): ReactElement | null {
   const answer = targetAnswerOf(useLateResults(rocketId).loadout, useFormat());
-  return answer && <Notice tone={answer.isWarning ? 'warning' : 'info'} title={answer.title} text={answer.text} />;
+  return (
+    answer && <Notice tone={answer.isWarning ? 'warning' : 'info'} title={answer.title} text={answer.text} />
+  );
 }
 
 /** The mass that would reach a target, beside the mass that the flier's scale shows. */

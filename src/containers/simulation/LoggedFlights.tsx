@@ -27,12 +27,18 @@ interface RowProps {
   onOpen: (noteId: string) => void;
 }
 
-function FlightRow({ entry: { id, rocketId, at, flight }, flaw, isMatching, onOpen }: RowProps): ReactElement {
+function FlightRow({
+  entry: { id, rocketId, at, flight },
+  flaw,
+  isMatching,
+  onOpen,
+}: RowProps): ReactElement {
   const dispatch = useAppDispatch();
   const format = useFormat();
   const { liftoffMassG, predictedApogeeM, measuredApogeeM, isLeftOut } = flight;
   const loading = `${motorNameOf(flight)} at ${format.show('mass', liftoffMassG)}`;
-  const title = measuredApogeeM === null ? loading : `${format.show('altitude', measuredApogeeM)} on ${loading}`;
+  const title =
+    measuredApogeeM === null ? loading : `${format.show('altitude', measuredApogeeM)} on ${loading}`;
   const when = format.when('moment', at);
   const problem = flaw && FLAWS[flaw];
   return (
@@ -56,7 +62,11 @@ function FlightRow({ entry: { id, rocketId, at, flight }, flaw, isMatching, onOp
         )
       }
     >
-      {problem ? <Text variant="note" color="marginal">{problem}</Text> : null}
+      {problem ? (
+        <Text variant="note" color="marginal">
+          {problem}
+        </Text>
+      ) : null}
     </ListRow>
   );
 }

@@ -19,26 +19,26 @@ export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): Rea
   const openNote = (entryId: string): void => navigation.navigate('LogEntry', { rocketId, entryId });
   return (
     <>
-<Page>
-      <FlightHeadline
-        rocketId={rocketId}
-        onWeighWhole={weighWhole}
-        onAddComponent={() => navigation.navigate('Component', { rocketId })}
-      />
-      <Conditions rocketId={rocketId}>
-        <LiftoffMass rocketId={rocketId} />
-      </Conditions>
-      <LoadedMotor rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })}>
-        <DelayChoice rocketId={rocketId} />
-      </LoadedMotor>
-      <Findings rocketId={rocketId} place="simulation" onWeighWhole={weighWhole} />
-      <FlightFigures rocketId={rocketId} />
-      <LogFlightButton rocketId={rocketId} onOpen={openNote} />
-      <FlightCharts rocketId={rocketId} />
-      <FlightDetail rocketId={rocketId} />
-      <LoggedFlights rocketId={rocketId} onOpen={openNote} />
-    </Page>
-<UndoBar rocketId={rocketId} />
-</>
+      <Page>
+        <FlightHeadline
+          rocketId={rocketId}
+          onWeighWhole={weighWhole}
+          onAddComponent={() => navigation.navigate('Component', { rocketId })}
+        />
+        <Conditions rocketId={rocketId}>
+          <LiftoffMass rocketId={rocketId} />
+        </Conditions>
+        <LoadedMotor rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })}>
+          <DelayChoice rocketId={rocketId} />
+        </LoadedMotor>
+        <Findings rocketId={rocketId} place="simulation" onWeighWhole={weighWhole} />
+        <FlightFigures rocketId={rocketId} />
+        <LogFlightButton rocketId={rocketId} onOpen={openNote} />
+        <FlightCharts rocketId={rocketId} />
+        <FlightDetail rocketId={rocketId} />
+        <LoggedFlights rocketId={rocketId} onOpen={openNote} />
+      </Page>
+      <UndoBar rocketId={rocketId} />
+    </>
   );
 }
