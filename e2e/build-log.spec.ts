@@ -231,7 +231,7 @@ test('a deletion can be undone; then the files go, even if the app was closed', 
   await openLog(app, threePhotos());
   await app.press('Select entries');
   for (const name of ['Photo: One', 'Photo: Two']) await app.checkbox(name).click();
-  await app.press('Delete note');
+  await app.press('Delete');
   await expect(app.byId('entry:photo')).toHaveCount(1);
   await app.press('Undo');
   await expect(app.byId('entry:photo')).toHaveText(['Three', 'Two', 'One']);
