@@ -3,7 +3,9 @@ import type { ReminderAccess } from '@/services/device/contracts';
 import { deviceRegion, type Region } from '@/services/device/system';
 import type { Instant, Records } from '@/services/records';
 import { everythingDeleted } from './events';
-import type { ReadProblem } from './persistence/read-save';
+
+/** `failed` means that the store did not answer, which may not happen next time. */
+export type ReadProblem = 'failed' | 'damaged' | 'newer';
 
 export type RecordsStatus =
   | { status: 'loading' | 'ready' | 'in-other-tab' | 'no-access' }

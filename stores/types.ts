@@ -1,18 +1,11 @@
 import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { PersistState } from 'redux-persist/es/types';
 import type { RecordStores } from '@/services/device/contracts';
 import type { Records } from '@/services/records';
-import type { LogActivity } from './build-log/activity';
 import type { Opening } from './persistence/opening';
 import type { Writer } from './persistence/writer';
-import type { SessionState } from './session';
+import type { RootState } from './state';
 
-export interface RootState {
-  records: Records;
-  session: SessionState;
-  logActivity: LogActivity;
-  _persist: PersistState;
-}
+export type { RootState };
 
 export interface Persistence {
   stores: RecordStores;
