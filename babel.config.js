@@ -1,1 +1,12 @@
-module.exports = { presets: ['babel-preset-expo'] };
+// The testing library must add its hooks, and take the real timers, before any test starts.
+const isLazy = (name) => !name.startsWith('@testing-library/');
+
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    // As in the app's builds, a module runs when it is first used. So Jest compiles only what a test reaches.
+    test: {
+      presets: [['babel-preset-expo', { lazyImports: isLazy, unstable_transformProfile: 'hermes-stable' }]],
+    },
+  },
+};

@@ -20,6 +20,11 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      // These read every imported module, which oxlint does far sooner. It also finds circles: see .oxlintrc.json.
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': [
         'error',
         { zones: [...zones, { target: './components', from: './stores' }] },
