@@ -84,7 +84,8 @@ export function segmentsOf(airframe: Airframe): Segment[] {
   };
   for (const transition of transitions) {
     addTubeUpTo(transition.position);
-    segments.push(transitionSegment(transition));
+    // Its fore diameter may be a measuring error off the tube's, which must make no step in the skin.
+    segments.push(transitionSegment({ ...transition, foreD: segments[segments.length - 1].aftD }));
   }
   addTubeUpTo(overallLength(airframe));
   return segments;
@@ -103,6 +104,36 @@ export const narrowestAlong = (segments: readonly Segment[], { fromMm, toMm }: S
     (least, joint) => (joint.toMm > fromMm && joint.toMm < toMm ? Math.min(least, joint.aftD) : least),
     Math.min(diameterAt(segments, fromMm), diameterAt(segments, toMm)),
   );
+
+const inside = (positions: number[], { fromMm, toMm }: Span): number[] =>
+  positions.filter((positionMm) => positionMm > fromMm && positionMm < toMm);
+
+/** Where the skin changes direction within a span, from the front. */
+export const bendsWithin = (segments: readonly Segment[], span: Span): number[] =>
+  inside(
+    segments.flatMap(({ fromMm, toMm, stations }) =>
+      stations.slice(1).map((share) => fromMm + share * (toMm - fromMm)),
+    ),
+    span,
+  );
+
+/** The mean, by length, of a figure that is worked out for each segment's part of a span. */
+export function meanAlong(
+  segments: readonly Segment[],
+  span: Span,
+  valueBetween: (fromMm: number, toMm: number) => number,
+): number {
+  const joints = inside(
+    segments.map(({ toMm }) => toMm),
+    span,
+  );
+  if (joints.length === 0) return valueBetween(span.fromMm, span.toMm);
+  const ends = [span.fromMm, ...joints, span.toMm];
+  const sum = ends
+    .slice(1)
+    .reduce((total, toMm, at) => total + (toMm - ends[at]) * valueBetween(ends[at], toMm), 0);
+  return sum / (span.toMm - span.fromMm);
+}
 
 /** The segment as truncated cones. */
 export function frustumsOf(segment: Segment): Frustum[] {

@@ -1,7 +1,9 @@
 // The record, turned into body segments and fin polygons. The CP, the drag, the drawings and the card read only this.
 import type { Airframe, Corner, FinEdge, NoseType, Transition } from '../records';
 import { diameterAt, frustumsOf, segmentsOf, type Frustum, type Segment } from './body';
-import { cornersOf, outlineOf, planformOf, type Outline, type Planform } from './fin-outline';
+import { cornersOf, outlineOf, type Outline } from './fin-outline';
+import { radiusUnder, rootOnSkin } from './fin-root';
+import { LEVEL_ROOT, planformOf, type Planform } from './planform';
 import {
   finSetName,
   finSetsOf,
@@ -47,20 +49,23 @@ export function geometryOf(airframe: Airframe): Geometry {
   const finSets = finSetsOf(airframe).map((set, index, all): Fins => {
     const corners = cornersOf(set);
     const outline = outlineOf(set);
-    const { fromMm, toMm } = rootOf(airframe, set);
-    const bodyRadiusMm = diameterAt(segments, (fromMm + toMm) / 2) / 2;
+    const root = rootOf(airframe, set);
+    const bodyRadiusMm = radiusUnder(segments, root);
+    // Barrowman's trapezoid, and the ellipse, have a level root wherever they stand.
+    const onSkin = outline === 'corners' ? rootOnSkin(segments, root, corners[corners.length - 1]) : null;
     return {
       name: finSetName(index, all.length),
       count: set.finCount,
       outline,
       corners,
-      ...planformOf(corners),
-      fromMm,
-      toMm,
+      ...(onSkin
+        ? planformOf([...corners, ...onSkin.backToFront], onSkin, true)
+        : planformOf(corners, LEVEL_ROOT, false)),
+      ...root,
       thicknessMm: set.finThicknessMm ?? usualFinThicknessMm(airframe.bodyDiameter),
       edge: set.finEdge,
       bodyRadiusMm,
-      baseRadiusMm: outline === 'corners' ? diameterAt(segments, fromMm) / 2 : bodyRadiusMm,
+      baseRadiusMm: onSkin ? diameterAt(segments, root.fromMm) / 2 : bodyRadiusMm,
     };
   });
   return {
@@ -94,11 +99,11 @@ export const extentOf = ({ lengthMm, finSets }: Geometry): Span =>
 export const finReachOf = ({ baseRadiusMm, corners }: Fins): number =>
   baseRadiusMm + Math.max(...corners.map(({ y }) => y));
 
-const SIDE_BY_SIDE_MM = 5;
+/** How much of the shorter root lies beside the other, from 0 to 1. */
+export const overlapOf = (a: Span, b: Span): number =>
+  Math.max(0, Math.min(a.toMm, b.toMm) - Math.max(a.fromMm, b.fromMm)) /
+  Math.min(a.toMm - a.fromMm, b.toMm - b.fromMm);
 
-export const areSideBySide = (a: Span, b: Span): boolean =>
-  Math.min(a.toMm, b.toMm) - Math.max(a.fromMm, b.fromMm) > SIDE_BY_SIDE_MM + 1e-6;
-
-/** Its own fins, and those of every set beside it. */
+/** Its own fins, and those of each other set by how far the two overlap. */
 export const finsAround = <Set extends Span & { count: number }>(set: Set, all: readonly Set[]): number =>
-  all.reduce((sum, each) => sum + (each === set || areSideBySide(each, set) ? each.count : 0), 0);
+  all.reduce((sum, each) => sum + overlapOf(each, set) * each.count, 0);

@@ -1,4 +1,6 @@
 export * from './body';
 export * from './fin-outline';
+export * from './fin-root';
 export * from './geometry';
+export * from './planform';
 export * from './record';

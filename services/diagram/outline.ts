@@ -1,4 +1,4 @@
-import { diameterAt, finReachOf, type Fins, type Geometry, type Span } from '../airframe';
+import { bendsWithin, diameterAt, finReachOf, type Fins, type Geometry, type Span } from '../airframe';
 import { polygon, polyline, type Point, type Shape } from './shapes';
 
 /** Millimetres along and out from the rocket's axis, to pixels. */
@@ -26,14 +26,23 @@ export function project(
   };
 }
 
-/** The fins of a set that face the viewer, the nearest last. Each root follows the skin. */
-function finShapes(fins: Fins, { segments, frustums }: Geometry, { at }: Projection): Shape[] {
-  const { fromMm, toMm, count, corners, baseRadiusMm } = fins;
-  const bends = frustums.map((frustum) => frustum.toMm).filter((x) => x > fromMm && x < toMm);
-  const edge: Point[] = [
-    ...corners.slice(1, -1).map(({ x, y }): Point => [fromMm + x, baseRadiusMm + y]),
-    ...[toMm, ...bends.reverse(), fromMm].map((x): Point => [x, diameterAt(segments, x) / 2]),
+/** One fin, as positions and radii. Its root follows the skin, and goes no lower than a last corner that was given. */
+export function finProfileOf(fins: Fins, { segments }: Geometry): Point[] {
+  const { fromMm, toMm, outline, corners, baseRadiusMm } = fins;
+  const lowestMm = outline === 'corners' ? baseRadiusMm + Math.min(0, corners[corners.length - 1].y) : 0;
+  const root = [toMm, ...bendsWithin(segments, fins).reverse(), fromMm];
+  return [
+    ...corners
+      .slice(1, outline === 'corners' ? undefined : -1)
+      .map(({ x, y }): Point => [fromMm + x, baseRadiusMm + y]),
+    ...root.map((x): Point => [x, Math.max(lowestMm, diameterAt(segments, x) / 2)]),
   ];
+}
+
+/** The fins of a set that face the viewer, the nearest last. */
+function finShapes(fins: Fins, geometry: Geometry, { at }: Projection): Shape[] {
+  const { count } = fins;
+  const edge = finProfileOf(fins, geometry);
   // How much of a fin's height shows: 1 is straight up, and −1 straight down.
   return Array.from({ length: Math.floor(count / 2) + 1 }, (_, fin) => Math.cos((2 * Math.PI * fin) / count))
     .filter((facing) => Math.abs(facing) > 0.01)

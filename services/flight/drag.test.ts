@@ -53,6 +53,14 @@ test('a curved nose has drag from Mach 0.8, level between 1.1 and 1.3', () => {
   );
 });
 
+test('a curved nose gains drag from a hemisphere to a flat face, so a flat one flies lower', () => {
+  expect([20.8, 10.4, 0.001].map((noseLength) => partsOf({ noseLength }, 0.2).nose)).toEqual(
+    [0, 0.2, 0.8].map((cd) => expect.closeTo(cd, 3)),
+  );
+  const apogeeWith = (noseLength) => apogeeOf(onC6(dragOf(anAirframe({ noseLength, finPosition: null }))));
+  expect(apogeeWith(1)).toBeLessThan(0.9 * apogeeWith(100));
+});
+
 test('thinner and rounder fins fly higher, and a finish counts once the flow is fast', () => {
   const [plain, rounded, thick] = [{}, { finEdge: 'rounded' }, { finThicknessMm: 6 }].map((changes) =>
     apogeeOf(onC6(dragOf(anAirframe(changes)))),

@@ -42,9 +42,8 @@ function roundedEdgeCd(mach: number): number {
   return mach <= 1 ? 1 - 1.785 * (mach - 0.9) : 1.214 - 0.502 / mach ** 2 + 0.1095 / mach ** 4;
 }
 
-/** `sine` is of the half-angle of a cone of the same length. A curved nose has no drag of its own below Mach 0.8. */
-function coneCd(mach: number, sine: number, isConical: boolean): number {
-  const subsonic = isConical ? 0.8 * sine ** 2 : 0;
+/** `sine` is of the half-angle of a cone of the same length, and `subsonic` is the Cd up to Mach 0.8. */
+function coneCd(mach: number, sine: number, subsonic: number): number {
   if (mach <= 0.8) return subsonic;
   const supersonic = 2.1 * sine ** 2 + (0.5 * sine) / Math.sqrt(Math.max(mach, 1.3) ** 2 - 1);
   return subsonic + (supersonic - subsonic) * Math.min(1, (mach - 0.8) / 0.3);
@@ -52,6 +51,12 @@ function coneCd(mach: number, sine: number, isConical: boolean): number {
 
 const halfAngleSine = ({ fromMm, toMm, foreD, aftD }: Frustum): number =>
   (aftD - foreD) / Math.hypot(aftD - foreD, 2 * (toMm - fromMm));
+
+const FLAT_FACE_CD = 0.8;
+
+/** None, down to a hemisphere. A blunter one nears a flat face. */
+const curvedNoseCd = ({ toMm: lengthMm, aftD }: Frustum): number =>
+  FLAT_FACE_CD * Math.max(0, 1 - (2 * lengthMm) / aftD) ** 2;
 
 /** The share of a reducer's step on which the flow breaks away, as it does at the tail. */
 const separatedShare = ({ fromMm, toMm, foreD, aftD }: Frustum): number =>
@@ -95,7 +100,10 @@ export function dragOn(geometry: Geometry, finish: Finish): Drag {
     .map((each) => ({
       area: step(each),
       sine: halfAngleSine(each),
-      isConical: each !== nose || noseType === 'conical',
+      subsonic:
+        each === nose && noseType !== 'conical'
+          ? curvedNoseCd(nose)
+          : FLAT_FACE_CD * halfAngleSine(each) ** 2,
     }));
   const guide = disc(Math.max(4.5, 0.09 * widestMm));
 
@@ -108,7 +116,7 @@ export function dragOn(geometry: Geometry, finish: Finish): Drag {
         finSets,
         (fins) => share(fins.count * fins.thicknessMm * fins.spanMm) * finEdgeCd(fins, mach),
       ),
-      nose: sumOf(cones, ({ area, sine, isConical }) => area * coneCd(mach, sine, isConical)),
+      nose: sumOf(cones, ({ area, sine, subsonic }) => area * coneCd(mach, sine, subsonic)),
       guide,
     }),
   };

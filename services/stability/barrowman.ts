@@ -63,13 +63,14 @@ function transitionPart(transition: Transition & { name: string }, { bodyDiamete
 
 function finPart(fins: Fins, { finSets, bodyDiameterMm }: Geometry): Part {
   const [unshaded, inDownwash] = [shareUnshaded(fins, finSets), shareInDownwash(fins, finSets)];
+  const around = finsAround(fins, finSets);
   return {
     name: fins.name,
     cnAlpha: unshaded * inDownwash * finCnAlpha(fins, fins.bodyRadiusMm, bodyDiameterMm),
     cpMm: fins.fromMm + fins.quarterChordMm,
     textbookCnAlpha: finCnAlpha(fins, bodyDiameterMm / 2, bodyDiameterMm),
     corrections: [
-      unshaded < 1 && `${finsAround(fins, finSets)} fins shade each other`,
+      unshaded < 1 && `${Number.isInteger(around) ? around : 'overlapping'} fins shade each other`,
       inDownwash < 1 &&
         `${fins.name.toLowerCase()} flies in air that the fins ahead have turned, which takes ${Math.round(100 * (1 - inDownwash))} % of its lift`,
       differ(2 * fins.bodyRadiusMm, bodyDiameterMm) && 'the fins stand on a tube of another diameter',

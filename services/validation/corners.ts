@@ -1,6 +1,14 @@
 // What makes a list of corners a fin. There can be 256 of them, so they are checked in one pass and not field by field.
-import { areaWithin } from '../airframe';
-import { MAX_CORNERS, MAX_LENGTH_MM } from '../limits';
+import {
+  areaWithin,
+  bendsWithin,
+  diameterAt,
+  skinAt,
+  sliverHeightOf,
+  spanOver,
+  type Segment,
+} from '../airframe';
+import { MAX_CORNERS, MAX_LENGTH_MM, TOLERANCE_MM } from '../limits';
 import type { Corner } from '../records';
 import type { Format } from '../units';
 import { limitText, readTyped, type FormOf } from './fields';
@@ -45,6 +53,17 @@ function crossingIn(corners: readonly Corner[]): number[] | null {
   return null;
 }
 
+function sliverFault(corners: readonly Corner[], edited: number): CornerFault | null {
+  const fromHeightMm = sliverHeightOf(corners);
+  if (fromHeightMm === undefined) return null;
+  const heights = corners.map(({ y }) => y);
+  return {
+    at: heights[edited] > fromHeightMm ? edited : heights.indexOf(Math.max(...heights)),
+    message:
+      'It makes a sliver, which would count as far more fin than it is. Widen it, and leave out antennas and wires.',
+  };
+}
+
 function shapeFault(corners: readonly Corner[], edited: number): CornerFault | null {
   const last = corners.length - 1;
   if (corners[last].x < LEAST_MM) return { at: last, message: 'The root must end behind its front.' };
@@ -62,9 +81,9 @@ function shapeFault(corners: readonly Corner[], edited: number): CornerFault | n
       : (crossing.find((each) => !crossingIn(corners.filter((_, other) => other !== each))) ?? crossing[0]);
     return { at, message: 'Its edge crosses another edge of the fin.' };
   }
-  return areaWithin(corners) < LEAST_MM ** 2
-    ? { at: 1, message: 'The fin has no area. Move it away from the tube.' }
-    : null;
+  if (areaWithin(corners) < LEAST_MM ** 2)
+    return { at: 1, message: 'The fin has no area. Move it away from the tube.' };
+  return sliverFault(corners, edited);
 }
 
 function numberFault(typed: number | string, format: Format): string | null {
@@ -85,6 +104,51 @@ export function cornerFault(typed: readonly TypedCorner[], format: Format, edite
     if (message) return { at, message };
   }
   return shapeFault(readCorners(typed, format), edited);
+}
+
+/** Two measurements of one tube can be this far apart. */
+export const measuringErrorOf = (diameter: number): number => Math.max(0.5, diameter / 100);
+
+/** The first corner that lies inside the body, or whose edge passes through it. */
+function buriedCorner(
+  corners: readonly Corner[],
+  heightOverSkin: (spot: Corner) => number,
+  bends: number[],
+): number {
+  const inside = corners.findIndex((corner) => heightOverSkin(corner) < 0);
+  if (inside >= 0) return inside;
+  const edge = corners.slice(1).findIndex((to, at) => {
+    const from = corners[at];
+    return bends
+      .filter((x) => (x - from.x) * (x - to.x) < 0)
+      .some((x) => heightOverSkin({ x, y: from.y + ((to.y - from.y) * (x - from.x)) / (to.x - from.x) }) < 0);
+  });
+  // The root's front is on the skin, so the other end of its edge is at fault.
+  return edge === 0 ? 1 : edge;
+}
+
+/** The fin lies outside the body. Its root ends on the skin, or over a boat tail anywhere up to level with its front. */
+export function bodyFault(
+  corners: readonly Corner[],
+  segments: readonly Segment[],
+  rootFrontMm: number,
+  format: Format,
+): CornerFault | null {
+  const slackMm = measuringErrorOf(diameterAt(segments, rootFrontMm)) + TOLERANCE_MM;
+  const last = corners.length - 1;
+  const skinMm = skinAt(segments, rootFrontMm, corners[last].x);
+  if (corners[last].y < skinMm - slackMm || corners[last].y > Math.max(0, skinMm) + slackMm)
+    return {
+      at: last,
+      message: `The root must end on the body, which there is ${format.show('length', skinMm)} out.`,
+    };
+  const bends = bendsWithin(segments, spanOver(corners.map(({ x }) => rootFrontMm + x)));
+  const at = buriedCorner(
+    corners,
+    ({ x, y }) => y + slackMm - skinAt(segments, rootFrontMm, x),
+    bends.map((positionMm) => positionMm - rootFrontMm),
+  );
+  return at < 0 ? null : { at, message: 'The fin passes through the body there. Move it further out.' };
 }
 
 export const cornerFaultText = ({ at, message }: CornerFault): string => `Corner ${at + 1}: ${message}`;

@@ -1,6 +1,5 @@
 // The rules between a design's fields. A figure that is not known yet is NaN, and breaks none of them.
 import {
-  diameterAt,
   finsAround,
   finSetsOf,
   placedPartsOf,
@@ -12,7 +11,7 @@ import {
 import { MAX_FINS_AROUND, TOLERANCE_MM } from '../limits';
 import type { Airframe, FinSet } from '../records';
 import type { Format } from '../units';
-import { cornerFaultText } from './corners';
+import { bodyFault, cornerFault, cornerFaultText, measuringErrorOf } from './corners';
 import { limitText, type Conflict } from './fields';
 
 export const TIP_TOO_LONG =
@@ -22,8 +21,6 @@ export const TIP_TOO_LONG =
 const ROUNDING_MM = 0.02;
 
 const exceeds = (aMm: number, bMm: number): boolean => aMm > bMm + TOLERANCE_MM;
-
-const measuringErrorOf = (diameter: number): number => Math.max(0.5, diameter / 100);
 
 const mismatches = (diameter: number, other: number): boolean =>
   exceeds(Math.abs(diameter - other), measuringErrorOf(other));
@@ -74,24 +71,11 @@ function transitionConflicts(airframe: Airframe, format: Format): Conflict[] {
   return conflicts;
 }
 
-/** The root's back may lie level with its front, on the skin, or between the two. Anywhere else adds fin that is not there. */
-function rootEndFault(
-  { finOutline: corners }: FinSet,
-  root: Span,
-  airframe: Airframe,
-  format: Format,
-): string | null {
-  if (!Array.isArray(corners)) return null;
-  const segments = segmentsOf(airframe);
-  const skinMm = (diameterAt(segments, root.toMm) - diameterAt(segments, root.fromMm)) / 2;
-  const at = corners.length - 1;
-  const offMm = Math.max(Math.min(0, skinMm) - corners[at].y, corners[at].y - Math.max(0, skinMm));
-  return exceeds(offMm, measuringErrorOf(airframe.bodyDiameter))
-    ? cornerFaultText({
-        at,
-        message: `The root must end on the body, which there is ${format.show('length', skinMm)} out.`,
-      })
-    : null;
+function cornersFault({ finOutline }: FinSet, root: Span, airframe: Airframe, format: Format): string | null {
+  if (!Array.isArray(finOutline)) return null;
+  const fault = bodyFault(finOutline, segmentsOf(airframe), root.fromMm, format);
+  // A fault of the outline itself is the one to mend first.
+  return fault && cornerFaultText(cornerFault(finOutline, format) ?? fault);
 }
 
 function finConflicts(airframe: Airframe, format: Format): Conflict[] {
@@ -101,14 +85,15 @@ function finConflicts(airframe: Airframe, format: Format): Conflict[] {
     .map((root, at) => ({ ...root, count: sets[at].finCount }));
   return sets.flatMap((set, at) => {
     const root = roots[at];
-    const around = finsAround(root, roots);
+    // A part of a fin rounds up, once floating point and rounded figures are forgiven.
+    const around = Math.ceil(finsAround(root, roots) - 0.01);
     const isTooLong = exceeds(
       Array.isArray(set.finOutline) ? root.toMm - root.fromMm : set.finRoot,
       airframe.bodyLength,
     );
     const faults = {
       finTip: exceeds(set.finTip, set.finRoot) && TIP_TOO_LONG,
-      corners: rootEndFault(set, root, airframe, format),
+      corners: cornersFault(set, root, airframe, format),
       finCount:
         around > MAX_FINS_AROUND &&
         `With the fins beside them, these make ${around}. At most ${MAX_FINS_AROUND} can stand side by side.`,

@@ -103,6 +103,21 @@ test.each([
   [outlined([40, 50], [70, '5o'], [70, 0]), 'finSets.0.corners', /^Corner 3: That is not a number/],
   [outlined([40, 50], [-5, 0]), 'finSets.0.corners', /^Corner 3: The root must end behind/],
   [outlined([40, 50], [70, -20]), 'finSets.0.corners', /^Corner 3: The root must end on the body/],
+  [
+    outlined([20, 20], [60, 20], [60, 70], [62, 70], [62, 20], [70, 0]),
+    'finSets.0.corners',
+    /^Corner 4: .* sliver/,
+  ],
+  [
+    { ...outlined([40, 50], [70, 0]), ...transitions({ aftD: '50', position: '560' }) },
+    'finSets.0.corners',
+    /^Corner 3: The root must end on the body, which there is 4.2 mm out/,
+  ],
+  [
+    { ...outlined([-10, -4], [40, 50], [70, -5.8]), ...transitions({ position: '560' }) },
+    'finSets.0.corners',
+    /^Corner 2: The fin passes through the body/,
+  ],
 ])('a design may not have %j', (typed, path, message) => {
   expect(errors(typed)).toEqual(only(path, message));
 });
@@ -111,6 +126,9 @@ test('more than eight fins side by side are refused', () => {
   expect(errors(secondSet({ finCount: 6, finPosition: '560' }))['finSets.1.finCount']).toMatch(
     /make 9. At most 8/,
   );
+  // A tenth of the shorter root: 8 fins, and 0.3 more.
+  expect(errors(secondSet({ finCount: 8, finPosition: '498.5' }))['finSets.1.finCount']).toMatch(/At most 8/);
+  expect(errors(secondSet({ finCount: 8, finPosition: '495' }))).toEqual({});
 });
 
 test('of two corners whose edges cross, the one being edited is at fault', () => {
