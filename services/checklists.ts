@@ -1,4 +1,4 @@
-import { dayOf, instantNow, toDate, toWallTime } from './dates';
+import { dayOf, toDate, toWallTime } from './dates';
 import type { ChecklistRun, ChecklistStep, ChecklistTemplate, Instant, StepGroup } from './records';
 import { capitalize } from './text';
 
@@ -64,9 +64,7 @@ export const isUnderWay = (run: ChecklistRun, now: Instant): boolean =>
 
 const STATES = { in_progress: 'In progress', complete: 'Complete', abandoned: 'Abandoned' };
 
-export const runDate = (run: ChecklistRun): Instant => run.startedAt;
-
-export const runStatus = (run: ChecklistRun, now = instantNow()): string =>
+export const runStatus = (run: ChecklistRun, now: Instant): string =>
   `${hasLapsed(run, now) ? 'Not finished' : STATES[run.state]}, ${run.ticked.length} of ${run.steps.length} ticked`;
 
 export const blankRun = (
