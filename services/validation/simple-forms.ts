@@ -1,17 +1,9 @@
 // The forms that need no rules between their fields.
 import { boolean, object, string, type NumberSchema, type ObjectSchema } from 'yup';
 import { MAX_NOTE_CHARS, MAX_QUANTITY, MAX_STEP_CHARS } from '../limits';
-import {
-  PART_CATEGORIES,
-  STAGES,
-  STEP_GROUPS,
-  type ChecklistStep,
-  type LogEntry,
-  type Part,
-} from '../records';
+import { PART_CATEGORIES, STEP_GROUPS, type ChecklistStep, type Part } from '../records';
 import type { Format } from '../units';
 import { measure, name, text } from './fields';
-import { altimeterSchema } from './flight-inputs';
 
 const WHOLE_NUMBER = 'Use a whole number, as in 3 or 1200.';
 
@@ -27,36 +19,6 @@ export const partSchema = (format: Format): ObjectSchema<PartValues> =>
     quantity: count(format),
     minQuantity: count(format),
     notes: text(MAX_NOTE_CHARS),
-  });
-
-export type EntryValues = Pick<LogEntry, 'stage' | 'at'> & { text: string; measuredApogeeM: number | null };
-
-/** A photo, a flight and a note with photos are worth saving without any text. */
-export const entrySchema = (format: Format, needsText: boolean): ObjectSchema<EntryValues> =>
-  object({
-    text: needsText
-      ? text(MAX_NOTE_CHARS).required('Write something, or add a photo.')
-      : text(MAX_NOTE_CHARS),
-    stage: string().oneOf(STAGES).defined().nullable(),
-    at: string().required(),
-    measuredApogeeM: altimeterSchema(format).nullable(),
-  });
-
-export interface LabelValues extends Pick<LogEntry, 'at'> {
-  stage: LogEntry['stage'] | 'keep';
-  caption: string;
-  setsDate: boolean;
-}
-
-export const labelSchema = (): ObjectSchema<LabelValues> =>
-  object({
-    stage: string()
-      .oneOf([...STAGES, 'keep'] as const)
-      .defined()
-      .nullable(),
-    caption: text(MAX_NOTE_CHARS),
-    setsDate: boolean().required(),
-    at: string().required(),
   });
 
 export const templateSchema = (): ObjectSchema<{ name: string }> => object({ name: name() });

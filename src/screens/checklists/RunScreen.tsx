@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/Screen';
+import { UndoBar } from '@/src/containers/build-log/Undo';
 import { RunSheet } from '@/src/containers/checklists/RunSheet';
 import { LogFlightButton } from '@/src/containers/simulation/LogFlightButton';
 import type { ScreenProps } from '../routes';
@@ -14,6 +15,7 @@ export function RunScreen({ navigation, route }: ScreenProps<'Run'>): ReactEleme
         whenComplete={<LogFlightButton rocketId={rocketId} onOpen={openNote} />}
         onEnded={navigation.goBack}
       />
+      <UndoBar rocketId={rocketId} />
     </Screen>
   );
 }
