@@ -5,7 +5,8 @@ import { recordsReplaced } from '../events';
 import type { AppThunk } from '../types';
 import { dateOf, mainAndBackup, prefixOf, removeKeys } from './keys';
 import { merge, replacesAny } from './merge';
-import { isSave, type ReadProblem } from './read-save';
+import type { ReadProblem } from '../session';
+import { isSave } from './read-save';
 import { holdsEverything, readSetAside, type SetAside } from './set-aside';
 import { saveNow } from './thunks';
 

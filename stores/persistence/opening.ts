@@ -12,21 +12,12 @@ import {
   readListed,
   readSave,
   skippingFailures,
-  type ReadProblem,
+  type Opening,
   type ReadResult,
   type ReadSave,
 } from './read-save';
 
-export interface Opening {
-  save: ReadSave | null;
-  /** A later save may have been lost, so the user must be told this one's date. */
-  mayBeOld: boolean;
-  /** Why the app must ask before it goes on. */
-  problem: ReadProblem | null;
-  /** Where to save from now on. A new generation sets aside all that is stored. */
-  generation: number;
-  hasPointer: boolean;
-}
+export type { Opening };
 
 /** The latest finished save, and never an older one. The backup makes up for any value that is damaged. */
 async function readMain({ main, backup }: RecordStores): Promise<ReadResult> {

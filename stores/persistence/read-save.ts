@@ -1,17 +1,26 @@
 // Reads one save, or as much of it as is intact. Nothing in this file writes.
 import type { Entry, KeyValueStore } from '@/services/device/contracts';
+import type { ReadProblem } from '../session';
 import { headsOf, isIntact, parseKeys, type Key } from './keys';
 import { withDefaults, withLosses, type ReadPiece } from './losses';
 import { FORMAT, upToDate } from './migrations';
 import { rowsOf, tableOf, type Head, type Piece, type Row, type Save } from './pieces';
 
-/** `failed` means that the store did not answer, which may not happen next time. */
-export type ReadProblem = 'failed' | 'damaged' | 'newer';
-
 export type ReadSave = Save & { isWhole: boolean };
 
 /** Null if nothing was ever saved there. */
 export type ReadResult = ReadSave | ReadProblem | null;
+
+export interface Opening {
+  save: ReadSave | null;
+  /** A later save may have been lost, so the user must be told this one's date. */
+  mayBeOld: boolean;
+  /** Why the app must ask before it goes on. */
+  problem: ReadProblem | null;
+  /** Where to save from now on. A new generation sets aside all that is stored. */
+  generation: number;
+  hasPointer: boolean;
+}
 
 export type Readable = Pick<KeyValueStore, 'keys' | 'read'>;
 

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Settings } from '@/services/records';
 import { createFormat } from '@/services/units';
-import type { RootState } from '../types';
+import type { RootState } from '../state';
 
 export const selectSettings = (state: RootState): Settings => state.records.settings;
 

@@ -2,9 +2,16 @@
 // It kept two equal copies in two stores, and either could be ahead.
 import type { Entry, KeyValueStore, RecordStores } from '@/services/device/contracts';
 import { generationAfter, parseKeys, POINTER, prefixOf, withChecksum, type Key } from '../keys';
-import type { Opening } from '../opening';
 import type { Head } from '../pieces';
-import { isSave, isWholeSave, parseObject, readLatestSave, readListed, type ReadResult } from '../read-save';
+import {
+  isSave,
+  isWholeSave,
+  parseObject,
+  readLatestSave,
+  readListed,
+  type Opening,
+  type ReadResult,
+} from '../read-save';
 
 // prettier-ignore
 const SLICES = ['rockets', 'components', 'weighIns', 'log', 'drafts', 'motors', 'parts', 'templates', 'runs', 'settings', 'housekeeping'];
