@@ -1,4 +1,5 @@
 // What the simulation is given for a rocket on its pad.
+import { fixedCdOf } from './build-log/matching';
 import { GRAVITY, type FlightInput } from './flight';
 import type { Loadout } from './loadout';
 import type { Rocket } from './records';
@@ -21,21 +22,15 @@ export const guidedLengthMm = (rail: Rail, rocketLengthMm: number): number =>
 export const railGuidingFor = (guidedMm: number, { rocket, geometry }: Loadout): number =>
   guidedMm + guideHeightMmOf({ ...rocket, railLength: guidedMm / (1 - GUIDE_SHARE) }, geometry.lengthMm);
 
-export function flightInputOf({
-  rocket,
-  site,
-  geometry,
-  drag,
-  placed,
-  liftoffMassG,
-}: Loadout): FlightInput | null {
+export function flightInputOf(loadout: Loadout): FlightInput | null {
+  const { rocket, site, geometry, drag, placed, liftoffMassG } = loadout;
   if (!placed || liftoffMassG === null) return null;
   return {
     curve: placed.motor.curve,
     propMassG: placed.motor.propMassG,
     liftoffMassG,
     diameterMm: geometry.widestMm,
-    cd: rocket.dragFrom === 'shape' ? drag : rocket.cd,
+    cd: fixedCdOf(loadout) ?? drag,
     railLengthM: guidedLengthMm(rocket, geometry.lengthMm) / 1000,
     site,
   };

@@ -5,6 +5,8 @@ import type { Motor } from '../records';
 export const MAX_DELAY_ERROR_S = 2;
 /** Lower than this, a parachute has no room to open. */
 export const MIN_EJECTION_M = 10;
+/** A delay may burn this much longer than its label says. */
+export const DELAY_SPREAD_S = 1;
 
 export interface TimedDelay {
   /** As it is listed. */
@@ -12,8 +14,8 @@ export interface TimedDelay {
   delayS: number;
   /** Negative before apogee. */
   lateS: number;
-  /** In free fall from apogee, which errs low. */
-  altitudeM: number;
+  /** The lowest that it opens, if it burns as labelled or runs long. In free fall from apogee, which errs low. */
+  lowestM: number;
 }
 
 export type Ejection = {
@@ -50,8 +52,8 @@ export function adjustableFromS(motor: Motor): number | null {
   return named || motor.isReload || longestS >= ADJUSTABLE_FROM_S ? longestS : null;
 }
 
-const opensSafely = ({ lateS, altitudeM }: TimedDelay): boolean =>
-  Math.abs(lateS) <= MAX_DELAY_ERROR_S && altitudeM >= MIN_EJECTION_M;
+const opensSafely = ({ lateS, lowestM }: TimedDelay): boolean =>
+  Math.abs(lateS) <= MAX_DELAY_ERROR_S && lowestM >= MIN_EJECTION_M;
 
 /** Behind electronics the charge is a backup, which should not fire first. */
 const backsUp = ({ lateS }: TimedDelay): boolean => lateS >= 0;
@@ -75,7 +77,13 @@ export function ejectionOf({ rocket, placed }: Loadout, flight: FlightSummary | 
   const sold = timed.flatMap((delay): TimedDelay | [] => {
     if (flight?.outcome !== 'flies' || flight.coastS === null) return [];
     const lateS = Number(delay) - flight.coastS;
-    return { delay, delayS: Number(delay), lateS, altitudeM: flight.apogeeM - (GRAVITY / 2) * lateS ** 2 };
+    const fromApogeeS = Math.max(-lateS, lateS + DELAY_SPREAD_S);
+    return {
+      delay,
+      delayS: Number(delay),
+      lateS,
+      lowestM: flight.apogeeM - (GRAVITY / 2) * fromApogeeS ** 2,
+    };
   });
   const asked = motor.delays.find((delay) => delay === rocket.delay) ?? null;
   if (asked === 'P' || (asked === null && rocket.electronicEjection && motor.delays.includes('P')))

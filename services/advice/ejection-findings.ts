@@ -2,7 +2,14 @@
 import type { FlightSummary } from '../flight';
 import type { Loadout } from '../loadout';
 import type { Motor } from '../records';
-import { adjustableFromS, ejectionOf, MAX_DELAY_ERROR_S, MIN_EJECTION_M, type TimedDelay } from './delay';
+import {
+  adjustableFromS,
+  DELAY_SPREAD_S,
+  ejectionOf,
+  MAX_DELAY_ERROR_S,
+  MIN_EJECTION_M,
+  type TimedDelay,
+} from './delay';
 import type { FindingRows, Found, Place } from './finding-row';
 import { motorLevelOf } from './level';
 import { timingText } from './wording';
@@ -12,7 +19,8 @@ export interface EjectionFacts {
   'untimed-ejection': object;
   booster: object;
   'delay-off': TimedDelay & { isElectronic: boolean };
-  'ejects-low': { altitudeM: number };
+  /** `isLate` where a shorter delay would open higher. */
+  'ejects-low': { lowestM: number; isLate: boolean };
   'set-delay': { delayS: number; soldS: number };
   electronic: { isPlugged: boolean };
   /** Null is a delay that is not known in seconds. */
@@ -28,10 +36,10 @@ function judgeDelaySetting(motor: Motor, { delayS }: TimedDelay, found: Found<Ej
 }
 
 function judgeTimedCharge(motor: Motor, chosen: TimedDelay, found: Found<EjectionFacts>): void {
-  const { lateS, altitudeM } = chosen;
+  const { lateS, lowestM } = chosen;
   if (Math.abs(lateS) > MAX_DELAY_ERROR_S) found.push({ kind: 'delay-off', ...chosen, isElectronic: false });
-  if (altitudeM < MIN_EJECTION_M && lateS >= -MAX_DELAY_ERROR_S)
-    found.push({ kind: 'ejects-low', altitudeM });
+  if (lowestM < MIN_EJECTION_M && lateS >= -MAX_DELAY_ERROR_S)
+    found.push({ kind: 'ejects-low', lowestM, isLate: lateS > 0 });
   judgeDelaySetting(motor, chosen, found);
 }
 
@@ -59,7 +67,7 @@ export function judgeEjection(
     if (ejection.kind === 'none') found.push({ kind: 'electronic', isPlugged: true });
     else if (ejection.kind !== 'unknown') judgeBackupCharge(motor, chosen, found);
     if (flight?.outcome === 'flies' && flight.apogeeM < MIN_EJECTION_M)
-      found.push({ kind: 'ejects-low', altitudeM: flight.apogeeM });
+      found.push({ kind: 'ejects-low', lowestM: flight.apogeeM, isLate: false });
   } else if (ejection.kind === 'none') found.push({ kind: 'no-ejection' });
   else if (ejection.kind === 'untimed') found.push({ kind: 'untimed-ejection' });
   else if (chosen) judgeTimedCharge(motor, chosen, found);
@@ -97,9 +105,15 @@ export const EJECTION_FINDINGS: FindingRows<EjectionFacts> = {
   'ejects-low': {
     level: 'grave',
     places: FLIGHT,
-    brief: ({ altitudeM }) => (altitudeM > 0 ? 'Ejects too low' : 'Hits the ground first'),
-    detail: ({ altitudeM }, format) =>
-      `${altitudeM > 0 ? `At about ${format.show('altitude', altitudeM)}, the parachute has no room to open` : 'The rocket is down before the delay fires'}. Choose a stronger motor.`,
+    brief: 'Ejects too low',
+    detail({ lowestM, isLate }, format) {
+      const when = isLate ? `If the delay runs ${format.show('time', DELAY_SPREAD_S)} long, the` : 'The';
+      const what =
+        lowestM > 0
+          ? `parachute has only about ${format.show('altitude', Math.floor(lowestM))} to open in`
+          : 'rocket may hit the ground before the parachute opens';
+      return `${when} ${what}. Choose ${isLate ? 'a shorter delay or ' : ''}a stronger motor.`;
+    },
   },
   'set-delay': {
     level: 'note',
@@ -107,7 +121,7 @@ export const EJECTION_FINDINGS: FindingRows<EjectionFacts> = {
     brief: ({ delayS }, format) => `Set the delay to ${format.show('time', delayS)}`,
     detail: ({ soldS }, format) =>
       `As sold it may be as long as ${format.show('time', soldS)}. Buy it with this delay, or shorten it with its maker’s tool.`,
-    onRow: ({ soldS }, format) => `Set the delay: as sold it may be ${format.show('time', soldS)}.`,
+    onRow: ({ soldS }, format) => `Set its ${format.show('time', soldS)} delay`,
   },
   electronic: {
     level: 'note',
@@ -124,6 +138,6 @@ export const EJECTION_FINDINGS: FindingRows<EjectionFacts> = {
     brief: 'Leave the ejection charge out',
     detail: ({ early }, format) =>
       `Electronics open the parachute, and the motor’s own charge ${early ? `would fire ${timingText(early, format)}` : 'may fire too soon'}.`,
-    onRow: 'Leave the ejection charge out.',
+    onRow: 'Leave the charge out',
   },
 };

@@ -10,7 +10,7 @@ export type Found<Facts> = Pick<FindingOf<Facts>[], 'push'>;
 /** A grave finding stands beside every chip. All but a note keep a motor from being recommended. */
 export type Severity = 'grave' | 'caution' | 'note';
 export type Place = 'components' | 'stability' | 'simulation' | 'picker';
-export type Remedy = 'weigh' | 'confirm' | 'level';
+export type Remedy = 'weigh' | 'confirm' | 'level' | 'class';
 
 export type Words<Given> = string | ((facts: Given, format: Format) => string);
 
@@ -22,11 +22,13 @@ export interface FindingRow<Given> {
   doubtsMargin?: true;
   /** The chip's own word already says it. */
   isOnChip?: true;
+  /** A caution that the flier meets by choosing the day, so the motor stays recommended. */
+  allowsMotor?: true;
   remedies?: Remedy[];
   /** A few words, for a chip or a title. */
   brief: Words<Given>;
   detail: Words<Given>;
-  /** For a motor's row in the picker, which otherwise gives the brief of an objection and no note. */
+  /** For a motor's row in the picker, which otherwise gives the brief, and nothing for a note. */
   onRow?: Words<Given>;
 }
 

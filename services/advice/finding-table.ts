@@ -1,58 +1,37 @@
 // How each finding is worded, how much it weighs and where it is shown. The flight card prints them all.
 import { MAX_FLIGHT_S } from '../limits';
+import type { Loadout } from '../loadout';
+import type { StabilityState } from '../stability';
 import type { Format } from '../units';
 import { BUILD_FINDINGS } from './build-findings';
 import { EJECTION_FINDINGS } from './ejection-findings';
 import type { FindingRow, FindingRows, Place, Severity, Words } from './finding-row';
 import {
+  MAX_LIGHT_SPEED_MS,
   MAX_MODELLED_MACH,
   MIN_THRUST_TO_WEIGHT,
   type Finding,
   type FindingFacts,
   type FindingKind,
-  type RailFacts,
 } from './findings';
 import { levelReasonsText, wayUnderLevel } from './level';
-import { MIN_RAIL_EXIT_MS, railText, shortestRailMm } from './rail';
-import { impulseText, misfitText, railExitText, ratioText } from './wording';
+import { RAIL_FINDINGS } from './rail-findings';
+import { impulseText, misfitText, ratioText } from './wording';
 
 const BOTH: Place[] = ['stability', 'simulation'];
 const FLIGHT: Place[] = ['simulation'];
 const STRONGER = 'Choose a stronger motor.';
 
-/** "1.08 m", or null if no rail would do. */
-function railNeeded({ loadout }: RailFacts, format: Format): string | null {
-  const railMm = shortestRailMm(loadout);
-  return railMm === null ? null : railText(railMm, format);
-}
-
-const railRow = (level: Severity, brief: string): FindingRow<RailFacts> => ({
-  level,
-  places: FLIGHT,
-  brief,
-  detail(finding, format) {
-    const rail = railNeeded(finding, format);
-    const wayOut = rail
-      ? `Use a rail of ${rail} or more, or a stronger motor.`
-      : `No rail is long enough. ${STRONGER}`;
-    return `Leaves the rail at ${railExitText(finding.railExitMs, format)}, below ${format.show('speed', MIN_RAIL_EXIT_MS)}. ${wayOut}`;
-  },
-  onRow(finding, format) {
-    const rail = railNeeded(finding, format);
-    return rail ? `${brief}: needs ${rail} of rail.` : `${brief}.`;
-  },
-});
-
 const TABLE: FindingRows<FindingFacts> = {
   ...BUILD_FINDINGS,
   ...EJECTION_FINDINGS,
+  ...RAIL_FINDINGS,
   unstable: {
     level: 'grave',
     places: FLIGHT,
     isOnChip: true,
     brief: 'Unstable',
     detail: 'It will not fly the straight path predicted here. Add nose weight or larger fins.',
-    onRow: 'Unstable when loaded.',
   },
   marginal: {
     level: 'caution',
@@ -60,7 +39,6 @@ const TABLE: FindingRows<FindingFacts> = {
     isOnChip: true,
     brief: 'Marginal',
     detail: 'The margin is under one caliber.',
-    onRow: 'Marginal when loaded.',
   },
   breeze: {
     level: 'grave',
@@ -88,7 +66,7 @@ const TABLE: FindingRows<FindingFacts> = {
     doubtsMargin: true,
     brief: 'The motor does not fit',
     detail: ({ motor, misfit }, format) => misfitText(motor, misfit, format),
-    onRow: ({ motor, misfit }, format) => misfitText(motor, misfit, format),
+    onRow: ({ motor, misfit }, format) => misfitText(motor, misfit, format).replace(/\.$/, ''),
   },
   adapter: {
     level: 'caution',
@@ -100,9 +78,10 @@ const TABLE: FindingRows<FindingFacts> = {
   'over-class': {
     level: 'caution',
     places: FLIGHT,
+    remedies: ['class'],
     brief: ({ largestClass }) => `Larger than class ${largestClass}`,
     detail: ({ flownClass }) =>
-      `Its impulse is class ${flownClass}, over the limit that you set for this rocket.`,
+      `Its impulse is class ${flownClass}, over this rocket’s limit. Unless it is built for that, choose a smaller motor.`,
   },
   'over-level': {
     level: 'grave',
@@ -112,15 +91,21 @@ const TABLE: FindingRows<FindingFacts> = {
     detail: ({ reasons, motor }, format) =>
       `This is a high-power flight (${levelReasonsText(reasons, motor, format)}). Unless you are certified for it, ${wayUnderLevel(reasons)}.`,
     onRow: ({ needed, reasons, motor }, format) =>
-      `Needs Level ${needed}: ${levelReasonsText(reasons, motor, format)}.`,
+      `Needs Level ${needed}: ${levelReasonsText(reasons, motor, format)}`,
   },
   'high-power': {
     level: 'note',
-    places: FLIGHT,
+    places: [],
     brief: ({ needed }) => `A Level ${needed} flight`,
     detail: ({ reasons, motor }, format) => `It is high power: ${levelReasonsText(reasons, motor, format)}.`,
-    onRow: ({ needed, reasons, motor }, format) =>
-      `Level ${needed}: ${levelReasonsText(reasons, motor, format)}.`,
+    onRow: ({ needed }) => `Level ${needed}`,
+  },
+  'impossible-motor': {
+    level: 'grave',
+    places: BOTH,
+    doubtsMargin: true,
+    brief: 'The motor’s masses are wrong',
+    detail: 'No motor gets its impulse from that much propellant. Edit it under Motors, and check the unit.',
   },
   hybrid: {
     level: 'caution',
@@ -164,8 +149,13 @@ const TABLE: FindingRows<FindingFacts> = {
     brief: 'Falls under power',
     detail: `It turns over while the motor still burns, so no delay suits it. ${STRONGER}`,
   },
-  'slow-rail': railRow('grave', 'Too slow off the rail'),
-  'slowish-rail': railRow('caution', 'A little slow off the rail'),
+  'too-fast': {
+    level: 'caution',
+    places: FLIGHT,
+    brief: 'Too fast for a light rocket',
+    detail: ({ maxVelMs }, format) =>
+      `It reaches ${format.show('speed', maxVelMs)}. Over ${format.show('speed', MAX_LIGHT_SPEED_MS, 0)}, a kit’s fins may tear off. Unless it is built for that, choose a milder motor.`,
+  },
   'low-thrust': {
     level: 'grave',
     places: FLIGHT,
@@ -187,10 +177,26 @@ export interface WordedFinding extends Omit<FindingRow<unknown>, 'brief' | 'deta
   kind: FindingKind;
   brief: string;
   detail: string;
-  onRow: string | null;
+  onRow: string;
 }
 
-export const speaksAgainst = ({ kind }: Finding): boolean => TABLE[kind].level !== 'note';
+type FindingOfKind<Kind extends FindingKind> = { kind: Kind } & FindingFacts[Kind];
+
+export const rowOf = <Kind extends FindingKind>({ kind }: { kind: Kind }): FindingRow<FindingFacts[Kind]> =>
+  TABLE[kind];
+
+/** It keeps a motor from being recommended. */
+export const speaksAgainst = ({ kind }: Finding): boolean =>
+  TABLE[kind].level !== 'note' && !TABLE[kind].allowsMotor;
+
+/** The colour of a margin's chip. None where there is no margin, or a stable one is in doubt. */
+export const toneOf = (
+  { stability }: Loadout,
+  findings: readonly Pick<Finding, 'kind'>[],
+): StabilityState | undefined =>
+  stability?.state === 'stable' && findings.some(({ kind }) => TABLE[kind].doubtsMargin)
+    ? undefined
+    : stability?.state;
 
 /** It stands beside every chip. */
 export const raisesAlarm = ({ level, isOnChip }: Pick<WordedFinding, 'level' | 'isOnChip'>): boolean =>
@@ -199,26 +205,34 @@ export const raisesAlarm = ({ level, isOnChip }: Pick<WordedFinding, 'level' | '
 export const isShownAt = (place: Place, finding: WordedFinding): boolean =>
   finding.places.includes(place) || (place === 'stability' && raisesAlarm(finding));
 
-function worded<Kind extends FindingKind>(
-  finding: { kind: Kind } & FindingFacts[Kind],
-  format: Format,
-): WordedFinding {
-  const { brief, detail, onRow, ...row }: FindingRow<FindingFacts[Kind]> = TABLE[finding.kind];
-  const say = (words: Words<FindingFacts[Kind]>): string =>
-    typeof words === 'string' ? words : words(finding, format);
+const say = <Given>(words: Words<Given>, facts: Given, format: Format): string =>
+  typeof words === 'string' ? words : words(facts, format);
+
+function worded<Kind extends FindingKind>(finding: FindingOfKind<Kind>, format: Format): WordedFinding {
+  const { brief, detail, onRow, ...row } = rowOf<Kind>(finding);
   return {
     ...row,
     kind: finding.kind,
-    brief: say(brief),
-    detail: say(detail),
-    onRow: onRow ? say(onRow) : row.level === 'note' ? null : `${say(brief)}.`,
+    brief: say(brief, finding, format),
+    detail: say(detail, finding, format),
+    onRow: `${say(brief, finding, format)}.`,
   };
+}
+
+/** A few words for a motor's row in the picker; null for a note that has none. */
+export function wordForRow<Kind extends FindingKind>(
+  finding: FindingOfKind<Kind>,
+  format: Format,
+): string | null {
+  const { level, brief, onRow } = rowOf<Kind>(finding);
+  return level === 'note' && !onRow ? null : say(onRow ?? brief, finding, format);
 }
 
 const SEVERITIES: Severity[] = ['grave', 'caution', 'note'];
 
+export const gravestFirst = (findings: readonly Finding[]): Finding[] =>
+  SEVERITIES.flatMap((level) => findings.filter(({ kind }) => TABLE[kind].level === level));
+
 /** The gravest first. */
 export const wordFindings = (findings: readonly Finding[], format: Format): WordedFinding[] =>
-  SEVERITIES.flatMap((level) => findings.filter(({ kind }) => TABLE[kind].level === level)).map((finding) =>
-    worded(finding, format),
-  );
+  gravestFirst(findings).map((finding) => worded(finding, format));

@@ -1,24 +1,26 @@
 // Checks a rocket and its flight. The chips, the screens, the picker and the card all show these findings.
+import { fixedCdOf } from '../build-log/matching';
 import type { Ascent, FailedFlight, FlightSummary } from '../flight';
 import { thrustToWeight } from '../flight-input';
 import type { Loadout } from '../loadout';
 import { isSameSize, type Misfit } from '../motors/placement';
-import { conflictingImpulse, limitingClass } from '../motors/specs';
+import { conflictingImpulse, hasPossibleImpulse, limitingClass } from '../motors/specs';
 import type { ImpulseClass, Motor } from '../records';
 import type { CenterOfPressure } from '../stability';
 import { judgeBuild, type BuildFacts } from './build-findings';
 import { judgeEjection, type EjectionFacts } from './ejection-findings';
 import type { FindingOf } from './finding-row';
-import { flightLevelOf, type LevelNeed } from './level';
-import { LEAST_RAIL_EXIT_MS, MIN_RAIL_EXIT_MS } from './rail';
+import { flightLevelOf, isLight, type LevelNeed } from './level';
+import { judgeRailExit, type RailFacts } from './rail-findings';
 
 export const MIN_THRUST_TO_WEIGHT = 3;
 export const MAX_MODELLED_MACH = 0.8;
-
-export type RailFacts = { railExitMs: number; loadout: Loadout };
+/** A judgement: the motors that makers list for their kits stay well under it. */
+export const MAX_LIGHT_SPEED_MS = 170;
 
 /** Each kind of finding, with the facts that its wording needs. */
-export interface FindingFacts extends BuildFacts, EjectionFacts, Record<FailedFlight['outcome'], object> {
+export interface FindingFacts
+  extends BuildFacts, EjectionFacts, RailFacts, Record<FailedFlight['outcome'], object> {
   unstable: object;
   marginal: object;
   breeze: { breezeCpMm: number; cgMm: number };
@@ -26,15 +28,15 @@ export interface FindingFacts extends BuildFacts, EjectionFacts, Record<FailedFl
   'no-motor': object;
   misfit: { motor: Motor; misfit: Misfit };
   adapter: { mountMm: number };
-  'over-class': { largestClass: ImpulseClass; flownClass: string };
+  'over-class': { largestClass: ImpulseClass; flownClass: ImpulseClass | 'P' };
   'over-level': LevelNeed & { motor: Motor };
   'high-power': LevelNeed & { motor: Motor };
+  'impossible-motor': object;
   hybrid: object;
   discontinued: object;
   impulse: { curveNs: number; statedNs: number };
   'falls-under-power': object;
-  'slow-rail': RailFacts;
-  'slowish-rail': RailFacts;
+  'too-fast': { maxVelMs: number };
   'low-thrust': { ratio: number };
   transonic: { mach: number; hasFixedCd: boolean };
 }
@@ -65,17 +67,19 @@ function judgeMotor({ rocket, placed }: Loadout, found: Finding[]): void {
   if (largestClass && flownClass > largestClass) found.push({ kind: 'over-class', largestClass, flownClass });
   if (motor.isHybrid) found.push({ kind: 'hybrid' });
   if (motor.availability === 'discontinued') found.push({ kind: 'discontinued' });
-  const curveNs = motor.source === 'custom' ? conflictingImpulse(motor) : null;
+  if (motor.source === 'bundled') return;
+  if (!hasPossibleImpulse(motor)) found.push({ kind: 'impossible-motor' });
+  const curveNs = conflictingImpulse(motor);
   if (curveNs !== null) found.push({ kind: 'impulse', curveNs, statedNs: motor.totalImpulseNs });
 }
 
 function judgeAscent(loadout: Loadout, flight: Ascent, found: Finding[]): void {
-  const { railExitMs, machAtMaxVel: mach } = flight;
+  const { maxVelMs, machAtMaxVel: mach } = flight;
   if (flight.coastS === null) found.push({ kind: 'falls-under-power' });
-  if (railExitMs < MIN_RAIL_EXIT_MS)
-    found.push({ kind: railExitMs < LEAST_RAIL_EXIT_MS ? 'slow-rail' : 'slowish-rail', railExitMs, loadout });
+  judgeRailExit(loadout, flight.railExitMs, found);
   if (mach > MAX_MODELLED_MACH)
-    found.push({ kind: 'transonic', mach, hasFixedCd: loadout.rocket.dragFrom === 'fixed' });
+    found.push({ kind: 'transonic', mach, hasFixedCd: fixedCdOf(loadout) !== null });
+  else if (maxVelMs > MAX_LIGHT_SPEED_MS && isLight(loadout)) found.push({ kind: 'too-fast', maxVelMs });
 }
 
 function judgeFlight(loadout: Loadout, flight: FlightSummary | null, found: Finding[]): void {

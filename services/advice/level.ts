@@ -8,6 +8,8 @@ import type { Format } from '../units';
 const MAX_AVERAGE_THRUST_N = 80;
 const MAX_PROPELLANT_G = 125;
 const MAX_LIFTOFF_MASS_G = 1500;
+/** 1 lb */
+const MAX_LIGHT_G = 454;
 
 /** The first class of Levels 1, 2 and 3. */
 const FIRST_CLASSES = ['H', 'J', 'M'];
@@ -19,7 +21,9 @@ export interface LevelNeed {
   reasons: LevelReason[];
 }
 
-const averageThrustN = (motor: Motor): number => (certifiedAs(motor) ?? burnOf(motor.curve)).avgThrustN;
+/** In whole newtons, as motors are named: one that is listed at 80.12 N is sold as a model rocket motor. */
+const averageThrustN = (motor: Motor): number =>
+  Math.round((certifiedAs(motor) ?? burnOf(motor.curve)).avgThrustN);
 
 /** What the motor needs in any rocket. From class H on, the class is reason enough. */
 export function motorLevelOf(motor: Motor): LevelNeed {
@@ -42,6 +46,10 @@ export function flightLevelOf({ placed, liftoffMassG }: Loadout): LevelNeed {
     ? { needed: 1, reasons: [...need.reasons, 'mass'] }
     : need;
 }
+
+/** It is judged as a kit of card and balsa: it may leave the rail slowly, but not fly very fast. */
+export const isLight = (loadout: Loadout): boolean =>
+  (loadout.liftoffMassG ?? Infinity) <= MAX_LIGHT_G && flightLevelOf(loadout).needed === 0;
 
 /** "sparky motor, average thrust over 80 N" */
 export function levelReasonsText(reasons: LevelReason[], motor: Motor, format: Format): string {

@@ -2,14 +2,23 @@ import { integrateFlight, type FlightSample } from '../flight';
 import { flightInputOf, railGuidingFor } from '../flight-input';
 import type { Loadout } from '../loadout';
 import type { Format } from '../units';
+import { isLight } from './level';
 
 export const MIN_RAIL_EXIT_MS = 15;
-/** 44 ft/s, the other limit in common use. Between the two, a flight is a near miss. */
+/** 44 ft/s, the other limit in common use. */
 export const LEAST_RAIL_EXIT_MS = 13.4;
+/** Makers list motors on which their light kits leave a starter set's rod at little more than this. */
+export const LEAST_LIGHT_RAIL_EXIT_MS = 10;
+/** A wind of this share of the rocket's speed meets it at 14°. */
+const WIND_SHARE = 1 / 4;
 const LONGEST_RAIL_MM = 6000;
 
+/** The least speed off the rail at which this motor is recommended. */
+export const recommendedFromMs = (loadout: Loadout): number =>
+  isLight(loadout) ? LEAST_LIGHT_RAIL_EXIT_MS : MIN_RAIL_EXIT_MS;
+
 /** The rail has no friction, so one flight tells where the rocket is first fast enough. Null past 6 m. */
-export function shortestRailMm(loadout: Loadout, speedMs = MIN_RAIL_EXIT_MS): number | null {
+export function shortestRailMm(loadout: Loadout, speedMs: number): number | null {
   const input = flightInputOf(loadout);
   if (!input) return null;
   const series: FlightSample[] = [];
@@ -28,6 +37,12 @@ export function railText(railMm: number, format: Format): string {
   const { size, digits } = format.unit('rail');
   const stepMm = size / 10 ** digits;
   return format.show('rail', Math.ceil(railMm / stepMm) * stepMm);
+}
+
+/** Rounded down. */
+export function windLimitText(railExitMs: number, format: Format): string {
+  const { size } = format.unit('wind');
+  return format.show('wind', Math.floor((WIND_SHARE * railExitMs) / size + 1e-9) * size);
 }
 
 const USUAL_RAILS: Record<string, number[]> = {

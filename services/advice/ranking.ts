@@ -2,11 +2,12 @@ import { weakMapMemoize } from 'reselect';
 import type { FlightSummary } from '../flight';
 import { withMotor, type Loadout } from '../loadout';
 import { fitsAirframe, isSameSize } from '../motors/placement';
+import { isInProduction } from '../motors/search';
 import { diametersOf } from '../motors/specs';
 import type { Motor } from '../records';
 import { ejectionOf, isSoldWith } from './delay';
 import { speaksAgainst } from './finding-table';
-import { findingsOf, type FindingKind } from './findings';
+import { findingsOf, type Finding, type FindingKind } from './findings';
 import { flightOf } from './verdict';
 
 export interface MotorTrial {
@@ -19,17 +20,19 @@ export interface MotorTrial {
   /** A delay that was asked for, and that it is not sold with. */
   unsoldDelay: string | null;
   canBeChosen: boolean;
+  findings: Finding[];
   objections: FindingKind[];
   isRecommended: boolean;
 }
 
+const objectionsAmong = (findings: Finding[]): FindingKind[] =>
+  findings.filter(speaksAgainst).map(({ kind }) => kind);
+
 /** What speaks against a loading. With no flight, only what can be told on the pad. */
 export const objectionsTo = (loadout: Loadout, flight: FlightSummary | null): FindingKind[] =>
-  findingsOf(loadout, flight)
-    .filter(speaksAgainst)
-    .map(({ kind }) => kind);
+  objectionsAmong(findingsOf(loadout, flight));
 
-export const motorsForMount = (mountMm: number | null, motors: readonly Motor[]): Motor[] =>
+const motorsForMount = (mountMm: number | null, motors: readonly Motor[]): Motor[] =>
   mountMm === null ? [] : motors.filter(({ diameterMm }) => isSameSize(mountMm, diameterMm));
 
 const shortestOfEachSize = weakMapMemoize((motors: readonly Motor[]): [number, Motor][] =>
@@ -39,7 +42,7 @@ const shortestOfEachSize = weakMapMemoize((motors: readonly Motor[]): [number, M
   ]),
 );
 
-/** The mounts that this airframe could hold, by the motors that there are for them. */
+/** The diameters of mount that this airframe could hold, by the motors that there are for them. */
 export const mountSizes = (loadout: Loadout, motors: readonly Motor[]): number[] =>
   shortestOfEachSize(motors).flatMap(([size, motor]) =>
     fitsAirframe(withMotor(loadout, motor).placed?.misfit) ? size : [],
@@ -49,7 +52,8 @@ function trialOf(loadout: Loadout, motor: Motor): MotorTrial {
   const askedDelay = loadout.rocket.delay;
   const canBeChosen = fitsAirframe(loadout.placed?.misfit);
   const flight = canBeChosen ? flightOf(loadout) : null;
-  const objections = objectionsTo(loadout, flight);
+  const findings = findingsOf(loadout, flight);
+  const objections = objectionsAmong(findings);
   return {
     motor,
     loadout,
@@ -57,6 +61,7 @@ function trialOf(loadout: Loadout, motor: Motor): MotorTrial {
     delay: ejectionOf(loadout, flight).delay,
     unsoldDelay: askedDelay === null || isSoldWith(motor, askedDelay) ? null : askedDelay,
     canBeChosen,
+    findings,
     objections,
     isRecommended: loadout.rocket.mountDiameterMm !== null && objections.length === 0,
   };
@@ -68,46 +73,39 @@ export const tryMotor = (current: Loadout, motor: Motor, askedDelay: string | nu
 export interface Ranking {
   /** By apogee. */
   recommended: MotorTrial[];
-  /** Only a little slow off the rail, or marginal. By apogee. */
-  nearMisses: MotorTrial[];
-  /** By impulse, with those that no change would help last. They need be flown only when shown. */
-  others: Motor[];
-  /** For each motor that is not recommended, what ruled it out. */
-  objections: FindingKind[][];
+  /** Those that only their flight rules out come first, and then by impulse. */
+  others: { motor: Motor; objections: FindingKind[] }[];
 }
 
-const HOPELESS: FindingKind[] = ['misfit', 'discontinued', 'hybrid'];
+/** The rocket loaded with each motor that is in production and fits its mount. None until the mount is known. */
+export const candidatesFor = (loadout: Loadout, motors: readonly Motor[]): [Motor, Loadout][] =>
+  motorsForMount(loadout.rocket.mountDiameterMm, motors)
+    .filter(isInProduction)
+    .map((motor): [Motor, Loadout] => [motor, withMotor(loadout, motor)])
+    .filter(([, { placed }]) => !placed?.misfit);
 
-const isNearMiss = (objections: FindingKind[]): boolean =>
-  objections.every((kind) => kind === 'slowish-rail' || kind === 'marginal');
+const apogeeIn = ({ flight }: MotorTrial): number => (flight?.outcome === 'flies' ? flight.apogeeM : 0);
 
-/** Every motor of the mount's size. None until the mount is known. */
 export function rankForMount(
   loadout: Loadout,
   motors: readonly Motor[],
   order: 'lowest' | 'highest' = 'lowest',
 ): Ranking {
   const direction = order === 'lowest' ? 1 : -1;
-  const flown: { trial: MotorTrial; apogeeM: number }[] = [];
-  const [others, hopeless]: Motor[][] = [[], []];
-  const objections: FindingKind[][] = [];
-  for (const motor of motorsForMount(loadout.rocket.mountDiameterMm, motors)) {
-    const loaded = withMotor(loadout, motor);
-    const onPad = objectionsTo(loaded, null);
-    // A motor that is ruled out on the pad need not be flown.
-    const trial = isNearMiss(onPad) ? trialOf(loaded, motor) : null;
-    if (trial?.flight?.outcome === 'flies' && isNearMiss(trial.objections))
-      flown.push({ trial, apogeeM: trial.flight.apogeeM });
-    else (onPad.some((kind) => HOPELESS.includes(kind)) ? hopeless : others).push(motor);
-    if (!trial?.isRecommended) objections.push(trial?.objections ?? onPad);
+  const flown: MotorTrial[] = [];
+  const unflown: Ranking['others'] = [];
+  for (const [motor, loaded] of candidatesFor(loadout, motors)) {
+    // A motor that is ruled out on the pad is not flown until its row is shown.
+    const objections = objectionsTo(loaded, null);
+    if (objections.length > 0) unflown.push({ motor, objections });
+    else flown.push(trialOf(loaded, motor));
   }
-  const trials = flown.sort((a, b) => direction * (a.apogeeM - b.apogeeM)).map(({ trial }) => trial);
   return {
-    recommended: trials.filter(({ isRecommended }) => isRecommended),
-    nearMisses: trials.filter(({ isRecommended }) => !isRecommended),
-    others: [others, hopeless].flatMap((part) =>
-      part.sort((a, b) => direction * (a.totalImpulseNs - b.totalImpulseNs)),
+    recommended: flown
+      .filter(({ isRecommended }) => isRecommended)
+      .sort((a, b) => direction * (apogeeIn(a) - apogeeIn(b))),
+    others: [flown.filter(({ isRecommended }) => !isRecommended), unflown].flatMap((part) =>
+      part.sort((a, b) => direction * (a.motor.totalImpulseNs - b.motor.totalImpulseNs)),
     ),
-    objections,
   };
 }

@@ -1,4 +1,5 @@
 // How figures are put into words, so that the screens and the flight card always agree.
+import { dragText } from '../build-log/matching';
 import type { Loadout } from '../loadout';
 import type { Misfit } from '../motors/placement';
 import type { Motor, Rocket, Site } from '../records';
@@ -6,7 +7,7 @@ import { roundMargin, type StabilityResult } from '../stability';
 import { capitalize, shorten } from '../text';
 import type { Format } from '../units';
 import { MAX_DELAY_ERROR_S, type Ejection, type TimedDelay } from './delay';
-import { LEAST_RAIL_EXIT_MS, MIN_RAIL_EXIT_MS } from './rail';
+import { LEAST_LIGHT_RAIL_EXIT_MS, LEAST_RAIL_EXIT_MS, MIN_RAIL_EXIT_MS } from './rail';
 
 export const marginText = (calibers: number, format: Format): string =>
   format.fixed(roundMargin(calibers), 2);
@@ -22,7 +23,9 @@ export const marginBasis = ({ placed }: Loadout): string =>
 /** A speed just under a limit is rounded down, so that it never reads as the limit itself. */
 export function railExitText(railExitMs: number, format: Format): string {
   const tenth = format.unit('speed').size / 10;
-  const limit = [LEAST_RAIL_EXIT_MS, MIN_RAIL_EXIT_MS].find((each) => railExitMs < each) ?? Infinity;
+  const limit =
+    [LEAST_LIGHT_RAIL_EXIT_MS, LEAST_RAIL_EXIT_MS, MIN_RAIL_EXIT_MS].find((each) => railExitMs < each) ??
+    Infinity;
   return format.show('speed', Math.min(railExitMs, (Math.round(limit / tenth) - 1) * tenth));
 }
 
@@ -46,24 +49,23 @@ export const delayText = (ejection: Ejection, format: Format): string =>
 
 /** The rail and the field. */
 export function padText(
-  { rocket, site }: { rocket: Pick<Rocket, 'railLength'>; site: Site },
+  {
+    rocket,
+    site,
+  }: { rocket: Pick<Rocket, 'railLength'> & Partial<Pick<Rocket, 'guideHeightMm'>>; site: Site },
   format: Format,
 ): string {
   const { elevationM, temperatureC } = site;
   const height = elevationM === 0 ? 'sea level' : `field at ${format.show('altitude', elevationM)}`;
   const day = temperatureC === null ? 'standard day' : format.show('temperature', temperatureC);
-  return `${format.show('rail', rocket.railLength)} rail · ${height}, ${day}`;
+  const guide =
+    rocket.guideHeightMm == null ? '' : `, guide ${format.show('length', rocket.guideHeightMm)} up`;
+  return `${format.show('rail', rocket.railLength)} rail${guide} · ${height}, ${day}`;
 }
 
 /** What a flight was worked out for. */
-export function conditionsText(
-  { rocket, site }: { rocket: Pick<Rocket, 'railLength' | 'dragFrom' | 'cd'>; site: Site },
-  format: Format,
-): string {
-  const drag =
-    rocket.dragFrom === 'shape' ? 'drag from the shape' : `fixed Cd ${format.show('plain', rocket.cd, 3)}`;
-  return `${padText({ rocket, site }, format)} · ${drag}`;
-}
+export const conditionsText = (loadout: Loadout, format: Format): string =>
+  `${padText(loadout, format)} · ${dragText(loadout, format)}`;
 
 export function misfitText(motor: Motor, misfit: Misfit, format: Format): string {
   const wide = format.show('motorDiameter', motor.diameterMm);

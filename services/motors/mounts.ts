@@ -1,5 +1,6 @@
 // Motor mounts as kits have them.
 import type { ImpulseClass, Rocket } from '../records';
+import type { Format } from '../units';
 import { isSameSize, LONG_CASE_MM, SHORT_CASE_MM } from './placement';
 
 /** What choosing a mount stores. The flier can then change its length and its class. */
@@ -14,8 +15,14 @@ const USUAL_DIAMETERS_MM = [13, 18, 24, 29, 38, 54, 75, 98];
 export const isUsualMount = ({ mountDiameterMm }: Mount): boolean =>
   USUAL_DIAMETERS_MM.some((usualMm) => isSameSize(usualMm, mountDiameterMm));
 
-export const isLongMount = ({ mountDiameterMm, mountLengthMm }: MountSize): boolean =>
+const isLongMount = ({ mountDiameterMm, mountLengthMm }: MountSize): boolean =>
   isSameSize(TWO_LENGTHS_MM, mountDiameterMm ?? 0) && Math.round(mountLengthMm ?? 0) >= LONG_CASE_MM;
+
+/** "18 mm" or "Long 24 mm". Empty until the mount is known. */
+export const mountName = (mount: MountSize, format: Format): string =>
+  mount.mountDiameterMm === null
+    ? ''
+    : `${isLongMount(mount) ? 'Long ' : ''}${format.show('motorDiameter', mount.mountDiameterMm)}`;
 
 /** The largest class that kits with this mount are built for. Null is any. */
 export function classOfMount(mount: MountSize): ImpulseClass | null {

@@ -33,7 +33,8 @@ const SPELLINGS: [RegExp, string][] = [
   // "38 mm" is "38mm", and "1/2 a3" is "1/2a3".
   [/(\d) (mm|a(?=\d|\b))/g, '$1$2'],
   // "h128 w" is "h128w". In "g80 at" the letters are the maker, and in "l1350 p" the delay.
-  [/([a-o]\d+) (?!(?:at|p|pp|rv)\b)([a-z]{1,2})\b/g, '$1$2'],
+  // "pro38 h" is a case and a class.
+  [/((?:^|[^a-z])[a-o]\d+) (?!(?:at|p|pp|rv)\b)([a-z]{1,2})\b/g, '$1$2'],
   // "c6 5" and "c6 – 5" are "c6-5".
   [/(\d[a-z]*)(?: ?[\u2010-\u2014-] ?| )(\d\d?(?!mm)[a-z]{0,2}|p)\b/g, '$1-$2'],
 ];
@@ -106,14 +107,21 @@ export const delayIn = (query: string): string | null =>
     ?.delay?.toUpperCase()
     .replace(/^0(?=\d)/, '') ?? null;
 
+/** "G80-7T" is the name "G80T" and the delay "7". */
+export function splitDelay(query: string): { name: string; delay: string | null } {
+  const delay = delayIn(query);
+  const afterThrust = new RegExp(`(\\d[a-z]*)[ \\u2010-\\u2014-]+0?${delay}(?=[a-z]*(\\s|$))`, 'i');
+  return { name: delay === null ? query : query.replace(afterThrust, '$1'), delay };
+}
+
 /** 3 for the exact name, 2 for its code, 1 for the start of a name, 0 for no match. */
 function score({ names, words }: SearchTerms, { whole, code, withPropellant }: QueryWord): number {
   if (names.includes(compact(whole)) && (!code || names[0] === code)) return 3;
   if (withPropellant && names.some((name) => name.startsWith(withPropellant))) return 3;
   if (names[0] === code) return 2;
-  if (names.some((name) => name.startsWith(whole))) return 1;
-  // A lone letter means a class, not every maker with that initial.
-  return whole.length > 1 && words.some((word) => word.startsWith(whole)) ? 1 : 0;
+  // A lone letter means a class, not every maker or prefix with that initial.
+  if (whole.length === 1) return Number(names[0].startsWith(whole));
+  return Number([names, words].some((terms) => terms.some((term) => term.startsWith(whole))));
 }
 
 /** Finds motors as fliers type them. Exact names come first; otherwise the order is kept. */
@@ -127,16 +135,24 @@ export function searchNames<T extends Named>(motors: readonly T[], query: string
   return byScore.reverse().flat();
 }
 
-export const searchMotors = (
+export const isInProduction = ({ availability }: Motor): boolean => availability === 'regular';
+
+/** Those that pass come first, and otherwise the order is kept. */
+export const preferring = (motors: readonly Motor[], passes: (motor: Motor) => boolean): Motor[] => [
+  ...motors.filter(passes),
+  ...motors.filter((motor) => !passes(motor)),
+];
+
+/** Of the motors that a name finds, those in production come first. */
+export function searchMotors(
   motors: readonly Motor[],
-  { query = '', impulseClass, diameterMm, source }: MotorFilter,
-): Motor[] =>
-  searchNames(
-    motors.filter(
-      (motor) =>
-        (!impulseClass || motor.impulseClass === impulseClass) &&
-        (!diameterMm || isSameSize(diameterMm, motor.diameterMm)) &&
-        (!source || motor.source === source),
-    ),
-    query,
+  { query, impulseClass, diameterMm, source }: MotorFilter,
+): Motor[] {
+  const filtered = motors.filter(
+    (motor) =>
+      (!impulseClass || motor.impulseClass === impulseClass) &&
+      (!diameterMm || isSameSize(diameterMm, motor.diameterMm)) &&
+      (!source || motor.source === source),
   );
+  return query ? preferring(searchNames(filtered, query), isInProduction) : filtered;
+}

@@ -1,4 +1,4 @@
-import { curveImpulse } from '../flight';
+import { curveImpulse, GRAVITY } from '../flight';
 import { IMPULSE_CLASSES, type ImpulseClass, type Motor, type ThrustPoint } from '../records';
 import { certifiedAs } from './library';
 import { isSameSize } from './placement';
@@ -17,6 +17,15 @@ export const impulseClassOf = (impulseNs: number): ImpulseClass | undefined =>
 export function conflictingImpulse(motor: Pick<Motor, 'curve' | 'totalImpulseNs'>): number | null {
   const impulse = curveImpulse(motor.curve);
   return Math.abs(impulse / motor.totalImpulseNs - 1) > IMPULSE_TOLERANCE + 1e-9 ? impulse : null;
+}
+
+// Black powder gives 30 s and more, and the best composites just under 300 s.
+const SPECIFIC_IMPULSE_S = { least: 20, most: 300 };
+
+/** Whether that much propellant can give that impulse. Masses in the wrong unit cannot. */
+export function hasPossibleImpulse(motor: Pick<Motor, 'totalImpulseNs' | 'propMassG'>): boolean {
+  const specificS = motor.totalImpulseNs / ((motor.propMassG / 1000) * GRAVITY);
+  return specificS >= SPECIFIC_IMPULSE_S.least && specificS <= SPECIFIC_IMPULSE_S.most;
 }
 
 /** A certified motor's own figure, or else that of the curve which is flown. */

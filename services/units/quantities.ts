@@ -60,6 +60,7 @@ export const QUANTITIES = {
   mass: { metric: unit('g', 1, 1), imperial: unit('oz', OUNCE_G, 2), typed: MASSES },
   altitude: { metric: unit('m', 1, 0, 0), imperial: unit('ft', FOOT_M, 0, 0), typed: HEIGHTS },
   speed: { metric: unit('m/s', 1, 1), imperial: unit('ft/s', FOOT_M, 1), typed: {} },
+  wind: { metric: unit('km/h', 1 / 3.6, 0), imperial: unit('mph', (5280 * FOOT_M) / 3600, 0), typed: {} },
   temperature: {
     metric: unit('°C', 1, 0, 1),
     imperial: { ...unit('°F', 1, 0, 1), ...FAHRENHEIT },

@@ -2,9 +2,11 @@ import { array, boolean, object, string, type NumberSchema, type ObjectSchema, t
 import { hasNoEjectionCharge } from '../advice/delay';
 import { MAX_CURVE_POINTS, MAX_FLIGHT_S, MAX_LENGTH_MM, MAX_NAME_CHARS } from '../limits';
 import { originalOf } from '../motors/library';
+import { splitDelay } from '../motors/search';
 import {
   burnOf,
   classTopNs,
+  hasPossibleImpulse,
   impulseClassOf,
   MOTOR_TYPES,
   motorTypeOf,
@@ -13,6 +15,7 @@ import {
 import { IMPULSE_CLASSES, type Motor, type ThrustPoint } from '../records';
 import { copyName } from '../text';
 import type { Format } from '../units';
+import { QUANTITIES } from '../units/quantities';
 import { parseDelays } from './delays';
 import {
   length,
@@ -52,13 +55,13 @@ export type MotorForm = FormOf<MotorValues>;
 
 export const blankPoint = (): { t: Typed; n: Typed } => ({ t: '', n: '' });
 
-/** `designation` starts a new motor's name. */
-export const motorForm = (motor?: Motor, designation = ''): MotorForm => ({
+/** A new motor starts with the name and delay of `searched`, such as "C7-4". */
+export const motorForm = (motor?: Motor, searched = ''): MotorForm => ({
   manufacturer: motor?.manufacturer ?? '',
   designation:
     motor?.source === 'bundled'
       ? copyName(motor.designation, MAX_NAME_CHARS)
-      : (motor?.designation ?? designation),
+      : (motor?.designation ?? splitDelay(searched).name),
   // A few certified motors carry the letter of a neighbouring class.
   impulseClass: (motor && impulseClassOf(motor.totalImpulseNs)) ?? 'A',
   diameterMm: motor?.diameterMm ?? '',
@@ -69,23 +72,23 @@ export const motorForm = (motor?: Motor, designation = ''): MotorForm => ({
   type: motor ? motorTypeOf(motor) : 'single-use',
   isSparky: motor?.isSparky ?? false,
   // A custom motor goes by its delays alone, so a copy must list what the original's name said.
-  delays: motor && hasNoEjectionCharge(motor) ? 'P' : (motor?.delays.join(LISTED) ?? ''),
+  delays:
+    motor && hasNoEjectionCharge(motor)
+      ? 'P'
+      : (motor?.delays.join(LISTED) ?? splitDelay(searched).delay ?? ''),
   curve: motor?.curve ?? [{ t: 0, n: 0 }, blankPoint(), blankPoint()],
 });
 
 /** While the curve is a bundled motor's, so are the certified figures that a form cannot set. */
 export function customMotorOf(id: string, { type, ...values }: MotorValues): Motor {
-  const { burnTimeS, avgThrustN, availability } = originalOf(values) ?? {
-    ...burnOf(values.curve),
-    availability: 'regular' as const,
-  };
+  const { burnTimeS, avgThrustN } = originalOf(values) ?? burnOf(values.curve);
   return {
     ...values,
     id,
     source: 'custom',
     commonName: values.designation,
     delays: values.delays.split(LISTED).filter(Boolean),
-    availability,
+    availability: 'regular',
     isHybrid: type === 'hybrid',
     isReload: type === 'reload',
     burnTimeS,
@@ -108,10 +111,30 @@ function curveConflicts(curve: ThrustPoint[]): Conflict[] {
   return conflicts;
 }
 
+/** The likeliest first. */
+const MISTAKEN_UNITS = ['g', 'kg', 'oz', 'lb'];
+
+function impossibleImpulseText(motor: MotorValues, format: Format): string {
+  const { totalImpulseNs, propMassG, type } = motor;
+  const figure = propMassG / format.unit('mass').size;
+  const meant = MISTAKEN_UNITS.find((unit) =>
+    hasPossibleImpulse({ totalImpulseNs, propMassG: figure * QUANTITIES.mass.typed[unit].size }),
+  );
+  const hints = [
+    meant
+      ? `Are the masses in ${meant}? Then type the unit too: ${format.show('plain', figure, 4)} ${meant}.`
+      : 'Check both figures.',
+    ...(type === 'hybrid' ? ['A hybrid’s masses include its oxidizer.'] : []),
+  ];
+  return `No motor gets ${format.show('impulse', totalImpulseNs)} from ${format.show('mass', propMassG)}. ${hints.join(' ')}`;
+}
+
 function conflictsIn(motor: MotorValues, format: Format): Conflict[] {
   const conflicts = curveConflicts(motor.curve);
   if (motor.totalMassG > 0 && motor.propMassG >= motor.totalMassG) {
     conflicts.push(['propMassG', 'Must be less than the loaded mass.']);
+  } else if (motor.propMassG > 0 && motor.totalImpulseNs > 0 && !hasPossibleImpulse(motor)) {
+    conflicts.push(['propMassG', impossibleImpulseText(motor, format)]);
   }
   const actualClass = motor.totalImpulseNs > 0 && impulseClassOf(motor.totalImpulseNs);
   if (actualClass && actualClass !== motor.impulseClass) {

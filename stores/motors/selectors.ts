@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { bundledMotor, bundledMotors } from '@/services/motors/library';
 import type { Motor, Rocket } from '@/services/records';
-import type { RootState } from '../types';
+import type { RootState } from '../state';
 
 export const selectMotor = (
   state: Pick<RootState, 'records'>,

@@ -1,8 +1,7 @@
 import type { Change } from '@/services/advice/remedies';
 import { newId } from '@/services/device/system';
-import { addNoseWeight } from '@/services/masses/edits';
 import { customMotorOf, type MotorValues } from '@/services/validation/motor';
-import { changeRocket, chooseMotor, editBuild } from '../rockets/thunks';
+import { changeRocket, chooseMotor } from '../rockets/thunks';
 import { settingsChanged } from '../settings/slice';
 import type { SyncThunk } from '../types';
 import { selectRocketsUsing } from './selectors';
@@ -28,9 +27,8 @@ export const deleteCustomMotor =
   };
 
 export const applyRemedy =
-  (rocketId: string, { weight, level, ...inputs }: Change): SyncThunk =>
+  (rocketId: string, { level, ...inputs }: Change): SyncThunk =>
   (dispatch) => {
     dispatch(changeRocket(rocketId, inputs));
-    if (weight) dispatch(editBuild(rocketId, addNoseWeight(weight)));
     if (level) dispatch(settingsChanged({ level }));
   };

@@ -5,8 +5,9 @@ import { EmptyState } from '@/components/EmptyState';
 import type { Option } from '@/components/fields/Choice';
 import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
+import { nameWithDelay } from '@/services/advice/motor-name';
 import { leftOutMotors } from '@/services/motors/library';
-import { searchNames } from '@/services/motors/search';
+import { delayIn, searchNames } from '@/services/motors/search';
 import { motorTitle } from '@/services/motors/specs';
 import type { Motor } from '@/services/records';
 import type { Format } from '@/services/units';
@@ -60,7 +61,7 @@ export function NoMotorsFound({ query, found, onAddCustom }: Props): ReactElemen
     .slice(0, NAMED)
     .map((motor) => `${motorTitle(motor)} is left out: ThrustCurve.org ${FLAWS[motor.flaw]}.`)
     .join(' ');
-  const designation = leftOut.length === 1 ? leftOut[0].designation : query;
+  const designation = leftOut.length === 1 ? nameWithDelay(leftOut[0].designation, delayIn(query)) : query;
   const add = <Button icon="add" label="Add it as a custom motor" onPress={() => onAddCustom(designation)} />;
   if (found.length > 0)
     return (

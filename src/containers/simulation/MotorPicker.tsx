@@ -41,11 +41,11 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
   const isAsking = mountDiameterMm === null && !query;
 
   const ranking = rankForMount(loadout, motors, order);
-  const count = ranking.recommended.length + ranking.objections.length;
+  const count = ranking.recommended.length + ranking.others.length;
   // A search covers the whole library, so that a motor which does not fit can say why.
   const found = query ? searchMotors(motors, { query }) : [];
-  const items = query ? foundItems(loadout, found, query) : isAsking ? [] : rankedItems(loadout, ranking);
   const loaded = loadedTrial(loadout);
+  const items = query ? foundItems(loadout, found, query) : isAsking ? [] : rankedItems(ranking, loaded);
   const choose = ({ motor, delay }: MotorTrial): void => {
     setFrozen(loadout);
     dispatch(chooseMotor(rocketId, motor, delay));
@@ -81,22 +81,22 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
             {!isAsking && <Conditions rocketId={rocketId} />}
             {!isAsking && <Findings rocketId={rocketId} place="picker" onWeighWhole={onWeighWhole} />}
             {!query && count > 0 && (
-              <>
-                <Row>
-                  <Fill>
-                    <Text variant="strongFigure" testID="ranking-status">
-                      {`${ranking.recommended.length} of ${countOf(count, 'motor')} recommended`}
-                    </Text>
-                  </Fill>
-                  <Button
-                    kind="plain"
-                    icon="order"
-                    label={order === 'lowest' ? 'Lowest first' : 'Highest first'}
-                    onPress={() => setOrder(order === 'lowest' ? 'highest' : 'lowest')}
-                  />
-                </Row>
-                <Obstacles loadout={loadout} ranking={ranking} />
-              </>
+              <Row>
+                <Fill>
+                  <Text variant="strongFigure" testID="ranking-status">
+                    {`${ranking.recommended.length} of ${countOf(count, 'motor')} recommended`}
+                  </Text>
+                </Fill>
+                <Button
+                  kind="plain"
+                  icon="order"
+                  label={order === 'lowest' ? 'Lowest first' : 'Highest first'}
+                  onPress={() => setOrder(order === 'lowest' ? 'highest' : 'lowest')}
+                />
+              </Row>
+            )}
+            {!query && !isAsking && (
+              <Obstacles loadout={loadout} ranking={ranking} onWeighWhole={onWeighWhole} />
             )}
             {query !== '' && <NoMotorsFound query={query} found={found} onAddCustom={onAddCustom} />}
           </Stack>

@@ -1,16 +1,18 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/buttons';
 import { Disclosure } from '@/components/Disclosure';
 import { Choice, optionsOf } from '@/components/fields/Choice';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { mountSizes } from '@/services/advice/ranking';
+import { isUsualMount, mountName, mountsOf } from '@/services/motors/mounts';
 import { IMPULSE_CLASSES } from '@/services/records';
 import { mountLengthSchema } from '@/services/validation/flight-inputs';
 import { selectMotors } from '@/stores/motors/selectors';
+import { changeRocket } from '@/stores/rockets/thunks';
 import { LiveNumber } from '../forms/LiveNumber';
-import { useAppSelector, useFormat, useLoadout, useRocketField } from '../hooks';
+import { useAppDispatch, useAppSelector, useFormat, useLoadout, useRocketField } from '../hooks';
 import { LevelChoice } from '../motors/LevelChoice';
-import { diameterOptions } from '../motors/MotorSearch';
 import { ElectronicEjection } from './DelayChoice';
 import { UsualRails } from './RailInputs';
 
@@ -18,11 +20,44 @@ const CLASSES = [{ value: null, label: 'Any' }, ...optionsOf(IMPULSE_CLASSES)];
 
 type Props = { rocketId: string };
 
-function MountDiameter({ rocketId }: Props): ReactElement {
-  const mount = useRocketField(rocketId, 'mountDiameterMm');
-  const sizes = mountSizes(useLoadout(rocketId), useAppSelector(selectMotors));
-  const offered = mount.value === null || sizes.includes(mount.value) ? sizes : [...sizes, mount.value];
-  return <Choice label="Motor mount diameter" options={diameterOptions(offered, useFormat())} {...mount} />;
+function MountChoice({ rocketId }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const format = useFormat();
+  const loadout = useLoadout(rocketId);
+  const { mountDiameterMm } = loadout.rocket;
+  const [showsAll, setShowsAll] = useState(false);
+  const fitting = mountSizes(loadout, useAppSelector(selectMotors));
+  const all = [...new Set([...fitting, mountDiameterMm ?? []].flat())]
+    .sort((a, b) => a - b)
+    .flatMap(mountsOf);
+  const usual = all.filter((mount) => isUsualMount(mount) || mount.mountDiameterMm === mountDiameterMm);
+  const offered = showsAll || usual.length === 0 ? all : usual;
+  const current = mountName(loadout.rocket, format);
+  const choose = (name: string): void => {
+    const mount = offered.find((each) => mountName(each, format) === name);
+    // Choosing the same mount again must not undo a class or a length that the flier has set.
+    if (mount && name !== current) dispatch(changeRocket(rocketId, mount));
+  };
+  return (
+    <>
+      <Choice
+        label="Motor mount diameter"
+        options={offered.map((mount) => {
+          const name = mountName(mount, format);
+          return {
+            value: name,
+            label: name,
+            detail: mount.largestClass ? `up to ${mount.largestClass}` : 'any class',
+          };
+        })}
+        value={current}
+        onChange={choose}
+      />
+      {offered.length < all.length && (
+        <Button kind="plain" label="Rarer sizes" onPress={() => setShowsAll(true)} />
+      )}
+    </>
+  );
 }
 
 /** The picker's first step. The rail comes first, since choosing the mount goes on to the motors. */
@@ -36,45 +71,53 @@ export const MountQuestion = ({ rocketId }: Props): ReactElement => (
       What size is the motor mount?
     </Text>
     <Text>
-      It is the tube at the tail that holds the motor. A kit’s box names it: most small ones take 18 mm.
+      It is the tube at the tail that holds the motor. A kit whose box lists A8, B6 or C6 motors has 18 mm.
     </Text>
-    <MountDiameter rocketId={rocketId} />
+    <MountChoice rocketId={rocketId} />
   </Stack>
 );
 
+function MountLength({ rocketId }: Props): ReactElement {
+  return (
+    <LiveNumber
+      label="Mount length"
+      quantity="length"
+      placeholder="Any"
+      help="The longest motor that it takes."
+      schema={mountLengthSchema(useFormat())}
+      {...useRocketField(rocketId, 'mountLengthMm')}
+    />
+  );
+}
+
+function LargestClass({ rocketId }: Props): ReactElement {
+  return (
+    <Choice
+      scrolls
+      label="Largest class"
+      help="The mount sets it as kits are built. Change it to suit the airframe and the field."
+      options={CLASSES}
+      {...useRocketField(rocketId, 'largestClass')}
+    />
+  );
+}
+
 export function MountLimits({ rocketId }: Props): ReactElement {
   const format = useFormat();
-  const length = useRocketField(rocketId, 'mountLengthMm');
-  const largest = useRocketField(rocketId, 'largestClass');
-  const isElectronic = useRocketField(rocketId, 'electronicEjection').value;
-  const level = useAppSelector((state) => state.records.settings.level);
-  const mountMm = useRocketField(rocketId, 'mountDiameterMm').value;
+  const { rocket, level } = useLoadout(rocketId);
+  const { mountLengthMm, largestClass } = rocket;
   const summary = [
-    mountMm !== null && `${format.show('motorDiameter', mountMm)} mount`,
-    length.value !== null && `up to ${format.show('length', length.value)} long`,
+    `${mountName(rocket, format)} mount${mountLengthMm === null ? '' : `, ${format.show('length', mountLengthMm)} deep`}`,
+    largestClass === null ? 'any class' : `up to class ${largestClass}`,
     level === 0 ? 'no high power' : `Level ${level}`,
-    largest.value === null ? 'any class' : `up to class ${largest.value}`,
-    isElectronic ? 'electronic ejection' : 'motor ejection',
+    rocket.electronicEjection && 'electronic ejection',
   ].filter(Boolean);
   return (
     <Disclosure label="Limits" summary={summary.join(' · ')}>
-      <MountDiameter rocketId={rocketId} />
-      <LiveNumber
-        label="Mount length"
-        quantity="length"
-        placeholder="Any"
-        help="The longest motor that it takes."
-        schema={mountLengthSchema(format)}
-        {...length}
-      />
+      <MountChoice rocketId={rocketId} />
+      <MountLength rocketId={rocketId} />
+      <LargestClass rocketId={rocketId} />
       <LevelChoice />
-      <Choice
-        scrolls
-        label="Largest class"
-        help="What the airframe and the field allow."
-        options={CLASSES}
-        {...largest}
-      />
       <ElectronicEjection rocketId={rocketId} />
     </Disclosure>
   );

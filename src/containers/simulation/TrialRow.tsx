@@ -1,8 +1,10 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { Row } from '@/components/layout';
-import { ListRow } from '@/components/ListRow';
+import { Tap } from '@/components/buttons';
+import { LAYOUT, useSurfaces } from '@/components/layout';
 import { Text } from '@/components/Text';
+import { SPACE } from '@/components/theme';
 import type { MotorTrial } from '@/services/advice/ranking';
 import { trialText } from '@/services/advice/trial-text';
 import { useFormat } from '../hooks';
@@ -13,33 +15,45 @@ interface Props {
   onChoose: (trial: MotorTrial) => void;
 }
 
+const COLORS = { recommended: 'accent', grave: 'unstable', caution: 'marginal', note: 'ink' } as const;
+
 export const TrialRow = memo(function TrialRow({ trial, isLoaded, onChoose }: Props): ReactElement {
-  const { canBeChosen, isRecommended, loadout } = trial;
-  const { title, margin, tone, lines, cautions, grave } = trialText(trial, useFormat());
+  const { canBeChosen } = trial;
+  const { title, margin, tone, flight, remarks } = trialText(trial, useFormat());
   return (
-    <ListRow testID="motor-trial" title={title} disabled={!canBeChosen} onPress={() => onChoose(trial)}>
-      {canBeChosen && (
-        <Row wrap>
-          {loadout.stability && <Badge variant="strongFigure" tone={tone} text={margin} />}
-          {isRecommended && <Badge variant="strongFigure" tone="accent" text="Recommended" />}
-          {isLoaded && <Badge variant="strongFigure" text="Loaded" />}
-        </Row>
-      )}
-      {lines.map((line, place) => (
-        <Text key={place} variant="figure">
-          {line}
+    <Tap
+      testID="motor-trial"
+      disabled={!canBeChosen}
+      onPress={() => onChoose(trial)}
+      style={[useSurfaces().ruled, styles.row]}
+    >
+      <View style={[LAYOUT.row, LAYOUT.wrap, styles.top]}>
+        <Text variant="strong" color={canBeChosen ? 'ink' : 'faint'}>
+          {title}
+          {isLoaded && <Text color="faint"> · Loaded</Text>}
         </Text>
-      ))}
-      {grave !== '' && (
-        <Text variant="strongFigure" color={canBeChosen ? 'unstable' : 'faint'}>
-          {grave}
+        {margin !== null && <Badge variant="strongFigure" tone={tone} text={margin} />}
+      </View>
+      {flight !== null && <Text variant="figure">{flight}</Text>}
+      {remarks.length > 0 && (
+        <Text variant="figure">
+          {remarks.flatMap(({ text, level }, place) => [
+            place > 0 && ' · ',
+            <Text
+              key={text}
+              variant={place === 0 && level !== 'note' ? 'strongFigure' : 'figure'}
+              color={canBeChosen ? COLORS[level] : 'faint'}
+            >
+              {text}
+            </Text>,
+          ])}
         </Text>
       )}
-      {cautions !== '' && (
-        <Text variant="strongFigure" color="marginal">
-          {cautions}
-        </Text>
-      )}
-    </ListRow>
+    </Tap>
   );
+});
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', paddingVertical: 10, gap: 2 },
+  top: { justifyContent: 'space-between', columnGap: SPACE.s },
 });
