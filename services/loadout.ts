@@ -26,6 +26,7 @@ export interface Loadout extends Flier {
   drag: Drag;
   /** The logged flights that a Cd may be matched to. */
   flights: readonly LoggedFlight[];
+  history: Build['history'];
   masses: Masses;
   /** Without the motor. */
   dry: PointMass | null;
@@ -39,18 +40,20 @@ export interface Loadout extends Flier {
   liftoffMassG: number | null;
 }
 
-type Unloaded = Pick<Loadout, keyof Flier | 'geometry' | 'pressure' | 'drag' | 'flights' | 'masses' | 'dry'>;
+type Unloaded = Pick<
+  Loadout,
+  keyof Flier | 'geometry' | 'pressure' | 'drag' | 'flights' | 'history' | 'masses' | 'dry'
+>;
 
 function load(
-  { site, level, geometry, pressure, drag, flights, masses, dry }: Unloaded,
+  { site, level, geometry, pressure, drag, flights, history, masses, dry }: Unloaded,
   rocket: Rocket,
   motor: Motor | null,
 ): Loadout {
   const placed = motor && placeMotor(rocket, motor, geometry);
   const total = dry && placed ? combinedMass([dry, placed]) : dry;
   const dryG = dry?.massG ?? 0;
-  const weighedG = dryG + (masses.liftoffExtraG ?? 0);
-  const liftedG = weighedG > 0 ? weighedG : dryG;
+  const liftedG = dryG + (masses.liftoffExtraG ?? 0);
   return {
     rocket,
     site,
@@ -60,6 +63,7 @@ function load(
     balanceLimit: balanceLimitOf(pressure, geometry.widestMm),
     drag,
     flights,
+    history,
     masses,
     dry,
     placed,
@@ -76,11 +80,15 @@ export function loadoutOf(
   { site, level }: Flier = DEFAULT_SETTINGS,
   flights: readonly LoggedFlight[] = [],
 ): Loadout {
-  const { rocket } = build;
+  const { rocket, history } = build;
   const geometry = geometryOf(rocket);
   const masses = massesOf(build);
   const [pressure, drag] = [pressureOn(geometry), dragOn(geometry, rocket.finish)];
-  return load({ site, level, geometry, pressure, drag, flights, masses, dry: masses.dry }, rocket, motor);
+  return load(
+    { site, level, geometry, pressure, drag, flights, history, masses, dry: masses.dry },
+    rocket,
+    motor,
+  );
 }
 
 /** Exactly as it would be after choosing this motor. What the shape alone decides is shared, drag table and all. */
@@ -109,9 +117,14 @@ export const withChanges = (
   flier: Partial<Flier> = {},
 ): Loadout => load({ ...loadout, ...flier }, { ...loadout.rocket, ...inputs }, loadout.placed?.motor ?? null);
 
+/** With one more part, which ends a liftoff-mass override. */
 export const withWeight = (loadout: Loadout, weight: PointMass): Loadout =>
   load(
-    { ...loadout, dry: combinedMass([loadout.dry ?? [], weight].flat()) },
+    {
+      ...loadout,
+      masses: { ...loadout.masses, liftoffExtraG: null },
+      dry: combinedMass([loadout.dry ?? [], weight].flat()),
+    },
     loadout.rocket,
     loadout.placed?.motor ?? null,
   );

@@ -1,55 +1,60 @@
 // Findings about the rocket as it was entered, whatever its motor.
 import type { Loadout } from '../loadout';
-import { MASS_TOLERANCE } from '../masses/ledger';
-import type { Doubt } from '../masses/replay';
-import type { Place, Row } from './finding-row';
-import type { Finding } from './findings';
+import { doubtOf, type Doubt } from '../masses/doubt';
+import { overrideIn } from '../masses/override';
+import { truncate } from '../text';
+import type { Format } from '../units';
+import type { FindingRows, Found } from './finding-row';
 
-type DoubtFacts = { [Each in Doubt as Each['kind']]: Omit<Each, 'kind'> };
-
-export interface BuildFacts extends DoubtFacts {
+export interface BuildFacts {
   'no-mass': object;
-  'impossible-mass': object;
-  'extra-mass': { extraG: number };
-  'liftoff-replaced': object;
+  weigh: { doubt: Doubt };
+  'override-ended': object;
   stubby: object;
 }
 
 const STUBBY_UNDER_CALIBERS = 10;
 
-export function judgeBuild({ masses, geometry, stability, computedMassG }: Loadout, found: Finding[]): void {
-  if (!stability)
-    return void found.push({
-      kind: masses.whole || masses.components.length ? 'impossible-mass' : 'no-mass',
-    });
-  const extraG = masses.liftoffExtraG ?? 0;
-  found.push(...masses.doubts);
-  if (Math.abs(extraG) > (MASS_TOLERANCE + 1e-9) * computedMassG) found.push({ kind: 'extra-mass', extraG });
-  if (masses.isLiftoffReplaced) found.push({ kind: 'liftoff-replaced' });
+export function judgeBuild(loadout: Loadout, found: Found<BuildFacts>): void {
+  const { history, masses, geometry } = loadout;
+  if (!masses.whole && masses.components.length === 0) return void found.push({ kind: 'no-mass' });
+  const doubt = doubtOf(loadout);
+  if (doubt) found.push({ kind: 'weigh', doubt });
+  if (overrideIn(history).state === 'just-ended') found.push({ kind: 'override-ended' });
   if (geometry.lengthMm < STUBBY_UNDER_CALIBERS * geometry.widestMm) found.push({ kind: 'stubby' });
 }
 
-const OF_MASSES: Place[] = ['components', 'stability', 'simulation', 'picker'];
+const NAMED_PARTS = 3;
+const NAME_CHARS = 30;
 
-type Weighting = Pick<Row<'lost'>, 'level' | 'places' | 'doubtsMargin' | 'remedies'>;
+function partsText(names: string[]): string {
+  const named = names.filter(Boolean).slice(0, NAMED_PARTS);
+  const list = named.map((name) => truncate(name, NAME_CHARS)).join(', ');
+  return list && `: ${list}${names.length > named.length ? ' and more' : ''}`;
+}
 
-const UNTIL_WEIGHED: Weighting = {
-  level: 'grave',
-  places: OF_MASSES,
-  doubtsMargin: true,
-  remedies: ['weigh'],
-};
-const UNTIL_CONFIRMED: Weighting = { ...UNTIL_WEIGHED, remedies: ['weigh', 'confirm'] };
+function causeText(doubt: Doubt, format: Format): string {
+  switch (doubt.cause) {
+    case 'changes':
+      return `It is stable only thanks to changes since it was weighed whole${partsText(doubt.names)}. Fit them, and balance it again.`;
+    case 'reshaped':
+      return 'Its shape has changed since its masses were given, so its CG is an estimate.';
+    case 'front-heavy':
+      return 'It balances in the front fifth of its length, which few rockets do. Parts may be missing.';
+    case 'no-tail':
+      return 'No part lies in the last quarter of its length. The fins or the motor mount may be missing.';
+    case 'unbalanced':
+      return `“${doubt.part.name}” is most of the rocket, and its mass has changed by over 5 % since it was balanced.`;
+    case 'override':
+      return `The liftoff mass is ${format.show('mass', Math.abs(doubt.extraG))} ${doubt.extraG > 0 ? 'more' : 'less'} than computed, and the margin does not include that.`;
+    case 'lost':
+      return 'Some of its masses may be missing from what was stored.';
+    case 'impossible':
+      return 'More has been taken away than was there. Correct the line that is wrong, or weigh it again.';
+  }
+}
 
-const WHY_PARTIAL: Record<DoubtFacts['partial']['cause'], string> = {
-  'front-heavy':
-    'What has been entered balances in the nose or the front fifth of the length, which few rockets do. Add the other parts, or weigh it whole.',
-  'on-deleted-whole': 'What is left was added on top of a whole-rocket weigh-in that has been deleted.',
-  unlisted:
-    'A part was removed only from the list, and the whole-rocket weigh-in that counted it has been deleted. Add the part again, or weigh it whole.',
-};
-
-export const BUILD_FINDINGS: { [Kind in keyof BuildFacts]: Row<Kind> } = {
+export const BUILD_FINDINGS: FindingRows<BuildFacts> = {
   'no-mass': {
     level: 'caution',
     places: ['picker'],
@@ -57,52 +62,19 @@ export const BUILD_FINDINGS: { [Kind in keyof BuildFacts]: Row<Kind> } = {
     brief: 'No mass entered',
     detail: 'There is no CG and no margin until the rocket or its parts are weighed.',
   },
-  'impossible-mass': {
-    ...UNTIL_WEIGHED,
-    brief: 'Masses do not add up',
-    detail:
-      'More has been taken away than was there. Correct the weigh-in that is wrong, or weigh the rocket again.',
+  weigh: {
+    level: 'grave',
+    places: ['components', 'stability', 'simulation', 'picker'],
+    doubtsMargin: true,
+    remedies: ['weigh'],
+    brief: 'Weigh and balance it',
+    detail: ({ doubt }, format) => causeText(doubt, format),
   },
-  lost: {
-    ...UNTIL_CONFIRMED,
-    brief: 'Some masses may be missing',
-    detail:
-      'Part of the stored data was damaged, and it may have held components or weigh-ins of this rocket.',
-  },
-  partial: {
-    ...UNTIL_CONFIRMED,
-    brief: 'Probably not the whole rocket',
-    detail: ({ cause }) => WHY_PARTIAL[cause],
-  },
-  reshaped: {
-    ...UNTIL_CONFIRMED,
-    brief: 'Shape changed since weighing',
-    detail: 'The margin uses the masses of the old shape, and a resized part weighs something else.',
-  },
-  unanswered: {
-    ...UNTIL_CONFIRMED,
-    brief: 'Unclear what was weighed',
-    detail:
-      'After a deletion or a correction, it is not known whether the whole-rocket weigh-in included some of the figures given since. New parts among them count as added to it.',
-  },
-  unbalanced: {
-    ...UNTIL_WEIGHED,
-    brief: 'Balance point is out of date',
-    detail: ({ name }) =>
-      `“${name}” is most of the rocket, and its mass has changed by over 5 % since it was balanced.`,
-  },
-  'extra-mass': {
-    ...UNTIL_WEIGHED,
-    brief: 'Margin omits weighed mass',
-    detail: ({ extraG }, format) =>
-      `The liftoff mass is ${format.show('mass', Math.abs(extraG))} ${extraG > 0 ? 'more' : 'less'} than the parts and motor add up to, and the margin does not include that.`,
-  },
-  'liftoff-replaced': {
+  'override-ended': {
     level: 'note',
     places: ['components', 'stability', 'simulation'],
-    brief: 'Liftoff mass override dropped',
-    detail:
-      'It was typed before the rocket had a mass. The flight now uses the mass that you entered, and the motor’s.',
+    brief: 'Liftoff mass override ended',
+    detail: 'Another mass was entered after it, so the flight uses the computed mass again.',
   },
   stubby: {
     level: 'note',

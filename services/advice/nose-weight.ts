@@ -1,17 +1,13 @@
-import { MAX_MASS_G } from '../limits';
+import { MAX_MASS_G, TOLERANCE_MM } from '../limits';
 import { withWeight, type Loadout } from '../loadout';
 import type { PointMass } from '../records';
 import { frustumsOf, type Geometry } from '../airframe';
-import { STABLE_FROM } from '../stability';
-import { isUnstableInBreeze } from './findings';
 
-export type NoseWeightAdvice = { goal: 'one-caliber' | 'breeze' } & (
-  { possible: true; weight: PointMass; weighted: Loadout } | { possible: false }
-);
+export type NoseWeightAdvice = { possible: true; weight: PointMass; weighted: Loadout } | { possible: false };
 
 const LEAD_G_PER_MM3 = 0.01134;
-// A CG exactly on the breeze CP is not yet ahead of it.
-const CLEARANCE_CALIBERS = 0.1;
+/** How far ahead of the balance limit it aims, so that the rocket still passes when balanced on a ruler. */
+const SPARE_CALIBERS = 0.25;
 
 /** The nose filled with lead: no heavier weight fits inside it. */
 const noseCapacityG = ({ segments: [nose] }: Geometry): number =>
@@ -22,23 +18,19 @@ const noseCapacityG = ({ segments: [nose] }: Geometry): number =>
   ) * LEAD_G_PER_MM3;
 
 /**
- * The least weight, in whole steps of `stepG`, that makes the rocket stable, in a breeze too; null if it needs none.
+ * The weight, in whole steps of `stepG`, for a rocket that balances behind its limit; null for any other.
  * It is placed halfway along the nose, so packing it further forward only adds margin.
  */
 export function adviseNoseWeight(loadout: Loadout, stepG: number): NoseWeightAdvice | null {
-  const { rocket, geometry, total, stability, pressure } = loadout;
-  if (!total || !stability || (stability.state === 'stable' && !isUnstableInBreeze(pressure, stability.cgMm)))
-    return null;
+  const { rocket, geometry, total, balanceLimit } = loadout;
+  if (!total || total.cgPositionMm <= balanceLimit.positionMm + TOLERANCE_MM) return null;
 
   const cgPositionMm = rocket.noseLength / 2;
-  const oneCaliberMm = pressure.cpMm - STABLE_FROM * geometry.widestMm;
-  const goal = oneCaliberMm < pressure.breezeCpMm ? 'one-caliber' : 'breeze';
-  const targetCgMm =
-    goal === 'breeze' ? pressure.breezeCpMm - CLEARANCE_CALIBERS * geometry.widestMm : oneCaliberMm;
-  if (targetCgMm <= cgPositionMm) return { goal, possible: false };
+  const targetCgMm = balanceLimit.positionMm - SPARE_CALIBERS * geometry.widestMm;
+  if (targetCgMm <= cgPositionMm) return { possible: false };
 
   const exactG = (total.massG * (total.cgPositionMm - targetCgMm)) / (targetCgMm - cgPositionMm);
   const weight = { massG: Math.ceil(exactG / stepG) * stepG, cgPositionMm };
-  if (weight.massG > Math.min(MAX_MASS_G, noseCapacityG(geometry))) return { goal, possible: false };
-  return { goal, possible: true, weight, weighted: withWeight(loadout, weight) };
+  if (weight.massG > Math.min(MAX_MASS_G, noseCapacityG(geometry))) return { possible: false };
+  return { possible: true, weight, weighted: withWeight(loadout, weight) };
 }

@@ -1,38 +1,36 @@
-// Every edit adds, corrects or deletes a line of the history. None works out a mass.
+// Every edit adds, corrects or deletes lines of the history. None works out a mass.
+import { airframeOf, isSameShape } from '../airframe';
 import { toWallTime } from '../dates';
 import type { Design } from '../new-rocket';
-import type { Confirmable, Line, PointMass } from '../records';
-import { massesOf, type Build, type BuildEdit, type Stamp } from './build';
-import type { Component } from './ledger';
+import type { Line, PointMass, WallTime, WeighedMotor } from '../records';
+import { massesOf, type Build, type BuildEdit } from './build';
+import type { Component } from './replay';
 
 export type Measurement = Pick<Line<'weighed'>, 'massG' | 'isRelative' | 'cgPositionMm'>;
-
-export type ComponentValues = Pick<Component, 'name' | 'massG' | 'cgPositionMm' | 'partId'>;
+export type Naming = Pick<Component, 'name' | 'partId'>;
 
 const adding =
-  (lineOf: (build: Build, stamp: Stamp) => Line): BuildEdit =>
-  (build, stamp) => ({ ...build, history: [...build.history, lineOf(build, stamp)] });
+  (lineOf: (said: { id: string; at: WallTime }, build: Build) => Line): BuildEdit =>
+  (build, { id, now }) => ({
+    ...build,
+    history: [...build.history, lineOf({ id, at: toWallTime(now) }, build)],
+  });
 
 const without =
   (isUnwanted: (line: Line) => boolean) =>
   (build: Build): Build => ({ ...build, history: build.history.filter((line) => !isUnwanted(line)) });
 
-/** A new figure for a part that came after the whole-rocket weigh-in says nothing of that weigh-in. */
-function said(
-  build: Build,
-  { id, now }: Stamp,
-  isChange: boolean,
-  restatedId?: string,
-): Omit<Line<'removed'>, 'kind' | 'componentId'> {
-  const { whole, components } = massesOf(build);
-  const isUnasked = components.some((part) => part.id === restatedId && !part.onScale);
-  return { id, after: whole && !isUnasked ? whole.id : null, isChange, at: toWallTime(now) };
-}
+export const inTurn =
+  (...edits: BuildEdit[]): BuildEdit =>
+  (build, { id, now }) =>
+    edits.reduce((edited, edit, at) => edit(edited, { id: `${id}-${at}`, now }), build);
 
-export const isAbout = (componentId: string, line: Line): boolean =>
-  ('componentId' in line ? line.componentId : line.id) === componentId;
+/** `id` is a line's own or its component's. */
+export const isAbout = (id: string, line: Line): boolean =>
+  line.id === id || ('componentId' in line && line.componentId === id);
 
-export const deleteLine = (id: string): BuildEdit => without((line) => line.id === id);
+/** A component's later lines go with its first. */
+export const deleteLine = (id: string): BuildEdit => without((line) => isAbout(id, line));
 
 export const correctLine =
   <Corrected extends Line>(id: string, changes: Partial<Corrected>) =>
@@ -41,87 +39,58 @@ export const correctLine =
     history: build.history.map((line) => (line.id === id ? { ...line, ...changes } : line)),
   });
 
-export const addComponent = (values: ComponentValues, isChange = true): BuildEdit =>
-  adding((build, stamp) => ({
+export const addComponent = (part: Naming & PointMass, wasOnScale = false): BuildEdit =>
+  adding((said, build) => ({
     kind: 'added',
+    ...said,
     rocketId: build.rocket.id,
-    ...values,
-    ...said(build, stamp, isChange),
+    ...part,
+    includedIn: (wasOnScale && massesOf(build).whole?.line.id) || null,
   }));
 
-export const weighComponent = (componentId: string, measured: Measurement, isChange = true): BuildEdit =>
-  adding((build, stamp) => ({
-    kind: 'weighed',
-    componentId,
-    ...measured,
-    isCopied: false,
-    ...said(build, stamp, isChange, componentId),
-  }));
+export const weighComponent = (componentId: string, measured: Measurement): BuildEdit =>
+  adding((said) => ({ kind: 'weighed', ...said, componentId, ...measured, isCopied: false }));
 
-export const moveComponent = (componentId: string, cgPositionMm: number, isChange = true): BuildEdit =>
-  adding((build, stamp) => ({
-    kind: 'moved',
-    componentId,
-    cgPositionMm,
-    ...said(build, stamp, isChange, componentId),
-  }));
+export const moveComponent = (componentId: string, cgPositionMm: number): BuildEdit =>
+  adding((said) => ({ kind: 'moved', ...said, componentId, cgPositionMm }));
 
-export const weighWhole = (measured: PointMass & { isRelative?: boolean }): BuildEdit =>
-  adding((_, { id, now }) => ({
-    kind: 'whole',
-    id,
-    isRelative: false,
-    ...measured,
-    isCopied: false,
-    at: toWallTime(now),
-  }));
+export const weighWhole = (
+  { massG, cgPositionMm }: PointMass,
+  motor: WeighedMotor | null = null,
+): BuildEdit => adding((said) => ({ kind: 'whole', ...said, massG, cgPositionMm, motor, isCopied: false }));
 
-/** Saves a design as it was typed. */
-export const redesign =
-  (design: Design): BuildEdit =>
-  (build) => ({ ...build, rocket: { ...build.rocket, ...design } });
+/** Whether the part has been on the scale with the rest of the rocket. */
+export function wasOnScale({ history }: Build, componentId: string): boolean {
+  const [added, ...later] = history.slice(history.findIndex(({ id }) => id === componentId));
+  return (
+    (added.kind === 'added' && added.includedIn !== null) ||
+    later.some(({ kind }) => kind === 'whole' || kind === 'liftoff')
+  );
+}
 
-const linesAfter = ({ history }: Build, id: string): Line[] =>
-  history.slice(history.findIndex((line) => line.id === id) + 1);
-
-/** It was said of the rocket's mass as that stood then. */
-const restsOnTheSum = ({ kind }: Line): boolean => kind === 'liftoff' || kind === 'confirmed';
-
-/** Its lines go with it, unless a later one rests on them. */
 export const removeComponent =
-  (componentId: string, isChange = true): BuildEdit =>
+  (componentId: string): BuildEdit =>
   (build, stamp) =>
-    massesOf(build).whole || linesAfter(build, componentId).some(restsOnTheSum)
-      ? adding(() => ({ kind: 'removed', componentId, ...said(build, stamp, isChange) }))(build, stamp)
-      : without((line) => isAbout(componentId, line))(build);
+    (wasOnScale(build, componentId)
+      ? adding((said) => ({ kind: 'removed', ...said, componentId }))
+      : deleteLine(componentId))(build, stamp);
 
-/** Nothing has been said since that rests on what was first entered for it. */
-const isFirstEntry = (build: Build, { id, onScale }: Component): boolean =>
-  !onScale &&
-  !linesAfter(build, id).some((line) => isAbout(id, line) || line.kind === 'reshaped' || restsOnTheSum(line));
-
-/** The component's own form. It corrects a first entry, and adds to a history. */
+/** New figures from a form. They replace the part's first entry while nothing rests on that. */
 export const editComponent =
-  (
-    part: Component,
-    { name, partId, ...measured }: Measurement & Pick<Component, 'name' | 'partId'>,
-    isChange = true,
-  ): BuildEdit =>
+  (part: Component, measured: Measurement): BuildEdit =>
   (build, stamp) => {
-    const named = correctLine(part.id, { name, partId })(build);
-    const { massG, isRelative } = measured;
-    const cgPositionMm =
-      typeof measured.cgPositionMm === 'number' ? measured.cgPositionMm : part.cgPositionMm;
-    // Small steps in most of the rocket must add up, until it is balanced again.
-    const mayDrift = measured.cgPositionMm === null && part.massG > (massesOf(build).dry?.massG ?? 0) / 2;
-    if (isRelative || massG !== part.massG)
-      return !isRelative && !mayDrift && isFirstEntry(build, part)
-        ? correctLine(part.id, { massG, cgPositionMm })(named)
-        : weighComponent(part.id, measured, isChange)(named, stamp);
-    if (cgPositionMm === part.cgPositionMm) return named;
-    return isFirstEntry(build, part)
-      ? correctLine(part.id, { cgPositionMm })(named)
-      : moveComponent(part.id, cgPositionMm, isChange)(named, stamp);
+    const { massG, isRelative, cgPositionMm } = measured;
+    const isPlaced = typeof cgPositionMm === 'number';
+    const isFirstEntry =
+      !part.isForOldShape &&
+      !wasOnScale(build, part.id) &&
+      build.history.filter((line) => isAbout(part.id, line)).length === 1;
+    // Small steps in the mass of most of the rocket have to add up, so each gets its own line.
+    const mayDrift = cgPositionMm === null && part.massG > (massesOf(build).dry?.massG ?? 0) / 2;
+    if (isFirstEntry && !isRelative && !mayDrift)
+      return correctLine(part.id, { massG, ...(isPlaced && { cgPositionMm }) })(build);
+    if (isRelative || massG !== part.massG) return weighComponent(part.id, measured)(build, stamp);
+    return isPlaced ? moveComponent(part.id, cgPositionMm)(build, stamp) : build;
   };
 
 const NOSE_WEIGHT = 'Nose weight';
@@ -139,22 +108,42 @@ export const addNoseWeight =
     return edit(build, stamp);
   };
 
-export const confirmMasses = (doubt: Confirmable): BuildEdit =>
-  adding((build, { id }) => ({
-    kind: 'confirmed',
-    id,
-    doubt,
-    massG: 0,
-    cgPositionMm: 0,
-    ...massesOf(build).dry,
-  }));
+/** Saves a design as it was typed. Edits in a row count as one, so a shape that is put back leaves no trace. */
+export const redesign =
+  (design: Design): BuildEdit =>
+  ({ rocket, history }, { id }) => {
+    const last = history.at(-1);
+    const [from, earlier] =
+      last?.kind === 'reshaped' ? [last.from, history.slice(0, -1)] : [airframeOf(rocket), history];
+    const isChanged = earlier.length > 0 && !isSameShape(from, design);
+    return {
+      rocket: { ...rocket, ...design },
+      history: isChanged ? [...earlier, { kind: 'reshaped', id, from }] : earlier,
+    };
+  };
+
+/** "The rocket is the same": the design was mistyped, so positions since the whole weigh-in stand as typed. */
+export const forgetReshaping: BuildEdit = (build) => {
+  const wholeAt = build.history.map(({ kind }) => kind).lastIndexOf('whole');
+  return { ...build, history: build.history.filter(({ kind }, at) => kind !== 'reshaped' || at < wholeAt) };
+};
+
+/** "That is all of it", which holds for as long as the dry mass and CG stay as they are. */
+export const confirmComplete = (dry: PointMass): BuildEdit =>
+  inTurn(
+    without(({ kind }) => kind === 'confirmed'),
+    adding(({ id }) => ({ kind: 'confirmed', id, massG: dry.massG, cgPositionMm: dry.cgPositionMm })),
+  );
+
+export const forgetLoss: BuildEdit = without(({ kind }) => kind === 'lost');
 
 /** Without the motor's own mass. It takes the place of any earlier one, and null only clears that. */
-export const weighAtLiftoff =
-  (massG: number | null): BuildEdit =>
-  (build, stamp) => {
-    const cleared = without(({ kind }) => kind === 'liftoff')(build);
-    return massG === null
-      ? cleared
-      : adding(() => ({ kind: 'liftoff', id: stamp.id, massG }))(cleared, stamp);
-  };
+export function weighAtLiftoff(massG: number | null): BuildEdit {
+  const clear = without(({ kind }) => kind === 'liftoff');
+  return massG === null
+    ? clear
+    : inTurn(
+        clear,
+        adding(({ id }) => ({ kind: 'liftoff', id, massG })),
+      );
+}

@@ -13,15 +13,19 @@ export interface LoggedWeighIn {
 }
 
 export function loggedWeighIns({ components, weighIns }: Masses, format: Format): LoggedWeighIn[] {
-  const names = new Map<string | null, string>(components.map(({ id, name }) => [id, name]));
+  const names = new Map(components.map(({ id, name }) => [id, name]));
   return weighIns
-    .filter(({ isCopied }) => !isCopied)
-    .map(({ id, at, componentId, massG, previousMassG }) => ({
-      kind: 'weigh-in',
-      id,
-      at,
-      stage: null,
-      text: `${names.get(componentId) ?? 'Whole rocket'} weighed ${format.show('mass', massG)}`,
-      change: previousMassG === null ? null : format.change('mass', massG - previousMassG),
-    }));
+    .filter(({ line }) => !line.isCopied)
+    .map(({ line, massG, previousMassG }) => {
+      const name = line.kind === 'whole' ? 'Whole rocket' : names.get(line.componentId);
+      const motor = line.kind === 'whole' && line.motor ? ` with ${line.motor.name}` : '';
+      return {
+        kind: 'weigh-in',
+        id: line.id,
+        at: line.at,
+        stage: null,
+        text: `${name} weighed ${format.show('mass', massG)}${motor}`,
+        change: previousMassG === null ? null : format.change('mass', massG - previousMassG),
+      };
+    });
 }

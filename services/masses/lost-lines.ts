@@ -1,6 +1,6 @@
 import type { Line, Records } from '../records';
 
-/** For rockets whose history may have been in a piece of storage that was lost. None is green until it is weighed or confirmed. */
+/** For rockets whose history may have been in a piece of storage that was lost. */
 export function withMassesInDoubt(records: Records, rocketIds: Iterable<string>): Records {
   const history = { ...records.history };
   for (const rocketId of rocketIds) {

@@ -6,22 +6,21 @@ import { flag, maybe, number, text, wallTime, type Of } from './fields';
 const pointMass = v.object({ massG: number, cgPositionMm: number });
 export type PointMass = Of<typeof pointMass>;
 
-const span = v.object({ fromMm: number, toMm: number });
-
-const aboutPart = {
-  /** The whole-rocket weigh-in that `isChange` was said of. It may have been deleted since. */
-  after: maybe(text),
-  /** The rocket itself changed. Otherwise the line only describes better what that weigh-in had on the scale. */
-  isChange: flag,
-  at: wallTime,
-};
-
-const onScale = {
+/** The motor that was in the rocket on the scale, as it is listed. A null position is flush with the tail. */
+const weighedMotor = v.object({
+  id: text,
+  name: text,
   massG: number,
-  /** The mass is a gain or a loss, as in "+4". */
-  isRelative: flag,
+  lengthMm: number,
+  positionMm: maybe(number),
+});
+export type WeighedMotor = Of<typeof weighedMotor>;
+
+const weighIn = {
+  massG: number,
   /** It came with a duplicated rocket, so it is no event in this one's build log. */
   isCopied: flag,
+  at: wallTime,
 };
 
 const lineOf = <Kind extends string, Entries extends v.ObjectEntries>(
@@ -30,45 +29,37 @@ const lineOf = <Kind extends string, Entries extends v.ObjectEntries>(
 ): v.ObjectSchema<{ kind: v.LiteralSchema<Kind, undefined>; id: typeof text } & Entries, undefined> =>
   v.object({ kind: v.literal(kind), id: text, ...entries });
 
-/** How one change of shape carried along what lies in the rocket. Positions are those before it. */
-const move = v.object({
-  noseMm: number,
-  noseByMm: number,
-  /** The stretch of tube that changed. */
-  tube: span,
-  tubeByMm: number,
-  /** Transitions and fin roots that were put somewhere else, with what lay in or under them. */
-  carried: v.array(v.object({ ...span.entries, startsAtMm: number })),
-});
-export type Move = Of<typeof move>;
-
-export const CONFIRMABLE = ['reshaped', 'partial', 'unanswered', 'lost'] as const;
-export type Confirmable = (typeof CONFIRMABLE)[number];
-
 export const historyLine = v.variant('kind', [
   // Its id is also the component's.
-  lineOf('added', { rocketId: text, name: text, partId: maybe(text), ...pointMass.entries, ...aboutPart }),
+  lineOf('added', {
+    rocketId: text,
+    name: text,
+    partId: maybe(text),
+    ...pointMass.entries,
+    /** The id of the whole-rocket weigh-in that already included it. */
+    includedIn: maybe(text),
+    at: wallTime,
+  }),
   lineOf('weighed', {
     componentId: text,
-    ...onScale,
+    ...weighIn,
+    /** The mass is a gain or a loss, as in "+4". */
+    isRelative: flag,
     /** Null if it was not balanced again. */
     cgPositionMm: maybe(v.union([number, v.literal('same')])),
-    ...aboutPart,
   }),
-  lineOf('moved', { componentId: text, cgPositionMm: number, ...aboutPart }),
-  lineOf('removed', { componentId: text, ...aboutPart }),
-  // The finished rocket on the scale and on a knife's edge, without its motor.
-  lineOf('whole', { ...onScale, cgPositionMm: number, at: wallTime }),
-  // `nozzleMm` is where a motor that was not flush ended before it.
-  lineOf('reshaped', { from: airframe, to: airframe, move, nozzleMm: maybe(number) }),
-  // "The masses are right", said of one doubt, with the figures that were on screen.
-  lineOf('confirmed', { doubt: v.picklist(CONFIRMABLE), ...pointMass.entries }),
+  lineOf('moved', { componentId: text, cgPositionMm: number, at: wallTime }),
+  lineOf('removed', { componentId: text, at: wallTime }),
+  // The finished rocket on the scale, and balanced on an edge.
+  lineOf('whole', { ...weighIn, cgPositionMm: number, motor: maybe(weighedMotor) }),
+  // The design was edited. The lines before this one were given for the shape in `from`.
+  lineOf('reshaped', { from: airframe }),
+  // "That is all of it", with the dry mass and CG that were on screen.
+  lineOf('confirmed', pointMass.entries),
   // The flier's scale at the pad, less the motor that was loaded.
   lineOf('liftoff', { massG: number }),
   // Damaged storage may have taken lines from this history.
   lineOf('lost', {}),
-  // What format 2 counted with a whole-rocket weigh-in, but kept no line for.
-  lineOf('migrated', { wholeId: text, massG: number, momentGMm: number }),
 ]);
 
 type AnyLine = Of<typeof historyLine>;

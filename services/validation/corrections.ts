@@ -1,64 +1,63 @@
 // A past line of a history as a form, and the form as its correction.
+import { boolean, type ObjectSchema } from 'yup';
 import { massesOf, type Build, type BuildEdit } from '../masses/build';
-import type { CorrectableLine } from '../masses/corrections';
 import { correctLine } from '../masses/edits';
+import type { Line } from '../records';
 import type { Format } from '../units';
 import type { FormOf } from './fields';
-import { measurementOf, readWeighedMass, type LineValues, type Weighed } from './masses';
+import { measurementOf, readWeighedMass, weighInSchema, type Weighed, type WeighInValues } from './masses';
+
+export type PartLine = Line<'added' | 'weighed' | 'moved'>;
+export type CorrectionValues = WeighInValues & { wasOnScale: boolean };
 
 export interface Correction {
-  /** As things stood just before the line. */
   weighed: Weighed;
-  typed: FormOf<LineValues>;
-  /** It says whether the rocket changed after a whole-rocket weigh-in. */
-  hasAnswer: boolean;
-  editOf(values: LineValues): BuildEdit;
+  schema: ObjectSchema<CorrectionValues>;
+  typed: FormOf<CorrectionValues>;
+  editOf(values: CorrectionValues): BuildEdit;
 }
 
-export function correctionOf(line: CorrectableLine, build: Build, format: Format): Correction {
-  const at = build.history.indexOf(line);
-  // Positions on it were measured on the rocket as it was then.
-  const shapeThen = build.history.slice(at).find((each) => each.kind === 'reshaped')?.from;
-  const rocket = { ...build.rocket, ...shapeThen };
-  const upTo = (end: number): Build => ({ rocket, history: build.history.slice(0, end) });
-  const before = upTo(line.kind === 'added' ? at + 1 : at);
-  const { components, dry, whole } = massesOf(before);
-  const component = components.find(({ id }) => id === ('componentId' in line ? line.componentId : line.id));
-  const beforeG = line.kind === 'added' ? null : ((component ?? dry)?.massG ?? null);
-  const weighed = { build: before, component, beforeG };
-  const hasAnswer =
-    line.kind !== 'whole' && whole !== null && (line.kind === 'added' || Boolean(component?.onScale));
+/** The rocket just before a line was entered, with the shape that the line's positions were measured on. */
+export function buildBefore(line: Line, { rocket, history }: Build): Build {
+  const at = history.indexOf(line);
+  const shapeThen = history.slice(at).find((each) => each.kind === 'reshaped')?.from;
+  return { rocket: { ...rocket, ...shapeThen }, history: history.slice(0, at) };
+}
 
-  const massG = 'massG' in line ? line.massG : (beforeG ?? 0);
+export function correctionOf(line: PartLine, build: Build, format: Format): Correction {
+  const before = buildBefore(line, build);
+  const { components, whole } = massesOf(before);
+  const component = components.find(({ id }) => 'componentId' in line && id === line.componentId);
+  const weighed = { build: before, component };
+
+  const massG = 'massG' in line ? line.massG : (component?.massG ?? 0);
   const isRelative = 'isRelative' in line && line.isRelative;
   const typedMass = isRelative ? (massG < 0 ? '' : '+') + format.toField('mass', massG) : massG;
-  const editOf = (values: LineValues): BuildEdit => {
-    const measured = measurementOf(values, weighed);
+  const editOf = (values: CorrectionValues): BuildEdit => {
     // A gain is shown rounded, and one that is left as shown keeps its figure.
     const isUntouched =
-      values.isRelative === isRelative && values.massG === readWeighedMass(format, typedMass, beforeG);
+      values.isRelative === isRelative && values.massG === readWeighedMass(format, typedMass, component);
     const corrected = {
-      ...measured,
+      ...measurementOf(values, weighed),
       ...(isUntouched && { massG }),
-      isChange: values.isChange,
-      after: whole?.id ?? null,
+      includedIn: (values.wasOnScale && whole?.line.id) || null,
     };
-    const changes = Object.entries(corrected).filter(
-      ([field]) => field in line && (field !== 'after' || hasAnswer),
+    return correctLine(
+      line.id,
+      Object.fromEntries(Object.entries(corrected).filter(([field]) => field in line)),
     );
-    return correctLine(line.id, Object.fromEntries(changes));
   };
 
   return {
     weighed,
+    schema: weighInSchema(format, weighed, line.kind).shape({ wasOnScale: boolean().required() }),
     typed: {
       massG: typedMass,
       isRelative,
       cgPositionMm: typeof line.cgPositionMm === 'number' ? line.cgPositionMm : '',
       stillBalances: line.cgPositionMm === 'same',
-      isChange: line.kind === 'whole' || line.isChange || (line.kind === 'added' && !component?.onScale),
+      wasOnScale: line.kind === 'added' && line.includedIn === whole?.line.id,
     },
-    hasAnswer,
     editOf,
   };
 }

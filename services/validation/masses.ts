@@ -1,25 +1,25 @@
+// The forms of one component, and of a weigh-in.
 import { boolean, object, string, type NumberSchema, type ObjectSchema } from 'yup';
 import { overallLength } from '../airframe';
 import { MAX_MASS_G, TOLERANCE_MM } from '../limits';
 import { massesOf, type Build } from '../masses/build';
-import type { ComponentValues, Measurement } from '../masses/edits';
-import { outgrowsItsBalance, type Component } from '../masses/ledger';
-import type { Airframe } from '../records';
+import { outgrowsItsBalance } from '../masses/doubt';
+import type { Measurement, Naming } from '../masses/edits';
+import type { Component } from '../masses/replay';
+import { NAMES_A_PART } from '../masses/usual-parts';
+import type { Airframe, PointMass } from '../records';
 import type { Format } from '../units';
 import { measure, name, noConflicts, optionalMeasure, readTyped, type Conflict, type Typed } from './fields';
 
 /** A part may hang behind the tail by this share of the length. Any further is a slip of the finger. */
 const OVERHANG = 0.25;
 
-function position(format: Format, airframe: Airframe, isWhole = false): NumberSchema<number | null> {
+export function partPosition(format: Format, airframe: Airframe): NumberSchema<number | null> {
   const tailMm = overallLength(airframe);
-  const tail = format.show('length', tailMm);
   return optionalMeasure(format, 'length', { min: 0, max: Infinity }).test(
     'on-the-rocket',
-    isWhole
-      ? `A rocket cannot balance behind its tail, which is at ${tail}.`
-      : `That is far behind the tail, which is at ${tail}.`,
-    (mm) => mm === null || mm <= (isWhole ? 1 : 1 + OVERHANG) * tailMm + TOLERANCE_MM,
+    `That is far behind the tail, which is at ${format.show('length', tailMm)}.`,
+    (mm) => mm === null || mm <= (1 + OVERHANG) * tailMm + TOLERANCE_MM,
   );
 }
 
@@ -27,15 +27,14 @@ function position(format: Format, airframe: Airframe, isWhole = false): NumberSc
 export const isSigned = (typed: Typed): boolean =>
   typeof typed === 'string' && /^\s*[+＋\u2212\u2010-\u2014-]/.test(typed);
 
-export const readWeighedMass = (format: Format, typed: Typed, beforeG: number | null): number =>
-  readTyped(format, 'mass', typed) + (isSigned(typed) ? (beforeG ?? 0) : 0);
-
-/** What is put on the scale: a component, or else the whole rocket, as it was before. */
+/** A component as it was before the form, in its rocket. There is none for a first entry. */
 export interface Weighed {
   build: Build;
   component: Component | undefined;
-  beforeG: number | null;
 }
+
+export const readWeighedMass = (format: Format, typed: Typed, before: PointMass | undefined): number =>
+  readTyped(format, 'mass', typed) + (isSigned(typed) ? (before?.massG ?? 0) : 0);
 
 export const needsBalancePoint = ({ build, component }: Weighed, massG: number): boolean =>
   component !== undefined &&
@@ -56,21 +55,11 @@ export interface WeighInValues {
   stillBalances: boolean;
 }
 
-export const measurementOf = (values: WeighInValues, { beforeG }: Weighed): Measurement => ({
-  massG: values.isRelative ? values.massG - (beforeG ?? 0) : values.massG,
+export const measurementOf = (values: WeighInValues, { component }: Weighed): Measurement => ({
+  massG: values.isRelative ? values.massG - (component?.massG ?? 0) : values.massG,
   isRelative: values.isRelative,
   cgPositionMm: values.cgPositionMm ?? (values.stillBalances ? 'same' : null),
 });
-
-/** Which of a part's new figures may only describe better what the whole-rocket weigh-in had. A gain never does. */
-export function questionAbout(
-  { isRelative, cgPositionMm }: WeighInValues,
-  { component }: Weighed,
-): 'restated' | 'rebalanced' | null {
-  if (!component?.onScale) return null;
-  if (!isRelative) return 'restated';
-  return cgPositionMm === null || cgPositionMm === component.cgPositionMm ? null : 'rebalanced';
-}
 
 function weighing(
   format: Format,
@@ -78,10 +67,10 @@ function weighing(
   cgPositionMm: NumberSchema<number | null>,
   isUnmoved: (mm: number | null) => boolean,
 ): ObjectSchema<WeighInValues> {
-  const { beforeG } = weighed;
+  const { component } = weighed;
   return object({
     massG: measure(format, 'mass', { max: MAX_MASS_G }).transform((value: number | null, typed: Typed) =>
-      value === null ? null : readWeighedMass(format, typed, beforeG),
+      value === null ? null : readWeighedMass(format, typed, component),
     ),
     isRelative: boolean().required(),
     cgPositionMm,
@@ -89,7 +78,7 @@ function weighing(
   })
     .transform((typed: { massG: Typed }) => ({
       ...typed,
-      isRelative: beforeG !== null && isSigned(typed.massG),
+      isRelative: component !== undefined && isSigned(typed.massG),
     }))
     .test(
       noConflicts((values: WeighInValues) =>
@@ -100,29 +89,40 @@ function weighing(
     );
 }
 
-export type LineValues = WeighInValues & { isChange: boolean };
-
-/** `kind` is that of the line which it adds or corrects. Only a component's weigh-in may leave out the balance point. */
+/** `kind` is that of the line which it adds or corrects. Only a weigh-in may leave out the balance point. */
 export function weighInSchema(
   format: Format,
   weighed: Weighed,
-  kind: 'added' | 'weighed' | 'moved' | 'whole',
-): ObjectSchema<LineValues> {
-  const balance = position(format, weighed.build.rocket, kind === 'whole').test(
+  kind: 'added' | 'weighed' | 'moved',
+): ObjectSchema<WeighInValues> {
+  const balance = partPosition(format, weighed.build.rocket).test(
     'given',
     'Enter where it balances.',
     (mm) => mm !== null || kind === 'weighed',
   );
-  return weighing(format, weighed, balance, (mm) => mm === null).shape({ isChange: boolean().required() });
+  return weighing(format, weighed, balance, (mm) => mm === null);
 }
 
-export type ComponentFormValues = WeighInValues & ComponentValues;
+export type ComponentValues = WeighInValues & Naming & PointMass & { wasOnScale: boolean };
 
-export function componentSchema(format: Format, weighed: Weighed): ObjectSchema<ComponentFormValues> {
-  const balance = position(format, weighed.build.rocket).nonNullable('Enter a number.');
+export function componentSchema(format: Format, weighed: Weighed): ObjectSchema<ComponentValues> {
+  const balance = partPosition(format, weighed.build.rocket).nonNullable('Enter a number.');
   return weighing(format, weighed, balance, (mm) => mm === weighed.component?.cgPositionMm).shape({
     name: name(),
     cgPositionMm: balance,
     partId: string().defined().nullable(),
+    wasOnScale: boolean().required(),
   });
+}
+
+const NAMES_THE_WHOLE =
+  /^(the )?(whole|finished|completed?|entire|built|painted|total)( rocket| model| kit| mass| weight)?$|^rocket$/i;
+
+/** By its name; or by weighing about as much as all the others or more, and balancing where a whole rocket does. */
+export function looksLikeWholeRocket(build: Build, part: PointMass & { name: string }): boolean {
+  const { dry } = massesOf(build);
+  const along = part.cgPositionMm / overallLength(build.rocket);
+  if (!dry || along > 1) return false;
+  if (NAMES_THE_WHOLE.test(part.name)) return true;
+  return !NAMES_A_PART.test(part.name) && part.massG > 0.85 * dry.massG && along > 0.35 && along < 0.85;
 }

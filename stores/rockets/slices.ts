@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { weighedMotorOf } from '@/services/masses/weighed-motor';
 import type { Records, Rocket } from '@/services/records';
 import { buildSaved, partDeleted, rocketDeleted } from '../events';
+import { motorSaved } from '../motors/slice';
 
 const rockets = createSlice({
   name: 'rockets',
@@ -24,6 +26,12 @@ const history = createSlice({
       .addCase(partDeleted, (state, { payload: partId }) => {
         for (const line of Object.values(state).flat())
           if (line.kind === 'added' && line.partId === partId) line.partId = null;
+      })
+      // A custom motor's figures are corrected also where it was on the scale.
+      .addCase(motorSaved, (state, { payload: motor }) => {
+        for (const line of Object.values(state).flat())
+          if (line.kind === 'whole' && line.motor?.id === motor.id)
+            line.motor = weighedMotorOf(motor, line.motor.positionMm);
       })
       .addCase(rocketDeleted, (state, { payload }) => void delete state[payload.rocketId]),
 });

@@ -23,7 +23,7 @@ export const createRocket =
   (dispatch) =>
     dispatch(rocketSaved(newRocket(design, newId(), instantNow()))).payload.id;
 
-/** Not for the shape, whose changes carry the masses along: see `readingsOf`. */
+/** Not for the shape, whose changes go in the history: see `redesign`. */
 export const changeRocket =
   (rocketId: string, changes: Partial<Omit<Rocket, 'id'>>): SyncThunk =>
   (dispatch, getState) => {

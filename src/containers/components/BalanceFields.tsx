@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { geometryOf } from '@/services/airframe';
+import { massesOf, type Build } from '@/services/masses/build';
 import type { Airframe } from '@/services/records';
 import type { Format } from '@/services/units';
 import type { Typed } from '@/services/validation/fields';
@@ -21,7 +22,7 @@ export function StillBalances({ weighed }: { weighed: Weighed }): ReactElement |
   const massG = readWeighedMass(
     format,
     useWatch<{ massG: Typed }, 'massG'>({ name: 'massG' }),
-    weighed.beforeG,
+    weighed.component,
   );
   if (!weighed.component || !needsBalancePoint(weighed, massG)) return null;
   return (
@@ -29,5 +30,20 @@ export function StillBalances({ weighed }: { weighed: Weighed }): ReactElement |
       name="stillBalances"
       label={`It still balances at ${format.show('length', weighed.component.cgPositionMm)}`}
     />
+  );
+}
+
+/** For a part that is new to the list after a whole weigh-in. */
+export function WasOnScale({ build }: { build: Build }): ReactElement | null {
+  const format = useFormat();
+  const { whole } = massesOf(build);
+  return (
+    whole && (
+      <FormCheckbox
+        name="wasOnScale"
+        label="It was on the rocket when that was weighed"
+        help={`Then the weigh-in of ${format.when('date', whole.line.at)} already includes it.`}
+      />
+    )
   );
 }

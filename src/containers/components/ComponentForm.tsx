@@ -1,13 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { confirmation, type Fork } from '@/components/Dialog';
-import { looksLikeWholeRocket, massesOf, PREVIEW, type BuildEdit } from '@/services/masses/build';
-import { addComponent, editComponent, removeComponent, weighWhole } from '@/services/masses/edits';
-import { overallLength } from '@/services/airframe';
+import { Button } from '@/components/buttons';
+import { confirmation } from '@/components/Dialog';
+import { Notice } from '@/components/Notice';
+import { massesOf, PREVIEW, type BuildEdit } from '@/services/masses/build';
+import {
+  addComponent,
+  correctLine,
+  editComponent,
+  inTurn,
+  removeComponent,
+  wasOnScale,
+  weighWhole,
+} from '@/services/masses/edits';
 import {
   componentSchema,
+  looksLikeWholeRocket,
   measurementOf,
-  questionAbout,
-  type ComponentFormValues as Values,
+  type ComponentValues as Values,
   type Weighed,
 } from '@/services/validation/masses';
 import { editBuild } from '@/stores/rockets/thunks';
@@ -15,24 +24,20 @@ import { FormNumber, FormText } from '../forms/fields';
 import { Form, type Outcome } from '../forms/Form';
 import { useCheckedForm, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
 import { useAppDispatch, useBuild, useFormat } from '../hooks';
-import { Preview, useLoadoutOf, useMarginChange } from '../rockets/Preview';
-import { landmarks, StillBalances } from './BalanceFields';
+import { Preview, useLoadoutOf } from '../rockets/Preview';
+import { landmarks, StillBalances, WasOnScale } from './BalanceFields';
+import { shownLines } from './history-rows';
 import { PartChoice } from './PartChoice';
-import { useMassAnswers, type MassQuestion } from './useMassAnswers';
 
-function editOf(values: Values, weighed: Weighed, isChange = true): BuildEdit {
+function editOf(values: Values, weighed: Weighed): BuildEdit {
   const { name, partId, massG, cgPositionMm } = values;
   const { component } = weighed;
-  if (!component) return addComponent({ name, partId, massG, cgPositionMm }, isChange);
+  if (!component) return addComponent({ name, partId, massG, cgPositionMm }, values.wasOnScale);
   const retyped = { ...values, cgPositionMm: cgPositionMm === component.cgPositionMm ? null : cgPositionMm };
-  return editComponent(component, { name, partId, ...measurementOf(retyped, weighed) }, isChange);
-}
-
-function questionOf(values: Values, weighed: Weighed): MassQuestion | null {
-  const { build, component } = weighed;
-  if (!component) return massesOf(build).whole && 'added';
-  const isUntouched = values.massG === component.massG && values.cgPositionMm === component.cgPositionMm;
-  return isUntouched ? null : questionAbout(values, weighed);
+  return inTurn(
+    correctLine(component.id, { name, partId }),
+    editComponent(component, measurementOf(retyped, weighed)),
+  );
 }
 
 function LiveDrawing({ form, weighed }: { form: CheckedForm<Values>; weighed: Weighed }): ReactElement {
@@ -43,7 +48,7 @@ function LiveDrawing({ form, weighed }: { form: CheckedForm<Values>; weighed: We
     <Preview
       airframe={build.rocket}
       loadout={values && loadoutOf(editOf(values, weighed)(build, PREVIEW))}
-      lead={values && questionOf(values, weighed) ? 'If it changed:' : undefined}
+      waiting="Type its mass and position."
       masses={massesOf(build).components.filter((each) => each !== component)}
       highlightMm={(values ?? component)?.cgPositionMm}
     />
@@ -53,17 +58,19 @@ function LiveDrawing({ form, weighed }: { form: CheckedForm<Values>; weighed: We
 interface Props {
   rocketId: string;
   componentId?: string;
+  onCorrect: (lineId: string) => void;
   onDone: () => void;
 }
 
-export function ComponentForm({ rocketId, componentId, onDone }: Props): ReactElement {
+export function ComponentForm({ rocketId, componentId, onCorrect, onDone }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const format = useFormat();
   // As it was on opening, so that the preview does not count a saved part twice while the screen slides away.
   const [build] = useState(useBuild(rocketId));
   const { components, whole } = massesOf(build);
   const component = components.find(({ id }) => id === componentId);
-  const weighed = { build, component, beforeG: component?.massG ?? null };
+  const weighed = { build, component };
+  const isInWhole = component !== undefined && whole !== null && wasOnScale(build, component.id);
   const { name = '', massG = '', cgPositionMm = '', partId = null } = component ?? {};
   const form = useCheckedForm(componentSchema(format, weighed), {
     name,
@@ -72,46 +79,49 @@ export function ComponentForm({ rocketId, componentId, onDone }: Props): ReactEl
     partId,
     isRelative: false,
     stillBalances: false,
+    wasOnScale: false,
   });
-  const save = (edit: BuildEdit): void => dispatch(editBuild(rocketId, edit));
-  const { answerOf, askWhether } = useMassAnswers(build, save);
-  const marginChange = useMarginChange(build);
+  const save = (edit: BuildEdit) => (): void => dispatch(editBuild(rocketId, edit));
 
   const saving = (values: Values): Outcome => {
-    const question = questionOf(values, weighed);
-    const asPart = question && askWhether(question, (isChange) => editOf(values, weighed, isChange));
-    if (
-      component ||
-      values.cgPositionMm > overallLength(build.rocket) ||
-      !looksLikeWholeRocket(build, values)
-    )
-      return asPart || (() => save(editOf(values, weighed)));
+    const asPart = save(editOf(values, weighed));
+    if (component || !looksLikeWholeRocket(build, values)) return asPart;
     return {
       title: 'Is this the whole rocket?',
       message:
         'A whole-rocket weigh-in replaces the mass entered so far. As one more component it would be added to it.',
       answers: [
-        answerOf(
-          'It is the whole rocket',
-          weighWhole({ massG: values.massG, cgPositionMm: values.cgPositionMm }),
-        ),
-        ...(asPart ? asPart.answers : [answerOf('It is one more part', editOf(values, weighed))]),
+        { label: 'It is the whole rocket', onChoose: save(weighWhole(values)) },
+        { label: 'It is one more part', onChoose: asPart },
       ],
     };
   };
-
-  const deleting = (id: string): Fork => {
-    if (whole) return askWhether('removed', (isChange) => removeComponent(id, isChange));
-    const message = `Its weigh-ins go with it, from the build log too.${marginChange(removeComponent(id))}`;
-    return confirmation({ title: `Delete ${name}?`, message, confirmLabel: 'Delete' }, () =>
-      save(removeComponent(id)),
-    );
+  const deletion = {
+    title: `Delete ${name}?`,
+    message: `${isInWhole ? 'Its mass comes off the rocket. ' : ''}Its weigh-ins go with it, from the build log too.`,
+    confirmLabel: 'Delete',
   };
 
   return (
     <>
       <LiveDrawing form={form} weighed={weighed} />
-      <Form form={form} saving={saving} deleting={component && deleting(component.id)} onDone={onDone}>
+      <Form
+        form={form}
+        saving={saving}
+        deleting={component && confirmation(deletion, save(removeComponent(component.id)))}
+        onDone={onDone}
+      >
+        {isInWhole && (
+          <Notice
+            tone="info"
+            text="It has been weighed with the whole rocket, so a new figure here changes the rocket."
+          >
+            <Button
+              label="Only correct its last entry"
+              onPress={() => onCorrect(shownLines(build, componentId).at(-1)!.id)}
+            />
+          </Notice>
+        )}
         <FormText name="name" label="Name" />
         <FormNumber
           name="massG"
@@ -125,7 +135,7 @@ export function ComponentForm({ rocketId, componentId, onDone }: Props): ReactEl
           label="CG position"
           help={`Where the part balances (its center of gravity), from the rocket’s nose tip. ${landmarks(build.rocket, format)}`}
         />
-        <StillBalances weighed={weighed} />
+        {component ? <StillBalances weighed={weighed} /> : <WasOnScale build={build} />}
         <PartChoice />
       </Form>
     </>

@@ -4,18 +4,17 @@ import { Stack } from '@/components/layout';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { massesOf } from '@/services/masses/build';
-import type { Component } from '@/services/masses/ledger';
+import type { Component } from '@/services/masses/replay';
 import { selectPart } from '@/stores/inventory/selectors';
 import { useAppSelector, useBuild, useFormat, useJustAdded } from '../hooks';
 import { Findings } from '../rockets/Findings';
+import type { MassRoutes } from './mass-routes';
 import { MassSummary } from './MassSummary';
 import { NeedsMass } from './NeedsMass';
 
-interface Props {
+interface Props extends MassRoutes {
   rocketId: string;
   onEdit: (componentId: string) => void;
-  /** With no id, the whole rocket. */
-  onWeigh: (componentId?: string) => void;
 }
 
 const WeighInButton = ({ name, onPress }: { name: string; onPress: () => void }): ReactElement => (
@@ -26,7 +25,7 @@ const ComponentRow = memo(function ComponentRow({
   component,
   onEdit,
   onWeigh,
-}: { component: Component } & Omit<Props, 'rocketId'>): ReactElement {
+}: { component: Component } & Pick<Props, 'onEdit' | 'onWeigh'>): ReactElement {
   const format = useFormat();
   const part = useAppSelector((state) => selectPart(state, component.partId));
   const { id, name, massG, cgPositionMm } = component;
@@ -41,12 +40,13 @@ const ComponentRow = memo(function ComponentRow({
   );
 });
 
-export function ComponentList({ rocketId, onEdit, onWeigh }: Props): ReactElement {
+export function ComponentList({ rocketId, onEdit, ...routes }: Props): ReactElement {
+  const { onWeigh } = routes;
   const format = useFormat();
   const { components, whole } = massesOf(useBuild(rocketId));
   const weighWhole = (): void => onWeigh();
   const wholeDetail = whole
-    ? `${format.show('mass', whole.massG)} at ${format.show('length', whole.cgPositionMm)}, ${format.when('date', whole.at)}. Parts count only by what they have changed since.`
+    ? `${format.show('mass', whole.massG)} at ${format.show('length', whole.line.cgPositionMm)}${whole.line.motor ? ` with ${whole.line.motor.name}` : ''}, ${format.when('date', whole.line.at)}. Parts count only by what they have changed since.`
     : 'Once it is built, one weigh-in replaces the sum of the parts.';
   return (
     <List
@@ -58,8 +58,9 @@ export function ComponentList({ rocketId, onEdit, onWeigh }: Props): ReactElemen
       header={
         <Stack>
           <MassSummary rocketId={rocketId} />
-          <Findings rocketId={rocketId} place="components" onWeighWhole={weighWhole} />
-          {whole || components.length > 0 ? (
+          <Findings rocketId={rocketId} place="components" {...routes} />
+          <NeedsMass rocketId={rocketId} {...routes} />
+          {(whole || components.length > 0) && (
             <ListRow
               testID="whole-rocket"
               title="Whole rocket"
@@ -67,8 +68,6 @@ export function ComponentList({ rocketId, onEdit, onWeigh }: Props): ReactElemen
               onPress={weighWhole}
               trailing={<WeighInButton name="whole rocket" onPress={weighWhole} />}
             />
-          ) : (
-            <NeedsMass onWeighWhole={weighWhole} />
           )}
         </Stack>
       }

@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/buttons';
+import { useAsk } from '@/components/Dialog';
 import { Spread } from '@/components/layout';
-import type { WordedFinding } from '@/services/advice/finding-table';
-import { confirmMasses, weighAtLiftoff } from '@/services/masses/edits';
-import { CONFIRMABLE } from '@/services/records';
+import type { BuildEdit } from '@/services/masses/build';
+import { doubtOf } from '@/services/masses/doubt';
+import { confirmComplete, forgetReshaping, weighAtLiftoff } from '@/services/masses/edits';
 import { editBuild } from '@/stores/rockets/thunks';
-import { useAppDispatch } from '../hooks';
-
-interface Props {
-  rocketId: string;
-  finding: WordedFinding;
-  onWeighWhole: () => void;
-}
+import { useAppDispatch, useLoadout } from '../hooks';
+import type { MassRoutes } from './mass-routes';
 
 export function ClearOverride({
   rocketId,
@@ -24,26 +20,40 @@ export function ClearOverride({
   return <Button label={label} onPress={() => dispatch(editBuild(rocketId, weighAtLiftoff(null)))} />;
 }
 
-/** The ways out of a finding about the masses. */
+/** A whole weigh-in, and whatever else clears this rocket's doubt. */
 export function MassRemedies({
   rocketId,
-  finding: { kind, remedies },
-  onWeighWhole,
-}: Props): ReactElement | null {
+  onWeigh,
+  onListParts,
+}: { rocketId: string } & MassRoutes): ReactElement {
   const dispatch = useAppDispatch();
-  if (kind === 'liftoff-replaced') return <ClearOverride rocketId={rocketId} label="Understood" />;
-  if (!remedies?.includes('weigh')) return null;
-  const doubt = CONFIRMABLE.find((each) => each === kind);
+  const ask = useAsk();
+  const loadout = useLoadout(rocketId);
+  const { dry, whole, components } = loadout.masses;
+  const doubt = dry && doubtOf(loadout);
+  const cause = doubt?.cause;
+  const saving = (edit: BuildEdit) => (): void => dispatch(editBuild(rocketId, edit));
+  const askIfSame = (): void =>
+    ask({
+      title: 'Was the design only mistyped?',
+      message:
+        'Say so only if nothing on the real rocket has been cut, added or moved since its masses were given. They then stay where you typed them.',
+      answers: [{ label: 'It was mistyped', onChoose: saving(forgetReshaping) }],
+    });
   return (
     <Spread>
-      <Button icon="scale" label="Weigh the whole rocket" onPress={onWeighWhole} />
-      {doubt && (
-        <Button
-          label="The masses are right"
-          onPress={() => dispatch(editBuild(rocketId, confirmMasses(doubt)))}
-        />
+      <Button icon="scale" label="Weigh the whole rocket" onPress={() => onWeigh()} />
+      {((cause === 'reshaped' && !whole) || (cause === 'lost' && components.length > 0)) && (
+        <Button label="Check its parts" onPress={onListParts} />
       )}
-      {kind === 'extra-mass' && <ClearOverride rocketId={rocketId} />}
+      {cause === 'reshaped' && <Button label="The rocket is the same" onPress={askIfSame} />}
+      {dry && (cause === 'front-heavy' || cause === 'no-tail') && (
+        <Button label="That is all of it" onPress={saving(confirmComplete(dry))} />
+      )}
+      {doubt?.cause === 'unbalanced' && (
+        <Button label="Give its balance point" onPress={() => onWeigh(doubt.part.id)} />
+      )}
+      {cause === 'override' && <ClearOverride rocketId={rocketId} />}
     </Spread>
   );
 }

@@ -1,41 +1,31 @@
 import { useState, type ReactElement } from 'react';
-import { massesOf, PREVIEW, type Build, type BuildEdit } from '@/services/masses/build';
-import { weighComponent, weighWhole } from '@/services/masses/edits';
-import {
-  measurementOf,
-  questionAbout,
-  weighInSchema,
-  type LineValues,
-  type Weighed,
-} from '@/services/validation/masses';
-import { editBuild } from '@/stores/rockets/thunks';
-import { Form, type Outcome } from '../forms/Form';
+import { massesOf, PREVIEW, type BuildEdit } from '@/services/masses/build';
+import { weighComponent } from '@/services/masses/edits';
+import { measurementOf, weighInSchema, type Weighed, type WeighInValues } from '@/services/validation/masses';
+import { Form } from '../forms/Form';
 import { useCheckedForm, useTyped, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
-import { useAppDispatch, useBuild, useFormat } from '../hooks';
+import { useFormat } from '../hooks';
 import { Preview, useLoadoutOf } from '../rockets/Preview';
-import { useMassAnswers } from './useMassAnswers';
+import { useMassForm } from './useMassForm';
 import { WeighInFields } from './WeighInFields';
 import { WeighInHistory } from './WeighInHistory';
 
-function editOf(values: LineValues, weighed: Weighed, isChange = true): BuildEdit {
-  const measured = measurementOf(values, weighed);
-  return weighed.component
-    ? weighComponent(weighed.component.id, measured, isChange)
-    : weighWhole({ ...measured, cgPositionMm: Number(values.cgPositionMm) });
+interface DrawingProps {
+  form: CheckedForm<WeighInValues>;
+  weighed: Weighed;
+  editOf: (values: WeighInValues) => BuildEdit;
 }
 
-function LiveDrawing({ form, weighed }: { form: CheckedForm<LineValues>; weighed: Weighed }): ReactElement {
-  const { build, component } = weighed;
+function LiveDrawing({ form, weighed: { build, component }, editOf }: DrawingProps): ReactElement {
   const loadoutOf = useLoadoutOf(build.rocket.id);
   const values = useValidValues(form);
   const isBlank = useTyped(form).massG === '';
-  const shown = values ? editOf(values, weighed)(build, PREVIEW) : isBlank && build;
+  const shown = values ? editOf(values)(build, PREVIEW) : isBlank && build;
   return (
     <Preview
       airframe={build.rocket}
       loadout={shown ? loadoutOf(shown) : null}
-      lead={values && questionAbout(values, weighed) ? 'If it changed:' : undefined}
-      masses={component && massesOf(build).components.filter((each) => each !== component)}
+      masses={massesOf(build).components.filter((each) => each !== component)}
       highlightMm={values?.cgPositionMm ?? component?.cgPositionMm}
     />
   );
@@ -43,45 +33,35 @@ function LiveDrawing({ form, weighed }: { form: CheckedForm<LineValues>; weighed
 
 interface Props {
   rocketId: string;
-  /** Left out for the whole rocket. */
-  componentId?: string;
+  componentId: string;
   onCorrect: (lineId: string) => void;
   onDone: () => void;
 }
 
+/** One component on the scale. */
 export function WeighInForm({ rocketId, componentId, onCorrect, onDone }: Props): ReactElement {
-  const dispatch = useAppDispatch();
-  // It stops following the store once saved, so that "+200" is not added again while the screen slides away.
-  const [left, setLeft] = useState<Build>();
-  const stored = useBuild(rocketId);
-  const build = left ?? stored;
-  const { components, dry } = massesOf(build);
-  const component = components.find(({ id }) => id === componentId);
-  const weighed = { build, component, beforeG: (component ?? dry)?.massG ?? null };
-  const kind = component ? 'weighed' : 'whole';
+  const { build, saving } = useMassForm(rocketId);
+  const component = massesOf(build).components.find(({ id }) => id === componentId);
+  const [name] = useState(component?.name ?? '');
+  const weighed = { build, component };
   // Going on to correct a line leaves the mass empty, which is no error until it is recorded.
   const form = useCheckedForm(
-    weighInSchema(useFormat(), weighed, kind),
-    { massG: '', cgPositionMm: '', isRelative: false, stillBalances: false, isChange: true },
+    weighInSchema(useFormat(), weighed, 'weighed'),
+    { massG: '', cgPositionMm: '', isRelative: false, stillBalances: false },
     'onSubmit',
   );
-  const save = (edit: BuildEdit): void => {
-    setLeft(build);
-    dispatch(editBuild(rocketId, edit));
-  };
-  const { askWhether } = useMassAnswers(build, save);
-  const saving = (values: LineValues): Outcome => {
-    const question = questionAbout(values, weighed);
-    return question
-      ? askWhether(question, (isChange) => editOf(values, weighed, isChange))
-      : () => save(editOf(values, weighed));
-  };
-
+  const editOf = (values: WeighInValues): BuildEdit =>
+    weighComponent(componentId, measurementOf(values, weighed));
   return (
     <>
-      <LiveDrawing form={form} weighed={weighed} />
-      <Form form={form} saveLabel="Record weigh-in" saving={saving} onDone={onDone}>
-        <WeighInFields weighed={weighed} kind={kind} autoFocus />
+      <LiveDrawing form={form} weighed={weighed} editOf={editOf} />
+      <Form
+        form={form}
+        saveLabel="Record weigh-in"
+        saving={(values) => saving(editOf(values))}
+        onDone={onDone}
+      >
+        <WeighInFields name={name} weighed={weighed} kind="weighed" autoFocus />
         <WeighInHistory build={build} componentId={componentId} onCorrect={onCorrect} />
       </Form>
     </>

@@ -1,38 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/buttons';
+import { useConfirm } from '@/components/Dialog';
 import { Section } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { massesOf, type Build } from '@/services/masses/build';
-import { correctableLines, type CorrectableLine } from '@/services/masses/corrections';
-import type { Format } from '@/services/units';
-import { useFormat } from '../hooks';
+import type { Build } from '@/services/masses/build';
+import { deleteLine } from '@/services/masses/edits';
+import { editBuild } from '@/stores/rockets/thunks';
+import { useAppDispatch, useFormat } from '../hooks';
+import { lineWords, shownLines, type ShownLine } from './history-rows';
 
 const RECENT = 5;
 
-/** Each line says what was measured then, wherever a later change of length has put it. */
-function wordsOf(
-  line: CorrectableLine,
-  build: Build,
-  format: Format,
-): { title: string; gain?: string; detail: string } {
-  const date = format.when('date', line.at);
-  const at = typeof line.cgPositionMm === 'number' && format.show('length', line.cgPositionMm);
-  const isOnlyAGain = line.kind === 'weighed' && line.isRelative && !at;
-  const isBetter = line.kind !== 'whole' && !line.isChange && !isOnlyAGain;
-  if (line.kind === 'added')
-    return { title: `First entered as ${format.show('mass', line.massG)}`, detail: `At ${at}` };
-  if (line.kind === 'moved')
-    return { title: `${isBetter ? 'Found to be at' : 'Moved to'} ${at}`, detail: date };
-  const { massG = line.massG, previousMassG = null } =
-    massesOf(build).weighIns.find(({ id }) => id === line.id) ?? {};
-  return {
-    title: format.show('mass', massG),
-    gain: previousMassG === null ? undefined : format.change('mass', massG - previousMassG),
-    detail: [date, at && `balanced at ${at}`, isBetter && 'a better measurement'].filter(Boolean).join(' · '),
-  };
-}
+export const DELETE_LINE = {
+  message: 'The rocket will be as if this had never been entered.',
+  confirmLabel: 'Delete',
+};
 
 interface Props {
   build: Build;
@@ -42,10 +26,20 @@ interface Props {
 }
 
 export function WeighInHistory({ build, componentId, onCorrect }: Props): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const format = useFormat();
   const [shown, setShown] = useState(RECENT);
-  const lines = correctableLines(build, componentId);
+  const lines = shownLines(build, componentId);
   if (lines.length === 0) return null;
+
+  // A removal has no figure to correct.
+  const open = ({ id, kind }: ShownLine): void =>
+    kind === 'removed'
+      ? confirm({ ...DELETE_LINE, title: 'Put the part back?', confirmLabel: 'Put it back' }, () =>
+          dispatch(editBuild(build.rocket.id, deleteLine(id))),
+        )
+      : onCorrect(id);
   return (
     <Section title="History">
       <View testID="weigh-in-history">
@@ -53,16 +47,20 @@ export function WeighInHistory({ build, componentId, onCorrect }: Props): ReactE
           .slice(-shown)
           .reverse()
           .map((line) => {
-            const { title, gain, detail } = wordsOf(line, build, format);
-            const correct = (): void => onCorrect(line.id);
+            const { title, gain, detail } = lineWords(line, build, format);
             return (
               <ListRow
                 key={line.id}
                 title={gain ? `${title} (${gain})` : title}
                 detail={detail}
-                onPress={correct}
+                onPress={() => open(line)}
                 trailing={
-                  <IconButton icon="edit" color="faint" label={`Correct ${title}`} onPress={correct} />
+                  <IconButton
+                    icon="edit"
+                    color="faint"
+                    label={`Correct ${title}`}
+                    onPress={() => open(line)}
+                  />
                 }
               />
             );

@@ -12,7 +12,7 @@ import { geometryOf } from '@/services/airframe';
 import type { Focus } from '@/services/airframe/dimensions';
 import type { Marks } from '@/services/diagram/design-drawing';
 import { loadoutOf, type Loadout } from '@/services/loadout';
-import { PREVIEW, type Build, type BuildEdit } from '@/services/masses/build';
+import type { Build } from '@/services/masses/build';
 import type { Airframe } from '@/services/records';
 import { selectMotor } from '@/stores/motors/selectors';
 import { selectFlightsToMatch, selectRocket } from '@/stores/rockets/selectors';
@@ -26,24 +26,6 @@ export function useLoadoutOf(rocketId: string | undefined): (build: Build) => Lo
   const settings = useAppSelector((state) => state.records.settings);
   const flights = useAppSelector((state) => selectFlightsToMatch(state, rocketId ?? ''));
   return (build) => loadoutOf(build, motor, settings, flights);
-}
-
-/** What an answer in a dialog would make of the margin; or of the CP, while there is no mass. */
-export function useMarginWords(rocketId: string): (build: Build) => string {
-  const format = useFormat();
-  const loadoutOf = useLoadoutOf(rocketId);
-  return (build) => {
-    const loadout = loadoutOf(build);
-    const { label, tone, basis } = verdictOf(loadout, null, format);
-    if (!basis) return `CP ${format.show('length', loadout.pressure.cpMm)}, and no margin`;
-    return `${label} ${basis}${tone ? '' : ', in doubt'}`;
-  };
-}
-
-/** Two lines with the margin before and after an edit. */
-export function useMarginChange(build: Build): (edit: BuildEdit) => string {
-  const marginWords = useMarginWords(build.rocket.id);
-  return (edit) => `\n\nNow: ${marginWords(build)}\nAfterwards: ${marginWords(edit(build, PREVIEW))}`;
 }
 
 interface Props extends Pick<Marks, 'masses' | 'highlightMm'> {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/buttons';
 import { Notice } from '@/components/Notice';
 import { weightCost } from '@/services/advice/weight-cost';
-import { STABLE_FROM } from '@/services/stability';
 import { selectNoseWeightAdvice } from '@/stores/rockets/selectors';
 import { addAdvisedNoseWeight } from '@/stores/rockets/thunks';
 import { useAppDispatch, useAppSelector, useFormat, useLoadout } from '../hooks';
@@ -14,25 +13,21 @@ export function NoseWeightPanel({ rocketId }: { rocketId: string }): ReactElemen
   const loadout = useLoadout(rocketId);
   if (!advice) return null;
 
-  const goal =
-    advice.goal === 'breeze'
-      ? 'makes it stable in a breeze'
-      : `reaches ${format.fixed(STABLE_FROM, 1)} caliber`;
   if (!advice.possible) {
     return (
       <Notice
         tone="info"
         title="The fins must grow or move aft"
-        text={`No weight that fits inside the nose ${goal}.`}
+        text="No weight that fits inside the nose makes it safely stable."
       />
     );
   }
   const mass = format.show('mass', advice.weight.massG);
-  const place = `Fix it inside the nose, at most ${format.show('length', advice.weight.cgPositionMm)} from the tip.`;
+  const place = `Fix it inside the nose, at most ${format.show('length', advice.weight.cgPositionMm)} from the tip, and balance the rocket again.`;
   return (
     <Notice
       tone="info"
-      title={`${mass} of nose weight ${goal}`}
+      title={`${mass} of nose weight makes it stable`}
       text={`${place} ${weightCost(loadout, advice.weighted, format)}`}
     >
       <Button

@@ -6,7 +6,11 @@ import type { ScreenProps } from '../routes';
 export function ComponentScreen({ navigation, route }: ScreenProps<'Component'>): ReactElement {
   return (
     <Screen title={route.params.componentId ? 'Edit component' : 'New component'} onBack={navigation.goBack}>
-      <ComponentForm {...route.params} onDone={navigation.goBack} />
+      <ComponentForm
+        {...route.params}
+        onCorrect={(weighInId) => navigation.replace('WeighIn', { ...route.params, weighInId })}
+        onDone={navigation.goBack}
+      />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { instantNow, toDate, toWallTime } from '@/services/dates';
-import { bundledMotor } from '@/services/motors/library';
 import { mapTable, withFields, type Old } from './old-records';
+import { releasedMotor } from './released-motors';
 
 /** Format 1 kept the weighed liftoff mass itself. */
 function liftoffExtraOf({ id, selectedMotorId, liftoffMassOverrideG }: Old, old: Old): number | null {
   const motor =
-    liftoffMassOverrideG === null ? null : (old.motors[selectedMotorId] ?? bundledMotor(selectedMotorId));
+    liftoffMassOverrideG === null ? null : (old.motors[selectedMotorId] ?? releasedMotor(selectedMotorId));
   const partsG = (old.components[id] ?? []).reduce((sum: number, { massG }: Old) => sum + massG, 0);
   return motor ? liftoffMassOverrideG - partsG - motor.totalMassG : null;
 }

@@ -1,7 +1,8 @@
-import { after, dry, kinds, near, point } from '@/services/fixtures/builds';
+import { after, cause, dry, near, point } from '@/services/fixtures/builds';
 import { anAirframe } from '@/services/fixtures/samples';
 import { massesOf } from '@/services/masses/build';
-import { correctLine, deleteLine } from '@/services/masses/edits';
+import { correctLine, deleteLine, wasOnScale } from '@/services/masses/edits';
+import { migrateMasses } from '../to-format-four/masses';
 import { rocketTablesOf } from './rockets';
 
 const at = (hour) => `2026-12-01T${hour}:00:00.000`;
@@ -42,12 +43,12 @@ function migrated(components, weighIns = [] as any[], changes = {}) {
     components: { r: components },
     weighIns: { r: weighIns },
   });
-  return { rocket: rockets.r, history: history.r };
+  return { rocket: rockets.r, history: migrateMasses({ rockets, history }).history.r };
 }
 
 const differences = (build) =>
-  massesOf(build).weighIns.map(({ id, massG, previousMassG }) => [
-    id,
+  massesOf(build).weighIns.map(({ line, massG, previousMassG }) => [
+    line.id,
     previousMassG && Number(previousMassG.toFixed(6)),
     massG,
   ]);
@@ -64,13 +65,13 @@ const busy = migrated(
 test('a rocket keeps its mass, CG, list and differences', () => {
   // (66,000 − 25 × 570 − 15 × 200 + 30 × 150) / 140
   expect(dry(busy)).toEqual(near(140, 380.36));
-  expect(
-    massesOf(busy).components.map(({ name, massG, onScale }) => [name, massG, onScale !== null]),
-  ).toEqual([
-    ['nose', 20, true],
-    ['fins', 27, true],
-    ['camera', 30, false],
-  ]);
+  expect(massesOf(busy).components.map(({ id, name, massG }) => [name, massG, wasOnScale(busy, id)])).toEqual(
+    [
+      ['nose', 20, true],
+      ['fins', 27, true],
+      ['camera', 30, false],
+    ],
+  );
   expect(differences(busy)).toEqual([
     ['slip', 20, 52],
     ['whole', 87, 150],
@@ -95,22 +96,18 @@ test('and its few listed parts are not taken for the rocket if that weigh-in is 
   const kit = migrated([component('chute', 15, 200)], [], {
     wholeWeighIns: [whole('whole', 12, point(150, 440), [point(15, 200)], null)],
   });
-  expect(kinds(kit)).not.toContain('partial');
-  expect(kinds(after(kit, deleteLine('whole')))).toContain('partial');
+  expect([cause(kit), cause(after(kit, deleteLine('whole')))]).toEqual([null, 'no-tail']);
 });
 
-test('its doubts and its liftoff mass stay, also those that a weigh-in had settled', () => {
+test('its doubts and its liftoff mass stay, and so does a change of shape that a weigh-in had settled', () => {
   const doubts = { weighedAirframe: anAirframe(), liftoffExtraG: 30 };
-  const doubted = migrated([component('rocket', 120, 330, 100)], [], doubts);
-  expect([kinds(doubted), massesOf(doubted).liftoffExtraG]).toEqual([
-    expect.arrayContaining(['reshaped', 'unbalanced', 'extra-mass']),
-    30,
-  ]);
-  const settled = migrated([component('rocket', 100, 330)], [], {
+  const doubted = (changes, massG = 100) => migrated([component('rocket', massG, 330, 100)], [], changes);
+  expect(
+    [doubted(doubts), doubted({}, 120), doubted({ liftoffExtraG: 30 })].map((each) => cause(each)),
+  ).toEqual(['reshaped', 'unbalanced', 'override']);
+  expect(massesOf(doubted(doubts, 120)).liftoffExtraG).toBe(30);
+  const settled = doubted({
     wholeWeighIns: [whole('whole', 12, point(130, 400), [point(100, 330)], 100, doubts)],
   });
-  expect(kinds(settled)).toEqual(['no-motor']);
-  expect(kinds(after(settled, deleteLine('whole')))).toEqual(
-    expect.arrayContaining(['reshaped', 'extra-mass']),
-  );
+  expect([cause(settled), cause(after(settled, deleteLine('whole')))]).toEqual([null, 'reshaped']);
 });

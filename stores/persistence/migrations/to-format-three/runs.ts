@@ -1,10 +1,11 @@
 // Format 2 kept a checksum of the rocket in each run, where format 3 keeps the facts.
 import { str as crc32 } from 'crc-32';
-import { bundledMotor } from '@/services/motors/library';
 import { ranWithOf } from '@/services/ran-with';
 import type { Records } from '@/services/records';
 import { selectLoadout } from '../../../rockets/selectors';
 import { withFields, type Old } from '../old-records';
+import { toFormatFour } from '../to-format-four';
+import { releasedMotor } from '../released-motors';
 
 // From here to `checksumOf` is release 1.1's arithmetic. It must not follow the live code,
 // and the order of its keys counts.
@@ -43,7 +44,7 @@ const AS_RELEASED: Old = {
 };
 
 function motorOf(old: Old, id: string): Old | undefined {
-  const bundled = bundledMotor(id);
+  const bundled = releasedMotor(id);
   return old.motors[id] ?? (bundled && { ...bundled, ...AS_RELEASED[id] });
 }
 
@@ -71,11 +72,14 @@ function checksumOf(old: Old, rocket: Old): number {
 }
 
 /** A run whose checksum is that of its rocket takes the rocket's facts. Any other has none, and counts as changed. */
-export const runsOf = (old: Old, migrated: Old): Old =>
-  withFields(old.runs, ({ rocketId, ranWith }) => {
+export function runsOf(old: Old, migrated: Old): Old {
+  // The facts are worked out by today's code, which reads only today's format.
+  const records = toFormatFour({ ...migrated, runs: {} }) as Records;
+  return withFields(old.runs, ({ rocketId, ranWith }) => {
     if (!ranWith) return {};
     const rocket = old.rockets[rocketId];
     const matches = rocket && checksumOf(old, rocket) === ranWith.fingerprint;
-    const loadout = matches && selectLoadout({ records: migrated as Records }, rocketId);
+    const loadout = matches && selectLoadout({ records }, rocketId);
     return { ranWith: { motor: ranWith.motor, facts: loadout ? ranWithOf(loadout).facts : null } };
   });
+}
