@@ -50,10 +50,10 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
   await at('component', back, press(/^Nose cone/));
   await at('simulation', back, tab('Simulation'));
   await at('log-flight', reveal(app.button(/^Log this flight/)));
-  await at('flights', reveal(app.text(/^Match Cd sets/)));
-  await at('drag', reveal(app.text(/^Sanding the fins/)));
-  await at('conditions', press(/^Conditions/));
-  await at('fixed-cd', () => app.choose('Drag', 'Fixed Cd'), reveal(app.button(/^Match an/)));
+  await at('flights', reveal(app.button(/^Match Cd/)));
+  await at('drag', press(/^More figures/), reveal(app.text(/^Sanding the fins/)));
+  await at('conditions', press(/^Conditions/), () => app.fill({ 'Target apogee': '240' }));
+  await at('fixed-cd', () => app.choose('Drag', 'Fixed Cd'), reveal(app.field('Drag coefficient (Cd)')));
   await at('picker', () => app.choose('Drag', 'From the shape'), press('Change motor'));
   await at(
     'picker-search',

@@ -52,13 +52,13 @@ export function doubtOf(loadout: Loadout): Doubt | null {
   const sinceWhole = whole ? history.slice(history.indexOf(whole.line)) : history;
   if (sinceWhole.some(({ kind }) => kind === 'lost')) return { cause: 'lost' };
   if (whole?.isForOldShape || components.some((part) => part.isForOldShape)) return { cause: 'reshaped' };
+  const part = components.find((each) => outgrowsItsBalance(each, dry.massG, each.massG));
+  if (part) return { cause: 'unbalanced', part };
 
   if (!sinceWhole.some((line) => confirms(line, dry))) {
     if (dry.cgPositionMm < geometry.lengthMm / 5) return { cause: 'front-heavy' };
     if (lacksATail(masses, geometry.lengthMm)) return { cause: 'no-tail' };
   }
-  const part = components.find((each) => outgrowsItsBalance(each, dry.massG, each.massG));
-  if (part) return { cause: 'unbalanced', part };
   if (extraG !== null && Math.abs(extraG) > MASS_TOLERANCE * dry.massG) return { cause: 'override', extraG };
 
   const names = changesReliedOn(loadout).map(({ name }) => name);

@@ -16,8 +16,11 @@ test('format 3 opens whole, through open, edit and reopen', async () => {
   const app = await launch();
   const state = app.getState();
   expect(Object.keys(written)).toHaveLength(8);
-  const { history, ...unchanged } = written;
-  expect(state.records).toMatchObject(unchanged);
+  const { history, log: entries, drafts, ...unchanged } = written;
+  const butFlights = JSON.stringify({ log: entries, drafts }, (key, value) =>
+    key === 'motorName' ? undefined : value,
+  );
+  expect(state.records).toMatchObject({ ...unchanged, ...JSON.parse(butFlights) });
   expect(Object.keys(state.records.history)).toEqual(Object.keys(history));
   expectSameChecklists(state.records, templates);
 
@@ -40,7 +43,10 @@ test('format 3 opens whole, through open, edit and reopen', async () => {
   const log = logOf(app, check);
   log.save(log.unfinished()[0].id);
   expect(log.rows().find(({ type }) => type === 'note')).toMatchObject({
-    entry: { text: 'Not saved yet', flight: { motorName: 'Estes C6-3', measuredApogeeM: 70 } },
+    entry: {
+      text: 'Not saved yet',
+      flight: { motor: { title: 'Estes C6' }, delay: '3', measuredApogeeM: 70 },
+    },
     photos: [{ at: '2026-12-02T09:15:00.000' }],
   });
   await wait(1000);
