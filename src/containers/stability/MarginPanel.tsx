@@ -4,7 +4,8 @@ import { MarginDiagram } from '@/components/drawing/diagrams';
 import { Answer } from '@/components/figures';
 import { marginText } from '@/services/advice/wording';
 import { capitalize } from '@/services/text';
-import { NeedsMass, type MassRoutes } from '../components/NeedsMass';
+import type { MassRoutes } from '../components/mass-routes';
+import { NeedsMass } from '../components/NeedsMass';
 import { useFormat, useLoadout, useVerdict } from '../hooks';
 
 export function MarginPanel({ rocketId, ...routes }: { rocketId: string } & MassRoutes): ReactElement {
@@ -22,7 +23,7 @@ export function MarginPanel({ rocketId, ...routes }: { rocketId: string } & Mass
           <Badge variant="heading" tone={verdict.tone} text={capitalize(stability.state)} testID="state" />
         </Answer>
       ) : (
-        <NeedsMass {...routes} />
+        <NeedsMass rocketId={rocketId} {...routes} />
       )}
       <MarginDiagram loadout={loadout} verdict={verdict} format={format} />
     </>
