@@ -27,7 +27,7 @@ export function FlightCardPreview({ card, format }: { card: FlightCard; format: 
         </View>
       )}
       <Columns>
-        {card.headlines.map(({ label, value, detail, alarm }) => (
+        {card.headlines.map(({ label, value, detail, alarm, note }) => (
           <View key={label} accessible>
             <Text variant="note">{label}</Text>
             <Text variant="title" testID={label}>
@@ -35,6 +35,7 @@ export function FlightCardPreview({ card, format }: { card: FlightCard; format: 
             </Text>
             <Text variant="figure">{detail}</Text>
             {alarm && <Alarm text={alarm} />}
+            {note && <Text variant="note">{note}</Text>}
           </View>
         ))}
       </Columns>

@@ -1,11 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
-import { pagesOf } from '../support/printing';
+import { addShareSheet, onlyPageOf } from '../support/printing';
 import { openDesktop } from './desktop';
 import { spotOf, storedRecords } from './in-page';
 import { serveApp } from './site';
 
-declare const seen;
+declare const seen, shared;
 
 /** Drives the app by what is on screen. Each step waits until the page has had it. */
 class WebKitApp {
@@ -88,16 +88,35 @@ class WebKitApp {
     await this.desktop.chooseFile();
   }
 
-  exportCard = () => this.click('Export PDF');
-  browsersOwnPrint = () => this.pressKey('ctrl+p');
+  /** Gives the file's name and the text of its one page. */
+  async downloadCard() {
+    await this.click('Export PDF');
+    const { name, bytes } = await this.desktop.saveDownload();
+    return { name, text: await this.read(bytes) };
+  }
 
-  /** Answers the print dialog, and gives the text of each page. */
-  async printedPages() {
-    const pdf = await this.desktop.printToFile();
+  async shareCard() {
+    await this.site.ask(addShareSheet);
+    await this.tap('Export PDF');
+    await this.expectOf(() => shared.length, 'A file is shared').toBe(1);
+    const [{ name, bytes }] = await this.site.ask(() => shared);
+    return { name, text: await this.read(Buffer.from(bytes)) };
+  }
+
+  /** Leaves the app for the page that a phone gives to its printer, and prints that through the real dialog. */
+  async printPhonesPage() {
+    await this.site.ask(
+      () =>
+        location.pathname === '/phones-page' || void setTimeout(() => location.assign('/phones-page'), 100),
+    );
+    await this.shows('UNSTABLE');
+    await this.pressKey('ctrl+p');
+    return this.read(await this.desktop.printToFile());
+  }
+
+  private read(pdf: Buffer) {
     writeFileSync(test.info().outputPath('card.pdf'), pdf);
-    // The page stands still until the printing is over.
-    await this.text();
-    return pagesOf(pdf);
+    return onlyPageOf(pdf);
   }
 }
 

@@ -5,10 +5,10 @@ import { once } from 'node:events';
 import {
   closeSync,
   copyFileSync,
-  existsSync,
   mkdirSync,
   mkdtempSync,
   openSync,
+  readdirSync,
   readFileSync,
   rmSync,
   writeFileSync,
@@ -96,6 +96,13 @@ export async function openDesktop(url: string, isPrivate: boolean, logPath: stri
     }).toPass({ intervals: [100] });
   }
 
+  async function writtenPdf() {
+    const isWhole = (name) => name.endsWith('.pdf') && readFileSync(`${files}/${name}`).includes('%%EOF');
+    await expect.poll(() => readdirSync(files).some(isWhole), 'A PDF is written').toBe(true);
+    const name = readdirSync(files).find(isWhole)!;
+    return { name, bytes: readFileSync(`${files}/${name}`) };
+  }
+
   return {
     xdotool,
     shrinkToPhone: async () => xdotool('windowsize', await windowOnceOpen('MiniBrowser$'), 390, 880),
@@ -104,13 +111,12 @@ export async function openDesktop(url: string, isPrivate: boolean, logPath: stri
     chooseFile: () => chooseFirstRow('^Select Files?$', 80, 'alt+o'),
     /** The only printer is Print to File. */
     async printToFile() {
-      const path = `${files}/output.pdf`;
-      rmSync(path, { force: true });
       await chooseFirstRow('^Print$', 86, 'alt+p');
-      await expect
-        .poll(() => existsSync(path) && readFileSync(path).includes('%%EOF'), 'A PDF is written')
-        .toBe(true);
-      return readFileSync(path);
+      return (await writtenPdf()).bytes;
+    },
+    async saveDownload() {
+      await chooseFirstRow('^Save', 300, 'alt+s');
+      return writtenPdf();
     },
     /** WebKit keeps IndexedDB in its network process. Only this browser's own child is killed. */
     killStorageProcess() {

@@ -5,14 +5,15 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { expect } from '@playwright/test';
 import sirv from 'sirv';
+import { phonesPage } from '../support/phones-page';
 import { answerQuestions, watchInput } from './in-page';
+
+const watched = (html) =>
+  html.replace('</head>', `<script>(${watchInput})(); (${answerQuestions})()</script></head>`);
 
 export async function serveApp() {
   const files = sirv('dist', { dev: true });
-  const page = readFileSync('dist/index.html', 'utf8').replace(
-    '</head>',
-    `<script>(${watchInput})(); (${answerQuestions})()</script></head>`,
-  );
+  const page = watched(readFileSync('dist/index.html', 'utf8'));
   const faults: string[] = [];
   let question = { id: 0, source: '' };
   let answer: any = {};
@@ -21,6 +22,8 @@ export async function serveApp() {
     const { pathname } = new URL(request.url!, 'http://localhost');
     if (['/', '/index.html'].includes(pathname))
       return response.setHeader('Content-Type', 'text/html').end(page);
+    if (pathname === '/phones-page')
+      return response.setHeader('Content-Type', 'text/html').end(watched(phonesPage()));
     if (pathname !== '/question') return files(request, response);
     answer = await json(request).catch(() => ({}));
     faults.push(...(answer.faults ?? []));

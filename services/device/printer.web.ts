@@ -1,38 +1,36 @@
-// The card is put into the app's own page, and is all of it that prints. expo-print would print the app, as
-// Android's Chrome is reported to do in place of an iframe.
-import type { Printer } from './contracts';
+// In a browser expo-print only opens a print dialog, and expo-sharing shares no files.
+import type { Printer } from './printer-contract';
 
-// The width suits both A4 and Letter. It is in pixels, since WebKit misprints `vw` and Firefox `cqw`.
-const ONLY_THE_CARD = `
-@page { size: portrait; margin: 0 }
-#printed-card { --page-width: 780px }
-@media screen { #printed-card { display: none } }
-@media print {
-  html, body { height: auto; overflow: visible; margin: 0; background: #fff }
-  body > :not(#printed-card) { display: none !important }
-}`;
+/** Safari asks before it downloads, and reads the file only once it has the answer. */
+const DOWNLOAD_WAIT_MS = 5 * 60_000;
 
-const appTitle = document.title;
-let card: HTMLElement | undefined;
+function download(file: File): void {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_WAIT_MS);
+}
 
-function putAway(): void {
-  card?.remove();
-  document.title = appTitle;
+async function shareOrDownload(file: File): Promise<boolean> {
+  const files = [file];
+  if (navigator.canShare?.({ files })) {
+    try {
+      await navigator.share({ files });
+      return true;
+    } catch (error) {
+      // Any other error is the browser's refusal, and the flier still needs the card.
+      if ((error as Error).name === 'AbortError') return false;
+    }
+  }
+  download(file);
+  return true;
 }
 
 export const printer: Printer = {
-  async exportPdf(html, fileName) {
-    putAway();
-    const page = new DOMParser().parseFromString(html, 'text/html');
-    card = Object.assign(document.createElement('div'), { id: 'printed-card' });
-    card.append(Object.assign(document.createElement('style'), { textContent: ONLY_THE_CARD }));
-    // The shadow keeps the card's styles and the app's apart.
-    card.attachShadow({ mode: 'open' }).append(...page.querySelectorAll('style, body > *'));
-    document.body.append(card);
-    // Browsers name the PDF after the page. On a phone `print` may return before the page is read, so both stay.
-    document.title = fileName;
-    window.print();
+  async prepare(page, title) {
+    const { pdfFileOf } = await import('./pdf-file.web');
+    const file = await pdfFileOf(page, title);
+    return () => shareOrDownload(file);
   },
-  putAway,
-  removeExports: async () => putAway(),
+  // The browser keeps no copy that the app could reach.
+  removeExports: async () => undefined,
 };

@@ -117,7 +117,7 @@ function limitShapes(
   const text = `Balance limit ${balanceLimitText(balanceLimit, format)} (${setBy === 'breeze' ? 'breeze CP' : '1 cal'})`;
   const line = polyline([
     [x, skinY - 5],
-    [x, height - 22],
+    [x, height - 23],
   ]);
   const ring: Shape = { kind: 'path', d: circle(at(positionMm), 8), stroke: 'cp', width: 1.8, dash: '3 2' };
   return [
@@ -160,8 +160,8 @@ export function marginDiagram(
     ...motorShapes(loadout, projection),
     ...massShapes(masses, projection),
     ...rulerShapes({
-      left: MARGIN,
-      right: width - MARGIN,
+      left: projection.at(span.fromMm)[0],
+      right: projection.at(span.toMm)[0],
       top: rulerY,
       cpX: projection.at(cpMm)[0],
       limitX: projection.at(balanceLimit.positionMm)[0],

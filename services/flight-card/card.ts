@@ -1,8 +1,12 @@
+import { cgSourceText } from '../advice/cg-source';
 import { ejectionOf } from '../advice/delay';
 import type { FindingKind } from '../advice/findings';
+import { flightLevelOf, levelReasonsText } from '../advice/level';
+import { balanceLimitText } from '../advice/limit-text';
 import { loadedMotorTitle } from '../advice/motor-name';
 import { verdictOf, type Verdict } from '../advice/verdict';
 import { conditionsText, delayText, marginText, railExitText, ratioText } from '../advice/wording';
+import { dayOf, toDate, toWallTime } from '../dates';
 import type { FlightSummary } from '../flight';
 import { NOT_MODELLED } from '../glossary';
 import { thrustToWeight } from '../flight-input';
@@ -20,6 +24,7 @@ export interface Headline {
   value: string;
   detail: string;
   alarm?: string | null;
+  note?: string;
 }
 
 /** Everything on the card, in words. The preview and the PDF both show exactly this. */
@@ -27,6 +32,8 @@ export interface FlightCard {
   loadout: Loadout;
   name: string;
   date: string;
+  /** For the PDF, without its ending. */
+  fileName: string;
   unstable: boolean;
   headlines: Headline[];
   sections: { title: string; facts: Fact[] }[];
@@ -45,26 +52,42 @@ export const PEN_LINES = [
 
 export const CARD_FOOTNOTE = `Barrowman CP; vertical flight in still air. ${NOT_MODELLED} These are estimates: the range’s own rules and its safety officer decide.`;
 
-function headlinesOf(
-  loadout: Loadout,
-  flight: FlightSummary | null,
-  { basis, alarm }: Verdict,
+function marginHeadline(
+  { stability, masses }: Loadout,
+  { tone, basis, alarm }: Verdict,
   format: Format,
-): Headline[] {
-  const { stability } = loadout;
-  return [
-    {
-      label: 'Stability margin',
-      value: stability ? `${marginText(stability.calibers, format)} cal` : UNKNOWN,
-      detail: stability ? `${capitalize(stability.state)}, ${basis}` : 'No mass entered',
-      alarm,
-    },
-    {
-      label: 'Predicted apogee',
-      value: flight?.outcome === 'flies' ? format.show('altitude', flight.apogeeM) : UNKNOWN,
-      detail: conditionsText(loadout, format),
-    },
-  ];
+): Headline {
+  const label = 'Stability margin';
+  if (!stability) return { label, value: UNKNOWN, detail: 'No mass entered', alarm };
+  return {
+    label,
+    value: `${marginText(stability.calibers, format)} cal`,
+    // A grey chip does not print, and a safety officer would take the word Stable as it stands.
+    detail: `${tone ? capitalize(tone) : 'In doubt'}, ${basis}`,
+    alarm,
+    note: `CG ${cgSourceText(masses, format)}`,
+  };
+}
+
+const apogeeHeadline = (loadout: Loadout, flight: FlightSummary | null, format: Format): Headline => ({
+  label: 'Predicted apogee',
+  value: flight?.outcome === 'flies' ? format.show('altitude', flight.apogeeM) : UNKNOWN,
+  detail: conditionsText(loadout, format),
+});
+
+const limitHeadline = ({ balanceLimit }: Loadout, format: Format): Headline => ({
+  label: 'Balance limit',
+  value: balanceLimitText(balanceLimit, format),
+  detail:
+    balanceLimit.positionMm > 0
+      ? 'From the nose tip. With its motor in, the loaded rocket must balance at or ahead of this point.'
+      : 'This is ahead of the nose tip, where no rocket can balance. The fins must grow or move aft.',
+});
+
+function levelFacts(loadout: Loadout, format: Format): Fact[] {
+  const { needed, reasons } = flightLevelOf(loadout);
+  if (!loadout.placed || needed === 0) return [];
+  return [['High power', `Level ${needed}: ${levelReasonsText(reasons, loadout.placed.motor, format)}`]];
 }
 
 function ejectionText(
@@ -98,6 +121,7 @@ function flightFacts(
   return [
     ['Motor', loadedMotorTitle(loadout, flight) ?? 'None chosen'],
     ['Total impulse', placed ? impulseFact(placed.motor, format) : UNKNOWN],
+    ...levelFacts(loadout, format),
     ['Ejection', placed ? ejectionText(loadout, flight, verdict, format) : UNKNOWN],
     ['Liftoff mass', liftoffMassG === null ? UNKNOWN : format.show('mass', liftoffMassG)],
     ...computedFacts,
@@ -106,6 +130,15 @@ function flightFacts(
     ['Max velocity', ascent ? format.show('speed', ascent.maxVelMs) : UNKNOWN],
     ['Coast to apogee', ascent?.coastS != null ? format.show('time', ascent.coastS) : UNKNOWN],
   ];
+}
+
+/** The rocket's name and the day, without whatever a file system or a URI would read as syntax. */
+function fileNameOf(rocketName: string, today: Instant): string {
+  const safe = rocketName
+    .replace(/[\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069<>:"/\\|?*#%\s]+/g, ' ')
+    .replace(/^[. ]+|[. ]+$/g, '');
+  // Fifty characters of four bytes each stay within a file name's 255 bytes.
+  return `${truncate(safe, 50).trim() || 'Rocket'} flight card ${dayOf(toWallTime(toDate(today)))}`;
 }
 
 export function flightCardOf(
@@ -120,22 +153,19 @@ export function flightCardOf(
     loadout,
     name: loadout.rocket.name,
     date: format.when('date', today),
+    fileName: fileNameOf(loadout.rocket.name, today),
     unstable: loadout.stability?.state === 'unstable',
-    headlines: headlinesOf(loadout, flight, verdict, format),
-    verdict,
+    headlines: [
+      marginHeadline(loadout, verdict, format),
+      apogeeHeadline(loadout, flight, format),
+      limitHeadline(loadout, format),
+    ],
+    // A level that the flier holds is among the facts.
+    verdict: { ...verdict, findings: verdict.findings.filter(({ kind }) => kind !== 'high-power') },
     sections: [
       { title: 'Design', facts: designFacts(loadout, format) },
       { title: 'Flight', facts: flightFacts(loadout, flight, verdict, format) },
     ],
     checklists: checklistLines(loadout, latestRuns, today, format),
   };
-}
-
-/** The rocket's name, without whatever a file system or a URI would read as syntax. */
-export function cardFileName(rocketName: string): string {
-  const safe = rocketName
-    .replace(/[\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069<>:"/\\|?*#%\s]+/g, ' ')
-    .replace(/^[. ]+|[. ]+$/g, '');
-  // Fifty characters of four bytes each stay within a file name's 255 bytes.
-  return `${truncate(safe, 50).trim() || 'Rocket'} flight card`;
 }
