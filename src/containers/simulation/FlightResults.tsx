@@ -3,7 +3,8 @@ import { Answer, Figure } from '@/components/figures';
 import { Columns } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { marginBasis, railExitText } from '@/services/advice/wording';
-import { NeedsMass, type MassRoutes } from '../components/NeedsMass';
+import type { MassRoutes } from '../components/mass-routes';
+import { NeedsMass } from '../components/NeedsMass';
 import { useFlight, useFormat, useLateResults, useLoadout } from '../hooks';
 
 /** The apogee, or what it still needs. Why a flight has none is a finding. */
@@ -20,7 +21,7 @@ export function FlightHeadline({ rocketId, ...routes }: { rocketId: string } & M
         text="Choose one below. Each is flown for you before you choose."
       />
     );
-  if (!flight || liftoffMassG === null) return <NeedsMass {...routes} />;
+  if (!flight || liftoffMassG === null) return <NeedsMass rocketId={rocketId} {...routes} />;
   const weighed = liftoffMassG === computedMassG ? '' : `, at ${format.show('mass', liftoffMassG)}`;
   return (
     <Answer

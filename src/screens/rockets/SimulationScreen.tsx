@@ -12,26 +12,23 @@ import { LoadedMotor } from '@/src/containers/simulation/LoadedMotor';
 import { LogFlightButton } from '@/src/containers/simulation/LogFlightButton';
 import { LoggedFlights } from '@/src/containers/simulation/LoggedFlights';
 import { useOpenRocketId, type ScreenProps } from '../routes';
+import { useMassRoutes } from './useMassRoutes';
 
 export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): ReactElement {
   const rocketId = useOpenRocketId();
-  const weighWhole = (): void => navigation.navigate('WeighIn', { rocketId });
+  const massRoutes = useMassRoutes(rocketId);
   const openNote = (entryId: string): void => navigation.navigate('LogEntry', { rocketId, entryId });
   return (
     <>
       <Page>
-        <FlightHeadline
-          rocketId={rocketId}
-          onWeighWhole={weighWhole}
-          onAddComponent={() => navigation.navigate('Component', { rocketId })}
-        />
+        <FlightHeadline rocketId={rocketId} {...massRoutes} />
         <Conditions rocketId={rocketId}>
           <LiftoffMass rocketId={rocketId} />
         </Conditions>
         <LoadedMotor rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })}>
           <DelayChoice rocketId={rocketId} />
         </LoadedMotor>
-        <Findings rocketId={rocketId} place="simulation" onWeighWhole={weighWhole} />
+        <Findings rocketId={rocketId} place="simulation" {...massRoutes} />
         <FlightFigures rocketId={rocketId} />
         <LogFlightButton rocketId={rocketId} onOpen={openNote} />
         <FlightCharts rocketId={rocketId} />
