@@ -156,7 +156,7 @@ test('each delay is timed against apogee; a search picks one, and the card print
   await expect(app.byId('motor-trial').first()).toHaveText(/^Estes C6-7.*Loaded.*7 s delay/);
   await app.press('Back');
   await app.tab('Flight card');
-  expect((await app.exportCard()).html).toMatch(/7 s delay, 3\.[23] s late/);
+  expect((await app.exportCard()).text).toMatch(/7 s delay, 3\.[23] s late/);
 
   await app.tab('Simulation');
   await app.choose('Ejection delay, against apogee', /^5 s/);
@@ -170,7 +170,7 @@ test('a plugged motor is said on its row, the chip, the list and the card, unles
   await app.pickMotor('D5-P', 'Quest D5-P');
   await expect(app.text(/^No ejection charge/).first()).toBeVisible();
   await app.tab('Flight card');
-  expect((await app.exportCard()).html).toContain('The motor is plugged');
+  expect((await app.exportCard()).text).toContain('The motor is plugged');
   await app.press('Back');
   await expect(app.byId('rocket-card').getByTestId('alarm')).toHaveText('No ejection charge');
   await app.openRocket('Check rocket');
@@ -203,7 +203,7 @@ test('the conditions line opens rail, field and drag, and the picker and the car
   await expect(app.button(/^Conditions: /)).toHaveText(line);
   await app.press('Back');
   await app.tab('Flight card');
-  expect((await app.exportCard()).html).toContain(line);
+  expect((await app.exportCard()).text).toContain(line);
 });
 
 test('touching a chart reads out time and value', async ({ app, page }) => {

@@ -1,16 +1,15 @@
 // The types that every group of findings shares. `Facts` maps each kind to the facts that its wording needs.
 import type { Format } from '../units';
-import type { FindingFacts } from './findings';
 
 export type FindingOf<Facts> = { [Kind in keyof Facts]: { kind: Kind } & Facts[Kind] }[keyof Facts];
 
 /** The list that a judge adds its findings to. */
 export type Found<Facts> = Pick<FindingOf<Facts>[], 'push'>;
 
-/** A grave finding stands beside every chip. All but a note keep a motor from being recommended. */
+/** A grave finding stands beside every chip. A note never keeps a motor from being recommended. */
 export type Severity = 'grave' | 'caution' | 'note';
 export type Place = 'components' | 'stability' | 'simulation' | 'picker';
-export type Remedy = 'weigh' | 'confirm' | 'level' | 'class';
+export type Remedy = 'weigh' | 'level' | 'class';
 
 export type Words<Given> = string | ((facts: Given, format: Format) => string);
 
@@ -33,5 +32,3 @@ export interface FindingRow<Given> {
 }
 
 export type FindingRows<Facts> = { [Kind in keyof Facts]: FindingRow<Facts[Kind]> };
-
-export type Row<Kind extends keyof FindingFacts> = FindingRow<FindingFacts[Kind]>;

@@ -12,6 +12,7 @@ import { searchMotors } from '@/services/motors/search';
 import { countOf } from '@/services/text';
 import { selectMotors } from '@/stores/motors/selectors';
 import { chooseMotor } from '@/stores/rockets/thunks';
+import type { MassRoutes } from '../components/mass-routes';
 import { useAppDispatch, useAppSelector, useLoadout } from '../hooks';
 import { MotorSearch, NoMotorsFound } from '../motors/MotorSearch';
 import { Findings } from '../rockets/Findings';
@@ -20,14 +21,13 @@ import { MountLimits, MountQuestion } from './MountInputs';
 import { Obstacles } from './Obstacles';
 import { TrialRow } from './TrialRow';
 
-interface Props {
+interface Props extends MassRoutes {
   rocketId: string;
   onChosen: () => void;
-  onWeighWhole: () => void;
   onAddCustom: (designation: string) => void;
 }
 
-export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: Props): ReactElement {
+export function MotorPicker({ rocketId, onChosen, onAddCustom, ...massRoutes }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const motors = useAppSelector(selectMotors);
   const [query, setQuery] = useState('');
@@ -79,7 +79,7 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
             {isAsking && <MountQuestion rocketId={rocketId} />}
             {!query && !isAsking && <MountLimits rocketId={rocketId} />}
             {!isAsking && <Conditions rocketId={rocketId} />}
-            {!isAsking && <Findings rocketId={rocketId} place="picker" onWeighWhole={onWeighWhole} />}
+            {!isAsking && <Findings rocketId={rocketId} place="picker" {...massRoutes} />}
             {!query && count > 0 && (
               <Row>
                 <Fill>
@@ -96,7 +96,7 @@ export function MotorPicker({ rocketId, onChosen, onWeighWhole, onAddCustom }: P
               </Row>
             )}
             {!query && !isAsking && (
-              <Obstacles loadout={loadout} ranking={ranking} onWeighWhole={onWeighWhole} />
+              <Obstacles loadout={loadout} ranking={ranking} onWeighWhole={() => massRoutes.onWeigh()} />
             )}
             {query !== '' && <NoMotorsFound query={query} found={found} onAddCustom={onAddCustom} />}
           </Stack>
