@@ -1,7 +1,9 @@
-import { aFleet } from '../services/fixtures/samples';
+import { aFleet, aRocket, recordsWith } from '../services/fixtures/samples';
 import { piecesIn } from '../stores/fakes/tables';
 import formatOne from '../stores/persistence/migrations/fixtures/format-1.json';
-import { POINTER, RESERVE } from '../stores/persistence/keys';
+import formatTwo from '../stores/persistence/migrations/fixtures/format-2.json';
+import { POINTER } from '../stores/persistence/keys';
+import { RESERVE } from '../stores/persistence/reserve';
 import { App } from './support/app';
 import { seriousViolations } from './support/axe';
 import {
@@ -23,7 +25,7 @@ async function damage(page, slice) {
   await visitOrigin(page);
   const stored = await mainStore(page);
   const [, key] = piecesIn(stored).find(([each]) => each === slice)!;
-  await putRecords(page, [[key, stored[key].replace(/\d/, (digit) => String((Number(digit) + 1) % 10))]]);
+  await putRecords(page, [[key, stored[key].replace(/\d|}$/, (found) => (found === '7' ? '8' : '7'))]]);
   return [key, stored[key]];
 }
 
@@ -31,6 +33,20 @@ async function limitQuota(page, baseURL, quotaSize?) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
   return () => devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+}
+
+const expectReserve = (page) =>
+  expect.poll(async () => Object.keys(await mainStore(page))).toEqual(expect.arrayContaining(RESERVE));
+
+async function deleteRocket(app, name) {
+  await app.press(`Delete ${name}`);
+  await app.confirm('Delete');
+}
+
+async function deleteSetAside(app) {
+  await app.tab('Settings');
+  await app.byId('set-aside').getByRole('button', { name: 'Delete' }).click();
+  await app.confirm('Delete');
 }
 
 test('a changed digit in the settings costs only them, is named, and erases nothing', async ({
@@ -42,23 +58,84 @@ test('a changed digit in the settings costs only them, is named, and erases noth
   const { [POINTER]: _, ...damaged } = await mainStore(page);
 
   await app.open();
-  await expect(app.text(/^Missing: your settings and flying field\./)).toBeVisible();
+  await expect(app.text(/^Not readable: your settings and flying field\./)).toBeVisible();
   await expect(app.byId('rocket-card')).toHaveText([/Kestrel/, /Short dart/, /Level 2/]);
   expect(await seriousViolations(page)).toEqual([]);
   await app.tab('Settings');
-  await app.press('Try again');
-  await app.confirm('Bring back');
-  await expect(app.text(/still damaged/)).toBeVisible();
+  await expect(app.text(/^It has nothing to add.*Still damaged/)).toBeVisible();
   expect(await mainStore(page)).toMatchObject(damaged);
   expect(await photoNames(page)).toHaveLength(32);
 
   await putRecords(page, [intact]);
-  await app.press('Try again');
-  await app.confirm('Bring back');
-  await expect(app.text(/are back\.$/)).toBeVisible();
-  await expect(app.byId('set-aside')).toBeHidden();
-  await expect(app.text(/^Missing/)).toBeHidden();
+  await app.open();
+  await app.tab('Settings');
+  await app.press('Bring back');
+  await expect(app.text('It is back in your records.')).toBeVisible();
+  await expect(app.button('Bring back')).toBeHidden();
+  await expect(app.text(/^Not readable/)).toBeHidden();
   expect((await storedRecords(page)).settings.units).toBe('imperial');
+});
+
+test('what was deleted or chosen after damage stands, and only what was lost comes back', async ({
+  app,
+  page,
+}) => {
+  await seed(page, { ...WORKSHOP, settings: { ...WORKSHOP.settings, units: 'imperial' } });
+  const intact = await damage(page, 'parts');
+  await app.open();
+  await deleteRocket(app, 'Short dart');
+  await app.tab('Settings');
+  await app.choose('Units', /^Metric/);
+  await expect(app.text(/^It has nothing to add/)).toBeVisible();
+  await expect(app.button('Bring back')).toBeHidden();
+  const chosen = await storedRecords(page);
+
+  await putRecords(page, [intact]);
+  await app.open();
+  await app.tab('Settings');
+  await app.press('Bring back');
+  const { rockets, settings, parts } = await storedRecords(page);
+  expect([rockets, settings.units, parts]).toEqual([chosen.rockets, 'metric', WORKSHOP.parts]);
+});
+
+test('the notice of damaged designs promises no stand-in that is not there', async ({ app, page }) => {
+  await seed(page, recordsWith({ rockets: [aRocket()] }));
+  await damage(page, 'rockets');
+  await app.open();
+  await expect(app.text(/^Not readable: rocket designs \(rockets may be missing\)\./)).toBeVisible();
+
+  const fleet = aFleet(1, 2);
+  await seed(page, {
+    ...fleet,
+    rockets: { ...fleet.rockets, ...recordsWith({ rockets: [aRocket()] }).rockets },
+  });
+  await damage(page, 'rockets');
+  await app.open();
+  await expect(app.text(/1 now listed as “Lost design”, and others may be missing/)).toBeVisible();
+  await expect(app.byId('rocket-card')).toHaveText([/Lost design 1/]);
+});
+
+test('past a damaged head of format 2 the app starts empty, and the data comes back once it reads', async ({
+  app,
+  page,
+}) => {
+  const head = JSON.parse(formatTwo[POINTER]).head;
+  await visitOrigin(page);
+  await putRecords(page, Object.entries({ ...formatTwo, [head]: formatTwo[head].replace('2', '3') }));
+  await page.goto('/');
+  await app.press('Try again');
+  await expect(app.text('Your data is damaged')).toBeVisible();
+  await app.press('Start empty');
+  await app.confirm('Start empty');
+  await app.tab('Settings');
+  await expect(app.text('It is damaged, and none of it can be read.')).toBeVisible();
+
+  await putRecords(page, [[head, formatTwo[head]]]);
+  await app.open();
+  await app.tab('Settings');
+  await app.press('Bring back');
+  await app.tab('Rockets');
+  await expect(app.byId('rocket-card')).toHaveCount(2);
 });
 
 test('after the site’s data is cleared under the open app, the next change writes everything again', async ({
@@ -184,10 +261,9 @@ test('with the quota used to the last byte, a rocket can be deleted, and then al
 }) => {
   await limitQuota(page, baseURL, 3_000_000);
   await app.open(aFleet(3, 200));
-  await expect.poll(async () => RESERVE in (await mainStore(page))).toBe(true);
+  await expectReserve(page);
   await fillQuota(page);
-  await app.press('Delete Rocket 2');
-  await app.confirm('Delete');
+  await deleteRocket(app, 'Rocket 2');
   expect(await storedEntries(page)).toHaveLength(400);
   await expect(app.text('Could not save')).toBeHidden();
 
@@ -198,6 +274,55 @@ test('with the quota used to the last byte, a rocket can be deleted, and then al
   await expect(app.text('All data was deleted.')).toBeVisible();
   expect(JSON.stringify(await mainStore(page))).not.toContain('Sanded');
 });
+
+test('in a full store a deletion saves the additions before it, time after time', async ({
+  app,
+  page,
+  baseURL,
+}) => {
+  await limitQuota(page, baseURL, 3_000_000);
+  await app.open(aFleet(3, 0));
+  await expectReserve(page);
+  for (const round of [1, 2]) {
+    await fillQuota(page);
+    await app.tab('Inventory');
+    for (let count = 0; count < 4; count++) {
+      await app.press('Add part');
+      await app.save({ Name: `Part ${round}.${count}`, Quantity: '3' });
+    }
+    await expect(app.button('Could not save')).toBeVisible();
+    await app.tab('Rockets');
+    await deleteRocket(app, `Rocket ${round}`);
+    await expect(app.text('Could not save')).toBeHidden();
+    await app.open();
+  }
+  const { rockets, parts } = await storedRecords(page);
+  expect([Object.keys(rockets).length, Object.keys(parts).length]).toEqual([1, 8]);
+});
+
+for (const [entriesEach, isDeleted] of [
+  [20, true],
+  [600, false],
+] as const) {
+  test(`with damage, a full store and ${entriesEach} notes a rocket, deleting the set-aside data loses nothing`, async ({
+    app,
+    page,
+    baseURL,
+  }) => {
+    await limitQuota(page, baseURL, 4_000_000);
+    await app.open(aFleet(3, entriesEach));
+    await expectReserve(page);
+    await damage(page, 'runs');
+    await fillQuota(page);
+    await app.open();
+    await deleteSetAside(app);
+    if (isDeleted) await expect(app.byId('set-aside')).toBeHidden();
+    else await expect(app.text(/^Not deleted.*only stored copy/)).toBeVisible();
+    page.on('dialog', (dialog) => void dialog.accept());
+    await app.open();
+    await expect(app.byId('rocket-card')).toHaveCount(3);
+  });
+}
 
 test('a second tab waits, then carries on from the first one’s work', async ({ app, page, context }) => {
   await app.open();
@@ -241,9 +366,7 @@ test('"Delete all data" leaves no record, search or notice, and says so only unt
   await app.tab('Motors');
   await app.fill({ 'Search motors': 'c6' });
   await app.tab('Settings');
-  await app.press('Try again');
-  await app.confirm('Bring back');
-  await expect(app.text(/still damaged/)).toBeVisible();
+  await expect(app.text(/^It has nothing to add.*Still damaged/)).toBeVisible();
 
   await app.press('Delete all data');
   await app.confirm('Delete everything');

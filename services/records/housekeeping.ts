@@ -12,10 +12,14 @@ export type ReminderHistory = Of<typeof reminderHistory>;
 /** What a damaged piece took with it. */
 export const loss = v.object({
   slice: text,
-  /** The names of the rockets that it may have held rows of. */
+  /** The names of the rockets that it may have held rows of. For designs, those of their stand-ins. */
   rockets: v.array(text),
 });
 export type Loss = Of<typeof loss>;
+
+/** A stored save, and which of its pieces could not be read, by their place in its head. */
+const reading = v.object({ revision: number, lostPieces: v.array(number) });
+export type Reading = Of<typeof reading>;
 
 /** The app's own unfinished tasks and unread notices, which must outlast it being closed. */
 export const housekeeping = v.object({
@@ -30,6 +34,8 @@ export const housekeeping = v.object({
   restoredFrom: maybe(instant),
   /** What could not be read when the records were opened, until the user has seen it. */
   losses: v.array(loss),
+  /** By generation: what the records in use have already taken from set-aside data. */
+  taken: v.record(text, reading),
   /** The generation that "Delete all data" began. Each launch removes whatever is left of earlier ones. */
   erasedBefore: maybe(number),
   /** The user has been told how to stop the browser erasing the records. */
@@ -44,6 +50,7 @@ export const NO_HOUSEKEEPING: Housekeeping = {
   reminder: { nextAt: null, lastDay: null },
   restoredFrom: null,
   losses: [],
+  taken: {},
   erasedBefore: null,
   knowsHowToKeep: false,
 };

@@ -1,47 +1,57 @@
 // What the user can do with set-aside data.
-import type { Instant, Loss } from '@/services/records';
+import type { Loss } from '@/services/records';
 import { removeDiscardedPhotos } from '../build-log/photo-removal';
 import { recordsReplaced } from '../events';
-import type { AppThunk } from '../types';
-import { dateOf, mainAndBackup, prefixOf, removeKeys } from './keys';
-import { merge, replacesAny } from './merge';
+import { housekeepingChanged } from '../housekeeping';
 import type { ReadProblem } from '../session';
-import { isSave } from './read-save';
-import { holdsEverything, readSetAside, type SetAside } from './set-aside';
+import type { AppThunk } from '../types';
+import { mainAndBackup, prefixOf, removeKeys } from './keys';
+import { isSame } from './merge';
+import { lossesIn, readSetAside, takenWith, withContents, type SetAside } from './set-aside';
 import { saveNow } from './thunks';
 
-export const deleteSetAside =
-  ({ generation }: SetAside): AppThunk =>
-  async (dispatch, _, { stores }) => {
-    for (const store of mainAndBackup(stores))
-      await removeKeys(store, (key) => key.startsWith(prefixOf(generation)));
-    await dispatch(removeDiscardedPhotos());
+export type Inspection = { canAdd: boolean; losses: Loss[] } | ReadProblem;
+
+export const inspectSetAside =
+  (aside: SetAside): AppThunk<Inspection> =>
+  async (dispatch, getState) => {
+    const contents = await dispatch(readSetAside(aside));
+    if (typeof contents === 'string') return contents;
+    const { records } = getState();
+    return { canAdd: !isSame(withContents(records, contents), records), losses: lossesIn(contents.save) };
   };
 
-export type BroughtBack = { savedAt: Instant; losses: Loss[]; replacedSome: boolean } | ReadProblem;
-
-/**
- * Adds set-aside data to the records in use. If it is whole, it wins where both have the same thing, and the
- * records as they were are set aside in turn. If it is damaged, it only adds what they lack, and stays aside.
- */
+/** Adds what it can to the records in use, and erases nothing. False if the data could not be read. */
 export const bringBack =
-  (aside: SetAside): AppThunk<BroughtBack> =>
-  async (dispatch, getState, { writer }) => {
-    const save = await dispatch(readSetAside(aside));
-    if (!isSave(save)) return save ?? 'damaged';
-    if (!(await dispatch(saveNow()))) return 'failed';
-
+  (aside: SetAside): AppThunk<boolean> =>
+  async (dispatch, getState) => {
+    const contents = await dispatch(readSetAside(aside));
+    if (typeof contents === 'string') return false;
     const { records } = getState();
-    const { isWhole } = save;
-    const merged = isWhole ? merge(save.records, records) : merge(records, save.records);
-    const replacedSome = replacesAny(records, merged);
-    if (replacedSome) writer?.startGeneration();
-    const housekeeping = isWhole ? { ...records.housekeeping, losses: [] } : records.housekeeping;
-    dispatch(recordsReplaced({ ...merged, housekeeping }));
-    if ((await dispatch(saveNow())) && holdsEverything(save, aside)) await dispatch(deleteSetAside(aside));
-    return {
-      savedAt: dateOf(save.revision),
-      losses: isWhole ? [] : save.records.housekeeping.losses,
-      replacedSome,
+    const housekeeping = {
+      ...records.housekeeping,
+      ...(contents.save.isWhole && { losses: [], restoredFrom: null }),
+      taken: takenWith(contents.save, records),
     };
+    dispatch(recordsReplaced({ ...withContents(records, contents), housekeeping }));
+    await dispatch(saveNow());
+    return true;
+  };
+
+/** False, with nothing deleted, while it is the only stored copy of something that is in use. */
+export const deleteSetAside =
+  ({ generation }: SetAside): AppThunk<boolean> =>
+  async (dispatch, getState, { stores, writer }) => {
+    await dispatch(saveNow());
+    // The note of what was taken is saved along with it, so if the note is stored, so are those records.
+    const { [generation]: noted, ...others } = getState().records.housekeeping.taken;
+    if (!isSame(noted, writer?.stored?.records.housekeeping.taken[generation])) return false;
+
+    await writer?.updateBackup();
+    for (const store of mainAndBackup(stores))
+      await removeKeys(store, (key) => key.startsWith(prefixOf(generation)));
+    dispatch(housekeepingChanged({ taken: others }));
+    await dispatch(saveNow());
+    await dispatch(removeDiscardedPhotos());
+    return true;
   };

@@ -24,7 +24,7 @@ import { settingsChanged } from '../settings/slice';
 import { bringBack } from './bring-back';
 import formatTwo from './migrations/fixtures/format-2.json';
 import { POINTER } from './keys';
-import { openOffered } from './thunks';
+import { openOffered, startEmpty } from './thunks';
 
 const fleet = aFleet(3, 4);
 const [firstId] = Object.keys(fleet.rockets);
@@ -154,6 +154,16 @@ test('the notes of a rocket whose design is lost can still be opened', async () 
   ]);
 });
 
+test('only the lost designs that left rows behind are counted', async () => {
+  const { [firstId]: none, ...history } = fleet.history;
+  await install({ ...fleet, history, log: {} });
+  loseBackup();
+  damage(keyOf('rockets'));
+  const store = await launch();
+  const standIns = ['Lost design 1', 'Lost design 2'];
+  expect([namesIn(store), lossesOf(store)]).toEqual([standIns, [{ slice: 'rockets', rockets: standIns }]]);
+});
+
 test('a whole backup that is behind is preferred to part of the latest save, and is announced', async () => {
   await install(fleet);
   const store = await launch();
@@ -187,6 +197,23 @@ test('past a piece that always fails to read, the user can open the rest', async
 
 describe('in format 2', () => {
   const pieces = JSON.parse(formatTwo[JSON.parse(formatTwo[POINTER]).head]).pieces;
+
+  test.each(HARMS)(
+    'after %s in its only head, the app can start empty, and keeps the rest',
+    async (_, harm) => {
+      phone.database = new Map(Object.entries(formatTwo));
+      harm(headKey());
+      const stored = [...phone.database].filter(([key]) => key !== POINTER);
+      const store = await launch();
+      expect(statusOf(store)).toEqual({ status: 'unreadable', cause: 'damaged', offer: null });
+      await store.dispatch(startEmpty());
+      store.dispatch(createExample());
+      await wait(1000);
+      const reopened = await launch();
+      expect([namesIn(reopened), (await setAsideIn(reopened)).length]).toEqual([['Example sport rocket'], 1]);
+      expect([...phone.database]).toEqual(expect.arrayContaining(stored));
+    },
+  );
 
   test.each<[string, string]>(pieces)(
     'damage to %s costs only that, and the app goes on saving',

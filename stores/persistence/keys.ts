@@ -11,9 +11,6 @@ import type { Entry, KeyValueStore, RecordStores } from '@/services/device/contr
 /** Release 1.0 takes this key for its own latest save, finds a newer format there, and so writes nothing. */
 export const POINTER = 'records.999999999999999.0.index';
 
-/** Holds some room in the main store, so that a deletion can still be saved when the store is full. */
-export const RESERVE = 'records-reserve';
-
 /** A key is `records2.<generation>.<revision>.<name>.<checksum>`. */
 export const prefixOf = (generation: number): string => `records2.${generation}.`;
 
@@ -45,8 +42,9 @@ export const parseKeys = (keys: readonly string[], pattern = /^records2\.(-?\d+)
     })
     .sort((a, b) => b.generation - a.generation || b.revision - a.revision);
 
-/** The heads of the save that wrote this key. */
-export const headsOf = ({ generation, revision }: Key, keys: Key[]): Key[] =>
+export type SaveId = Pick<Key, 'generation' | 'revision'>;
+
+export const headsOf = ({ generation, revision }: SaveId, keys: Key[]): Key[] =>
   keys.filter((key) => key.name === 'head' && key.generation === generation && key.revision === revision);
 
 export const mainAndBackup = ({ main, backup }: RecordStores): KeyValueStore[] =>

@@ -1,9 +1,15 @@
 // Makes usable records out of a save that has lost pieces, and notes what is missing.
-import { instantNow } from '@/services/dates';
+import { isSameShape } from '@/services/airframe';
 import { EXAMPLE_ROCKET } from '@/services/example-rocket';
 import { withMassesInDoubt } from '@/services/masses/lost-lines';
 import { newRocket } from '@/services/new-rocket';
-import { DEFAULT_SETTINGS, NO_HOUSEKEEPING, type Records } from '@/services/records';
+import {
+  DEFAULT_SETTINGS,
+  NO_HOUSEKEEPING,
+  type Instant,
+  type Records,
+  type Rocket,
+} from '@/services/records';
 import { selectMotor } from '../motors/selectors';
 import type { Row } from './pieces';
 
@@ -55,31 +61,36 @@ function lostRocketIds(records: Records): string[] {
   return [...new Set(named)].filter((id) => !records.rockets[id]);
 }
 
+/** The ids of rockets whose custom motor is gone. Each would show the margin that it has when empty. */
+export const withoutTheirMotor = (records: Records): string[] =>
+  Object.values(records.rockets).flatMap(({ id, selectedMotorId }) =>
+    selectedMotorId === null || selectMotor({ records }, selectedMotorId) ? [] : id,
+  );
+
 /** Its fins are next to nothing, so that the made-up shape is never stable. */
 const LOST_DESIGN = { ...EXAMPLE_ROCKET.design, finSpan: 1 };
 
-export function withLosses(records: Records, pieces: ReadPiece[]): Records {
+export const isLostDesign = (rocket: Rocket): boolean => isSameShape(rocket, LOST_DESIGN);
+
+export function withLosses(records: Records, pieces: ReadPiece[], savedAt: Instant): Records {
   // Without a rocket to open, its notes and photos could not be reached.
   const lostIds = lostRocketIds(records);
   const rockets = { ...records.rockets };
   for (const [at, id] of lostIds.entries())
-    rockets[id] = newRocket({ ...LOST_DESIGN, name: `Lost design ${at + 1}` }, id, instantNow());
+    rockets[id] = newRocket({ ...LOST_DESIGN, name: `Lost design ${at + 1}` }, id, savedAt);
 
   const ids = Object.keys(rockets);
+  const touchedBy = (slice: string): string[] => {
+    if (slice === 'rockets') return lostIds;
+    return [...MASS_SLICES, 'log'].includes(slice) ? rocketsAtGaps(ids, pieces, slice) : [];
+  };
   const losses = slicesWithLosses(pieces).map((slice) => ({
     slice,
-    rockets: [...MASS_SLICES, 'log'].includes(slice)
-      ? rocketsAtGaps(ids, pieces, slice).map((id) => rockets[id].name)
-      : [],
+    rockets: touchedBy(slice).map((id) => rockets[id].name),
   }));
-  // A rocket that has lost its custom motor would otherwise show the margin that it has when empty.
-  const withoutTheirMotor = ids.filter((id) => {
-    const { selectedMotorId } = rockets[id];
-    return selectedMotorId !== null && !selectMotor({ records }, selectedMotorId);
-  });
   return withMassesInDoubt({ ...records, rockets, housekeeping: { ...records.housekeeping, losses } }, [
     ...MASS_SLICES.flatMap((slice) => rocketsAtGaps(ids, pieces, slice)),
     ...lostIds,
-    ...withoutTheirMotor,
+    ...withoutTheirMotor(records),
   ]);
 }

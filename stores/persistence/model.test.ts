@@ -9,7 +9,8 @@ import { backupFiles, lossesOf, recordsOf, restoredFrom, statusOf } from '../fak
 import { housekeepingChanged } from '../housekeeping';
 import { partSaved } from '../inventory/slice';
 import { changeRocket } from '../rockets/thunks';
-import { POINTER, RESERVE } from './keys';
+import { POINTER } from './keys';
+import { RESERVE } from './reserve';
 import { openOffered, saveNow } from './thunks';
 
 const part = aPart('Wadding', 'wadding', 1000, 0);
@@ -41,7 +42,7 @@ const step = fc.record({
 
 /** Damages or removes one stored value: a piece, a head or the pointer. */
 function inflict({ at, removes, inBackupToo }) {
-  const keys = [...phone.database.keys()].filter((key) => key !== RESERVE);
+  const keys = [...phone.database.keys()].filter((key) => !RESERVE.includes(key));
   const key = keys[at % keys.length];
   if (!key) return;
   const damaged = `#${phone.database.get(key)!.slice(1)}`;

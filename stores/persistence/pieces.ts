@@ -26,6 +26,8 @@ export interface Save {
   pieces: Piece[];
   /** The head is stored twice, because losing it would cost every piece. */
   heads: Entry[];
+  /** Values that are stored already. Where the next save would write the same again, it names these instead. */
+  spare?: Entry[];
 }
 
 export interface Head {
@@ -94,13 +96,15 @@ export function nextSave(previous: Save | null, records: Records, generation: nu
   if (reusable?.records === records) return reusable;
   const revision = Math.max(Date.now(), (previous?.revision ?? 0) + 1);
   const prefix = prefixOf(generation) + revision;
+  const spare = previous?.generation === generation ? previous.spare : undefined;
+  const spareByText = new Map(spare?.map((entry) => [entry[1], entry]));
   let serial = 0;
   const encode = (slice: Slice, rows: Row[]): Piece => {
     const table = tableOf(rows);
     const { issues } = safeParse(RECORDS.entries[slice], table);
     if (issues) throw new InvalidRecordError(slice, String(issues[0].path?.[0].key));
-    const entries = cutToLength(JSON.stringify(table)).map((text) =>
-      withChecksum(`${prefix}.${serial++}`, text),
+    const entries = cutToLength(JSON.stringify(table)).map(
+      (text) => spareByText.get(text) ?? withChecksum(`${prefix}.${serial++}`, text),
     );
     return { slice, rows, entries };
   };

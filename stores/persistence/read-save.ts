@@ -1,12 +1,13 @@
 // Reads one save, or as much of it as is intact. Nothing in this file writes.
 import type { Entry, KeyValueStore } from '@/services/device/contracts';
+import type { Reading } from '@/services/records';
 import type { ReadProblem } from '../session';
-import { headsOf, isIntact, parseKeys, type Key } from './keys';
+import { dateOf, headsOf, isIntact, parseKeys, type Key, type SaveId } from './keys';
 import { withDefaults, withLosses, type ReadPiece } from './losses';
 import { FORMAT, upToDate } from './migrations';
 import { rowsOf, tableOf, type Head, type Piece, type Row, type Save } from './pieces';
 
-export type ReadSave = Save & { isWhole: boolean };
+export type ReadSave = Save & Reading & { isWhole: boolean };
 
 /** Null if nothing was ever saved there. */
 export type ReadResult = ReadSave | ReadProblem | null;
@@ -62,18 +63,18 @@ export function parseObject(text: string): Record<string, unknown> | null {
 async function readIntact(
   stores: Readable[],
   keys: string[],
-): Promise<{ values: Map<string, string>; areAllInFirst: boolean }> {
+): Promise<{ values: Map<string, string>; inFirst: Entry[] }> {
   const values = new Map<string, string>();
-  let areAllInFirst = true;
+  let inFirst: Entry[] = [];
   for (const store of stores) {
     const listed = new Set(await store.keys());
     const wanted = [...new Set(keys)].filter((key) => listed.has(key) && !values.has(key));
     for (const [key, value] of await readListed(store, wanted))
       if (isIntact(key, value)) values.set(key, value);
+    if (store === stores[0]) inFirst = [...values];
     if (keys.every((key) => values.has(key))) break;
-    areAllInFirst = false;
   }
-  return { values, areAllInFirst };
+  return { values, inFirst };
 }
 
 function tablesOf(pieces: ReadPiece[]): Record<string, object> {
@@ -87,44 +88,50 @@ function tablesOf(pieces: ReadPiece[]): Record<string, object> {
 export const keysIn = async (stores: Readable[]): Promise<Key[]> =>
   parseKeys([...new Set((await Promise.all(stores.map((store) => store.keys()))).flat())]);
 
-/** Reads the save that wrote `wanted`. `keys` are those that the stores list. */
+/** `keys` are those that the stores list. `leftOut` are pieces to treat as lost. */
 export async function readSave(
   stores: Readable[],
   keys: Key[],
-  wanted: Key,
+  wanted: SaveId,
+  leftOut: number[] = [],
 ): Promise<ReadSave | 'damaged' | 'newer'> {
   const intactHeads = await readIntact(
     stores,
     headsOf(wanted, keys).map(({ key }) => key),
   );
   const heads = [...intactHeads.values];
-  if (heads.length === 0) return 'damaged';
-  const head: Head = JSON.parse(heads[0][1]);
+  const head = parseObject(heads[0]?.[1] ?? '') as Head | null;
+  if (!head) return 'damaged';
   if (head.format > FORMAT) return 'newer';
 
-  const { values, areAllInFirst } = await readIntact(
+  const { values, inFirst } = await readIntact(
     stores,
     head.pieces.flatMap(([, ...named]) => named),
   );
-  const pieces = head.pieces.map(([slice, ...named]) => {
+  const pieces = head.pieces.map(([slice, ...named], at) => {
     const entries = named.map((key): Entry => [key, values.get(key) ?? '']);
     const table =
-      named.every((key) => values.has(key)) && parseObject(entries.map(([, text]) => text).join(''));
+      !leftOut.includes(at) &&
+      named.every((key) => values.has(key)) &&
+      parseObject(entries.map(([, text]) => text).join(''));
     return { slice, rows: table ? rowsOf(table) : null, entries };
   });
   const records = await upToDate(withDefaults(tablesOf(pieces), pieces), head.format);
   if (!records) return 'damaged';
 
-  const isWhole = pieces.every(({ rows }) => rows);
+  const lostPieces = pieces.flatMap(({ rows }, at) => (rows ? [] : at));
+  const isWhole = lostPieces.length === 0;
   const isStoredAsRead =
-    isWhole && head.format === FORMAT && areAllInFirst && intactHeads.areAllInFirst && heads.length === 2;
+    isWhole && head.format === FORMAT && inFirst.length === values.size && intactHeads.inFirst.length === 2;
   return {
     generation: wanted.generation,
     revision: wanted.revision,
     isWhole,
-    records: isWhole ? records : withLosses(records, pieces),
+    lostPieces,
+    records: isWhole ? records : withLosses(records, pieces, dateOf(wanted.revision)),
     pieces: isStoredAsRead ? (pieces as Piece[]) : [],
     heads: isStoredAsRead ? heads : [],
+    spare: isStoredAsRead ? [] : inFirst,
   };
 }
 

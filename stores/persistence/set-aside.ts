@@ -1,16 +1,19 @@
-// Reads the generations that are not in use. They are kept until the user brings them back or deletes them.
+// Reads the generations that are not in use. They are kept until the user deletes them.
 import { photoUrisOf } from '@/services/build-log/log';
-import type { Instant, Records } from '@/services/records';
+import type { Housekeeping, Instant, Loss, Reading, Records } from '@/services/records';
+import { FRESH_RECORDS } from '../records-reducer';
+import type { ReadProblem } from '../session';
 import type { AppThunk } from '../types';
 import { dateOf, mainAndBackup } from './keys';
+import { merge } from './merge';
 import {
   isSave,
   keysIn,
-  orFailed,
   readLatestSave,
+  readSave,
   skippingFailures,
   type Readable,
-  type ReadResult,
+  type ReadSave,
 } from './read-save';
 
 export interface SetAside {
@@ -35,27 +38,66 @@ export const listSetAside =
   (dispatch, _, { stores }) =>
     dispatch(setAsideIn(mainAndBackup(stores).map(skippingFailures)));
 
-export const readSetAside =
-  ({ generation }: SetAside): AppThunk<ReadResult> =>
-  (_, __, { stores: { main, backup } }) =>
-    orFailed(readLatestSave(backup ? [main, skippingFailures(backup)] : [main], generation));
+/** The records' note of what they have taken from each generation, now that they have taken this save. */
+export const takenWith = (save: ReadSave, records: Records): Housekeeping['taken'] => ({
+  ...save.records.housekeeping.taken,
+  ...records.housekeeping.taken,
+  [save.generation]: { revision: save.revision, lostPieces: save.lostPieces },
+});
 
-/** True if the save that was read is all that the generation holds. */
-export const holdsEverything = (result: ReadResult, { savedAt }: SetAside): boolean =>
-  isSave(result) && result.isWhole && dateOf(result.revision) === savedAt;
+/** A set-aside save as it reads today, and the records that were taken from its generation before. */
+export interface Contents {
+  save: ReadSave;
+  taken: Records;
+}
+
+async function readContents(
+  stores: Readable[],
+  generation: number,
+  noted?: Reading,
+): Promise<Contents | ReadProblem> {
+  const save = await readLatestSave(stores, generation);
+  if (!isSave(save)) return save ?? 'damaged';
+  if (!noted) return { save, taken: FRESH_RECORDS };
+  const { revision, lostPieces } = noted;
+  const hasMore = revision !== save.revision || lostPieces.some((at) => !save.lostPieces.includes(at));
+  const taken = hasMore
+    ? await readSave(stores, await keysIn(stores), { generation, revision }, lostPieces)
+    : save;
+  return { save, taken: isSave(taken) ? taken.records : FRESH_RECORDS };
+}
+
+export const readSetAside =
+  ({ generation }: SetAside): AppThunk<Contents | ReadProblem> =>
+  (_, getState, { stores: { main, backup } }) =>
+    readContents(
+      backup ? [main, skippingFailures(backup)] : [main],
+      generation,
+      getState().records.housekeeping.taken[generation],
+    ).catch(() => 'failed');
+
+export const lossesIn = ({ isWhole, records }: ReadSave): Loss[] =>
+  isWhole ? [] : records.housekeeping.losses;
+
+/** The records as they would be with this data brought back. */
+export const withContents = (now: Records, { save, taken }: Contents): Records =>
+  merge({ now, aside: save.records, taken }, lossesIn(save));
 
 export const photosIn = ({ log }: Records): string[] => photoUrisOf(Object.values(log).flat());
 
-/** The photos that set-aside records name. Null if some cannot be read, since those may name any. */
+/** The photos that would be in the logs with all set-aside data back. Null if a log cannot be read, since it may name any. */
 export const photosSetAside =
   (): AppThunk<Set<string> | null> =>
-  async (dispatch, _, { stores }) => {
+  async (dispatch, getState, { stores }) => {
     const all = await dispatch(setAsideIn(mainAndBackup(stores))).catch(() => null);
     const named = new Set<string>();
     for (const aside of all ?? []) {
-      const result = await dispatch(readSetAside(aside));
-      if (!isSave(result) || !holdsEverything(result, aside)) return null;
-      for (const photoUri of photosIn(result.records)) named.add(photoUri);
+      const contents = await dispatch(readSetAside(aside));
+      if (typeof contents === 'string') return null;
+      const { save } = contents;
+      const hasLaterKeys = dateOf(save.revision) !== aside.savedAt;
+      if (hasLaterKeys || lossesIn(save).some(({ slice }) => slice === 'log')) return null;
+      for (const photoUri of photosIn(withContents(getState().records, contents))) named.add(photoUri);
     }
     return all && named;
   };

@@ -9,6 +9,7 @@ import { finishFormatOneImport } from './migrations/format-one';
 import { dateOf, generationAfter } from './keys';
 import { readOpening, type Opening } from './opening';
 import { InvalidRecordError } from './pieces';
+import { takenWith } from './set-aside';
 import { isStorageFull, Writer } from './writer';
 
 export const SLOW_READ_MS = 5000;
@@ -22,6 +23,8 @@ const open =
     const writer = (persistence.writer = new Writer(persistence.stores, opening));
     await persistence.rehydrate(save?.records ?? FRESH_RECORDS);
     if (save && mayBeOld) dispatch(housekeepingChanged({ restoredFrom: dateOf(save.revision) }));
+    if (save && save.generation !== opening.generation)
+      dispatch(housekeepingChanged({ taken: takenWith(save, save.records) }));
     dispatch(sessionChanged({ records: { status: 'ready' } }));
     if (!(await dispatch(saveNow()))) return;
     try {

@@ -2,19 +2,11 @@ import type { Entry, KeyValueStore, RecordStores } from '@/services/device/contr
 import type { Records } from '@/services/records';
 import { FRESH_RECORDS } from '../records-reducer';
 import { inTurns } from '../turns';
-import { generationAfter, mainAndBackup, POINTER, prefixOf, removeKeys, RESERVE } from './keys';
+import { generationAfter, mainAndBackup, POINTER, prefixOf, removeKeys } from './keys';
 import { readOpening, type Opening } from './opening';
 import { entriesOf, nextSave, pointerTo, type Save } from './pieces';
 import { skippingFailures } from './read-save';
-
-const RESERVE_CHARS = 300_000;
-
-/** Random, because a browser compresses what it stores. */
-function filler(): string {
-  let text = '';
-  while (text.length < RESERVE_CHARS) text += Math.random().toString(36).slice(2);
-  return text;
-}
+import { deletesAnything, refillReserve, RESERVE } from './reserve';
 
 /** As a browser, Android's SQLite, and iOS say it. */
 export const isStorageFull = (error: unknown): boolean =>
@@ -25,15 +17,16 @@ const keysOf = (save: Save | null): Set<string> => new Set(save ? entriesOf(save
 const entriesBeyond = (held: Set<string>, save: Save): Entry[] =>
   entriesOf(save).filter(([key]) => !held.has(key));
 
-const rowCountOf = (save: Save | null): number =>
-  save?.pieces.reduce((count, { rows }) => count + rows.length, 0) ?? 0;
-
 /** Writes each save to the main store, and then to the backup. There is none until the records have been read. */
 export class Writer {
   generation: number;
   /** The last save whose records were valid, stored or not. */
   latest: Save | null;
+  /** What the next launch would open. */
+  stored: Save | null;
+  /** The same, if the main store holds it just as this writer would have written it. */
   private inMain: Save | null;
+  private keysInMain: Set<string>;
   private checkedInMain: Save | null = null;
   private keysInBackup: Set<string> | null = null;
   private hasPointer: boolean;
@@ -46,8 +39,10 @@ export class Writer {
   ) {
     this.generation = generation;
     this.hasPointer = hasPointer;
-    this.latest = save;
-    this.inMain = hasPointer && save?.generation === generation && save.pieces.length > 0 ? save : null;
+    this.latest = this.stored = save;
+    const continued = hasPointer && save?.generation === generation ? save : null;
+    this.inMain = continued?.pieces.length ? continued : null;
+    this.keysInMain = this.inMain ? keysOf(this.inMain) : new Set(continued?.spare?.map(([key]) => key));
   }
 
   async save(records: Records): Promise<void> {
@@ -84,7 +79,7 @@ export class Writer {
       // If nothing later could be written, the pointer goes too, which leaves a fresh install.
       const takesPointer = store === main && (this.inMain?.generation ?? -1) < generation;
       await removeKeys(store, (key) => isEarlier(key) || (takesPointer && key === POINTER));
-      if (takesPointer) [this.inMain, this.hasPointer] = [null, false];
+      if (takesPointer) [this.inMain, this.keysInMain, this.hasPointer] = [null, new Set(), false];
     };
     const results = await Promise.allSettled(
       [...new Set([...mainAndBackup(this.stores), ...formatOne])].map((store) =>
@@ -98,7 +93,7 @@ export class Writer {
     const { main } = this.stores;
     const save = this.latest;
     if (!save || save === this.checkedInMain) return;
-    if (save !== this.inMain) await this.commit(save, keysOf(this.inMain));
+    if (save !== this.inMain) await this.commit(save, this.keysInMain);
     // The store is listed only after the write, which a closing page has no time to wait for.
     const listed = await main.keys().catch(() => null);
     if (!listed) return;
@@ -107,7 +102,7 @@ export class Writer {
     this.checkedInMain = save;
     try {
       await removeOlderSaves(main, listed, save);
-      if (!listed.includes(RESERVE)) await main.write([[RESERVE, filler()]]);
+      await refillReserve(main, listed);
     } catch {
       // The records are stored, and the next save or launch tries this again.
     }
@@ -122,12 +117,18 @@ export class Writer {
       pointerTo(save),
     ];
     await main.write(entries).catch(async (error: unknown) => {
-      if (!isStorageFull(error) || rowCountOf(save) >= rowCountOf(this.inMain)) throw error;
-      await main.remove([RESERVE]);
+      if (!isStorageFull(error) || !this.mayUseReserve(save, entries)) throw error;
+      await main.remove(RESERVE);
       await main.write(entries);
     });
-    this.inMain = save;
+    this.inMain = this.stored = save;
+    this.keysInMain = keysOf(save);
     this.hasPointer = true;
+  }
+
+  /** The reserve is for a save that lets room be freed: one that deletes, or that replaces what was opened. */
+  private mayUseReserve(save: Save, written: Entry[]): boolean {
+    return !this.inMain || deletesAnything(entriesBeyond(keysOf(save), this.inMain), written);
   }
 
   private async writeBackup(): Promise<void> {

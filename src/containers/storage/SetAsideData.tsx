@@ -4,24 +4,27 @@ import { useConfirm } from '@/components/Dialog';
 import { Columns, Sheet } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import type { Format } from '@/services/units';
-import { bringBack, deleteSetAside, type BroughtBack } from '@/stores/persistence/bring-back';
+import { bringBack, deleteSetAside, inspectSetAside, type Inspection } from '@/stores/persistence/bring-back';
 import { listSetAside, type SetAside } from '@/stores/persistence/set-aside';
 import { useAppDispatch, useFormat } from '../hooks';
 import { describeLosses } from './describe-losses';
 
 const PROBLEMS = {
-  failed: 'The storage did not answer. It stays set aside.',
-  damaged: 'It is still damaged, and stays set aside.',
-  newer: 'It is from a newer version. Update the app, then try again.',
+  failed: 'The storage did not answer.',
+  damaged: 'It is damaged, and none of it can be read.',
+  newer: 'It is from a newer version. Update the app to bring it back.',
 };
 
-const BRING_BACK = {
-  title: 'Bring this data back?',
-  message:
-    'It joins your records. Where a rocket, part or setting is in both, the set-aside one is used, and your records as they are now are set aside in turn. If it is still damaged, it only adds what you lack.',
-  confirmLabel: 'Bring back',
-};
+const OUTCOMES = {
+  back: { tone: 'info', text: 'It is back in your records.' },
+  failed: { tone: 'warning', text: PROBLEMS.failed },
+  onlyCopy: {
+    tone: 'warning',
+    text: 'Not deleted: your records could not be saved, and this is their only stored copy. Free some space on the device, then try again.',
+  },
+} as const;
+
+type Outcome = keyof typeof OUTCOMES | null;
 
 const DELETE = {
   title: 'Delete the set-aside data?',
@@ -29,46 +32,65 @@ const DELETE = {
   confirmLabel: 'Delete',
 };
 
-function wordsFor(outcome: BroughtBack, format: Format): string {
-  if (typeof outcome === 'string') return PROBLEMS[outcome];
-  if (outcome.losses.length > 0)
-    return `It is still damaged, and stays set aside. Whatever could be read is now in your records. Not readable: ${describeLosses(outcome.losses)}.`;
-  return `The records of ${format.when('moment', outcome.savedAt)} are back.${outcome.replacedSome ? ' Those that they replaced are set aside.' : ''}`;
+function wordsFor(found: Inspection): string {
+  if (typeof found === 'string') return PROBLEMS[found];
+  const gain = found.canAdd
+    ? 'It holds something that your records lack. What you have changed or deleted since will stay that way.'
+    : 'It has nothing to add to your records.';
+  return found.losses.length > 0 ? `${gain} Still damaged: ${describeLosses(found.losses)}.` : gain;
+}
+
+function SetAsideSheet({
+  aside,
+  onDone,
+}: {
+  aside: SetAside;
+  onDone: (outcome: Outcome) => void;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const format = useFormat();
+  const [found, setFound] = useState<Inspection>();
+  useEffect(() => void dispatch(inspectSetAside(aside)).then(setFound), [dispatch, aside]);
+
+  const report = (work: Promise<boolean>, ifDone: Outcome, ifNot: Outcome): void =>
+    void work.then(
+      (isDone) => onDone(isDone ? ifDone : ifNot),
+      () => onDone('failed'),
+    );
+  return (
+    <Sheet testID="set-aside">
+      <Text variant="strong">{`Set aside: records last saved ${format.when('moment', aside.savedAt)}`}</Text>
+      <Text>{found ? wordsFor(found) : 'Reading it…'}</Text>
+      <Columns least={110}>
+        {found === 'failed' && <Button label="Try again" onPress={() => onDone(null)} />}
+        {typeof found === 'object' && found.canAdd && (
+          <Button
+            kind="primary"
+            label="Bring back"
+            onPress={() => report(dispatch(bringBack(aside)), 'back', 'failed')}
+          />
+        )}
+        <Button
+          label="Delete"
+          onPress={() => confirm(DELETE, () => report(dispatch(deleteSetAside(aside)), null, 'onlyCopy'))}
+        />
+      </Columns>
+    </Sheet>
+  );
 }
 
 export function SetAsideData(): ReactElement {
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const format = useFormat();
   const [all, setAll] = useState<SetAside[]>([]);
-  const [last, setLast] = useState<{ outcome: BroughtBack | void }>();
+  // A new object after each action, so that everything is listed and read again.
+  const [last, setLast] = useState<{ outcome: Outcome }>();
   useEffect(() => void dispatch(listSetAside()).then(setAll), [dispatch, last]);
-
-  const report = (work: Promise<BroughtBack | void>): void =>
-    void work.catch(() => 'failed' as const).then((outcome) => setLast({ outcome }));
   return (
     <>
-      {last?.outcome && (
-        <Notice
-          tone={typeof last.outcome === 'string' || last.outcome.losses.length > 0 ? 'warning' : 'info'}
-          text={wordsFor(last.outcome, format)}
-        />
-      )}
+      {last?.outcome && <Notice {...OUTCOMES[last.outcome]} />}
       {all.map((aside) => (
-        <Sheet key={aside.generation} testID="set-aside">
-          <Text variant="strong">{`Set aside: records last saved ${format.when('moment', aside.savedAt)}`}</Text>
-          <Text variant="note">While this is kept, so are the files of deleted photos that it may need.</Text>
-          <Columns least={110}>
-            <Button
-              label="Try again"
-              onPress={() => confirm(BRING_BACK, () => report(dispatch(bringBack(aside))))}
-            />
-            <Button
-              label="Delete"
-              onPress={() => confirm(DELETE, () => report(dispatch(deleteSetAside(aside))))}
-            />
-          </Columns>
-        </Sheet>
+        <SetAsideSheet key={aside.generation} aside={aside} onDone={(outcome) => setLast({ outcome })} />
       ))}
     </>
   );

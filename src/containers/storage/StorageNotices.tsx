@@ -26,7 +26,7 @@ export function StorageNotices(): ReactElement | null {
         <Notice
           tone="warning"
           title="Some data is damaged"
-          text={`Missing: ${describeLosses(losses)}. Nothing was erased: see Settings.`}
+          text={`Not readable: ${describeLosses(losses)}. Nothing was erased: see Settings.`}
           onDismiss={() => dispatch(housekeepingChanged({ losses: [] }))}
         />
       )}

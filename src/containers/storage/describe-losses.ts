@@ -2,7 +2,7 @@ import type { Loss } from '@/services/records';
 import { shorten } from '@/services/text';
 
 const WORDS: Partial<Record<string, string>> = {
-  rockets: 'rocket designs, each now a “Lost design” to type in again',
+  rockets: 'rocket designs',
   history: 'masses',
   components: 'masses',
   weighIns: 'weigh-ins',
@@ -28,11 +28,13 @@ function namesOf(rockets: string[]): string {
   );
 }
 
-/** Such as "notes and photos (Kestrel, Dart); custom motors". */
+/** A damaged piece does not say what it held, so this goes only by the rows that are left. */
+function detailOf({ slice, rockets }: Loss): string {
+  if (slice !== 'rockets') return rockets.length > 0 ? ` (perhaps of ${namesOf(rockets)})` : '';
+  if (rockets.length === 0) return ' (rockets may be missing)';
+  return ` (${rockets.length} now listed as “Lost design”, and others may be missing)`;
+}
+
+/** Such as "notes and photos (perhaps of Kestrel, Dart); custom motors". */
 export const describeLosses = (losses: Loss[]): string =>
-  losses
-    .map(
-      ({ slice, rockets }) =>
-        `${WORDS[slice] ?? 'other records'}${rockets.length ? ` (${namesOf(rockets)})` : ''}`,
-    )
-    .join('; ');
+  losses.map((loss) => (WORDS[loss.slice] ?? 'other records') + detailOf(loss)).join('; ');
