@@ -1,5 +1,6 @@
 // What a phone's module and its browser twin must both provide.
 import type { PhotoSource, PickedPhoto, PickResult } from '../build-log/photos';
+import type { Page } from '../flight-card/typesetting';
 import type { Instant, PixelSize } from '../records';
 import type { ReminderSchedule } from '../stock';
 
@@ -54,9 +55,11 @@ export interface PhotoFiles {
 }
 
 export interface Printer {
-  exportPdf(html: string, fileName: string): Promise<void>;
-  /** Called on leaving the card. Until then a browser may still be printing it. */
-  putAway(): void;
+  /**
+   * Gives the way to share the page as a PDF, which resolves to false if the user cancels. A browser shares only
+   * within a tap, with nothing awaited before, so it makes the file here.
+   */
+  prepare(page: Page, title: string): Promise<() => Promise<boolean>>;
   removeExports(): Promise<void>;
 }
 

@@ -36,7 +36,8 @@ export function RunChecklistButton({ rocketId, onRun }: Props): ReactElement {
   return (
     <Button
       icon="checklist"
-      label={underWay.length > 0 ? 'Resume checklist' : 'Run checklist'}
+      label={underWay.length > 0 ? 'Resume' : 'Checklist'}
+      spoken={underWay.length > 0 ? 'Resume checklist' : 'Run checklist'}
       disabled={answers.length === 0}
       onPress={answers.length === 1 ? answers[0].onChoose : askWhich}
     />
