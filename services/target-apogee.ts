@@ -1,6 +1,6 @@
 // The liftoff mass at which a rocket reaches a set height.
-import { speaksAgainst, wordFindings } from './advice/finding-table';
-import { findingsOf, type Finding } from './advice/findings';
+import { wordFindings, type WordedFinding } from './advice/finding-table';
+import { findingsOf } from './advice/findings';
 import { flightOf } from './advice/verdict';
 import { apogeeOf, GRAVITY, type FlightInput } from './flight';
 import { flightInputOf } from './flight-input';
@@ -31,12 +31,14 @@ export function massForApogee(input: FlightInput, motorG: number, targetM: numbe
   return massG === null ? { massG, highestM: apogeeAt(bestG) } : { massG };
 }
 
-/** What would speak against flying at this mass, and does not now. */
-function newObjections(loadout: Loadout, liftoffMassG: number, format: Format): string[] {
-  const objectionsTo = (each: Loadout): Finding[] => findingsOf(each, flightOf(each)).filter(speaksAgainst);
-  const known = objectionsTo(loadout).map(({ kind }) => kind);
-  const added = objectionsTo({ ...loadout, liftoffMassG }).filter(({ kind }) => !known.includes(kind));
-  return wordFindings(added, format).map(({ brief }) => brief);
+/** The warnings that this mass would bring. */
+function newWarnings(loadout: Loadout, liftoffMassG: number, format: Format): string[] {
+  const warningsOf = (each: Loadout): WordedFinding[] =>
+    wordFindings(findingsOf(each, flightOf(each)), format).filter(({ level }) => level !== 'note');
+  const known = warningsOf(loadout).map(({ brief }) => brief);
+  return warningsOf({ ...loadout, liftoffMassG }).flatMap(({ brief }) =>
+    known.includes(brief) ? [] : brief,
+  );
 }
 
 export interface TargetAnswer {
@@ -71,17 +73,17 @@ export function targetAnswerOf(loadout: Loadout, format: Format): TargetAnswer |
     if (Math.abs(massG - baseG) < Math.max(size / 10 ** digits / 2, massG / 1000)) return `That is ${from}.`;
     return massG > baseG ? `Add ${change} of ballast to ${from}.` : `Take ${change} off ${from}.`;
   };
-  const objections = newObjections(loadout, massG, format);
+  const warnings = newWarnings(loadout, massG, format);
   const sentences = [
     changeFrom(fromG, dry ? 'the computed' : 'your'),
     // The flier who has the rocket on a scale needs the difference from that.
     fromG !== input.liftoffMassG &&
       `That is ${format.change('mass', massG - input.liftoffMassG)} on the override.`,
-    objections.length > 0 && `At that mass: ${objections.join('; ')}.`,
+    warnings.length > 0 && `At that mass: ${warnings.join('; ')}.`,
   ];
   return {
     title: `${format.show('mass', massG)} at liftoff reaches ${target}`,
     text: sentences.filter(Boolean).join(' '),
-    isWarning: objections.length > 0,
+    isWarning: warnings.length > 0,
   };
 }

@@ -76,6 +76,10 @@ export function dragText(flown: Flown, format: Format): string {
   if (cd !== null)
     return `${cdText(cd, format)} from ${countOf(counted.length, 'flight')} on ${counted[0].motor.title}`;
   if (counted.length > 0) return 'drag from the shape, since no Cd gives the logged readings';
-  const others = new Set(flights.flatMap((flight) => (counts(flight, rocket) ? flight.motor.title : [])));
-  return `drag from the shape${others.size > 0 ? ` (the matched Cd is only for ${[...others].join(', ')})` : ''}`;
+  const others = [
+    ...new Set(flights.flatMap((flight) => (counts(flight, rocket) ? flight.motor.title : []))),
+  ];
+  if (others.length === 0) return 'drag from the shape';
+  const more = others.length > 1 ? ` and ${countOf(others.length - 1, 'other motor')}` : '';
+  return `drag from the shape (the matched Cd is only for ${others[others.length - 1]}${more})`;
 }

@@ -91,7 +91,7 @@ export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props
   );
 
   return (
-    <Screen title={flight ? 'Flight' : isNew ? 'New note' : 'Edit entry'} onBack={onDone}>
+    <Screen title={flight ? 'Flight' : isNew ? 'New note' : `Edit ${entry.kind}`} onBack={onDone}>
       <Form
         keepsDraft
         form={form}
@@ -125,7 +125,7 @@ export function EntryEditor({ rocketId, entryId, onDone, ...photoRoutes }: Props
           <FormMoment name="at" mode="time" label="Time" />
         </Columns>
         {holder && (
-          <Text variant="note">{`It stays in its note of ${format.when('date', holder.at)}, which shows this date under it.`}</Text>
+          <Text variant="note">{`It stays in its note of ${format.when('date', holder.at)}. Another date shows under it there.`}</Text>
         )}
         {!isNew && hasDraft && (
           <Button

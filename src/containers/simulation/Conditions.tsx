@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Disclosure } from '@/components/Disclosure';
 import { Choice, optionsOf } from '@/components/fields/Choice';
 import { Columns } from '@/components/layout';
@@ -13,6 +13,7 @@ import { selectFormat } from '@/stores/settings/selectors';
 import { settingsChanged } from '@/stores/settings/slice';
 import { LiveNumber } from '../forms/LiveNumber';
 import { useAppDispatch, useAppSelector, useFormat, useRocketField } from '../hooks';
+import { LiftoffMass } from './LiftoffMass';
 import { RailInputs } from './RailInputs';
 
 type Props = { rocketId: string };
@@ -90,15 +91,20 @@ function Drag({ rocketId }: Props): ReactElement {
   );
 }
 
-/** Rail, field and drag in one line, which opens them. Any children come first, nearest to the apogee. */
-export function Conditions({ rocketId, children }: Props & { children?: ReactNode }): ReactElement {
+/** Rail, field and drag in one line, which opens them. The target and the mass come first, nearest to the apogee. */
+export function Conditions({ rocketId, showsMass }: Props & { showsMass?: boolean }): ReactElement {
   const summary = useAppSelector((state) => {
     const loadout = selectLoadout(state, rocketId);
-    return loadout ? conditionsText(loadout, selectFormat(state)) : '';
+    if (!loadout) return '';
+    const format = selectFormat(state);
+    const { targetApogeeM } = loadout.rocket;
+    const target =
+      showsMass && targetApogeeM !== null ? ` · target ${format.show('altitude', targetApogeeM)}` : '';
+    return conditionsText(loadout, format) + target;
   });
   return (
     <Disclosure label="Conditions" summary={summary}>
-      {children}
+      {showsMass && <LiftoffMass rocketId={rocketId} />}
       <RailInputs rocketId={rocketId} />
       <Field />
       <Drag rocketId={rocketId} />

@@ -36,16 +36,16 @@ function FlightRow({
   const dispatch = useAppDispatch();
   const format = useFormat();
   const { liftoffMassG, predictedApogeeM, measuredApogeeM, isLeftOut } = flight;
-  const loading = `${motorNameOf(flight)} at ${format.show('mass', liftoffMassG)}`;
-  const title =
-    measuredApogeeM === null ? loading : `${format.show('altitude', measuredApogeeM)} on ${loading}`;
+  const name = motorNameOf(flight);
+  const title = measuredApogeeM === null ? name : `${format.show('altitude', measuredApogeeM)} on ${name}`;
+  const prediction = `predicted ${format.show('altitude', predictedApogeeM)}, ${errorText(flight, format) ?? 'not measured'}`;
   const when = format.when('moment', at);
   const problem = flaw && FLAWS[flaw];
   return (
     <ListRow
       testID="logged-flight"
       title={title}
-      detail={`${when} · predicted ${format.show('altitude', predictedApogeeM)}, ${errorText(flight, format) ?? 'not measured'}`}
+      detail={when}
       onPress={() => onOpen(id)}
       trailing={
         isMatching &&
@@ -62,6 +62,7 @@ function FlightRow({
         )
       }
     >
+      <Text variant="figure">{`${format.show('mass', liftoffMassG)} · ${prediction}`}</Text>
       {problem ? (
         <Text variant="note" color="marginal">
           {problem}
@@ -98,8 +99,8 @@ function FlightList({ rocketId, entries, onOpen }: Props & { entries: FlightEntr
       </Stack>
       <Pager noun="flights" count={entries.length} page={page} pageRows={PAGE_FLIGHTS} onChange={setPage} />
       {isMatching ? (
-        <Text role="status" testID="match-status">
-          {`${capitalize(dragText(loadout, format))}. Untick a flight to leave it out.`}
+        <Text role="status">
+          {`${capitalize(dragText(loadout, format))}. Untick a flight to leave it out. For the ballast, give a target apogee in the conditions.`}
         </Text>
       ) : (
         counted.length > 0 && (

@@ -7,7 +7,6 @@ import { DelayChoice } from '@/src/containers/simulation/DelayChoice';
 import { FlightCharts } from '@/src/containers/simulation/FlightCharts';
 import { FlightDetail } from '@/src/containers/simulation/FlightDetail';
 import { FlightFigures, FlightHeadline } from '@/src/containers/simulation/FlightResults';
-import { LiftoffMass } from '@/src/containers/simulation/LiftoffMass';
 import { LoadedMotor } from '@/src/containers/simulation/LoadedMotor';
 import { LogFlightButton } from '@/src/containers/simulation/LogFlightButton';
 import { LoggedFlights } from '@/src/containers/simulation/LoggedFlights';
@@ -22,9 +21,7 @@ export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): Rea
     <>
       <Page>
         <FlightHeadline rocketId={rocketId} {...massRoutes} />
-        <Conditions rocketId={rocketId}>
-          <LiftoffMass rocketId={rocketId} />
-        </Conditions>
+        <Conditions rocketId={rocketId} showsMass />
         <LoadedMotor rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })}>
           <DelayChoice rocketId={rocketId} />
         </LoadedMotor>
