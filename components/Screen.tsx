@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from './Header';
-import { useIsKeyboardOpen } from './keyboard';
+import { FieldScroller, useIsKeyboardOpen } from './keyboard';
 import { LAYOUT, useSurfaces } from './layout';
 import { SPACE, themedStyles } from './theme';
 
@@ -36,23 +35,13 @@ export const SCROLLING = {
   tabIndex: 0,
 } as const;
 
-// Room for a bar of buttons, and for a line of the field's help or error.
-const ABOVE_KEYBOARD = 88;
-
 /** A screen's scrolling part, which keeps the field in use above the keyboard. */
 export function Page({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  // The library adds the keyboard's height under the content, but the whole app already ends above the keyboard.
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
-    <KeyboardAwareScrollView
-      {...SCROLLING}
-      bottomOffset={ABOVE_KEYBOARD}
-      extraKeyboardSpace={-keyboardHeight}
-      style={LAYOUT.fill}
-    >
+    <FieldScroller {...SCROLLING} style={LAYOUT.fill}>
       <View style={[LAYOUT.column, styles.page]}>{children}</View>
-    </KeyboardAwareScrollView>
+    </FieldScroller>
   );
 }
 

@@ -1,23 +1,13 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Tap } from './buttons';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { RADIUS, SPACE, themedStyles } from './theme';
+import { DeleteAction, type SwipeToDeleteProps } from './swipe';
+import { useColors } from './theme';
 
-interface Props {
-  label: string;
-  onPress: () => void;
-  /** Called when a swipe has gone far enough. It should ask before deleting. */
-  onDelete: () => void;
-  children: ReactNode;
-}
-
-export function SwipeToDelete({ label, onPress, onDelete, children }: Props): ReactElement {
-  const styles = useStyles();
+export function SwipeToDelete({ label, onPress, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
-  // A mouse swipe ends in a press as well.
+  // A swipe can end in a press as well.
   const isSwiping = useRef(false);
   return (
     <Swipeable
@@ -29,16 +19,9 @@ export function SwipeToDelete({ label, onPress, onDelete, children }: Props): Re
         swipeable.current?.close();
         onDelete();
       }}
-      renderRightActions={() => (
-        <View aria-hidden style={styles.action}>
-          <Icon name="delete" color="unstable" />
-          <Text variant="label" color="unstable">
-            Delete
-          </Text>
-        </View>
-      )}
+      renderRightActions={() => <DeleteAction />}
     >
-      <View style={styles.cover}>
+      <View style={{ backgroundColor: useColors().page }}>
         <Tap aria-label={label} onPress={() => isSwiping.current || onPress()}>
           {children}
         </Tap>
@@ -46,15 +29,3 @@ export function SwipeToDelete({ label, onPress, onDelete, children }: Props): Re
     </Swipeable>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  cover: { backgroundColor: colors.page },
-  action: {
-    width: 96,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.xs,
-    borderRadius: RADIUS,
-    backgroundColor: colors.unstableWash,
-  },
-}));

@@ -54,3 +54,6 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactEleme
 }
 
 export const useIsKeyboardOpen = (): boolean => useSyncExternalStore(subscribe, () => room !== null);
+
+// A browser scrolls the field in use into view by itself.
+export { ScrollView as FieldScroller } from 'react-native';

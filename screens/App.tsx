@@ -2,11 +2,10 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogHost } from '@/components/Dialog';
+import { GestureRoot } from '@/components/GestureRoot';
 import { AboveKeyboard } from '@/components/keyboard';
 import { Fill, useSurfaces } from '@/components/layout';
 import { TapShield } from '@/components/TapShield';
@@ -44,17 +43,15 @@ function App({ store }: { store: AppStore }): ReactElement {
   return (
     <Provider store={store}>
       <SchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
-        <GestureHandlerRootView>
+        <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
-              <StatusBar style="auto" />
-              <AboveKeyboard>
-                <Shell />
-              </AboveKeyboard>
-              <TapShield />
-            </KeyboardProvider>
+            <StatusBar style="auto" />
+            <AboveKeyboard>
+              <Shell />
+            </AboveKeyboard>
+            <TapShield />
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </SchemeContext>
     </Provider>
   );

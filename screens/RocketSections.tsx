@@ -1,8 +1,5 @@
-import { StackActions } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { Fill } from '@/components/layout';
-import { TabBar, type TabItem } from '@/components/TabBar';
+import type { TabItem } from '@/components/TabBar';
 import { RocketHeader } from '@/src/containers/rockets/RocketHeader';
 import { BuildLogScreen } from '@/src/screens/rockets/BuildLogScreen';
 import { ComponentsScreen } from '@/src/screens/rockets/ComponentsScreen';
@@ -11,10 +8,10 @@ import { FlightCardScreen } from '@/src/screens/rockets/FlightCardScreen';
 import { SimulationScreen } from '@/src/screens/rockets/SimulationScreen';
 import { StabilityScreen } from '@/src/screens/rockets/StabilityScreen';
 import { OpenRocketContext, type ScreenProps, type SectionRoutes } from '@/src/screens/routes';
-import { STACK_OPTIONS } from './stack-options';
+import { createSectionNavigator } from './SectionNavigator';
 import { withCrashScreen } from './withCrashScreen';
 
-const Stack = createStackNavigator<SectionRoutes>();
+const Section = createSectionNavigator<SectionRoutes>();
 
 const SECTIONS: TabItem<keyof SectionRoutes>[] = [
   { name: 'Design', label: 'Design', icon: 'design' },
@@ -25,34 +22,19 @@ const SECTIONS: TabItem<keyof SectionRoutes>[] = [
   { name: 'FlightCard', label: 'Flight card', icon: 'card' },
 ];
 
-/** Sections replace one another, so that only one redraws on an edit and a changed form can ask before it goes. */
 export function RocketSections({ route, navigation }: ScreenProps<'Rocket'>): ReactElement {
   const { rocketId } = route.params;
   return (
     <OpenRocketContext value={rocketId}>
       <RocketHeader rocketId={rocketId} onBack={navigation.goBack} />
-      <Stack.Navigator
-        initialRouteName="Stability"
-        screenOptions={{ ...STACK_OPTIONS, animation: 'none' }}
-        screenLayout={withCrashScreen}
-        layout={({ children, state, navigation: sections }) => (
-          <>
-            <Fill>{children}</Fill>
-            <TabBar
-              tabs={SECTIONS}
-              current={state.routes[state.index].name}
-              onSelect={(name) => sections.dispatch(StackActions.replace(name))}
-            />
-          </>
-        )}
-      >
-        <Stack.Screen name="Design" getComponent={() => DesignScreen} />
-        <Stack.Screen name="Components" getComponent={() => ComponentsScreen} />
-        <Stack.Screen name="Stability" getComponent={() => StabilityScreen} />
-        <Stack.Screen name="Simulation" getComponent={() => SimulationScreen} />
-        <Stack.Screen name="BuildLog" getComponent={() => BuildLogScreen} />
-        <Stack.Screen name="FlightCard" getComponent={() => FlightCardScreen} />
-      </Stack.Navigator>
+      <Section.Navigator initialRouteName="Stability" tabs={SECTIONS} screenLayout={withCrashScreen}>
+        <Section.Screen name="Design" getComponent={() => DesignScreen} />
+        <Section.Screen name="Components" getComponent={() => ComponentsScreen} />
+        <Section.Screen name="Stability" getComponent={() => StabilityScreen} />
+        <Section.Screen name="Simulation" getComponent={() => SimulationScreen} />
+        <Section.Screen name="BuildLog" getComponent={() => BuildLogScreen} />
+        <Section.Screen name="FlightCard" getComponent={() => FlightCardScreen} />
+      </Section.Navigator>
     </OpenRocketContext>
   );
 }

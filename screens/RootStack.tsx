@@ -4,25 +4,8 @@ import { type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useColors } from '@/components/theme';
-import { RunScreen } from '@/src/screens/checklists/RunScreen';
-import { RunStartScreen } from '@/src/screens/checklists/RunStartScreen';
-import { StepScreen } from '@/src/screens/checklists/StepScreen';
-import { TemplateNameScreen } from '@/src/screens/checklists/TemplateNameScreen';
-import { TemplateScreen } from '@/src/screens/checklists/TemplateScreen';
-import { PartScreen } from '@/src/screens/inventory/PartScreen';
-import { MotorFormScreen } from '@/src/screens/motors/MotorFormScreen';
-import { MotorScreen } from '@/src/screens/motors/MotorScreen';
-import { ComponentScreen } from '@/src/screens/rockets/ComponentScreen';
-import { LabelScreen } from '@/src/screens/rockets/LabelScreen';
-import { LogEntryScreen } from '@/src/screens/rockets/LogEntryScreen';
-import { MotorPickerScreen } from '@/src/screens/rockets/MotorPickerScreen';
-import { NewRocketScreen } from '@/src/screens/rockets/NewRocketScreen';
-import { NotePhotosScreen } from '@/src/screens/rockets/NotePhotosScreen';
-import { PhotoScreen } from '@/src/screens/rockets/PhotoScreen';
-import { WeighInScreen } from '@/src/screens/rockets/WeighInScreen';
 import type { RootRoutes } from '@/src/screens/routes';
-import { RocketSections } from './RocketSections';
-import { STACK_OPTIONS } from './stack-options';
+import { later, LaterScreens } from './later';
 import { Tabs } from './Tabs';
 import { useBrowserBack } from './useBrowserBack';
 import { withCrashScreen } from './withCrashScreen';
@@ -32,10 +15,12 @@ if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator<RootRoutes>();
 
+// Without the flex, a browser lets a screen grow past the window instead of scrolling inside it.
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
 // On iOS, with gesture-handler 2, a step can stick while dragged once its screen has been detached and attached again.
 const OVER_DRAG_LIST = { detachPreviousScreen: Platform.OS !== 'ios' };
 
-/** Screens are given by `getComponent`, so that each one's code first runs when it is opened. */
 export function RootStack(): ReactElement {
   const { page } = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } };
@@ -43,26 +28,36 @@ export function RootStack(): ReactElement {
   useBrowserBack(navigation);
   return (
     <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={withCrashScreen}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Rocket" getComponent={() => RocketSections} />
-        <Stack.Screen name="NewRocket" getComponent={() => NewRocketScreen} />
-        <Stack.Screen name="Component" getComponent={() => ComponentScreen} />
-        <Stack.Screen name="WeighIn" getComponent={() => WeighInScreen} />
-        <Stack.Screen name="MotorPicker" getComponent={() => MotorPickerScreen} />
-        <Stack.Screen name="LogEntry" getComponent={() => LogEntryScreen} />
-        <Stack.Screen name="Label" getComponent={() => LabelScreen} />
-        <Stack.Screen name="NotePhotos" getComponent={() => NotePhotosScreen} />
-        <Stack.Screen name="Photo" getComponent={() => PhotoScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="Motor" getComponent={() => MotorScreen} />
-        <Stack.Screen name="MotorForm" getComponent={() => MotorFormScreen} />
-        <Stack.Screen name="Part" getComponent={() => PartScreen} />
-        <Stack.Screen name="Template" getComponent={() => TemplateScreen} />
-        <Stack.Screen name="TemplateName" getComponent={() => TemplateNameScreen} options={OVER_DRAG_LIST} />
-        <Stack.Screen name="Step" getComponent={() => StepScreen} options={OVER_DRAG_LIST} />
-        <Stack.Screen name="RunStart" getComponent={() => RunStartScreen} />
-        <Stack.Screen name="Run" getComponent={() => RunScreen} />
-      </Stack.Navigator>
+      <LaterScreens>
+        <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={withCrashScreen}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Rocket" getComponent={later('RocketSections')} />
+          <Stack.Screen name="NewRocket" getComponent={later('NewRocketScreen')} />
+          <Stack.Screen name="Component" getComponent={later('ComponentScreen')} />
+          <Stack.Screen name="WeighIn" getComponent={later('WeighInScreen')} />
+          <Stack.Screen name="MotorPicker" getComponent={later('MotorPickerScreen')} />
+          <Stack.Screen name="LogEntry" getComponent={later('LogEntryScreen')} />
+          <Stack.Screen name="Label" getComponent={later('LabelScreen')} />
+          <Stack.Screen name="NotePhotos" getComponent={later('NotePhotosScreen')} />
+          <Stack.Screen
+            name="Photo"
+            getComponent={later('PhotoScreen')}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="Motor" getComponent={later('MotorScreen')} />
+          <Stack.Screen name="MotorForm" getComponent={later('MotorFormScreen')} />
+          <Stack.Screen name="Part" getComponent={later('PartScreen')} />
+          <Stack.Screen name="Template" getComponent={later('TemplateScreen')} />
+          <Stack.Screen
+            name="TemplateName"
+            getComponent={later('TemplateNameScreen')}
+            options={OVER_DRAG_LIST}
+          />
+          <Stack.Screen name="Step" getComponent={later('StepScreen')} options={OVER_DRAG_LIST} />
+          <Stack.Screen name="RunStart" getComponent={later('RunStartScreen')} />
+          <Stack.Screen name="Run" getComponent={later('RunScreen')} />
+        </Stack.Navigator>
+      </LaterScreens>
     </NavigationContainer>
   );
 }

@@ -1,12 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { TabBar, type TabItem } from '@/components/TabBar';
-import { ChecklistsScreen } from '@/src/screens/checklists/ChecklistsScreen';
-import { InventoryScreen } from '@/src/screens/inventory/InventoryScreen';
-import { MotorsScreen } from '@/src/screens/motors/MotorsScreen';
 import { RocketsScreen } from '@/src/screens/rockets/RocketsScreen';
-import { SettingsScreen } from '@/src/screens/settings/SettingsScreen';
 import type { TabRoutes } from '@/src/screens/routes';
+import { later } from './later';
 import { withCrashScreen } from './withCrashScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -31,10 +28,10 @@ export const Tabs = (): ReactElement => (
       />
     )}
   >
-    <Tab.Screen name="Rockets" getComponent={() => RocketsScreen} />
-    <Tab.Screen name="Motors" getComponent={() => MotorsScreen} />
-    <Tab.Screen name="Inventory" getComponent={() => InventoryScreen} />
-    <Tab.Screen name="Checklists" getComponent={() => ChecklistsScreen} />
-    <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Tab.Screen name="Rockets" component={RocketsScreen} />
+    <Tab.Screen name="Motors" getComponent={later('MotorsScreen')} />
+    <Tab.Screen name="Inventory" getComponent={later('InventoryScreen')} />
+    <Tab.Screen name="Checklists" getComponent={later('ChecklistsScreen')} />
+    <Tab.Screen name="Settings" getComponent={later('SettingsScreen')} />
   </Tab.Navigator>
 );

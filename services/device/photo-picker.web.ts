@@ -1,5 +1,5 @@
 // expo-image-picker is not used here: in a browser it rejects a whole batch over one file, and reads no EXIF.
-import { load } from 'exifreader';
+import type * as ExifReader from 'exifreader';
 import { exifDateOf, TAG_BYTES, xmpDateOf } from '../build-log/photo-date';
 import type { PhotoSource, PickedPhoto } from '../build-log/photos';
 import type { PhotoPicker } from './contracts';
@@ -20,9 +20,11 @@ function chooseFiles(source: PhotoSource): Promise<File[]> {
   }).finally(() => input.remove());
 }
 
-async function describe(file: File): Promise<PickedPhoto> {
+async function describe(file: File, reader: typeof ExifReader | null): Promise<PickedPhoto> {
   // A WebP or a HEIC may keep its tags anywhere, and only a JPEG is sure to have them at its start.
-  const tags = await load(file, file.type === 'image/jpeg' ? { length: TAG_BYTES } : {}).catch(() => null);
+  const tags = await reader
+    ?.load(file, file.type === 'image/jpeg' ? { length: TAG_BYTES } : {})
+    .catch(() => null);
   return {
     name: file.name,
     uri: URL.createObjectURL(file),
@@ -41,7 +43,12 @@ async function describe(file: File): Promise<PickedPhoto> {
 export const photoPicker: PhotoPicker = {
   async pick(source) {
     const photos: PickedPhoto[] = [];
-    for (const file of await chooseFiles(source)) photos.push(await describe(file));
+    const loading = import('exifreader').catch(() => null);
+    const files = await chooseFiles(source);
+    const reader = await loading;
+    // With no reader a photo would be dated now, which is right only for a new shot. The others can be chosen again.
+    if (!reader && source !== 'camera' && files.length > 0) throw new Error('exifreader did not load.');
+    for (const file of files) photos.push(await describe(file, reader));
     return photos;
   },
   undelivered: () => Promise.resolve([]),
