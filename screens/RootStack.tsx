@@ -34,6 +34,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Rocket" getComponent={later('RocketSections')} />
           <Stack.Screen name="NewRocket" getComponent={later('NewRocketScreen')} />
           <Stack.Screen name="Component" getComponent={later('ComponentScreen')} />
+          <Stack.Screen name="Parts" getComponent={later('PartsScreen')} />
           <Stack.Screen name="WeighIn" getComponent={later('WeighInScreen')} />
           <Stack.Screen name="MotorPicker" getComponent={later('MotorPickerScreen')} />
           <Stack.Screen name="LogEntry" getComponent={later('LogEntryScreen')} />

@@ -18,6 +18,7 @@ export { LogEntryScreen } from '@/src/screens/rockets/LogEntryScreen';
 export { MotorPickerScreen } from '@/src/screens/rockets/MotorPickerScreen';
 export { NewRocketScreen } from '@/src/screens/rockets/NewRocketScreen';
 export { NotePhotosScreen } from '@/src/screens/rockets/NotePhotosScreen';
+export { PartsScreen } from '@/src/screens/rockets/PartsScreen';
 export { PhotoScreen } from '@/src/screens/rockets/PhotoScreen';
 export { WeighInScreen } from '@/src/screens/rockets/WeighInScreen';
 export { SettingsScreen } from '@/src/screens/settings/SettingsScreen';

@@ -15,6 +15,7 @@ export type RootRoutes = {
   NewRocket: undefined;
   Rocket: { rocketId: string };
   Component: { rocketId: string; componentId?: string };
+  Parts: { rocketId: string };
   WeighIn: { rocketId: string; componentId?: string; weighInId?: string };
   MotorPicker: { rocketId: string };
   LogEntry: { rocketId: string; entryId?: string };
