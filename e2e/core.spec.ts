@@ -21,6 +21,7 @@ test('checks 2 and 3: the CP and the margin, which survive a reload', async ({ a
   await expect(app.text('Add at least one component')).toBeVisible();
 
   await app.addComponent('Airframe', '100', '450');
+  await app.tab('Stability');
   // (467.75 − 450) / 41.6
   await expect(app.byId('answer')).toHaveText('0.43 cal');
   await expect(app.byId('state')).toHaveText('Unstable');
@@ -109,7 +110,7 @@ test('the flight follows each input, and a bad one changes nothing', async ({ ap
   await expect(app.field('Liftoff mass override')).toContainText('more than the motor’s own 24.1 g');
   await expect(app.byId('Liftoff mass')).toHaveText('100 g');
   await app.fill({ 'Liftoff mass override': '2 kg' });
-  await expect(app.byId('alarm')).toContainText('Margin omits weighed mass');
+  await expect(app.byId('alarm')).toContainText('Weigh and balance it');
   await expect(app.text('Does not lift off')).toBeVisible();
   await expect(app.field('Liftoff mass override')).toContainText('Computed: 100 g');
   await app.fill({ 'Liftoff mass override': '700' });

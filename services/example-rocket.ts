@@ -4,6 +4,7 @@ import type { PointMass } from './records';
 /** A BT-55 sport model on an Estes C6. */
 export const EXAMPLE_ROCKET: {
   design: Design;
+  mountDiameterMm: number;
   motorId: string;
   components: (PointMass & { name: string })[];
 } = {
@@ -21,6 +22,7 @@ export const EXAMPLE_ROCKET: {
     finPosition: 385,
     transition: null,
   },
+  mountDiameterMm: 18,
   motorId: '5f4294d20002310000000015',
   components: [
     { name: 'Nose cone', massG: 12, cgPositionMm: 58 },

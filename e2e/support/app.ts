@@ -65,6 +65,7 @@ export class App {
   }
 
   async addComponent(name, mass, position) {
+    await this.tab('Components');
     await this.press('Add component');
     await this.save({ Name: name, Mass: mass, 'CG position': position });
     await expect(this.field('Mass')).toBeHidden();

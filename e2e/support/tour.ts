@@ -16,7 +16,14 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
 
   await at('empty', () => app.open());
   await at('new-rocket', press('New rocket'), press('Save'));
-  await at('rockets', () => app.open(WORKSHOP));
+  await at('no-mass', back, () => app.createRocket());
+  await at('usual-parts', press('List its parts'), () => app.fill({ 'Nose cone: mass': '20' }));
+  await at(
+    'rockets',
+    back,
+    () => app.confirm('Discard'),
+    () => app.open(WORKSHOP),
+  );
   await at('dialog', press('Delete Kestrel'));
   await at(
     'marginal',
@@ -36,13 +43,13 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
   );
   await at('second-set', press('Add a fin set'), reveal(app.text(/^Stages, clusters/)));
   await at(
-    'length-question',
+    'reshaped',
     press('Remove fin set 2'),
     () => app.confirm('Remove'),
     () => app.save({ 'Nose length': '150' }),
   );
-  await at('reshaped', () => app.confirm(/^The rocket changed/));
-  await at('components', press('The masses are right'), tab('Components'));
+  await at('parts', press('Check its parts'), () => app.input('Body tube: mass').focus());
+  await at('components', press('Save'), tab('Components'));
   await at('weigh-in', press('Weigh-in: Fins and mount'), () => app.fill({ 'Measured mass': '+4' }));
   await at('history', () => app.fill({ 'Measured mass': '' }), reveal(app.text(/^Tap a line/)));
   await at('correction', press('Correct 20.6 g'));
@@ -50,7 +57,7 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
   await at('component', back, press(/^Nose cone/));
   await at('simulation', back, tab('Simulation'));
   await at('log-flight', reveal(app.button(/^Log this flight/)));
-  await at('flights', reveal(app.button(/^Match Cd/)));
+  await at('flights', reveal(app.byId('logged-flight').first()));
   await at('drag', press(/^More figures/), reveal(app.text(/^Sanding the fins/)));
   await at('conditions', press(/^Conditions/), () => app.fill({ 'Target apogee': '240' }));
   await at('fixed-cd', () => app.choose('Drag', 'Fixed Cd'), reveal(app.field('Drag coefficient (Cd)')));

@@ -3,7 +3,7 @@ import { flightInputOf } from '../flight-input';
 import type { Loadout } from '../loadout';
 import type { StabilityState } from '../stability';
 import type { Format } from '../units';
-import { raisesAlarm, wordFindings, type WordedFinding } from './finding-table';
+import { raisesAlarm, toneOf, wordFindings, type WordedFinding } from './finding-table';
 import { findingsOf } from './findings';
 import { marginBasis, marginLabel } from './wording';
 
@@ -30,11 +30,10 @@ export function verdictOf(loadout: Loadout, flight: FlightSummary | null, format
   const { stability } = loadout;
   const findings = wordFindings(findingsOf(loadout, flight), format);
   const [gravest, ...others] = findings.filter(raisesAlarm);
-  const isInDoubt = stability?.state === 'stable' && findings.some(({ doubtsMargin }) => doubtsMargin);
   return {
     label: stability ? marginLabel(stability, format) : 'No mass yet',
     basis: stability && marginBasis(loadout),
-    tone: isInDoubt ? undefined : stability?.state,
+    tone: toneOf(loadout, findings),
     alarm: gravest ? gravest.brief + (others.length ? ` +${others.length}` : '') : null,
     findings,
   };

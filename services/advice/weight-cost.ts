@@ -14,7 +14,7 @@ export function weightCost(loadout: Loadout, weighted: Loadout, format: Format):
   const added = verdictOf(weighted, after, format).findings.filter(
     ({ kind, level }) => level !== 'note' && !known.includes(kind),
   );
-  const catches = added.length ? [`But then: ${added.map(({ onRow }) => onRow).join(' ')}`] : [];
+  const catches = added.length ? [`But then: ${added.map(({ brief }) => `${brief}.`).join(' ')}`] : [];
   if (before.outcome !== 'flies' || after.outcome !== 'flies') return catches.join('');
   return [
     changeText('apogee', format.show('altitude', before.apogeeM), format.show('altitude', after.apogeeM)),

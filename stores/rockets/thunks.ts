@@ -5,6 +5,7 @@ import { EXAMPLE_ROCKET } from '@/services/example-rocket';
 import { MAX_NAME_CHARS } from '@/services/limits';
 import type { BuildEdit } from '@/services/masses/build';
 import { addComponent, addNoseWeight } from '@/services/masses/edits';
+import { mountsOf } from '@/services/motors/mounts';
 import { motorChoice } from '@/services/motors/placement';
 import { newRocket, unusedName, type Design } from '@/services/new-rocket';
 import type { Line, Motor, Rocket } from '@/services/records';
@@ -65,12 +66,11 @@ export const addAdvisedNoseWeight =
   };
 
 export const createExample = (): SyncThunk<string> => (dispatch, getState) => {
-  const { design, motorId, components } = EXAMPLE_ROCKET;
+  const { design, mountDiameterMm, motorId, components } = EXAMPLE_ROCKET;
   const rocketId = dispatch(
     createRocket({ ...design, name: unusedName(design.name, selectRockets(getState())) }),
   );
-  const mountDiameterMm = selectMotor(getState(), motorId)?.diameterMm ?? null;
-  dispatch(changeRocket(rocketId, { selectedMotorId: motorId, mountDiameterMm }));
+  dispatch(changeRocket(rocketId, { selectedMotorId: motorId, ...mountsOf(mountDiameterMm)[0] }));
   for (const component of components)
     dispatch(editBuild(rocketId, addComponent({ ...component, partId: null })));
   return rocketId;

@@ -5,7 +5,7 @@ import { isShownAt } from '@/services/advice/finding-table';
 import type { MassRoutes } from '../components/mass-routes';
 import { ClearOverride, MassRemedies } from '../components/MassRemedies';
 import { useVerdict } from '../hooks';
-import { LevelRemedy } from '../motors/LevelChoice';
+import { MotorRemedy } from '../motors/MotorRemedy';
 
 interface Props extends MassRoutes {
   rocketId: string;
@@ -19,7 +19,7 @@ export function Findings({ rocketId, place, ...routes }: Props): ReactElement[] 
     .map((finding) => (
       <FindingNotice key={finding.kind} finding={finding}>
         {finding.remedies?.includes('weigh') && <MassRemedies rocketId={rocketId} {...routes} />}
-        {finding.remedies?.includes('level') && <LevelRemedy rocketId={rocketId} />}
+        <MotorRemedy rocketId={rocketId} finding={finding} />
         {finding.kind === 'override-ended' && <ClearOverride rocketId={rocketId} label="Understood" />}
       </FindingNotice>
     ));
