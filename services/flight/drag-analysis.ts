@@ -1,4 +1,3 @@
-import { MAX_CD, MIN_CD } from '../limits';
 import type { Site } from '../records';
 import { airAt } from './atmosphere';
 import type { Drag, DragParts } from './drag';
@@ -28,20 +27,4 @@ export function apogeeOf(input: FlightInput): number {
   const flight = integrateFlight(input);
   if (flight.outcome === 'flies') return flight.apogeeM;
   return flight.outcome === 'timed-out' ? Infinity : 0;
-}
-
-export type CdMatch = { cd: number } | { cd: null; lowestM: number; highestM: number };
-
-/** The fixed Cd, to three decimals, that gives this apogee; or the range that any Cd can reach. */
-export function matchApogee(input: FlightInput, apogeeM: number): CdMatch {
-  const reachedAt = (cd: number): number => apogeeOf({ ...input, cd });
-  const [lowestM, highestM] = [reachedAt(MAX_CD), reachedAt(MIN_CD)];
-  if (apogeeM < lowestM || apogeeM > highestM) return { cd: null, lowestM, highestM };
-  let [least, most] = [MIN_CD, MAX_CD];
-  while (most - least > 1e-4) {
-    const middle = (least + most) / 2;
-    if (reachedAt(middle) > apogeeM) least = middle;
-    else most = middle;
-  }
-  return { cd: Number(least.toFixed(3)) };
 }
