@@ -1,33 +1,37 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { Geometry } from '@/services/airframe';
+import type { Spot } from '@/services/airframe/dimensions';
 import {
   cornerShapes,
+  cornerSpotsOf,
   frameAround,
   nearestCorner,
   pointOf,
+  spotAt,
   type FinFrame,
 } from '@/services/diagram/corner-drawing';
 import type { Point } from '@/services/diagram/shapes';
-import type { Corner } from '@/services/records';
 import { useSheetWidth } from '../layout';
 import { TARGET } from '../theme';
 import { GraphPaper } from './GraphPaper';
 import { Shapes } from './Shapes';
 
 interface Props {
-  corners: readonly Corner[];
+  /** The fin is its first set. */
+  geometry: Geometry;
   selected: number;
   faulty?: number;
   onSelect: (at: number) => void;
   /** `mmPerPixel` says how finely a finger can place it. */
-  onDrag: (at: number, to: Corner, mmPerPixel: number) => void;
+  onDrag: (at: number, to: Spot, mmPerPixel: number) => void;
 }
 
 /** Where a touch takes hold of a corner. Corners that stand close together share one. */
-function gripsOf(frame: FinFrame, corners: readonly Corner[]): Point[] {
+function gripsOf(frame: FinFrame, corners: readonly Spot[]): Point[] {
   const grips: Point[] = [];
-  for (const [x, y] of corners.slice(1).map((corner) => pointOf(frame, corner)))
+  for (const [x, y] of corners.map((corner) => pointOf(frame, corner)))
     if (!grips.some(([px, py]) => Math.hypot(px - x, py - y) < TARGET / 3)) grips.push([x, y]);
   return grips;
 }
@@ -39,14 +43,15 @@ const Grip = memo(function Grip(place: { left: number; top: number }): ReactElem
 const within = (value: number, most: number): number => Math.min(Math.max(value, 0), most);
 
 /** A fin whose corners can be dragged. Anywhere else on it, the page scrolls. */
-export function CornerPad({ corners, selected, faulty, onSelect, onDrag }: Props): ReactElement {
+export function CornerPad({ geometry, selected, faulty, onSelect, onDrag }: Props): ReactElement {
+  const corners = cornerSpotsOf(geometry.finSets[0]);
   const width = useSheetWidth();
   const height = Math.round(Math.min(300, useWindowDimensions().height * 0.27));
   // The scale and the grips hold still under the finger.
   const [held, setHeld] = useState<{
     at: number;
     frame: FinFrame;
-    corners: readonly Corner[];
+    corners: readonly Spot[];
     touch: Point;
   } | null>(null);
   const frame = held?.frame ?? frameAround(corners, width, height);
@@ -61,17 +66,9 @@ export function CornerPad({ corners, selected, faulty, onSelect, onDrag }: Props
     })
     .onUpdate(({ x, y }) => {
       if (!held) return;
-      const { origin, pixelsPerMm } = held.frame;
       const [fromX, fromY] = pointOf(held.frame, held.corners[held.at]);
-      const [toX, toY] = [
-        within(fromX + x - held.touch[0], width),
-        within(fromY + y - held.touch[1], height),
-      ];
-      onDrag(
-        held.at,
-        { x: (toX - origin[0]) / pixelsPerMm, y: (origin[1] - toY) / pixelsPerMm },
-        1 / pixelsPerMm,
-      );
+      const to: Point = [within(fromX + x - held.touch[0], width), within(fromY + y - held.touch[1], height)];
+      onDrag(held.at, spotAt(held.frame, to), 1 / held.frame.pixelsPerMm);
     })
     .onFinalize(() => setHeld(null));
 
@@ -82,7 +79,7 @@ export function CornerPad({ corners, selected, faulty, onSelect, onDrag }: Props
         height={height}
         summary={`The fin’s outline of ${corners.length} corners, with corner ${selected + 1} marked.`}
       >
-        <Shapes shapes={cornerShapes(frame, corners, selected, faulty)} />
+        <Shapes shapes={cornerShapes(frame, geometry, selected, faulty)} />
       </GraphPaper>
       <GestureDetector gesture={drag}>
         <View aria-hidden collapsable={false} style={styles.grips}>

@@ -1,5 +1,16 @@
 // Something drawable from a half-filled form: what is missing takes a typical rocket's proportions.
-import { cornersOf, overallLength, placedPartsOf, rootOf, withPositions, type Span } from '../airframe';
+import {
+  airframeFrom,
+  cornersOf,
+  finSetsOf,
+  overallLength,
+  rootLengthOf,
+  rootOf,
+  segmentsOf,
+  skinAt,
+  transitionsOf,
+  type Span,
+} from '../airframe';
 import { MAX_POSITION_MM } from '../limits';
 import type { Airframe, Corner } from '../records';
 import type { Format } from '../units';
@@ -60,14 +71,20 @@ function sketchedValues(form: DesignForm, format: Format): DesignValues {
       position: readOr(noseLength + (bodyLength * (at + 1)) / 5, each.position, format),
     };
   });
-  const finSets = form.finSets.map((set, at) => {
-    const values = sketchedFinSet(set, bodyDiameter, format);
-    // A further set with no position yet is drawn clear of the first.
-    return at === 0
-      ? values
-      : { ...values, finPosition: values.finPosition ?? noseLength + (bodyLength * (at - 1)) / 4 };
-  });
-  return { ...form, noseLength, bodyDiameter, bodyLength, transitions, finSets };
+  const values = { ...form, noseLength, bodyDiameter, bodyLength, transitions };
+  const finSets = [sketchedFinSet(form.finSets[0], bodyDiameter, format)];
+  for (const typed of form.finSets.slice(1)) {
+    const set = sketchedFinSet(typed, bodyDiameter, format);
+    // A further set with no position yet is drawn just ahead of the others, where a split fin's would be.
+    const others = designFrom({ ...values, finSets });
+    const backMm =
+      Math.min(...finSetsOf(others).map((each) => rootOf(others, each).fromMm)) - bodyDiameter / 4;
+    finSets.push({
+      ...set,
+      finPosition: set.finPosition ?? Math.max(noseLength, backMm - rootLengthOf(finSetFrom(set))),
+    });
+  }
+  return { ...values, finSets };
 }
 
 /** Where a set's root would lie with no position, once all that decides it has been typed. */
@@ -87,10 +104,28 @@ export function unplacedRootOf(form: DesignForm, index: number, format: Format):
 /** Its parts are kept on the body, whatever digits have been typed so far. */
 export function sketchOf(form: DesignForm, format: Format): Airframe {
   const design = designFrom(sketchedValues(form, format));
-  const positions = placedPartsOf(design).map(({ fromMm, toMm }) =>
-    Math.max(design.noseLength, Math.min(fromMm, overallLength(design) - (toMm - fromMm))),
+  const onBody = (fromMm: number, lengthMm: number): number =>
+    Math.max(design.noseLength, Math.min(fromMm, overallLength(design) - lengthMm));
+  return airframeFrom(
+    design,
+    transitionsOf(design).map((each) => ({ ...each, position: onBody(each.position, each.length) })),
+    finSetsOf(design).map((set) => ({
+      ...set,
+      finPosition: onBody(rootOf(design, set).fromMm, rootLengthOf(set)),
+    })),
   );
-  return withPositions(design, positions);
+}
+
+/** The body with one fin set, which comes first, and the sets that stand close enough to be drawn beside it. */
+export function closeUpOf(form: DesignForm, index: number, format: Format): Airframe {
+  const design = designFrom(sketchedValues(form, format));
+  const sets = finSetsOf(design);
+  const { fromMm, toMm } = rootOf(design, sets[index]);
+  const near = sets.filter((set, at) => {
+    const root = rootOf(design, set);
+    return at !== index && Math.max(root.fromMm - toMm, fromMm - root.toMm) < (toMm - fromMm) / 2;
+  });
+  return airframeFrom(design, transitionsOf(design), [sets[index], ...near]);
 }
 
 // Few enough to edit, and within about 1 % of the ellipse's area.
@@ -98,8 +133,13 @@ const ELLIPSE_EDGES = 12;
 
 /** The outline that is there, as corners to start from. */
 export function asCorners(form: DesignForm, index: number, format: Format): Corner[] {
-  const set = sketchedValues(form, format).finSets[index];
-  const corners = cornersOf(finSetFrom(set), ELLIPSE_EDGES);
-  const tidy = (mm: number): number => (set.outline === 'ellipse' ? Number(mm.toFixed(2)) : mm);
-  return corners.map(({ x, y }) => ({ x: tidy(x), y: tidy(y) }));
+  const airframe = closeUpOf(form, index, format);
+  const rounded = (mm: number): number => Number(mm.toFixed(2));
+  const corners = cornersOf(airframe, ELLIPSE_EDGES).map(({ x, y }) =>
+    airframe.finOutline === 'ellipse' ? { x: rounded(x), y: rounded(y) } : { x, y },
+  );
+  // A level root would run into a flare.
+  const back = corners[corners.length - 1];
+  back.y = Math.max(back.y, rounded(skinAt(segmentsOf(airframe), rootOf(airframe, airframe).fromMm, back.x)));
+  return corners;
 }

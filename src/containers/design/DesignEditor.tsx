@@ -13,6 +13,7 @@ import { useCheckedForm, useTyped, useValidValues, type CheckedForm } from '../f
 import { useAppDispatch, useFormat, useValueOnOpening } from '../hooks';
 import { Preview, useLoadoutOf } from '../rockets/Preview';
 import { DesignFields } from './DesignFields';
+import { useUnitQuestion } from './useUnitQuestion';
 
 interface DrawingProps {
   form: CheckedForm<DesignValues>;
@@ -28,7 +29,14 @@ function LiveDrawing({ form, build, focus }: DrawingProps): ReactElement {
   const builtAs = (design: Design): Build =>
     build ? redesign(design)(build, PREVIEW) : { rocket: newRocket(design), history: [] };
   const loadout = values && loadoutOf(builtAs(designFrom(values)));
-  return <Preview airframe={loadout?.rocket ?? sketchOf(typed, format)} loadout={loadout} focus={focus} />;
+  return (
+    <Preview
+      airframe={loadout?.rocket ?? sketchOf(typed, format)}
+      loadout={loadout}
+      focus={focus}
+      waiting={build ? undefined : 'The drawing follows what you type.'}
+    />
+  );
 }
 
 interface Props {
@@ -44,19 +52,22 @@ export function DesignEditor({ rocketId = '', onSaved }: Props): ReactElement {
   const form = useCheckedForm(designSchema(format), designForm(build?.rocket));
   const [focus, setFocus] = useState<Focus | null>(null);
 
-  const saving =
-    (values: DesignValues): Outcome =>
-    () => {
-      if (!build) return onSaved(dispatch(createRocket(designFrom(values))));
-      dispatch(editBuild(rocketId, redesign(designFrom(values))));
-      onSaved(rocketId);
-    };
+  const save = (design: Design): void => {
+    if (!build) return onSaved(dispatch(createRocket(design)));
+    dispatch(editBuild(rocketId, redesign(design)));
+    onSaved(rocketId);
+  };
+  const unitQuestionFor = useUnitQuestion(build?.rocket, save);
+  const saving = (values: DesignValues): Outcome => {
+    const design = designFrom(values);
+    return unitQuestionFor(design, form.getValues()) ?? (() => save(design));
+  };
 
   return (
     <>
       <LiveDrawing form={form} build={build} focus={focus} />
       <Form form={form} saving={saving}>
-        <DesignFields isNew={!build} onFocus={setFocus} />
+        <DesignFields stored={build?.rocket} onFocus={setFocus} />
       </Form>
     </>
   );

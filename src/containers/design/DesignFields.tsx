@@ -7,16 +7,23 @@ import { finSetName, transitionName } from '@/services/airframe';
 import { NOSE_NAMES } from '@/services/airframe/dimensions';
 import { MEANINGS, NOT_MODELLED } from '@/services/glossary';
 import { MAX_FIN_SETS, MAX_TRANSITIONS } from '@/services/limits';
-import { NOSE_TYPES } from '@/services/records';
+import { NOSE_TYPES, type Rocket } from '@/services/records';
 import { blankFinSet, blankTransition, type DesignForm } from '@/services/validation/design-form';
 import { FormChoice, FormText } from '../forms/fields';
+import { useFormat } from '../hooks';
 import { DimensionField, type OnFocus } from './DimensionField';
 import { FinSetFields } from './FinSetFields';
 import { TransitionFields } from './TransitionFields';
+import { UnitsChoice } from './UnitsChoice';
 
 const NOSES = NOSE_TYPES.map((value) => ({ value, label: NOSE_NAMES[value] }));
 
-function PlacedParts({ onFocus }: { onFocus: OnFocus }): ReactElement {
+interface Props {
+  isNew: boolean;
+  onFocus: OnFocus;
+}
+
+function PlacedParts({ isNew, onFocus }: Props): ReactElement {
   const { getValues } = useFormContext<DesignForm>();
   const transitions = useFieldArray<DesignForm, 'transitions'>({ name: 'transitions' });
   const finSets = useFieldArray<DesignForm, 'finSets'>({ name: 'finSets' });
@@ -47,6 +54,7 @@ function PlacedParts({ onFocus }: { onFocus: OnFocus }): ReactElement {
         <FinSetFields
           key={id}
           name={finSetName(index, setCount)}
+          isUnplaced={isNew && setCount === 1}
           index={index}
           onFocus={onFocus}
           onRemove={setCount > 1 ? finSets.remove : undefined}
@@ -64,11 +72,19 @@ function PlacedParts({ onFocus }: { onFocus: OnFocus }): ReactElement {
   );
 }
 
-export function DesignFields({ isNew, onFocus }: { isNew: boolean; onFocus: OnFocus }): ReactElement {
+/** `stored` is left out for a new rocket. */
+export function DesignFields({ stored, onFocus }: { stored?: Rocket; onFocus: OnFocus }): ReactElement {
+  const format = useFormat();
+  const isNew = !stored;
+  const motorHelp =
+    stored?.selectedMotorId && stored.motorPosition !== null
+      ? `The motor stays at ${format.show('length', stored.motorPosition)}, as typed under Stability.`
+      : undefined;
   return (
     <>
       {isNew && <Text variant="note">{`${MEANINGS.cg} ${MEANINGS.cp}`}</Text>}
       <FormText name="name" label="Name" onFocus={() => onFocus(null)} />
+      {isNew && <UnitsChoice />}
       <Section title="Nose">
         <FormChoice name="noseType" label="Nose type" options={NOSES} />
         <DimensionField part="body" dimension="noseLength" onFocus={onFocus} />
@@ -76,10 +92,11 @@ export function DesignFields({ isNew, onFocus }: { isNew: boolean; onFocus: OnFo
       <Section title="Body">
         <Columns>
           <DimensionField part="body" dimension="bodyDiameter" onFocus={onFocus} />
-          <DimensionField part="body" dimension="bodyLength" onFocus={onFocus} />
+          <DimensionField part="body" dimension="bodyLength" moreHelp={motorHelp} onFocus={onFocus} />
         </Columns>
       </Section>
-      <PlacedParts onFocus={onFocus} />
+      {/* What they work out from the form is kept until the next key, so another unit mounts them anew. */}
+      <PlacedParts key={format.unit('length').symbol} isNew={isNew} onFocus={onFocus} />
       <Text variant="note">{NOT_MODELLED}</Text>
     </>
   );

@@ -48,7 +48,9 @@ function ThicknessAndEdges({ index, onFocus }: Pick<PartProps, 'index' | 'onFocu
   );
 }
 
-function OutlineFields({ index, onFocus }: Pick<PartProps, 'index' | 'onFocus'>): ReactElement {
+type Props = PartProps & { isUnplaced: boolean };
+
+function OutlineFields({ index, isUnplaced, onFocus }: Props): ReactElement {
   const format = useFormat();
   const { getValues, setValue } = useFormContext<DesignForm>();
   const name = `finSets.${index}` as const;
@@ -72,7 +74,7 @@ function OutlineFields({ index, onFocus }: Pick<PartProps, 'index' | 'onFocus'>)
     <>
       <Choice label="Fin outline" options={optionsOf(OUTLINES)} value={outline} onChange={choose} />
       {outline === 'corners' ? (
-        <CornerEditor name={`${name}.corners`} onFocus={() => onFocus(null)} />
+        <CornerEditor key={index} index={index} isUnplaced={isUnplaced} onFocus={() => onFocus(null)} />
       ) : (
         <Columns>
           {OUTLINE_DIMENSIONS[outline].map((dimension) => (
@@ -117,12 +119,12 @@ function FinPosition({ index, onFocus }: Pick<PartProps, 'index' | 'onFocus'>): 
   );
 }
 
-export const FinSetFields = memo(function FinSetFields(props: PartProps): ReactElement {
+export const FinSetFields = memo(function FinSetFields(props: Props): ReactElement {
   const { index, onFocus } = props;
   return (
     <PartSection {...props}>
       <FormChoice name={`finSets.${index}.finCount`} label="Fin count" options={optionsOf(FIN_COUNTS)} />
-      <OutlineFields index={index} onFocus={onFocus} />
+      <OutlineFields {...props} />
       <FinPosition index={index} onFocus={onFocus} />
       <ThicknessAndEdges index={index} onFocus={onFocus} />
     </PartSection>

@@ -41,28 +41,19 @@ export const FormText = ({ name, ...props }: Bound<TextFieldProps>): ReactElemen
 );
 
 interface NumberExtras {
-  /** In place of a stored number that has not been typed over. */
-  shown?: number;
   /** Enter saves the form. */
   submits?: boolean;
 }
 
 export function FormNumber({
   name,
-  shown,
   submits,
   ...props
 }: Bound<NumberFieldProps> & NumberExtras): ReactElement {
-  const { value, ...binding } = useBinding<number | string>(name);
+  const binding = useBinding<number | string>(name);
   const { save } = useContext(FormEvents);
   return (
-    <NumberField
-      {...props}
-      {...binding}
-      value={typeof value === 'number' ? (shown ?? value) : value}
-      onSubmitEditing={submits ? save : undefined}
-      format={useFormat()}
-    />
+    <NumberField {...props} {...binding} onSubmitEditing={submits ? save : undefined} format={useFormat()} />
   );
 }
 
