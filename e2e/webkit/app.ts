@@ -29,9 +29,14 @@ class WebKitApp {
   /** With no window manager, keys go to the window under the mouse. */
   private pressKey = (key) => this.desktop.xdotool('mousemove', 5, 300, 'key', key);
 
-  /** A page learns where it lies on the screen from the mouse's moving over it. */
   async start() {
     await this.shows('Rockets');
+    await this.findPage();
+  }
+
+  /** A page learns where it lies on the screen from the mouse's moving over it. */
+  private async findPage() {
+    await this.site.ask(() => (seen.offset = null));
     await expect(async () => {
       await this.desktop.xdotool('mousemove', 5, 300, 'mousemove', 6, 301);
       expect(await this.site.ask(() => seen.offset)).not.toBeNull();
@@ -91,7 +96,9 @@ class WebKitApp {
   /** Gives the file's name and the text of its one page. */
   async downloadCard() {
     await this.click('Export PDF');
-    const { name, bytes } = await this.desktop.saveDownload();
+    const { name, bytes } = await this.desktop.downloadedPdf();
+    // The browser's list of downloads has pushed the page down.
+    await this.findPage();
     return { name, text: await this.read(bytes) };
   }
 

@@ -96,11 +96,11 @@ export async function openDesktop(url: string, isPrivate: boolean, logPath: stri
     }).toPass({ intervals: [100] });
   }
 
-  async function writtenPdf() {
-    const isWhole = (name) => name.endsWith('.pdf') && readFileSync(`${files}/${name}`).includes('%%EOF');
-    await expect.poll(() => readdirSync(files).some(isWhole), 'A PDF is written').toBe(true);
-    const name = readdirSync(files).find(isWhole)!;
-    return { name, bytes: readFileSync(`${files}/${name}`) };
+  async function pdfIn(folder) {
+    const isWhole = (name) => name.endsWith('.pdf') && readFileSync(`${folder}/${name}`).includes('%%EOF');
+    await expect.poll(() => readdirSync(folder).some(isWhole), 'A PDF is written').toBe(true);
+    const name = readdirSync(folder).find(isWhole)!;
+    return { name, bytes: readFileSync(`${folder}/${name}`) };
   }
 
   return {
@@ -112,12 +112,9 @@ export async function openDesktop(url: string, isPrivate: boolean, logPath: stri
     /** The only printer is Print to File. */
     async printToFile() {
       await chooseFirstRow('^Print$', 86, 'alt+p');
-      return (await writtenPdf()).bytes;
+      return (await pdfIn(files)).bytes;
     },
-    async saveDownload() {
-      await chooseFirstRow('^Save', 300, 'alt+s');
-      return writtenPdf();
-    },
+    downloadedPdf: () => pdfIn(home),
     /** WebKit keeps IndexedDB in its network process. Only this browser's own child is killed. */
     killStorageProcess() {
       const pid = run('pgrep', '--newest', '--parent', String(browser.pid), 'WebKitNetwork');
