@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CARD_FOOTNOTE, PEN_LINES, type FlightCard } from '@/services/flight-card/card';
+import { CARD_FOOTNOTE, PEN_LINES, type FlightCard, type Headline } from '@/services/flight-card/card';
 import type { Format } from '@/services/units';
 import { MarginDiagram } from './drawing/diagrams';
 import { Facts } from './figures';
@@ -10,9 +10,22 @@ import { Alarm } from './MarginChip';
 import { Text } from './Text';
 import { SPACE, themedStyles } from './theme';
 
+const HeadlineView = ({ label, value, detail, alarm, note }: Headline): ReactElement => (
+  <View accessible>
+    <Text variant="note">{label}</Text>
+    <Text variant="title" testID={label}>
+      {value}
+    </Text>
+    <Text variant="figure">{detail}</Text>
+    {alarm && <Alarm text={alarm} />}
+    {note && <Text variant="note">{note}</Text>}
+  </View>
+);
+
 /** What the PDF holds, in its order, at a size that a phone can read. */
 export function FlightCardPreview({ card, format }: { card: FlightCard; format: Format }): ReactElement {
   const styles = useStyles();
+  const [margin, apogee, limit] = card.headlines;
   return (
     <>
       <View>
@@ -27,18 +40,10 @@ export function FlightCardPreview({ card, format }: { card: FlightCard; format: 
         </View>
       )}
       <Columns>
-        {card.headlines.map(({ label, value, detail, alarm, note }) => (
-          <View key={label} accessible>
-            <Text variant="note">{label}</Text>
-            <Text variant="title" testID={label}>
-              {value}
-            </Text>
-            <Text variant="figure">{detail}</Text>
-            {alarm && <Alarm text={alarm} />}
-            {note && <Text variant="note">{note}</Text>}
-          </View>
-        ))}
+        <HeadlineView {...margin} />
+        <HeadlineView {...apogee} />
       </Columns>
+      <HeadlineView {...limit} />
       <MarginDiagram loadout={card.loadout} verdict={card.verdict} format={format} />
       {card.verdict.findings.map((finding) => (
         <FindingNotice key={finding.kind} finding={finding} />

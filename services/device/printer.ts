@@ -2,7 +2,7 @@ import { mkdir, moveFile } from '@dr.pogodin/react-native-fs';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { htmlOf } from '../flight-card/html';
-import type { Printer } from './printer-contract';
+import type { Printer } from './contracts';
 import { cachePath, pathOf, removePath, uriOf } from './files';
 
 const folder = (): string => cachePath('flight-cards');

@@ -1,5 +1,5 @@
 // In a browser expo-print only opens a print dialog, and expo-sharing shares no files.
-import type { Printer } from './printer-contract';
+import type { Printer } from './contracts';
 
 /** Safari asks before it downloads, and reads the file only once it has the answer. */
 const DOWNLOAD_WAIT_MS = 5 * 60_000;

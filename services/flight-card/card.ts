@@ -35,7 +35,7 @@ export interface FlightCard {
   /** For the PDF, without its ending. */
   fileName: string;
   unstable: boolean;
-  headlines: Headline[];
+  headlines: [margin: Headline, apogee: Headline, limit: Headline];
   sections: { title: string; facts: Fact[] }[];
   verdict: Verdict;
   checklists: string[];

@@ -94,16 +94,18 @@ const wordsOf = (text: string): string[] => tidied(text).match(/(\d |[^ ])+/g) ?
 /** Breaks between words, and inside a word only if it is wider than a line. */
 function wrap(text: string, style: Style, width: number, indent: number): string[] {
   const rows = [''];
-  const fits = (row: string): boolean =>
-    widthOf(row, style) <= width - (rows.length === 1 ? indent : 0) + 1e-6;
+  let room = width - indent;
   const add = (piece: string, space: string): void => {
-    const last = rows[rows.length - 1];
-    const longer = last ? last + space + piece : piece;
-    if (fits(longer)) rows[rows.length - 1] = longer;
-    else rows.push(piece);
+    const added = rows[rows.length - 1] ? space + piece : piece;
+    room -= widthOf(added, style);
+    if (room >= 0) rows[rows.length - 1] += added;
+    else {
+      rows.push(piece);
+      room = width - widthOf(piece, style);
+    }
   };
   for (const word of wordsOf(text)) {
-    const [first, ...rest] = widthOf(word, style) <= width + 1e-6 ? [word] : word;
+    const [first, ...rest] = widthOf(word, style) <= width ? [word] : word;
     add(first, ' ');
     for (const character of rest) add(character, '');
   }
