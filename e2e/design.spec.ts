@@ -55,7 +55,7 @@ test('canards turn a green rocket red, on every screen, and can be removed again
   await app.confirm('Remove');
   await app.press('Save');
   await expect(app.byId('answer')).toHaveText('1.22 cal');
-  await expect(app.text('Shape changed since weighing')).toBeHidden();
+  await expect(app.text('Weigh and balance it')).toBeHidden();
 });
 
 test('a long tip is offered corners, which can be dragged, typed, added and removed', async ({
@@ -131,7 +131,7 @@ for (const [width, height] of [
     const [aft, fore] = [partOf(app, 'Fin set 1'), partOf(app, 'Fin set 2')];
     await aft.choose('Fin outline', 'Corners');
     await drag(aft, 3, 90);
-    await drag(aft, 3, 60);
+    await drag(aft, 3, 90);
     await drag(aft, 0, 30);
     await fore.choose('Fin outline', 'Corners');
     await drag(fore, 3, 25);
@@ -231,5 +231,5 @@ test('thicker fins are a changed shape, and a refused thickness opens its line',
   await app.save({ 'Body diameter': '20' });
   await expect(app.field('Fin thickness')).toContainText('At most 10 mm');
   await app.save({ 'Body diameter': '41.6' });
-  await expect(app.byId('alarm')).toHaveText('Shape changed since weighing');
+  await expect(app.byId('alarm')).toHaveText('Weigh and balance it');
 });

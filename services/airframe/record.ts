@@ -92,29 +92,6 @@ export function rootOf(airframe: Airframe, set: FinSet): Span {
   return { fromMm, toMm: fromMm + rootMm };
 }
 
-/** What stands on the body: the transitions, then the fin roots, each in the order of entry. */
-export const placedPartsOf = (airframe: Airframe): (Span & { name: string })[] => [
-  ...transitionsOf(airframe).map(({ position, length }, index, all) => ({
-    name: transitionName(index, all.length),
-    fromMm: position,
-    toMm: position + length,
-  })),
-  ...finSetsOf(airframe).map((set, index, all) => ({
-    name: finSetName(index, all.length),
-    ...rootOf(airframe, set),
-  })),
-];
-
-/** `positions` are in the order of `placedPartsOf`. */
-export function withPositions(airframe: Airframe, positions: number[]): Airframe {
-  const transitions = transitionsOf(airframe).map((each, at) => ({ ...each, position: positions[at] }));
-  const finSets = finSetsOf(airframe).map((set, at) => ({
-    ...set,
-    finPosition: positions[transitions.length + at],
-  }));
-  return airframeFrom(airframe, transitions, finSets);
-}
-
 // A field in inches shows four decimals, so a figure that is typed again can be this far off.
 const SAME_WITHIN_MM = 0.002;
 

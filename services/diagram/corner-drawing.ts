@@ -15,6 +15,8 @@ export interface FinFrame {
 
 // A corner on the rim still has a whole thumb's room around it.
 const RIM = 28;
+// The rest of the width is room to drag a corner into.
+const FIN_SHARE_OF_WIDTH = 0.6;
 
 export const cornerSpotsOf = ({ fromMm, baseRadiusMm, corners }: Fins): Spot[] =>
   corners.map(({ x, y }) => [fromMm + x, baseRadiusMm + y]);
@@ -22,7 +24,7 @@ export const cornerSpotsOf = ({ fromMm, baseRadiusMm, corners }: Fins): Spot[] =
 export function frameAround(spots: readonly Spot[], width: number, height: number): FinFrame {
   const [along, out] = [0, 1].map((axis) => spanOver(spots.map((spot) => spot[axis])));
   const pixelsPerMm = Math.min(
-    (width - 2 * RIM) / (along.toMm - along.fromMm || 1),
+    (width * FIN_SHARE_OF_WIDTH) / (along.toMm - along.fromMm || 1),
     (height - 2 * RIM) / (out.toMm - out.fromMm || 1),
   );
   const left = (width - (along.fromMm + along.toMm) * pixelsPerMm) / 2;

@@ -2,9 +2,10 @@
 import {
   finsAround,
   finSetsOf,
-  placedPartsOf,
   overallLength,
+  rootOf,
   segmentsOf,
+  transitionName,
   transitionsOf,
   type Span,
 } from '../airframe';
@@ -19,6 +20,9 @@ export const TIP_TOO_LONG =
 
 // Figures that are each rounded to a hundredth can put a flush part this far past the tail.
 const ROUNDING_MM = 0.02;
+
+// And they can make roots that only touch overlap by this much of a fin.
+const ROUNDING_FINS = 0.01;
 
 const exceeds = (aMm: number, bMm: number): boolean => aMm > bMm + TOLERANCE_MM;
 
@@ -36,10 +40,11 @@ function offTheBody(what: string, { fromMm, toMm }: Span, airframe: Airframe, fo
 }
 
 function transitionConflicts(airframe: Airframe, format: Format): Conflict[] {
-  const spans = placedPartsOf(airframe);
-  const all = transitionsOf(airframe).map((each, at) => ({
+  const all = transitionsOf(airframe).map((each, at, { length: count }) => ({
     ...each,
-    ...spans[at],
+    name: transitionName(at, count),
+    fromMm: each.position,
+    toMm: each.position + each.length,
     path: `transitions.${at}`,
   }));
   const inOrder = all.filter(({ position }) => position > 0).sort((a, b) => a.position - b.position);
@@ -80,13 +85,9 @@ function cornersFault({ finOutline }: FinSet, root: Span, airframe: Airframe, fo
 
 function finConflicts(airframe: Airframe, format: Format): Conflict[] {
   const sets = finSetsOf(airframe);
-  const roots = placedPartsOf(airframe)
-    .slice(-sets.length)
-    .map((root, at) => ({ ...root, count: sets[at].finCount }));
+  const roots = sets.map((set) => ({ ...rootOf(airframe, set), count: set.finCount }));
   return sets.flatMap((set, at) => {
     const root = roots[at];
-    // A part of a fin rounds up, once floating point and rounded figures are forgiven.
-    const around = Math.ceil(finsAround(root, roots) - 0.01);
     const isTooLong = exceeds(
       Array.isArray(set.finOutline) ? root.toMm - root.fromMm : set.finRoot,
       airframe.bodyLength,
@@ -95,8 +96,8 @@ function finConflicts(airframe: Airframe, format: Format): Conflict[] {
       finTip: exceeds(set.finTip, set.finRoot) && TIP_TOO_LONG,
       corners: cornersFault(set, root, airframe, format),
       finCount:
-        around > MAX_FINS_AROUND &&
-        `With the fins beside them, these make ${around}. At most ${MAX_FINS_AROUND} can stand side by side.`,
+        finsAround(root, roots) > MAX_FINS_AROUND + ROUNDING_FINS &&
+        `With the set that overlaps them, these are too many. At most ${MAX_FINS_AROUND} can stand side by side.`,
       ...(isTooLong
         ? {
             [Array.isArray(set.finOutline) ? 'corners' : 'finRoot']:

@@ -124,7 +124,7 @@ test.each([
 
 test('more than eight fins side by side are refused', () => {
   expect(errors(secondSet({ finCount: 6, finPosition: '560' }))['finSets.1.finCount']).toMatch(
-    /make 9. At most 8/,
+    /too many. At most 8/,
   );
   // A tenth of the shorter root: 8 fins, and 0.3 more.
   expect(errors(secondSet({ finCount: 8, finPosition: '498.5' }))['finSets.1.finCount']).toMatch(/At most 8/);

@@ -1,3 +1,0 @@
-import type { Old } from '../old-records';
-
-export const migrateFins = (old: Old): Old => old;
