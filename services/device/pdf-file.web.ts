@@ -22,6 +22,9 @@ const FONT_URLS: Record<Weight, string> = {
   bold: require('@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf'),
 };
 
+/** The page was laid out letter by letter. Joining letters would change their widths, and kerning only costs time. */
+const PLAIN_LETTERS = { liga: false, ccmp: false, kern: false, mark: false, mkmk: false };
+
 /** Five pixels to a point is 360 dots an inch. */
 const PIXELS_PER_POINT = 5;
 /** How far a picture of a line reaches above and below the baseline, in ems. */
@@ -35,8 +38,7 @@ function colorOf(hex: string): Color {
 
 async function embedFont(pdf: PDFDocument, weight: Weight): Promise<PDFFont> {
   const bytes = await (await fetch(FONT_URLS[weight])).arrayBuffer();
-  // The page was laid out letter by letter, and a ligature has a width of its own.
-  return pdf.embedFont(bytes, { subset: true, features: { liga: false } });
+  return pdf.embedFont(bytes, { subset: true, features: PLAIN_LETTERS });
 }
 
 function drawPath(page: PDFPage, { d, x, y, scale, fill, stroke, width = 1, dash, opacity }: Path): void {
