@@ -1,4 +1,4 @@
-import { cgSourceText } from '../advice/cg-source';
+import { cgNote } from '../advice/cg-note';
 import { ejectionOf } from '../advice/delay';
 import type { FindingKind } from '../advice/findings';
 import { flightLevelOf, levelReasonsText } from '../advice/level';
@@ -52,11 +52,8 @@ export const PEN_LINES = [
 
 export const CARD_FOOTNOTE = `Barrowman CP; vertical flight in still air. ${NOT_MODELLED} These are estimates: the range’s own rules and its safety officer decide.`;
 
-function marginHeadline(
-  { stability, masses }: Loadout,
-  { tone, basis, alarm }: Verdict,
-  format: Format,
-): Headline {
+function marginHeadline(loadout: Loadout, { tone, basis, alarm }: Verdict, format: Format): Headline {
+  const { stability } = loadout;
   const label = 'Stability margin';
   if (!stability) return { label, value: UNKNOWN, detail: 'No mass entered', alarm };
   return {
@@ -65,7 +62,7 @@ function marginHeadline(
     // A grey chip does not print, and a safety officer would take the word Stable as it stands.
     detail: `${tone ? capitalize(tone) : 'In doubt'}, ${basis}`,
     alarm,
-    note: `CG ${cgSourceText(masses, format)}`,
+    note: cgNote(loadout, format),
   };
 }
 

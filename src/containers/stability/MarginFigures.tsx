@@ -3,13 +3,14 @@ import { Disclosure } from '@/components/Disclosure';
 import { Facts, Figure, type Fact } from '@/components/figures';
 import { Spread, Stack } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { cgSourceText } from '@/services/advice/cg-source';
+import { cgNote } from '@/services/advice/cg-note';
 import { MEANINGS } from '@/services/glossary';
 import { useFormat, useLateResults } from '../hooks';
 
 export function MarginFigures({ rocketId }: { rocketId: string }): ReactElement {
   const format = useFormat();
-  const { geometry, stability, pressure, masses } = useLateResults(rocketId).loadout;
+  const { loadout } = useLateResults(rocketId);
+  const { geometry, stability, pressure } = loadout;
   return (
     <Stack gap="xs">
       <Spread>
@@ -17,7 +18,11 @@ export function MarginFigures({ rocketId }: { rocketId: string }): ReactElement 
         <Figure label="CP" color="cp" value={format.show('length', pressure.cpMm)} />
         <Figure label="Diameter" value={format.show('length', geometry.widestMm)} />
       </Spread>
-      {stability && <Text variant="note" testID="cg-source">{`CG ${cgSourceText(masses, format)}`}</Text>}
+      {stability && (
+        <Text variant="note" testID="cg-source">
+          {cgNote(loadout, format)}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -1,0 +1,10 @@
+import type { Loadout } from '../loadout';
+import type { Format } from '../units';
+import { cgSourceText } from './cg-source';
+
+/** Where the margin's CG comes from. It is not the point that was measured if the motor was not on the scale. */
+export function cgNote({ masses, placed }: Loadout, format: Format): string {
+  const note = `CG ${cgSourceText(masses, format)}`;
+  if (!masses.whole || masses.whole.motor?.massG === placed?.massG) return note;
+  return `${note}, ${placed ? 'plus' : 'less'} the motor`;
+}
