@@ -273,6 +273,7 @@ test('check 11: a deleted rocket takes its records and files, and no others', as
   await app.press('Back');
   await app.tab('Checklists');
   await app.press('Run Pre-flight safety');
+  await app.press('Check rocket');
   await page.getByRole('checkbox').first().click();
   await app.open();
 
