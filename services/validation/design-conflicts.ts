@@ -92,6 +92,8 @@ function finConflicts(airframe: Airframe, format: Format): Conflict[] {
       Array.isArray(set.finOutline) ? root.toMm - root.fromMm : set.finRoot,
       airframe.bodyLength,
     );
+    const misplaced = offTheBody('fin root', root, airframe, format);
+    const mayBeEmptied = at === 0 && set.finPosition !== null;
     const faults = {
       finTip: exceeds(set.finTip, set.finRoot) && TIP_TOO_LONG,
       corners: cornersFault(set, root, airframe, format),
@@ -103,7 +105,7 @@ function finConflicts(airframe: Airframe, format: Format): Conflict[] {
             [Array.isArray(set.finOutline) ? 'corners' : 'finRoot']:
               'The root chord cannot be longer than the body.',
           }
-        : { finPosition: offTheBody('fin root', root, airframe, format) }),
+        : { finPosition: misplaced && (mayBeEmptied ? `${misplaced} Or leave it empty.` : misplaced) }),
     };
     return Object.entries(faults).flatMap(([field, message]): Conflict[] =>
       message ? [[`finSets.${at}.${field}`, message]] : [],

@@ -1,7 +1,11 @@
 // A typed position stays as typed, and an empty one follows the end of the tube.
 import { geometryOf, isSameShape } from '../airframe';
 import { metric, typedInto } from '../fixtures/builds';
-import { anAirframe, aRocket } from '../fixtures/samples';
+import { anAirframe, aRocket, ESTES_C6 } from '../fixtures/samples';
+import { loadoutOf } from '../loadout';
+import { PREVIEW } from '../masses/build';
+import { redesign } from '../masses/edits';
+import { bundledMotor } from '../motors/library';
 import { newRocket } from '../new-rocket';
 import { stabilityOf } from '../stability';
 import { designSchema } from './design';
@@ -37,6 +41,24 @@ test.each([530, null])(
   },
 );
 
+test('typed fins stay when the cone is removed and the body keeps its length', () => {
+  expect(finsAt(saved(aRocket({ bodyLength: 540, transition: cone(600) }), { transitions: [] }))).toBe(530);
+});
+
+test('a typed motor position stays too, and a body that ends ahead of the motor does not hold it', () => {
+  const rocket = aRocket({ finPosition: null, motorPosition: 560 });
+  const placedAfter = (bodyLength) => {
+    const design = designFrom(
+      designSchema(metric).validateSync(typedInto(designForm(rocket), { bodyLength })),
+    );
+    return loadoutOf(redesign(design)({ rocket, history: [] }, PREVIEW), bundledMotor(ESTES_C6)!).placed;
+  };
+  expect(['600', '400'].map(placedAfter)).toMatchObject([
+    { cgPositionMm: 560, misfit: null },
+    { cgPositionMm: 560, misfit: { cause: 'outside' } },
+  ]);
+});
+
 test('a typed transition and a typed root stay when the nose, the body and the root change', () => {
   const typed = { noseLength: '130', bodyLength: '700', 'finSets.0.finRoot': '90' };
   expect(saved(aRocket({ transition: cone(300) }), typed)).toMatchObject({
@@ -46,7 +68,9 @@ test('a typed transition and a typed root stay when the nose, the body and the r
 });
 
 test('a body that would leave a typed part behind its tail is refused', () => {
-  expect(() => saved(aRocket(), { bodyLength: '480' })).toThrow(/would pass the tail. At most 510 mm/);
+  expect(() => saved(aRocket(), { bodyLength: '480' })).toThrow(
+    /would pass the tail. At most 510 mm. Or leave it empty/,
+  );
 });
 
 test('an empty position is stored as empty, and follows the tail', () => {
