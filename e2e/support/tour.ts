@@ -31,7 +31,7 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
     () => app.openRocket('Short dart'),
   );
   await at('unstable', back, press(/^Level 2/));
-  await at('breakdown', reveal(app.text(/^Positions run/)));
+  await at('breakdown', press(/^More figures/), reveal(app.byId('CP in a breeze')));
   await at('mount', press('Change motor'));
   await at('stability', back, back, () => app.openRocket('Kestrel'));
   await at('design', tab('Design'), () => app.input('Sweep length').focus());
