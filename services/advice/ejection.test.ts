@@ -33,7 +33,7 @@ describe('with electronics', () => {
   test('a reload’s early charge is left out, and the row and the card say so', () => {
     const trial = tryMotor(levelOne(electronic), H225, '5');
     expect(trial.isRecommended).toBe(true);
-    expect(trialText(trial, metric).lines).toContain('Leave the ejection charge out.');
+    expect(trialText(trial, metric).remarks).toContainEqual({ text: 'Leave the charge out', level: 'note' });
     expect(cardFacts(trial.loadout).Ejection).toBe('Electronic; charge left out');
   });
 });
@@ -61,5 +61,14 @@ test('a delay that must be set says so, and how long it may be as sold', () => {
 test('a plugged motor’s warning names the way out for a flier with no electronics', () => {
   expect(finding(kit({}, named('Quest D5-P')), 'no-ejection').detail).toContain(
     'choose a motor with a delay',
+  );
+});
+
+test('the check rocket at 60 g is not offered a Quest A6-4, which would open at about 12 m', () => {
+  const loadout = build({ mountDiameterMm: 18 }, 60, 330);
+  const trial = tryMotor(loadout, named('Quest A6'));
+  expect([trial.objections, recommendedFor(loadout).includes('Quest A6-4')]).toEqual([['ejects-low'], false]);
+  expect(finding(trial.loadout, 'ejects-low').detail).toMatch(
+    /^If the delay runs 1 s long, the rocket may hit the ground/,
   );
 });

@@ -177,7 +177,6 @@ export interface WordedFinding extends Omit<FindingRow<unknown>, 'brief' | 'deta
   kind: FindingKind;
   brief: string;
   detail: string;
-  onRow: string;
 }
 
 type FindingOfKind<Kind extends FindingKind> = { kind: Kind } & FindingFacts[Kind];
@@ -215,7 +214,6 @@ function worded<Kind extends FindingKind>(finding: FindingOfKind<Kind>, format: 
     kind: finding.kind,
     brief: say(brief, finding, format),
     detail: say(detail, finding, format),
-    onRow: `${say(brief, finding, format)}.`,
   };
 }
 

@@ -6,7 +6,6 @@ import type { Loadout } from '../loadout';
 import { isSameSize, type Misfit } from '../motors/placement';
 import { conflictingImpulse, hasPossibleImpulse, limitingClass } from '../motors/specs';
 import type { ImpulseClass, Motor } from '../records';
-import type { CenterOfPressure } from '../stability';
 import { judgeBuild, type BuildFacts } from './build-findings';
 import { judgeEjection, type EjectionFacts } from './ejection-findings';
 import type { FindingOf } from './finding-row';
@@ -44,15 +43,11 @@ export interface FindingFacts
 export type FindingKind = keyof FindingFacts;
 export type Finding = FindingOf<FindingFacts>;
 
-export const isUnstableInBreeze = ({ breezeCpMm }: CenterOfPressure, cgMm: number): boolean =>
-  breezeCpMm <= cgMm;
-
 function judgeMargin({ stability, pressure }: Loadout, found: Finding[]): void {
   if (!stability) return;
   const { state, cgMm } = stability;
   if (state !== 'stable') found.push({ kind: state });
-  if (isUnstableInBreeze(pressure, cgMm))
-    found.push({ kind: 'breeze', breezeCpMm: pressure.breezeCpMm, cgMm });
+  if (pressure.breezeCpMm <= cgMm) found.push({ kind: 'breeze', breezeCpMm: pressure.breezeCpMm, cgMm });
   else if (stability.overstable) found.push({ kind: 'overstable' });
 }
 

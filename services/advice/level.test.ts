@@ -25,6 +25,7 @@ describe('the level', () => {
   test.each([
     ['Estes C6', 0, []],
     ['AeroTech G80T', 0, []],
+    ['AeroTech G77R/L', 0, []],
     ['Cesaroni 110G250-14A', 1, ['thrust']],
     ['AeroTech G125T', 1, ['thrust']],
     ['AeroTech G72DM-14A', 1, ['thrust', 'sparky']],
@@ -37,9 +38,9 @@ describe('the level', () => {
     expect(motorLevelOf(named(title))).toEqual({ needed, reasons });
   });
 
-  test('41 bundled motors of class G or under are high power', () => {
+  test('39 bundled motors of class G or under are high power', () => {
     expect(motors.filter((motor) => motor.impulseClass <= 'G' && motorLevelOf(motor).needed)).toHaveLength(
-      41,
+      39,
     );
   });
 
@@ -59,12 +60,13 @@ describe('the level', () => {
 
   test('the row, the header and the card say which level and why', () => {
     const G72 = named('AeroTech G72DM-14A');
-    expect(trialText(tryMotor(school(), G72), metric).grave).toBe(
-      'Needs Level 1: average thrust over 80 N, sparky motor.',
-    );
-    expect(trialText(tryMotor(school({}, null, 1), G72), metric).lines).toContain(
-      'Level 1: average thrust over 80 N, sparky motor.',
-    );
+    expect(trialText(tryMotor(school(), G72), metric).remarks).toEqual([
+      { text: 'Needs Level 1: average thrust over 80 N, sparky motor', level: 'grave' },
+    ]);
+    expect(trialText(tryMotor(school({}, null, 1), G72), metric).remarks).toContainEqual({
+      text: 'Level 1',
+      level: 'note',
+    });
     const loadout = school({}, named('Cesaroni 110G250-14A'));
     const { verdict } = flightCardOf(loadout, flightOf(loadout), [], '2027-01-01T10:00:00.000Z', metric);
     expect(verdict.alarm).toBe('Needs Level 1');

@@ -30,8 +30,6 @@ export const elevationSchema = (format: Format): Required =>
 export const temperatureSchema = (format: Format): Optional =>
   optionalMeasure(format, 'temperature', { min: -40, max: 55 });
 
-export const altimeterSchema = (format: Format): Required => measure(format, 'altitude', { max: 200_000 });
-
 export const mountLengthSchema = (format: Format): Optional =>
   optionalMeasure(format, 'length', { max: MAX_LENGTH_MM });
 

@@ -1,8 +1,9 @@
+import { finding, kit, named } from '../fixtures/advice-samples';
 import { errorsOf, only } from '../fixtures/form-errors';
 import { ESTES_C6 } from '../fixtures/samples';
 import { bundledMotor, bundledMotors } from '../motors/library';
 import { createFormat } from '../units';
-import { motorForm, motorSchema } from './motor';
+import { customMotorOf, motorForm, motorSchema } from './motor';
 
 const metric = createFormat('metric', 'en-US');
 const C6 = bundledMotor(ESTES_C6)!;
@@ -22,7 +23,7 @@ describe('a custom motor', () => {
     [{ propMassG: '24.1' }, 'propMassG', /less than the loaded/],
     [{ totalImpulseNs: '10.01' }, 'impulseClass', /class D, not C/],
     [{ totalImpulseNs: '5' }, 'impulseClass', /class B, not C/],
-    [{ totalImpulseNs: '40961' }, 'totalImpulseNs', /At most 40,960/],
+    [{ totalImpulseNs: '40961', propMassG: 20_000, totalMassG: 30_000 }, 'totalImpulseNs', /At most 40,960/],
     [{ delays: '3, soon' }, 'delays', /List seconds/],
   ])('case %#', (changes, path, message) => {
     expect(motor(changes)).toEqual(only(path, message));
@@ -35,7 +36,8 @@ describe('a custom motor', () => {
     ['O', '20480.01'],
     ['O', '40960'],
   ])('class %s may have %s N·s', (impulseClass, totalImpulseNs) => {
-    expect(motor({ impulseClass, totalImpulseNs })).toEqual({});
+    const propMassG = Number(totalImpulseNs);
+    expect(motor({ impulseClass, totalImpulseNs, propMassG, totalMassG: 2 * propMassG })).toEqual({});
   });
 
   test.each([
@@ -60,6 +62,52 @@ describe('a custom motor', () => {
     expect(
       errorsOf(motorSchema(createFormat('metric', 'de-DE')), { ...motorForm(C6), delays: '3,5' }),
     ).toEqual(only('delays', /ambiguous/));
+  });
+
+  test.each([
+    [
+      'metric',
+      '0.025',
+      '0.012',
+      /^No motor gets 8.82 N·s from 0.012 g. Are the masses in kg\? .* 0.012 kg\.$/,
+    ],
+    ['metric', '0.85', '0.42', /in oz\?/],
+    ['metric', '25000', '12000', /Check both figures/],
+    ['imperial', '25', '12', /from 12 oz. Are the masses in g\?/],
+    ['imperial', '0.053', '0.026', /in (kg|lb)\?/],
+  ] as const)(
+    'in %s, masses of %s and %s are impossible for a C6',
+    (units, totalMassG, propMassG, message) => {
+      const typed = { ...motorForm(C6), totalMassG, propMassG };
+      expect(errorsOf(motorSchema(createFormat(units, 'en-US')), typed)).toEqual(only('propMassG', message));
+    },
+  );
+
+  test('masses in kg pass with their unit, and a stored motor without it is never green', () => {
+    expect(motor({ totalMassG: '0.025 kg', propMassG: '0.012 kg' })).toEqual({});
+    const stored = { ...C6, source: 'custom', totalMassG: 0.025, propMassG: 0.012 };
+    expect(finding(kit({}, stored), 'impossible-motor')).toMatchObject({
+      level: 'grave',
+      doubtsMargin: true,
+    });
+  });
+
+  test.each([
+    ['C7-4', 'C7', '4'],
+    ['c7 4', 'c7', '4'],
+    ['G81-7T', 'G81T', '7'],
+    ['Acme C4-04', 'Acme C4', '4'],
+    ['D7-P', 'D7', 'P'],
+    ['H101-14A', 'H101-14A', ''],
+    ['Bench (2)', 'Bench (2)', ''],
+  ])('made from the search %s, it is named %s with the delay %j', (query, designation, delays) => {
+    expect(motorForm(undefined, query)).toMatchObject({ designation, delays });
+  });
+
+  test('a copy of a discontinued motor is not discontinued', () => {
+    expect(customMotorOf('copy', schema.validateSync(motorForm(named('Estes E9')))).availability).toBe(
+      'regular',
+    );
   });
 
   test('every bundled motor can be saved as one', () => {

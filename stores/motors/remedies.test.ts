@@ -1,6 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import * as fc from 'fast-check';
-import { rankForMount } from '@/services/advice/ranking';
+import { rankForMount, tryMotor } from '@/services/advice/ranking';
 import { remediesFor } from '@/services/advice/remedies';
 import { between, SEEDED } from '@/services/fixtures/arbitraries';
 import { aComponent, aRocket, recordsWith } from '@/services/fixtures/samples';
@@ -19,13 +19,15 @@ const storeWith = (records): any =>
   });
 
 test('every offered remedy, once taken, gives the count that it promised', () => {
-  const offered = { railLength: 0, weight: 0, electronicEjection: 0, level: 0 };
+  const offered = { railLength: 0, largestClass: 0, electronicEjection: 0, level: 0, lacksMargin: 0 };
   const cases = fc.record({
     mountDiameterMm: fc.constantFrom(13, 18, 24, 29, 38),
     wider: between(1.1, 2.6),
     heft: between(0.02, 0.2),
     cgShare: between(0.45, 0.75),
     railLength: fc.constantFrom(600, 900, 1000),
+    largestClass: fc.constantFrom(null, 'C', 'G'),
+    guideHeightMm: fc.option(fc.nat(300)),
     level: fc.constantFrom(0, 0, 1),
     units: fc.constantFrom('metric' as const, 'imperial' as const),
   });
@@ -50,16 +52,23 @@ test('every offered remedy, once taken, gives the count that it promised', () =>
       });
       const countIn = (state) =>
         rankForMount(selectLoadout(state, rocket.id)!, bundledMotors()).recommended.length;
+      const shortOfMarginIn = (state) =>
+        bundledMotors()
+          .filter(({ diameterMm }) => diameterMm === inputs.mountDiameterMm)
+          .map((motor) => tryMotor(selectLoadout(state, rocket.id)!, motor).objections.join())
+          .filter((objections) => /^((unstable|marginal|breeze),?)+$/.test(objections)).length;
       const offers = remediesFor(
         selectLoadout({ records }, rocket.id)!,
         bundledMotors(),
         createFormat(units, 'en-US'),
       );
-      for (const { change, count } of offers) {
+      for (const { change, count, lacksMargin } of offers) {
         const store = storeWith(records);
         store.dispatch(applyRemedy(rocket.id, change));
-        expect(countIn(store.getState())).toBe(count);
-        expect(count).toBeGreaterThan(countIn({ records }));
+        const counted = lacksMargin ? shortOfMarginIn : countIn;
+        expect(counted(store.getState())).toBe(count);
+        expect(count).toBeGreaterThan(counted({ records }));
+        if (lacksMargin) offered.lacksMargin++;
         for (const lever of Object.keys(change)) offered[lever]++;
       }
     }),
