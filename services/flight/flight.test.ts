@@ -82,7 +82,8 @@ test('huge drag never turns the rocket round under thrust', () => {
 test('frontal area uses the widest diameter, and the motor sits flush by default', () => {
   const rocket = aRocket({ transition: { foreD: 41.6, aftD: 60, length: 40, position: 300 } });
   const loadout = aLoadout(rocket, [aComponent(rocket, 'Airframe', 75.9, 300)], bundledMotor(ESTES_C6)!);
-  expect(flightInputOf(loadout)).toMatchObject({ diameterMm: 60, liftoffMassG: 100, railLengthM: 1 });
+  // The guide is a quarter of the way up the 600 mm rocket, so 850 mm of the rail guide it.
+  expect(flightInputOf(loadout)).toMatchObject({ diameterMm: 60, liftoffMassG: 100, railLengthM: 0.85 });
   expect(loadout.placed?.cgPositionMm).toBe(565);
 });
 
