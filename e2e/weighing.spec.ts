@@ -96,6 +96,9 @@ test('an empty list takes the usual parts by their masses alone, once for a doub
   await expect(app.byId('component')).toHaveCount(4);
   // (20 × 75 + 30 × 350 + 10 × 558 + 14.17 × 574) / 74.17
   await expect(app.byId('CG, no motor')).toHaveText('346.7 mm');
+  await app.press('Edit all');
+  await app.save({ 'Body tube: mass': '31' });
+  await expect(app.button(/^Body tube/)).toContainText('31 g at 350 mm');
   await app.tab('Stability');
   await expect(app.byId('cg-source')).toContainText('estimated from 4 parts');
 });

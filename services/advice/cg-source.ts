@@ -6,6 +6,7 @@ export function cgSourceText({ dry, whole, changes, components }: Masses, format
   if (!dry) return null;
   if (!whole) return `estimated from ${components.length} ${components.length === 1 ? 'part' : 'parts'}`;
   const date = format.when('date', whole.line.at);
+  if (whole.line.isCopied) return `estimated from its original’s weigh-in of ${date}`;
   return changes.length > 0 || whole.isForOldShape
     ? `estimated from the weigh-in of ${date} and later changes`
     : `measured on ${date}`;

@@ -113,13 +113,11 @@ export const redesign =
   (design: Design): BuildEdit =>
   ({ rocket, history }, { id }) => {
     const last = history.at(-1);
-    const [from, earlier] =
-      last?.kind === 'reshaped' ? [last.from, history.slice(0, -1)] : [airframeOf(rocket), history];
-    const isChanged = earlier.length > 0 && !isSameShape(from, design);
-    return {
-      rocket: { ...rocket, ...design },
-      history: isChanged ? [...earlier, { kind: 'reshaped', id, from }] : earlier,
-    };
+    const line: Line<'reshaped'> =
+      last?.kind === 'reshaped' ? last : { kind: 'reshaped', id, from: airframeOf(rocket) };
+    const earlier = history.filter((each) => each !== line);
+    const isChanged = earlier.length > 0 && !isSameShape(line.from, design);
+    return { rocket: { ...rocket, ...design }, history: isChanged ? [...earlier, line] : earlier };
   };
 
 /** "The rocket is the same": the design was mistyped, so positions since the whole weigh-in stand as typed. */

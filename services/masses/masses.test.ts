@@ -374,6 +374,12 @@ test('nose weight taken twice is one component', () => {
   expect(components.slice(5)).toMatchObject([{ name: 'Nose weight', ...point(4, 50) }]);
 });
 
+test('a duplicate’s CG is not said to be measured', () => {
+  expect(source(after(weighed, correctLine(lastId(weighed), { isCopied: true })))).toMatch(
+    /^estimated from its original/,
+  );
+});
+
 test('the CG says where it comes from', () => {
   expect([empty, listed, weighed, after(weighed, weighComponent(FINS, gains(1)))].map(source)).toEqual([
     null,

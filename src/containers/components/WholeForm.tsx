@@ -81,7 +81,7 @@ export function WholeForm({ rocketId, lineId, onCorrect, onDone }: Props): React
           <FormCheckbox
             name="hasMotorIn"
             label={`The ${motor.name} is in it`}
-            help={`Unused. Its ${format.show('mass', motor.massG)} is then taken off.`}
+            help={`A fresh one, whose ${format.show('mass', motor.massG)} is then taken off.`}
           />
         )}
         <FormNumber

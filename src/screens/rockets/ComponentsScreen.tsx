@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/buttons';
 import { Bar } from '@/components/Screen';
+import { ComponentButtons } from '@/src/containers/components/ComponentButtons';
 import { ComponentList } from '@/src/containers/components/ComponentList';
 import { useOpenRocketId, type ScreenProps } from '../routes';
 import { useMassRoutes } from './useMassRoutes';
@@ -13,7 +13,7 @@ export function ComponentsScreen({ navigation }: ScreenProps<'Components'>): Rea
     <>
       <ComponentList rocketId={rocketId} onEdit={edit} {...routes} />
       <Bar edge="bottom">
-        <Button icon="add" label="Add component" onPress={() => edit()} />
+        <ComponentButtons rocketId={rocketId} onAdd={() => edit()} onListParts={routes.onListParts} />
       </Bar>
     </>
   );
