@@ -1,19 +1,23 @@
 import * as fc from 'fast-check';
 import { geometryOf } from '../airframe';
 import { outlines, SEEDED } from '../fixtures/arbitraries';
+import { expectLegible } from '../fixtures/legible';
 import { anAirframe } from '../fixtures/samples';
-import { cornerSpotsOf, frameAround, nearestCorner, pointOf } from './corner-drawing';
+import { cornerShapes, cornerSpotsOf, frameAround, nearestCorner, pointOf } from './corner-drawing';
 import { finProfileOf } from './outline';
 
 test('a touch on a drawn corner takes that corner, the root’s front too', () => {
   fc.assert(
     fc.property(outlines(), fc.nat(), (finOutline, which) => {
-      const spots = cornerSpotsOf(geometryOf(anAirframe({ finOutline })).finSets[0]);
+      const geometry = geometryOf(anAirframe({ finOutline }));
+      const spots = cornerSpotsOf(geometry.finSets[0]);
       const frame = frameAround(spots, 286, 153);
       const at = which % spots.length;
       const [x, y] = pointOf(frame, spots[at]);
       expect(x > 0 && x < 286 && y > 0 && y < 153).toBe(true);
       expect(nearestCorner(frame, spots, [x, y])).toBe(at);
+      const labels = cornerShapes(frame, geometry, at).filter(({ kind }) => kind === 'label');
+      expectLegible({ ...frame, shapes: labels });
     }),
     SEEDED,
   );
