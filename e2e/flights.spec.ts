@@ -115,6 +115,27 @@ test('a flight’s motor, delay and mass are corrected, and Undo shows where its
   await expect(app.byId('logged-flight')).toHaveCount(1);
 });
 
+test('an unfinished flight keeps its reading through a change of delay and of units', async ({ app }) => {
+  await app.press('Log this flight');
+  await app.press('Back');
+  await app.press('Log this flight');
+  await app.fill({ 'Measured apogee': '152.4', 'Liftoff mass': '4 oz' });
+  await app.press('Back');
+  await app.choose('Ejection delay, against apogee', /^3 s/);
+  await app.press('Back');
+  await app.tab('Settings');
+  await app.choose('Units', /in/);
+  await app.tab('Rockets');
+  await app.openRocket('Check rocket');
+  await app.tab('Simulation');
+  await app.press('Log this flight');
+  await app.press('Save');
+  await expect(app.byId('logged-flight')).toContainText(/^500 ft on Estes C6-5.*4 oz · /);
+  await app.tab('Build log');
+  await expect(app.byId('log-summary')).toContainText('1 flight');
+  await expect(app.button(/^Unfinished/)).toBeHidden();
+});
+
 test('Simulation gives each output once, and the rest behind one line', async ({ app }) => {
   await expect(app.text(await app.byId('answer').innerText())).toHaveCount(1);
   for (const name of [

@@ -16,6 +16,7 @@ export type TargetMass = { massG: number } | { massG: null; highestM: number };
  */
 export function massForApogee(input: FlightInput, motorG: number, targetM: number): TargetMass {
   const apogeeAt = (liftoffMassG: number): number => apogeeOf({ ...input, liftoffMassG });
+  // The cap is for a flight that never ends, whose apogee is infinite.
   const crossing = (fromG: number, toG: number): number | null =>
     zeroBetween((massG) => Math.min(apogeeAt(massG) / targetM, 10) - 1, fromG, toG, 1e-4);
   const nowG = input.liftoffMassG;
@@ -39,6 +40,14 @@ function newWarnings(loadout: Loadout, liftoffMassG: number, format: Format): st
   return warningsOf({ ...loadout, liftoffMassG }).flatMap(({ brief }) =>
     known.includes(brief) ? [] : brief,
   );
+}
+
+function ballastText(ballastG: number, fromG: number, whose: string, format: Format): string {
+  const from = `${whose} ${format.show('mass', fromG)}`;
+  const amount = format.show('mass', Math.abs(ballastG));
+  // So small a share of the mass does not show in the apogee.
+  if (Math.abs(ballastG) < fromG / 500) return `That is ${from}.`;
+  return ballastG > 0 ? `Add ${amount} of ballast to ${from}.` : `Take ${amount} off ${from}.`;
 }
 
 export interface TargetAnswer {
@@ -65,20 +74,11 @@ export function targetAnswerOf(loadout: Loadout, format: Format): TargetAnswer |
   }
 
   const { massG } = found;
-  const { size, digits } = format.unit('mass');
-  const changeFrom = (baseG: number, base: string): string => {
-    const change = format.show('mass', Math.abs(massG - baseG), digits);
-    const from = `${base} ${format.show('mass', baseG)}`;
-    // Within a tenth of a percent, or of what is shown, the apogee is the same.
-    if (Math.abs(massG - baseG) < Math.max(size / 10 ** digits / 2, massG / 1000)) return `That is ${from}.`;
-    return massG > baseG ? `Add ${change} of ballast to ${from}.` : `Take ${change} off ${from}.`;
-  };
   const warnings = newWarnings(loadout, massG, format);
   const sentences = [
-    changeFrom(fromG, dry ? 'the computed' : 'your'),
-    // The flier who has the rocket on a scale needs the difference from that.
+    ballastText(massG - fromG, fromG, dry ? 'the computed' : 'your', format),
     fromG !== input.liftoffMassG &&
-      `That is ${format.change('mass', massG - input.liftoffMassG)} on the override.`,
+      `If it really weighs ${format.show('mass', input.liftoffMassG)}, make that ${format.change('mass', massG - input.liftoffMassG)}.`,
     warnings.length > 0 && `At that mass: ${warnings.join('; ')}.`,
   ];
   return {
