@@ -93,6 +93,7 @@ test('among many parts, a new one is brought into view with all above it, and a 
   await expect(app.text('BT-0')).toBeInViewport();
   await app.tab('Rockets');
   await app.openRocket('Check rocket');
+  await app.tab('Components');
   await app.press('Add component');
   await app.fill({ 'Find an inventory part': 'zinc' });
   await expect(app.field('Inventory part').getByRole('radio')).toHaveText(['None', 'Zinc weight · Tubes']);
