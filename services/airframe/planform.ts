@@ -54,8 +54,10 @@ function bandBetween(polygon: readonly Corner[], low: number, high: number): Ban
 }
 
 /** From the bottom up. Strips of a fixed width would make the sums jump as a corner passed from one to the next. */
-function bandsOf(polygon: readonly Corner[], lowest: number): Band[] {
-  const heights = [...new Set(polygon.map(({ y }) => Math.max(y, lowest)))].sort((a, b) => a - b);
+function bandsOf(polygon: readonly Corner[], lowest: number, highest = Infinity): Band[] {
+  const heights = [...new Set(polygon.map(({ y }) => Math.min(Math.max(y, lowest), highest)))].sort(
+    (a, b) => a - b,
+  );
   return heights.slice(1).map((high, at) => bandBetween(polygon, heights[at], high));
 }
 
@@ -75,15 +77,26 @@ export function sliverHeightOf(corners: readonly Corner[]): number | undefined {
   return bandsOf(corners, rootTopMm).find((band) => isSliver(band, topMm))?.height[0];
 }
 
-/** A sliver that stands on the fin is left out. The form refuses one, but a stored design may have it. */
-function withoutSliver(bands: Band[], root: RootHeights, topMm: number): Band[] {
-  const first = bands.findIndex((band) => band.height[0] > root.highest && isSliver(band, topMm));
-  return first < 0 ? bands : bands.slice(0, first);
+// The fins of real kits are nowhere narrower than 0.78 of the span above it.
+const FULL_WIDTH_TO_SPAN = 3 / 4;
+
+/**
+ * How far out the fin counts. A stub that is too short to be a sliver counts only as far as its width bears out,
+ * or 2 × 10 mm would buy a caliber. A sliver does not count at all: the form refuses one, but a stored design may have it.
+ */
+function liftingTopOf(polygon: readonly Corner[], root: RootHeights): number {
+  const bands = bandsOf(polygon, root.highest);
+  if (bands.length === 0) return Infinity;
+  const [first, ...others] = bands;
+  const topMm = others.find((band) => isSliver(band, topOf(polygon)))?.height[0] ?? topOf(polygon);
+  // A fin that is slender all the way from its root has no stub.
+  const widthToSpan = Math.min(FULL_WIDTH_TO_SPAN, first.chord[0] / (topMm - root.highest));
+  const reaches = bands.flatMap(({ height, chord }) => height.map((y, end) => y + chord[end] / widthToSpan));
+  return widthToSpan > 0 ? Math.min(topMm, ...reaches) : topMm;
 }
 
 export function planformOf(polygon: readonly Corner[], root: RootHeights, mayHaveSliver: boolean): Planform {
-  const all = bandsOf(polygon, root.lowest);
-  const bands = mayHaveSliver ? withoutSliver(all, root, topOf(polygon)) : all;
+  const bands = bandsOf(polygon, root.lowest, mayHaveSliver ? liftingTopOf(polygon, root) : Infinity);
   let [heightMm, areaMm2, moment, cosines, sweeps] = [0, 0, 0, 0, 0];
   for (const { height, lead, chord } of bands) {
     const rise = height[1] - height[0];

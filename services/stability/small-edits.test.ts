@@ -99,6 +99,14 @@ describe('an antenna on the example’s fin', () => {
     });
   });
 
+  test('that is too short to be refused counts only as far as its width bears out', () => {
+    const stub = corners([30, 20], [63, 20], [63, 30], [65, 30], [65, 0]);
+    expect(cornerFault(stub, metric)).toBeNull();
+    // 20 + 2 / 0.75
+    expect(finsOf({ finOutline: stub }).spanMm).toBeCloseTo(22.67, 2);
+    expect(marginOf(stub) - marginOf(plain)).toBeLessThan(0.5);
+  });
+
   test('gives no lift to a design that was stored with it', () => {
     expect([marginOf(plain), marginOf(withAntenna)]).toEqual([
       expect.closeTo(-0.56, 2),
