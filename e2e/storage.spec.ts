@@ -1,7 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { aFleet, aRocket, recordsWith } from '../services/fixtures/samples';
-import { piecesIn } from '../stores/fakes/tables';
+import { piecesIn, tablesIn } from '../stores/fakes/tables';
 import formatOne from '../stores/persistence/migrations/fixtures/format-1.json';
 import formatTwo from '../stores/persistence/migrations/fixtures/format-2.json';
+import formatThree from '../stores/persistence/migrations/fixtures/format-3.json';
 import { POINTER } from '../stores/persistence/keys';
 import { RESERVE } from '../stores/persistence/reserve';
 import { App } from './support/app';
@@ -111,7 +113,7 @@ test('the notice of damaged designs promises no stand-in that is not there', asy
   });
   await damage(page, 'rockets');
   await app.open();
-  await expect(app.text(/1 now listed as “Lost design”, and others may be missing/)).toBeVisible();
+  await expect(app.text(/1 kept as “Lost design”, and others may be missing/)).toBeVisible();
   await expect(app.byId('rocket-card')).toHaveText([/Lost design 1/]);
 });
 
@@ -323,6 +325,21 @@ for (const [entriesEach, isDeleted] of [
     await expect(app.byId('rocket-card')).toHaveCount(3);
   });
 }
+
+test('the upgrade from format 3 is saved in a full store', async ({ app, page, baseURL }) => {
+  await limitQuota(page, baseURL, 3_000_000);
+  await visitOrigin(page);
+  await putRecords(page, [
+    ...Object.entries(formatThree),
+    ['records-reserve', randomBytes(225_000).toString('base64')],
+  ]);
+  await fillQuota(page);
+  await app.open();
+  await expect.poll(async () => JSON.parse((await mainStore(page))[POINTER]).format).toBe(4);
+  await expect(app.text('Could not save')).toBeHidden();
+  await app.open();
+  await expect(app.byId('rocket-card')).toHaveCount(Object.keys(tablesIn(formatThree).rockets).length);
+});
 
 test('a second tab waits, then carries on from the first one’s work', async ({ app, page, context }) => {
   await app.open();

@@ -59,7 +59,10 @@ class Session {
 
   forget(ownerId) {
     for (const [name, owner] of this.owners)
-      if (owner === ownerId) (this.confirmed.delete(name), this.deleted.add(name));
+      if (owner === ownerId) {
+        this.confirmed.delete(name);
+        this.deleted.add(name);
+      }
   }
 
   async restart() {

@@ -20,7 +20,7 @@ const OUTCOMES = {
   failed: { tone: 'warning', text: PROBLEMS.failed },
   onlyCopy: {
     tone: 'warning',
-    text: 'Not deleted: your records could not be saved, and this is their only stored copy. Free some space on the device, then try again.',
+    text: 'Not deleted: your records could not be saved, and this is their only stored copy. Delete photos or free space on the device, then try again.',
   },
 } as const;
 
@@ -35,7 +35,7 @@ const DELETE = {
 function wordsFor(found: Inspection): string {
   if (typeof found === 'string') return PROBLEMS[found];
   const gain = found.canAdd
-    ? 'It holds something that your records lack. What you have changed or deleted since will stay that way.'
+    ? 'It holds something that your records lack. Bringing it back keeps your later changes.'
     : 'It has nothing to add to your records.';
   return found.losses.length > 0 ? `${gain} Still damaged: ${describeLosses(found.losses)}.` : gain;
 }

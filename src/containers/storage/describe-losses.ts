@@ -32,7 +32,7 @@ function namesOf(rockets: string[]): string {
 function detailOf({ slice, rockets }: Loss): string {
   if (slice !== 'rockets') return rockets.length > 0 ? ` (perhaps of ${namesOf(rockets)})` : '';
   if (rockets.length === 0) return ' (rockets may be missing)';
-  return ` (${rockets.length} now listed as “Lost design”, and others may be missing)`;
+  return ` (${rockets.length} kept as “Lost design”, and others may be missing)`;
 }
 
 /** Such as "notes and photos (perhaps of Kestrel, Dart); custom motors". */
