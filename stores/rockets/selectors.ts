@@ -12,7 +12,7 @@ import { compareText } from '@/services/text';
 import { selectMotor } from '../motors/selectors';
 import { NONE } from '../rows';
 import { selectFormat } from '../settings/selectors';
-import type { RootState } from '../types';
+import type { RootState } from '../state';
 
 export const selectRocket = (state: RootState, rocketId: string): Rocket | undefined =>
   state.records.rockets[rocketId];
