@@ -1,25 +1,57 @@
-// The installed app, in a browser with a profile of its own, served from a sub-path by a server that can be stopped.
+// The installed app, in a browser with a profile of its own, served by a server that can be stopped.
 import { execFileSync } from 'node:child_process';
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 import { App } from './support/app';
 import { mainStore } from './support/storage';
 import { expect, test } from './support/test';
+import { tour } from './support/tour';
 
-async function host() {
+async function host(path = '/club/rockets/') {
   const root = test.info().outputPath('site');
-  const folder = `${root}/club/rockets`;
+  const folder = root + path;
   cpSync('dist', folder, { recursive: true });
   const server = createServer(sirv(root, { dev: true }));
   await new Promise<void>((resolve) => server.listen(0, 'localhost', resolve));
   const stop = () => (server.closeAllConnections(), server.close());
-  return { folder, stop, url: `http://localhost:${(server.address() as AddressInfo).port}/club/rockets/` };
+  return { folder, stop, url: `http://localhost:${(server.address() as AddressInfo).port}${path}` };
+}
+
+/** As a deployment does: every script gets a new name, and the old ones go. */
+function publishNextVersion(folder) {
+  const scripts = `${folder}/_expo/static/js/web`;
+  const names = readdirSync(scripts);
+  const renamed = (file) =>
+    names.reduce((text, name) => text.replaceAll(name, `next-${name}`), readFileSync(file, 'utf8'));
+  for (const name of names) {
+    writeFileSync(`${scripts}/next-${name}`, renamed(`${scripts}/${name}`));
+    rmSync(`${scripts}/${name}`);
+  }
+  const index = `${folder}/index.html`;
+  writeFileSync(index, renamed(index).replace('<title>', '<title>Next '));
+  execFileSync('npx', ['tsx', 'scripts/service-worker.ts', folder]);
+}
+
+/** These two fetch a part of their own only when they are used. */
+async function addPhotoAndExport(app, photo) {
+  await app.tab('Build log');
+  const before = await app.byId('entry:photo').count();
+  await app.addPhotos(`e2e/fixtures/photos/${photo}`);
+  await expect(app.byId('entry:photo')).toHaveCount(before + 1);
+  await app.tab('Flight card');
+  expect((await app.exportCard()).text).toContain('Half typed');
 }
 
 async function startBrowser({ playwright, launchOptions }, url, faults, offline = false) {
-  const options = { ...launchOptions, offline, serviceWorkers: 'allow' };
+  const options = {
+    ...launchOptions,
+    viewport: { width: 390, height: 844 },
+    offline,
+    baseURL: url,
+    serviceWorkers: 'allow',
+  };
   const context = await playwright.chromium.launchPersistentContext(
     test.info().outputPath('profile'),
     options,
@@ -60,7 +92,7 @@ test('installed once, it designs, flies, takes a photo and exports a card with n
   await app.addPhotos('e2e/fixtures/photos/upright.jpg');
   await expect(app.byId('entry:photo').locator('img')).toHaveJSProperty('naturalHeight', 640);
   await app.tab('Flight card');
-  expect((await app.exportCard()).html).toContain('1.95 cal');
+  expect((await app.exportCard()).text).toContain('1.95 cal');
   expect(await app.page.evaluate(() => [...document.fonts].map((font) => font.status))).toEqual([
     'loaded',
     'loaded',
@@ -68,7 +100,20 @@ test('installed once, it designs, flies, takes a photo and exports a card with n
   await close();
 });
 
-test('a new version waits for a later start, and opens the same records', async ({
+test('after one visit, every screen opens with no network', async ({ playwright, launchOptions, faults }) => {
+  test.slow();
+  const site = await host('/');
+  await (await startBrowser({ playwright, launchOptions }, site.url, faults)).close();
+  site.stop();
+
+  const { app, close } = await startBrowser({ playwright, launchOptions }, site.url, faults, true);
+  await tour(app, () =>
+    expect(app.text(/^(Loading|Not loaded|This screen ran into a problem)$/)).toBeHidden(),
+  );
+  await close();
+});
+
+test('a new version waits for a later start, leaves the open one whole, and opens the same records', async ({
   playwright,
   launchOptions,
   faults,
@@ -80,9 +125,7 @@ test('a new version waits for a later start, and opens the same records', async 
   await first.app.tab('Design');
   await first.app.fill({ Name: 'Half typed' });
 
-  const index = `${site.folder}/index.html`;
-  writeFileSync(index, readFileSync(index, 'utf8').replace('<title>', '<title>Next '));
-  execFileSync('npx', ['tsx', 'scripts/service-worker.ts', site.folder]);
+  publishNextVersion(site.folder);
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
   await expect
     .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
@@ -90,14 +133,19 @@ test('a new version waits for a later start, and opens the same records', async 
   await expect(first.app.input('Name')).toHaveValue('Half typed');
   await first.app.press('Save');
   await expect(first.app.byId('answer')).toBeVisible();
-  await page.waitForTimeout(500);
+  site.stop();
+  await addPhotoAndExport(first.app, 'upright.jpg');
+  // A reload fetches the other screens again.
+  await first.app.open(undefined, site.url);
+  await first.app.openRocket('Half typed');
+  await expect(first.app.byId('answer')).toBeVisible();
   await expect(page).toHaveTitle(/^Rocket/);
   await first.close();
-  site.stop();
 
   const { app, close } = await startBrowser({ playwright, launchOptions }, site.url, faults, true);
   await expect(app.page).toHaveTitle(/^Next /);
-  await expect(app.byId('rocket-card')).toContainText('Half typed');
+  await app.openRocket('Half typed');
+  await addPhotoAndExport(app, 'panorama.jpg');
   await close();
 });
 
