@@ -13,6 +13,7 @@ const SHIPPED_AS_MODULES = [
   'standard-navigation',
   'expo',
   '@expo',
+  'victory',
   '@reduxjs',
   'immer',
   'react-redux',

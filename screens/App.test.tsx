@@ -77,7 +77,9 @@ test('from a new rocket to an exported card', async () => {
   expect(screen.getByTestId('log-summary')).toHaveTextContent(/1 note, 2 photos, 1 flight$/);
   await press('Flight card', 'tab');
   await press('Export PDF');
-  expect(phone.shared).toMatchObject([{ path: phone.path('Caches/flight-cards/Check flight card.pdf') }]);
+  expect(phone.shared).toMatchObject([
+    { path: expect.stringMatching(/Caches\/flight-cards\/Check flight card [\d-]+\.pdf$/) },
+  ]);
   expect(phone.shared[0].content).toMatch(/1\.95 cal[^]*Pre-flight safety: Complete/);
 });
 
