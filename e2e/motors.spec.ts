@@ -68,6 +68,14 @@ test('check 7: a curve must end at 0 N; then the motor is under Custom', async (
   await expect(app.byId('motor')).toHaveText([/^Bench C7/]);
 });
 
+test('masses typed in kg are refused, with the unit named, and pass once it is typed', async ({ app }) => {
+  await app.open();
+  await addMotor(app, { 'Loaded mass': '0.025', 'Propellant mass': '0.012' });
+  await expect(app.field('Propellant mass')).toContainText('Are the masses in kg?');
+  await app.save({ 'Loaded mass': '0.025 kg', 'Propellant mass': '0.012 kg' });
+  await expect(app.byId('Loaded mass')).toHaveText('25 g');
+});
+
 test('a curve of two points is refused', async ({ app }) => {
   await app.open();
   await app.tab('Motors');
@@ -136,6 +144,7 @@ test('a motor that is left out says why, and offers a custom one; a point can be
   await expect(app.text('Apogee B2 is left out: ThrustCurve.org lists no mass for it.')).toBeVisible();
   await app.press('Add it as a custom motor');
   await expect(app.input('Designation')).toHaveValue('B2');
+  await expect(app.input('Delays (optional)')).toHaveValue('5');
   await app.fill({ ...MOTOR, 'Delays (optional)': '3 s, 5 s' });
   await app.press('Insert a point before point 3');
   await expect(app.input('Time 4')).toHaveValue('1');

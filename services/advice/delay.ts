@@ -52,7 +52,7 @@ export function adjustableFromS(motor: Motor): number | null {
   return named || motor.isReload || longestS >= ADJUSTABLE_FROM_S ? longestS : null;
 }
 
-const opensSafely = ({ lateS, lowestM }: TimedDelay): boolean =>
+export const opensSafely = ({ lateS, lowestM }: TimedDelay): boolean =>
   Math.abs(lateS) <= MAX_DELAY_ERROR_S && lowestM >= MIN_EJECTION_M;
 
 /** Behind electronics the charge is a backup, which should not fire first. */

@@ -121,7 +121,7 @@ export const EJECTION_FINDINGS: FindingRows<EjectionFacts> = {
     brief: ({ delayS }, format) => `Set the delay to ${format.show('time', delayS)}`,
     detail: ({ soldS }, format) =>
       `As sold it may be as long as ${format.show('time', soldS)}. Buy it with this delay, or shorten it with its maker’s tool.`,
-    onRow: ({ soldS }, format) => `Set its ${format.show('time', soldS)} delay`,
+    onRow: ({ soldS }, format) => `Shorten its ${format.show('time', soldS)} delay`,
   },
   electronic: {
     level: 'note',

@@ -63,7 +63,6 @@ test('a slow kit keeps the warning in amber, and is told a wind of a quarter of 
   // 12.6 m/s is 45.4 km/h, or 28.2 mph.
   expect(trial.flight).toMatchObject({ railExitMs: expect.closeTo(12.6, 1) });
   expect(trialText(trial, metric).remarks).toEqual([
-    { text: 'Recommended', level: 'recommended' },
     { text: 'Only in wind under 11 km/h', level: 'caution' },
   ]);
   expect(findingsIn(trial.loadout, imperial)).toMatchObject([
@@ -73,6 +72,14 @@ test('a slow kit keeps the warning in amber, and is told a wind of a quarter of 
       detail: expect.stringContaining('below 49.2 ft/s'),
     },
   ]);
+});
+
+test('a motor’s row names each delay on the box', () => {
+  const { title, otherDelays } = trialText(
+    tryMotor(onStarterRod(kitNamed('Big Bertha')), named('Estes B4')),
+    metric,
+  );
+  expect(title + otherDelays).toBe('Estes B4-2 or -4');
 });
 
 test('a composite D is too fast for a beginner’s kit, even with no limit of class', () => {

@@ -2,32 +2,38 @@
 import { motorTitle } from '../motors/specs';
 import { isSameSize } from '../motors/placement';
 import type { Format } from '../units';
-import { ejectionOf, hasNoEjectionCharge } from './delay';
+import { adjustableFromS, ejectionOf, hasNoEjectionCharge, opensSafely, type Ejection } from './delay';
 import type { Severity } from './finding-row';
 import { gravestFirst, rowOf, speaksAgainst, toneOf, wordForRow } from './finding-table';
 import { loadedMotorTitle } from './motor-name';
 import type { MotorTrial } from './ranking';
 import type { Chip } from './verdict';
-import { marginLabel, timingText } from './wording';
+import { delayText, marginLabel } from './wording';
 
 export interface Remark {
   text: string;
-  level: Severity | 'recommended';
+  level: Severity;
 }
 
 export interface TrialText {
   title: string;
+  /** " or -4", where the motor is recommended with other delays too. */
+  otherDelays: string;
   margin: string | null;
   tone: Chip['tone'];
   flight: string | null;
   remarks: Remark[];
 }
 
-function flightText({ loadout, flight }: MotorTrial, format: Format): string | null {
-  if (flight?.outcome !== 'flies') return null;
-  const ejection = ejectionOf(loadout, flight);
-  const figures = `${format.show('altitude', flight.apogeeM)} high · top ${format.show('speed', flight.maxVelMs, 0)}`;
-  return ejection.kind === 'timed' ? `${figures} · delay ${timingText(ejection.chosen, format)}` : figures;
+/** A box lists a B6-2 and a B6-4, and a flier with either in hand should find it. */
+function otherDelaysText(
+  { motor, loadout: { rocket }, isRecommended, delay }: MotorTrial,
+  { sold }: Ejection,
+): string {
+  if (!isRecommended || rocket.delay !== null || rocket.electronicEjection || adjustableFromS(motor) !== null)
+    return '';
+  const others = sold.filter((each) => each.delay !== delay && each.delayS > 0 && opensSafely(each));
+  return others.map((each) => ` or -${each.delay}`).join('');
 }
 
 function unsoldRemarks({ motor, unsoldDelay }: MotorTrial): Remark[] {
@@ -38,7 +44,7 @@ function unsoldRemarks({ motor, unsoldDelay }: MotorTrial): Remark[] {
 }
 
 /** The gravest objection and how many more there are; or, with none, all that the flier must know to fly it. */
-function remarksOn({ findings, isRecommended }: MotorTrial, format: Format): Remark[] {
+function remarksOn({ findings }: MotorTrial, format: Format): Remark[] {
   const ordered = gravestFirst(findings);
   // Of a motor that does not fit, nothing else matters.
   const misfits = ordered.filter(({ kind }) => kind === 'misfit');
@@ -46,22 +52,29 @@ function remarksOn({ findings, isRecommended }: MotorTrial, format: Format): Rem
   // The row's chip gives the margin already, so any other objection comes first.
   const offChip = objections.filter((finding) => !rowOf(finding).isOnChip);
   const [gravest, ...more] = offChip.length > 0 ? offChip : objections;
-  const remarks = (gravest ? [gravest] : ordered).flatMap((finding): Remark | [] => {
+  return (gravest ? [gravest] : ordered).flatMap((finding): Remark | [] => {
     const text = wordForRow(finding, format);
     return text ? { text: more.length ? `${text} +${more.length}` : text, level: rowOf(finding).level } : [];
   });
-  return isRecommended ? [{ text: 'Recommended', level: 'recommended' }, ...remarks] : remarks;
 }
 
 export function trialText(trial: MotorTrial, format: Format): TrialText {
   const { motor, loadout, flight, findings, canBeChosen } = trial;
   const name = loadedMotorTitle(loadout, flight) ?? motorTitle(motor);
   const isMountSize = isSameSize(loadout.rocket.mountDiameterMm ?? 0, motor.diameterMm);
+  const ejection = ejectionOf(loadout, flight);
+  const remarks = [...unsoldRemarks(trial), ...remarksOn(trial, format)];
+  if (remarks.length === 0 && ejection.kind === 'timed')
+    remarks.push({ text: delayText(ejection, format), level: 'note' });
   return {
     title: isMountSize ? name : `${name} · ${format.show('motorDiameter', motor.diameterMm)}`,
+    otherDelays: otherDelaysText(trial, ejection),
     margin: canBeChosen && loadout.stability ? marginLabel(loadout.stability, format) : null,
     tone: toneOf(loadout, findings),
-    flight: flightText(trial, format),
-    remarks: [...unsoldRemarks(trial), ...remarksOn(trial, format)],
+    flight:
+      flight?.outcome === 'flies'
+        ? `${format.show('altitude', flight.apogeeM)} high, top ${format.show('speed', flight.maxVelMs, 0)}`
+        : null,
+    remarks,
   };
 }

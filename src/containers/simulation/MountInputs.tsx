@@ -54,7 +54,7 @@ function MountChoice({ rocketId }: Props): ReactElement {
         onChange={choose}
       />
       {offered.length < all.length && (
-        <Button kind="plain" label="Rarer sizes" onPress={() => setShowsAll(true)} />
+        <Button kind="plain" label="Other sizes" onPress={() => setShowsAll(true)} />
       )}
     </>
   );
@@ -83,7 +83,7 @@ function MountLength({ rocketId }: Props): ReactElement {
       label="Mount length"
       quantity="length"
       placeholder="Any"
-      help="The longest motor that it takes."
+      help="The longest case that it takes."
       schema={mountLengthSchema(useFormat())}
       {...useRocketField(rocketId, 'mountLengthMm')}
     />

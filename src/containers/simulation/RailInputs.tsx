@@ -14,7 +14,7 @@ export function UsualRails({ rocketId }: Props): ReactElement {
   const rail = useRocketField(rocketId, 'railLength');
   const options = railChoicesMm(rail.value, mountMm, format).map((value) => ({
     value,
-    label: format.show('rail', value) + (isStarterRod(value) ? ', a starter set’s' : ''),
+    label: format.show('rail', value) + (isStarterRod(value) ? ' (starter set)' : ''),
   }));
   return <Choice hideLabel label="Usual rail lengths" options={options} {...rail} />;
 }
@@ -22,12 +22,13 @@ export function UsualRails({ rocketId }: Props): ReactElement {
 function GuideHeight({ rocketId }: Props): ReactElement {
   const format = useFormat();
   const { rocket, geometry } = useLoadout(rocketId);
+  const { size, digits } = format.unit('length');
   const assumedMm = guideHeightMmOf({ ...rocket, guideHeightMm: null }, geometry.lengthMm);
   return (
     <LiveNumber
       label="Guide height"
       quantity="length"
-      placeholder={format.toField('length', Math.round(assumedMm))}
+      placeholder={format.fixed(assumedMm / size, digits - 1)}
       help="From the tail up to the lug, or to the upper rail button. Empty is an estimate."
       schema={guideHeightSchema(format, rocket.railLength, geometry.lengthMm)}
       {...useRocketField(rocketId, 'guideHeightMm')}

@@ -15,11 +15,11 @@ interface Props {
   onChoose: (trial: MotorTrial) => void;
 }
 
-const COLORS = { recommended: 'accent', grave: 'unstable', caution: 'marginal', note: 'ink' } as const;
+const COLORS = { grave: 'unstable', caution: 'marginal', note: 'ink' } as const;
 
 export const TrialRow = memo(function TrialRow({ trial, isLoaded, onChoose }: Props): ReactElement {
-  const { canBeChosen } = trial;
-  const { title, margin, tone, flight, remarks } = trialText(trial, useFormat());
+  const { canBeChosen, isRecommended } = trial;
+  const { title, otherDelays, margin, tone, flight, remarks } = trialText(trial, useFormat());
   return (
     <Tap
       testID="motor-trial"
@@ -30,18 +30,27 @@ export const TrialRow = memo(function TrialRow({ trial, isLoaded, onChoose }: Pr
       <View style={[LAYOUT.row, LAYOUT.wrap, styles.top]}>
         <Text variant="strong" color={canBeChosen ? 'ink' : 'faint'}>
           {title}
-          {isLoaded && <Text color="faint"> · Loaded</Text>}
+          {isLoaded ? <Text color="faint"> · Loaded</Text> : otherDelays}
         </Text>
         {margin !== null && <Badge variant="strongFigure" tone={tone} text={margin} />}
       </View>
-      {flight !== null && <Text variant="figure">{flight}</Text>}
+      {flight !== null && (
+        <Text variant="figure">
+          {isRecommended && (
+            <Text variant="strongFigure" color="accent">
+              {'Recommended: '}
+            </Text>
+          )}
+          {flight}
+        </Text>
+      )}
       {remarks.length > 0 && (
         <Text variant="figure">
           {remarks.flatMap(({ text, level }, place) => [
             place > 0 && ' · ',
             <Text
               key={text}
-              variant={place === 0 && level !== 'note' ? 'strongFigure' : 'figure'}
+              variant={level === 'note' ? 'figure' : 'strongFigure'}
               color={canBeChosen ? COLORS[level] : 'faint'}
             >
               {text}
