@@ -188,6 +188,7 @@ test('inches change what is shown, and saving untouched forms changes nothing st
 
 test('a swipe offers to delete, and does not open the rocket', async ({ app }) => {
   await app.open(withRocket());
+  await expect(app.byId('swipe-sensor')).toBeVisible();
   await app.drag(app.byId('rocket-card'), -150, 0);
   await app.confirm('Cancel');
   await app.page.waitForTimeout(600);
