@@ -2,6 +2,12 @@
 import type { FindingKind } from './findings';
 import type { Ranking } from './ranking';
 
+export const ENOUGH_MOTORS = 3;
+
+/** Under three are recommended, or under a tenth of those that fit. */
+export const hasFew = ({ recommended: { length }, others }: Ranking): boolean =>
+  length < Math.max(ENOUGH_MOTORS, (length + others.length) / 10);
+
 const SHORT_OF_MARGIN: FindingKind[] = ['unstable', 'marginal', 'breeze'];
 
 export const isAboutMargin = (kind: FindingKind): boolean => SHORT_OF_MARGIN.includes(kind);

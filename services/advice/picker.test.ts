@@ -19,7 +19,7 @@ import { delayIn, searchMotors } from '../motors/search';
 import { motorTitle } from '../motors/specs';
 import { isShownAt } from './finding-table';
 import { loadedMotorTitle } from './motor-name';
-import { obstaclesText } from './obstacles';
+import { hasFew, obstaclesText } from './obstacles';
 import { offerText } from './offer-text';
 import { foundItems, loadedTrial, rankedItems } from './picker-list';
 import { rankForMount, tryMotor } from './ranking';
@@ -108,12 +108,19 @@ describe('where few motors are recommended', () => {
     expect(promises(loadout)).toContainEqual(expect.stringMatching(promise));
   });
 
-  test('it offers electronics for plugged motors, and nothing where there are enough', () => {
+  test('it offers electronics for plugged motors', () => {
     const plugged = [{ ...C6, delays: ['P'] }];
     expect(remediesFor(kit({ railLength: 1500 }), plugged, metric)).toMatchObject([
       { change: { electronicEjection: true }, count: 1 },
     ]);
-    expect(promises(school())).toEqual([]);
+  });
+
+  test('a handful of Gs does not hide what a level would give, and a school rocket has enough', () => {
+    const [withGs, atSchool] = [build({ ...FOUR_INCH, railLength: 1800 }, 850, 600), school()].map((each) =>
+      rankForMount(each, motors),
+    );
+    expect(withGs.recommended.length).toBeGreaterThanOrEqual(3);
+    expect([hasFew(withGs), hasFew(atSchool)]).toEqual([true, false]);
   });
 
   test('a marginal kit is told so, and offered neither weight nor a larger class', () => {

@@ -5,13 +5,10 @@ import type { ImpulseClass, Level, Motor } from '../records';
 import { compareText } from '../text';
 import type { Format } from '../units';
 import { flightLevelOf } from './level';
-import { isAboutMargin } from './obstacles';
+import { ENOUGH_MOTORS, isAboutMargin } from './obstacles';
 import { MIN_RAIL_EXIT_MS, recommendedFromMs, shortestRailMm, usualRailsMm } from './rail';
 import { candidatesFor, objectionsTo, rankForMount, tryMotor } from './ranking';
 import { flightOf } from './verdict';
-
-/** With fewer recommended motors than this, the picker says what would give more. */
-export const ENOUGH_MOTORS = 3;
 
 export interface Change {
   railLength?: number;
@@ -59,8 +56,8 @@ const smallestFirst = (a: Change, b: Change): number =>
   compareText(a.largestClass ?? '', b.largestClass ?? '') ||
   (a.railLength ?? 0) - (b.railLength ?? 0);
 
-/** Of these changes, each that asks for something new, with a rail that is enough for `wanted` motors. */
-function simplestOf(changes: Change[], wanted: number): Change[] {
+/** Of these changes, each that asks for something new, with a rail that is enough for a few motors. */
+function simplestOf(changes: Change[]): Change[] {
   const simplest: Change[] = [];
   for (const change of changes.sort(smallestFirst)) {
     const isAskedAlready = (earlier: Change): boolean =>
@@ -71,7 +68,7 @@ function simplestOf(changes: Change[], wanted: number): Change[] {
     const alike = changes.filter(
       (each) => smallestFirst({ ...each, railLength: change.railLength }, change) === 0,
     );
-    simplest.push(alike.slice(0, wanted).at(-1) ?? change);
+    simplest.push(alike.slice(0, ENOUGH_MOTORS).at(-1) ?? change);
   }
   return simplest;
 }
@@ -81,23 +78,19 @@ export function remediesFor(loadout: Loadout, motors: readonly Motor[], format: 
   const countAfter = (change: Change): number =>
     rankForMount(withChange(loadout, change), motors).recommended.length;
   const already = countAfter({});
-  if (already >= ENOUGH_MOTORS) return [];
   const [stable, marginal]: Change[][] = [[], []];
   for (const [motor, loaded] of candidatesFor(loadout, motors)) {
     const change = changeFor(motor, loaded, format);
     if (change && Object.keys(change).length > 0)
       (objectionsTo(loaded, null).some(isAboutMargin) ? marginal : stable).push(change);
   }
-  const offers = simplestOf(stable, ENOUGH_MOTORS - already)
+  const offers = simplestOf(stable)
     .map((change): Offer => ({ change, count: countAfter(change), lacksMargin: false }))
     .filter(({ count }) => count > already)
     .sort((a, b) => Object.keys(a.change).length - Object.keys(b.change).length);
 
   // A missing level is offered even where the margin falls short too, or nose weight would be sized for a small motor.
-  const [change] = simplestOf(
-    marginal.filter(({ level }) => level),
-    ENOUGH_MOTORS,
-  );
+  const [change] = simplestOf(marginal.filter(({ level }) => level));
   if (!change || offers.some((offer) => offer.change.level)) return offers;
   const changed = withChange(loadout, change);
   const shortOfMargin = rankForMount(changed, motors).others.filter(({ motor }) =>

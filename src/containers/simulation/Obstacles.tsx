@@ -3,10 +3,10 @@ import { Button } from '@/components/buttons';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { isShownAt } from '@/services/advice/finding-table';
-import { isAboutMargin, isAboutMasses, obstaclesText } from '@/services/advice/obstacles';
+import { hasFew, isAboutMargin, isAboutMasses, obstaclesText } from '@/services/advice/obstacles';
 import { offerText } from '@/services/advice/offer-text';
 import type { Ranking } from '@/services/advice/ranking';
-import { ENOUGH_MOTORS, remediesFor } from '@/services/advice/remedies';
+import { remediesFor } from '@/services/advice/remedies';
 import type { Loadout } from '@/services/loadout';
 import { selectMotors } from '@/stores/motors/selectors';
 import { applyRemedy } from '@/stores/motors/thunks';
@@ -14,18 +14,19 @@ import { useAppDispatch, useAppSelector, useFormat, useVerdict } from '../hooks'
 
 function Offers({
   loadout,
-  isLastHope,
+  saysIfNone,
 }: {
   loadout: Loadout;
-  isLastHope: boolean;
+  saysIfNone: boolean;
 }): ReactElement | ReactElement[] {
   const dispatch = useAppDispatch();
   const format = useFormat();
   const offers = remediesFor(loadout, useAppSelector(selectMotors), format);
-  if (offers.length === 0 && isLastHope)
+  if (offers.length === 0 && saysIfNone)
     return (
       <Text variant="figure">
-        A longer rail, a larger class, electronics or a level would not help. Check the mass and the mount.
+        The longest usual rail, a larger class, electronics or a level would not help. Check the mass and the
+        mount.
       </Text>
     );
   return offers.map((offer) => {
@@ -58,7 +59,7 @@ export function Obstacles({
   const hasMassNotice = useVerdict(loadout.rocket.id).findings.some((finding) =>
     isShownAt('picker', finding),
   );
-  if (recommended.length >= ENOUGH_MOTORS) return null;
+  if (!hasFew({ recommended, others })) return null;
   if (recommended.length + others.length === 0)
     return (
       <Notice
@@ -80,7 +81,7 @@ export function Obstacles({
         <Button icon="scale" label="Weigh the whole rocket" onPress={onWeighWhole} />
       )}
       {settled === loadout && (
-        <Offers loadout={loadout} isLastHope={recommended.length + unweighed.length === 0 && !lacksMargin} />
+        <Offers loadout={loadout} saysIfNone={recommended.length + unweighed.length === 0 && !lacksMargin} />
       )}
     </Notice>
   );
