@@ -34,7 +34,7 @@ export default defineConfig({
       timeout: 240_000,
       expect: { timeout: 45_000 },
     },
-    { name: 'bench', testDir: 'e2e', testMatch: '*.bench.ts', workers: 1, timeout: 1_800_000 },
+    { name: 'bench', testDir: 'e2e/bench', testMatch: '*.bench.ts', workers: 1, timeout: 1_800_000 },
     { name: 'screenshots', testDir: 'e2e', testMatch: '*.shots.ts' },
   ],
 });
