@@ -1,5 +1,5 @@
 // The testing library must add its hooks, and take the real timers, before any test starts.
-const isLazy = (name) => !name.startsWith('@testing-library/');
+const isLazy = (name) => !/^@testing-library\/|\/fakes\/user$/.test(name);
 
 module.exports = {
   presets: ['babel-preset-expo'],
