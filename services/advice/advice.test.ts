@@ -156,7 +156,7 @@ test('a motor that will not do says why', () => {
   const why = (loadout, motor) => {
     const { loadout: tried, flight } = tryMotor(loadout, motor);
     return wordFindings(findingsOf(tried, flight), metric).map(({ kind, brief, detail }) =>
-      kind === 'misfit' ? detail : brief,
+      kind === 'misfit' ? detail.split(' Choose another motor')[0] : brief,
     );
   };
   const railLength = 2000;

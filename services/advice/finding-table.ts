@@ -65,7 +65,8 @@ const TABLE: FindingRows<FindingFacts> = {
     places: BOTH,
     doubtsMargin: true,
     brief: 'The motor does not fit',
-    detail: ({ motor, misfit }, format) => misfitText(motor, misfit, format),
+    detail: ({ motor, misfit }, format) =>
+      `${misfitText(motor, misfit, format)} Choose another motor${'mountMm' in misfit ? ', or correct the mount in the motor picker' : ''}.`,
     onRow: ({ motor, misfit }, format) => misfitText(motor, misfit, format).replace(/\.$/, ''),
   },
   adapter: {
