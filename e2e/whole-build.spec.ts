@@ -39,7 +39,7 @@ test('a beginner builds a small kit in inches', async ({ app }) => {
   await app.press('Choose motor');
   await app.choose('Motor mount diameter', /^18 mm/);
   // The kit's maker names the A8-3 for a first flight.
-  await expect(app.button(/^Estes A8-3/)).toHaveText(/delay on time.*Recommended/);
+  await expect(app.button(/^Estes A8-3/)).toHaveText(/Recommended: .*3 s delay, on time/);
   await app.press('Back');
   await app.pickMotor('estes B6-4', 'Estes B6');
   await expect(app.byId('state')).toHaveText('Stable');

@@ -48,8 +48,9 @@ export function partsSchema(format: Format, build: Build): ObjectSchema<PartsVal
 }
 
 /** An estimated position that is saved becomes the user's own, even if it is left as it was shown. */
-function restating(part: Component, massG: number, cgPositionMm: number): BuildEdit {
+function restating(part: Component, massG: number, cgPositionMm: number): BuildEdit | [] {
   const isPlaced = part.isForOldShape || cgPositionMm !== part.cgPositionMm;
+  if (!isPlaced && massG === part.massG) return [];
   return editComponent(part, { massG, isRelative: false, cgPositionMm: isPlaced ? cgPositionMm : null });
 }
 

@@ -1,6 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Fill, Stack } from '@/components/layout';
+import { Pager } from '@/components/Pager';
 import { Text } from '@/components/Text';
 import { SPACE, TARGET } from '@/components/theme';
 import { massesOf, PREVIEW, type Build } from '@/services/masses/build';
@@ -18,6 +19,8 @@ import { Form } from '../forms/Form';
 import { useCheckedForm, useTyped, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
 import { useAppDispatch, useBuild, useFormat } from '../hooks';
 import { Preview, useLoadoutOf } from '../rockets/Preview';
+
+const PAGE_PARTS = 12;
 
 interface DrawingProps {
   form: CheckedForm<PartsValues>;
@@ -87,12 +90,16 @@ export function PartsForm({ rocketId, onDone }: { rocketId: string; onDone: () =
   const [build] = useState(useBuild(rocketId));
   const form = useCheckedForm(partsSchema(useFormat(), build), partsForm(build), 'onSubmit');
   const [focusedAt, setFocusedAt] = useState<number | null>(null);
+  const [page, setPage] = useState(0);
+  const names = partNamesOf(build);
+  const first = page * PAGE_PARTS;
   return (
     <>
       <LiveDrawing form={form} build={build} focusedAt={focusedAt} />
       <Form
         form={form}
         saving={(values) => () => dispatch(editBuild(rocketId, partsEdit(build, values)))}
+        explain={({ parts = {} }) => `Correct ${names[Number(Object.keys(parts)[0])]}.`}
         onDone={onDone}
       >
         <Text variant="note">
@@ -100,9 +107,10 @@ export function PartsForm({ rocketId, onDone }: { rocketId: string; onDone: () =
             ? 'Check every figure against the real parts, and add any missing part first. Positions are from the nose tip, and may be estimates.'
             : 'Without the motor. Leave a mass empty for a part that it lacks. Positions are from the nose tip, and estimated from the shape.'}
         </Text>
-        {partNamesOf(build).map((name, at) => (
-          <PartRow key={at} name={name} at={at} onFocus={setFocusedAt} />
+        {names.slice(first, first + PAGE_PARTS).map((name, onPage) => (
+          <PartRow key={first + onPage} name={name} at={first + onPage} onFocus={setFocusedAt} />
         ))}
+        <Pager noun="parts" count={names.length} page={page} pageRows={PAGE_PARTS} onChange={setPage} />
       </Form>
     </>
   );

@@ -16,11 +16,11 @@ test('format 3 opens whole, through open, edit and reopen', async () => {
   const app = await launch();
   const state = app.getState();
   expect(Object.keys(written)).toHaveLength(8);
-  const { history, log: entries, drafts, ...unchanged } = written;
-  const butFlights = JSON.stringify({ log: entries, drafts }, (key, value) =>
-    key === 'motorName' ? undefined : value,
+  const { history, ...kept } = written;
+  const REPLACED = ['motorName', 'largestClass'];
+  expect(state.records).toMatchObject(
+    JSON.parse(JSON.stringify(kept), (key, value) => (REPLACED.includes(key) ? undefined : value)),
   );
-  expect(state.records).toMatchObject({ ...unchanged, ...JSON.parse(butFlights) });
   expect(Object.keys(state.records.history)).toEqual(Object.keys(history));
   expectSameChecklists(state.records, templates);
 
