@@ -7,8 +7,12 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// pdf-lib imports tslib 1, whose wrapper for Node throws under Metro. This is its own build for bundlers.
+// The exports of tslib 1, which pdf-lib uses, lead to a wrapper for Node that throws under Metro.
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, name === 'tslib' ? 'tslib/tslib.es6.js' : name, platform);
+  context.resolveRequest(
+    name === 'tslib' ? { ...context, unstable_enablePackageExports: false } : context,
+    name,
+    platform,
+  );
 
 module.exports = config;

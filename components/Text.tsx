@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { TYPE, useColors, type ColorName } from './theme';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { themedStyles, TYPE, type ColorName } from './theme';
 
 interface Props extends Pick<
   TextProps,
@@ -11,8 +11,13 @@ interface Props extends Pick<
 }
 
 export function Text({ variant = 'body', color, style, ...rest }: Props): ReactElement {
-  const paint = useColors()[color ?? (variant === 'note' ? 'faint' : 'ink')];
-  return (
-    <NativeText style={[TYPE[variant], { color: paint, flexShrink: 1, minWidth: 0 }, style]} {...rest} />
-  );
+  const ink = useInks()[color ?? (variant === 'note' ? 'faint' : 'ink')];
+  return <NativeText style={[TYPE[variant], styles.shrinks, ink, style]} {...rest} />;
 }
+
+// Made ahead, since a browser would compile an inline style again for each text.
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
+const styles = StyleSheet.create({ shrinks: { flexShrink: 1, minWidth: 0 } });

@@ -11,13 +11,13 @@ interface Props {
 }
 
 export const Stack = ({ children, gap = 'm', testID }: Props): ReactElement => (
-  <View style={{ gap: SPACE[gap] }} testID={testID}>
+  <View style={GAPS[gap]} testID={testID}>
     {children}
   </View>
 );
 
 export const Row = ({ children, gap = 's', wrap }: Props & { wrap?: boolean }): ReactElement => (
-  <View style={[LAYOUT.row, wrap && LAYOUT.wrap, { gap: SPACE[gap] }]}>{children}</View>
+  <View style={[LAYOUT.row, wrap && LAYOUT.wrap, GAPS[gap]]}>{children}</View>
 );
 
 /** Takes the room that its row has left. */
@@ -32,12 +32,7 @@ export function Columns({ children, least = 130 }: { children: ReactNode; least?
     <View style={LAYOUT.columns}>
       {Children.map(
         children,
-        (child) =>
-          child && (
-            <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: least * fontScale, minWidth: 0 }}>
-              {child}
-            </View>
-          ),
+        (child) => child && <View style={[styles.sharing, { flexBasis: least * fontScale }]}>{child}</View>,
       )}
     </View>
   );
@@ -45,14 +40,14 @@ export function Columns({ children, least = 130 }: { children: ReactNode; least?
 
 /** Items that keep their own widths and share what is left, wrapping if they must. */
 export const Spread = ({ children }: { children: ReactNode }): ReactElement => (
-  <View style={[LAYOUT.columns, { gap: SPACE.s }]}>
-    {Children.map(children, (child) => child && <View style={{ flexGrow: 1, flexShrink: 1 }}>{child}</View>)}
+  <View style={[LAYOUT.columns, GAPS.s]}>
+    {Children.map(children, (child) => child && <View style={styles.sharing}>{child}</View>)}
   </View>
 );
 
 export function Sheet({ children, gap = 'm', testID }: Props): ReactElement {
   return (
-    <View style={[useSurfaces().sheet, { padding: SPACE.m, gap: SPACE[gap] }]} testID={testID}>
+    <View style={[useSurfaces().sheet, styles.padded, GAPS[gap]]} testID={testID}>
       {children}
     </View>
   );
@@ -80,6 +75,15 @@ const SHEET_BORDER = 1;
 
 /** The width inside a sheet's border. */
 export const useSheetWidth = (): number => useContentWidth() - 2 * SHEET_BORDER;
+
+const GAPS = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
+
+const styles = StyleSheet.create({
+  padded: { padding: SPACE.m },
+  sharing: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+});
 
 export const LAYOUT = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

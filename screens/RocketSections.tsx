@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ChartWarmUp } from '@/components/drawing/ChartWarmUp';
 import type { TabItem } from '@/components/TabBar';
 import { RocketHeader } from '@/src/containers/rockets/RocketHeader';
 import { BuildLogScreen } from '@/src/screens/rockets/BuildLogScreen';
@@ -35,6 +36,7 @@ export function RocketSections({ route, navigation }: ScreenProps<'Rocket'>): Re
         <Section.Screen name="BuildLog" getComponent={() => BuildLogScreen} />
         <Section.Screen name="FlightCard" getComponent={() => FlightCardScreen} />
       </Section.Navigator>
+      <ChartWarmUp />
     </OpenRocketContext>
   );
 }

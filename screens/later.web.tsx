@@ -2,6 +2,7 @@
 import {
   createContext,
   useContext,
+  useDeferredValue,
   useEffect,
   useState,
   type ComponentType,
@@ -32,9 +33,11 @@ export function LaterScreens({ children }: { children: ReactNode }): ReactElemen
   useEffect(() => {
     if (!hasFailed) fetchScreens().then(setScreens, () => setHasFailed(true));
   }, [hasFailed]);
+  // A screen that is being waited for comes before the cards' swipes.
+  const Sensor = useDeferredValue(screens?.SwipeSensor ?? null);
   return (
     <LoadingContext value={{ screens, hasFailed, retry: () => setHasFailed(false) }}>
-      <SwipeSensorContext value={screens?.SwipeSensor ?? null}>{children}</SwipeSensorContext>
+      <SwipeSensorContext value={Sensor}>{children}</SwipeSensorContext>
     </LoadingContext>
   );
 }
