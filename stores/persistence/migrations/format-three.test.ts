@@ -17,10 +17,13 @@ test('format 3 opens whole, through open, edit and reopen', async () => {
   const state = app.getState();
   expect(Object.keys(written)).toHaveLength(8);
   const { history, ...kept } = written;
-  const REPLACED = ['motorName', 'largestClass'];
-  expect(state.records).toMatchObject(
-    JSON.parse(JSON.stringify(kept), (key, value) => (REPLACED.includes(key) ? undefined : value)),
-  );
+  const inFormatFour = (key, value) => {
+    if (key === 'largestClass' && value === null) return undefined;
+    if (key !== 'flight' || !value) return value;
+    const { motorName, curve, propMassG, ...flight } = value;
+    return { ...flight, motor: { curve, propMassG } };
+  };
+  expect(state.records).toMatchObject(JSON.parse(JSON.stringify(kept), inFormatFour));
   expect(Object.keys(state.records.history)).toEqual(Object.keys(history));
   expectSameChecklists(state.records, templates);
 
