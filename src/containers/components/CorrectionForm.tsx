@@ -1,28 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { confirmation } from '@/components/Dialog';
-import { massesOf, PREVIEW, type Build, type BuildEdit } from '@/services/masses/build';
+import { massesOf, type BuildEdit } from '@/services/masses/build';
 import { deleteLine } from '@/services/masses/edits';
 import { correctionOf, type CorrectionValues, type PartLine } from '@/services/validation/corrections';
 import { editBuild } from '@/stores/rockets/thunks';
 import { Form } from '../forms/Form';
-import { useCheckedForm, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
+import { useCheckedForm } from '../forms/useCheckedForm';
 import { useAppDispatch, useBuild, useFormat } from '../hooks';
-import { Preview, useLoadoutOf } from '../rockets/Preview';
 import { WasOnScale } from './BalanceFields';
 import { WeighInFields } from './WeighInFields';
 import { DELETE_LINE } from './WeighInHistory';
-
-interface DrawingProps {
-  form: CheckedForm<CorrectionValues>;
-  build: Build;
-  editOf: (values: CorrectionValues) => BuildEdit;
-}
-
-function LiveDrawing({ form, build, editOf }: DrawingProps): ReactElement {
-  const loadoutOf = useLoadoutOf(build.rocket.id);
-  const values = useValidValues(form);
-  return <Preview airframe={build.rocket} loadout={values && loadoutOf(editOf(values)(build, PREVIEW))} />;
-}
+import { WeighInPreview } from './WeighInPreview';
 
 interface Props {
   rocketId: string;
@@ -62,7 +50,7 @@ export function CorrectionForm({
 
   return (
     <>
-      <LiveDrawing form={form} build={build} editOf={editOf} />
+      <WeighInPreview form={form} build={build} editOf={editOf} />
       <Form
         form={form}
         saving={(values) => saving(editOf(values))}

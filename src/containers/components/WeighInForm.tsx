@@ -1,35 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { massesOf, PREVIEW, type BuildEdit } from '@/services/masses/build';
+import { massesOf, type BuildEdit } from '@/services/masses/build';
 import { weighComponent } from '@/services/masses/edits';
-import { measurementOf, weighInSchema, type Weighed, type WeighInValues } from '@/services/validation/masses';
+import { measurementOf, weighInSchema, type WeighInValues } from '@/services/validation/masses';
 import { Form } from '../forms/Form';
-import { useCheckedForm, useTyped, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
+import { useCheckedForm } from '../forms/useCheckedForm';
 import { useFormat } from '../hooks';
-import { Preview, useLoadoutOf } from '../rockets/Preview';
 import { useMassForm } from './useMassForm';
 import { WeighInFields } from './WeighInFields';
 import { WeighInHistory } from './WeighInHistory';
-
-interface DrawingProps {
-  form: CheckedForm<WeighInValues>;
-  weighed: Weighed;
-  editOf: (values: WeighInValues) => BuildEdit;
-}
-
-function LiveDrawing({ form, weighed: { build, component }, editOf }: DrawingProps): ReactElement {
-  const loadoutOf = useLoadoutOf(build.rocket.id);
-  const values = useValidValues(form);
-  const isBlank = useTyped(form).massG === '';
-  const shown = values ? editOf(values)(build, PREVIEW) : isBlank && build;
-  return (
-    <Preview
-      airframe={build.rocket}
-      loadout={shown ? loadoutOf(shown) : null}
-      masses={massesOf(build).components.filter((each) => each !== component)}
-      highlightMm={values?.cgPositionMm ?? component?.cgPositionMm}
-    />
-  );
-}
+import { WeighInPreview } from './WeighInPreview';
 
 interface Props {
   rocketId: string;
@@ -54,7 +33,7 @@ export function WeighInForm({ rocketId, componentId, onCorrect, onDone }: Props)
     weighComponent(componentId, measurementOf(values, weighed));
   return (
     <>
-      <LiveDrawing form={form} weighed={weighed} editOf={editOf} />
+      <WeighInPreview form={form} build={build} component={component} editOf={editOf} />
       <Form
         form={form}
         saveLabel="Record weigh-in"

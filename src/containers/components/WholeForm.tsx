@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { confirmation } from '@/components/Dialog';
 import { Text } from '@/components/Text';
-import { PREVIEW, type Build, type BuildEdit } from '@/services/masses/build';
+import type { BuildEdit } from '@/services/masses/build';
 import { correctLine, deleteLine, weighWhole } from '@/services/masses/edits';
 import { weighedMotorOf } from '@/services/masses/weighed-motor';
 import type { Line } from '@/services/records';
@@ -9,32 +9,12 @@ import { buildBefore } from '@/services/validation/corrections';
 import { wholeSchema, type WholeValues } from '@/services/validation/whole-weigh-in';
 import { FormCheckbox, FormNumber } from '../forms/fields';
 import { Form } from '../forms/Form';
-import { useCheckedForm, useTyped, useValidValues, type CheckedForm } from '../forms/useCheckedForm';
+import { useCheckedForm } from '../forms/useCheckedForm';
 import { useFormat, useLoadout } from '../hooks';
-import { Preview, useLoadoutOf } from '../rockets/Preview';
 import { landmarks } from './BalanceFields';
 import { useMassForm } from './useMassForm';
 import { DELETE_LINE, WeighInHistory } from './WeighInHistory';
-
-interface DrawingProps {
-  form: CheckedForm<WholeValues>;
-  build: Build;
-  editOf: (values: WholeValues) => BuildEdit;
-}
-
-function LiveDrawing({ form, build, editOf }: DrawingProps): ReactElement {
-  const loadoutOf = useLoadoutOf(build.rocket.id);
-  const values = useValidValues(form);
-  const isBlank = useTyped(form).massG === '';
-  const shown = values ? editOf(values)(build, PREVIEW) : isBlank && build;
-  return (
-    <Preview
-      airframe={build.rocket}
-      loadout={shown ? loadoutOf(shown) : null}
-      waiting="Type its mass and balance point."
-    />
-  );
-}
+import { WeighInPreview } from './WeighInPreview';
 
 interface Props {
   rocketId: string;
@@ -65,7 +45,7 @@ export function WholeForm({ rocketId, lineId, onCorrect, onDone }: Props): React
 
   return (
     <>
-      <LiveDrawing form={form} build={build} editOf={editOf} />
+      <WeighInPreview form={form} build={build} editOf={editOf} />
       <Form
         form={form}
         saveLabel={line ? 'Save' : 'Record weigh-in'}
