@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { confirmation } from '@/components/Dialog';
 import { massesOf, type BuildEdit } from '@/services/masses/build';
 import { deleteLine } from '@/services/masses/edits';
-import { correctionOf, type CorrectionValues, type PartLine } from '@/services/validation/corrections';
+import { correctionOf, type PartLine } from '@/services/validation/corrections';
 import { editBuild } from '@/stores/rockets/thunks';
 import { Form } from '../forms/Form';
 import { useCheckedForm } from '../forms/useCheckedForm';
