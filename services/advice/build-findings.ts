@@ -37,6 +37,8 @@ function causeText(doubt: Doubt, format: Format): string {
   switch (doubt.cause) {
     case 'changes':
       return `It is stable only thanks to changes since it was weighed whole${partsText(doubt.names)}. Fit them, and balance it again.`;
+    case 'recessed':
+      return 'It is stable only if its motor sits inside the tail, at the position that was typed. Weigh it with the motor in.';
     case 'reshaped':
       return 'Its shape has changed since its masses were given, so its CG is an estimate.';
     case 'front-heavy':

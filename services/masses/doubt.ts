@@ -5,7 +5,7 @@ import type { Change, Component, Masses } from './replay';
 import { NAMES_A_PART } from './usual-parts';
 
 export type Doubt =
-  | { cause: 'impossible' | 'lost' | 'reshaped' | 'front-heavy' | 'no-tail' }
+  | { cause: 'impossible' | 'lost' | 'reshaped' | 'front-heavy' | 'no-tail' | 'recessed' }
   | { cause: 'unbalanced'; part: Component }
   | { cause: 'override'; extraG: number }
   | { cause: 'changes'; names: string[] };
@@ -29,18 +29,28 @@ const confirms = (line: Line, dry: PointMass): boolean =>
   line.kind === 'confirmed' &&
   Math.abs(line.massG - dry.massG) + Math.abs(line.cgPositionMm - dry.cgPositionMm) < 0.01;
 
-/** The changes since the whole weigh-in that helped, if the rocket would balance behind its limit without them. */
-function changesReliedOn({ masses, total, placed, balanceLimit }: Loadout): Change[] {
+const NEGLIGIBLE_GMM = 1e-6;
+
+/** How much moment the motor loses by sitting inside the tail, beyond what the scale has seen. */
+function helpFromRecess({ masses: { whole }, placed, geometry }: Loadout): number {
+  const recessMoment = (motor: PointMass, lengthMm: number): number =>
+    motor.massG * (geometry.lengthMm - motor.cgPositionMm - lengthMm / 2);
+  const weighed = whole?.motor && whole.line.motor ? recessMoment(whole.motor, whole.line.motor.lengthMm) : 0;
+  return placed ? recessMoment(placed, placed.motor.lengthMm) - weighed : 0;
+}
+
+/** Whether the rocket would balance behind its limit without the help that the scale has not seen. */
+function unweighedHelp(loadout: Loadout): Doubt | null {
+  const { masses, total, balanceLimit } = loadout;
   const momentBehind = (mass?: PointMass | null): number =>
     mass ? mass.massG * (mass.cgPositionMm - balanceLimit.positionMm) : 0;
   const helpOf = ({ then, now }: Change): number => momentBehind(then) - momentBehind(now);
+  if (momentBehind(total) > NEGLIGIBLE_GMM) return null;
 
-  const { whole, changes } = masses;
-  const isSameMotor = whole?.motor && placed?.motor.id === whole.line.motor?.id;
-  const motor = isSameMotor ? [{ name: 'Motor position', then: whole.motor!, now: placed! }] : [];
-  const helpful = [...changes, ...motor].filter((change) => helpOf(change) > 1e-6);
-  const withoutHelp = helpful.reduce((moment, change) => moment + helpOf(change), momentBehind(total));
-  return momentBehind(total) < 1e-6 && withoutHelp > 1e-6 ? helpful : [];
+  const helpful = masses.changes.filter((change) => helpOf(change) > NEGLIGIBLE_GMM);
+  const withoutChanges = helpful.reduce((moment, change) => moment + helpOf(change), momentBehind(total));
+  if (withoutChanges > NEGLIGIBLE_GMM) return { cause: 'changes', names: helpful.map(({ name }) => name) };
+  return withoutChanges + helpFromRecess(loadout) > NEGLIGIBLE_GMM ? { cause: 'recessed' } : null;
 }
 
 /** The first cause that applies. The rocket has at least a part or a whole weigh-in. */
@@ -61,6 +71,5 @@ export function doubtOf(loadout: Loadout): Doubt | null {
   }
   if (extraG !== null && Math.abs(extraG) > MASS_TOLERANCE * dry.massG) return { cause: 'override', extraG };
 
-  const names = changesReliedOn(loadout).map(({ name }) => name);
-  return names.length > 0 ? { cause: 'changes', names } : null;
+  return unweighedHelp(loadout);
 }

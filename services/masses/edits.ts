@@ -39,7 +39,10 @@ export const correctLine =
     history: build.history.map((line) => (line.id === id ? { ...line, ...changes } : line)),
   });
 
-export const addComponent = (part: Naming & PointMass, wasOnScale = false): BuildEdit =>
+export const addComponent = (
+  part: Naming & Pick<Line<'added'>, 'massG' | 'cgPositionMm'>,
+  wasOnScale = false,
+): BuildEdit =>
   adding((said, build) => ({
     kind: 'added',
     ...said,
@@ -93,7 +96,7 @@ export const editComponent =
     return isPlaced ? moveComponent(part.id, cgPositionMm)(build, stamp) : build;
   };
 
-const NOSE_WEIGHT = 'Nose weight';
+export const NOSE_WEIGHT = 'Nose weight';
 
 /** More of it joins what is in the same place already. */
 export const addNoseWeight =

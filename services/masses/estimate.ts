@@ -1,13 +1,14 @@
 // Where masses lie after the shape has changed is a guess. It is shown, but never stored.
 import { geometryOf, isSameShape, overallLength } from '../airframe';
-import type { Airframe } from '../records';
+import type { Airframe, UsualPart } from '../records';
+import { usualPosition } from './usual-parts';
 
 /** A shape that the rocket has had. */
 export interface Shape {
   isOld: boolean;
   tailMm: number;
   /** Where a position on that shape probably lies today. */
-  today(positionMm: number): number;
+  today(position: number | UsualPart): number;
 }
 
 /** Left at its distance from the tip, a mass would creep forward in a longer rocket and flatter the margin. */
@@ -25,5 +26,6 @@ function estimatePosition(positionMm: number, before: Airframe, now: Airframe): 
 export const shapeFrom = (before: Airframe, now: Airframe): Shape => ({
   isOld: before !== now && !isSameShape(before, now),
   tailMm: overallLength(before),
-  today: (positionMm) => estimatePosition(positionMm, before, now),
+  today: (position) =>
+    typeof position === 'number' ? estimatePosition(position, before, now) : usualPosition(position, now),
 });

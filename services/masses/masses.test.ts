@@ -204,6 +204,8 @@ describe('a whole weigh-in with the motor in', () => {
     const moved = { ...loaded, rocket: { ...loaded.rocket, motorPosition: 450 } };
     // 440 − 24.1 × 115 / 174.1 = 424.08
     expect(verdict(moved, C6)).toMatchObject({ label: '1.05 cal Stable', tone: undefined });
+    const another = { ...C6, id: 'another', totalMassG: 25 };
+    expect([cause(moved, C6), cause(moved, another)]).toEqual(['recessed', 'recessed']);
   });
 
   test('still gives what the scale showed once a mistyped length is corrected', () => {
@@ -215,6 +217,17 @@ describe('a whole weigh-in with the motor in', () => {
     const corrected = after(slipped, redesigned({ bodyLength: '500' }), forgetReshaping);
     expect([loadoutOf(corrected, C6).total, dry(corrected)]).toEqual([near(174.1, 440), near(150, 419.92)]);
   });
+});
+
+test('a motor position that a longer body has left behind is not green, until the scale has seen it', () => {
+  const left = after(
+    built([], { finPosition: null, motorPosition: 570 }),
+    redesigned({ bodyLength: '700' }),
+    weighWhole(point(105, 580)),
+  );
+  // The CP is 631.7. The CG is (105 × 580 + 24.1 × 570) / 129.1 = 578.1, or 614.5 with the motor flush.
+  expect([verdict(left, C6).label, cause(left, C6)]).toEqual(['1.29 cal Stable', 'recessed']);
+  expect(cause(after(left, weighWhole(point(129.1, 578.1), weighedMotorOf(C6, 570))), C6)).toBeNull();
 });
 
 describe('after a change of shape', () => {
@@ -372,6 +385,12 @@ describe('a liftoff mass', () => {
 test('nose weight taken twice is one component', () => {
   const { components } = massesOf(after(listed, addNoseWeight(point(3, 50)), addNoseWeight(point(1, 50))));
   expect(components.slice(5)).toMatchObject([{ name: 'Nose weight', ...point(4, 50) }]);
+});
+
+test('a sum of parts names its nose weight', () => {
+  expect(source(after(listed, addNoseWeight(point(6, 50))))).toBe(
+    'estimated from 6 parts, among them 6 g of nose weight',
+  );
 });
 
 test('a duplicate’s CG is not said to be measured', () => {

@@ -1,8 +1,6 @@
 import { geometryOf, type Fins } from '../airframe';
-import type { Airframe, PointMass } from '../records';
+import type { Airframe, PointMass, UsualPart } from '../records';
 import { combinedMass } from '../stability';
-
-export const USUAL_PARTS = ['Nose cone', 'Parachute', 'Body tube', 'Motor mount', 'Fins'] as const;
 
 export const NAMES_A_PART =
   /nose|cone|chute|streamer|recovery|cord|tube|\bbt\b|coupler|\bfins?\b|mount|bay|payload|camera|altimeter|ballast|egg|booster|section|upper|lower|\bcan$/i;
@@ -15,11 +13,11 @@ const trianglesOf = ({ corners, fromMm, count, thicknessMm }: Fins): PointMass[]
     return { massG: areaMm2 * thicknessMm * count, cgPositionMm: fromMm + (from.x + to.x) / 3 };
   });
 
-/** Where each balances in most rockets of this shape. */
-export function usualPositions(airframe: Airframe): Record<(typeof USUAL_PARTS)[number], number> {
+/** Where it balances in most rockets of this shape, to the millimetre. */
+export function usualPosition(part: UsualPart, airframe: Airframe): number {
   const { noseLength, bodyLength, bodyDiameter } = airframe;
   const { lengthMm, finSets } = geometryOf(airframe);
-  return {
+  const positions = {
     // Its wide end and its shoulder hold most of the material.
     'Nose cone': 0.75 * noseLength,
     Parachute: noseLength + bodyLength / 4,
@@ -27,4 +25,5 @@ export function usualPositions(airframe: Airframe): Record<(typeof USUAL_PARTS)[
     'Motor mount': lengthMm - Math.min(bodyDiameter, bodyLength / 4),
     Fins: combinedMass(finSets.flatMap(trianglesOf))?.cgPositionMm ?? lengthMm,
   };
+  return Math.round(positions[part]);
 }

@@ -16,6 +16,9 @@ const weighedMotor = v.object({
 });
 export type WeighedMotor = Of<typeof weighedMotor>;
 
+export const USUAL_PARTS = ['Nose cone', 'Parachute', 'Body tube', 'Motor mount', 'Fins'] as const;
+export type UsualPart = (typeof USUAL_PARTS)[number];
+
 const weighIn = {
   massG: number,
   /** It came with a duplicated rocket, so it is no event in this one's build log. */
@@ -35,7 +38,9 @@ export const historyLine = v.variant('kind', [
     rocketId: text,
     name: text,
     partId: maybe(text),
-    ...pointMass.entries,
+    massG: number,
+    /** A part's name stands for that part's usual place, which the user left as the app gave it. */
+    cgPositionMm: v.union([number, v.picklist(USUAL_PARTS)]),
     /** The id of the whole-rocket weigh-in that already included it. */
     includedIn: maybe(text),
     at: wallTime,

@@ -33,6 +33,8 @@ export function correctionOf(line: PartLine, build: Build, format: Format): Corr
   const massG = 'massG' in line ? line.massG : (component?.massG ?? 0);
   const isRelative = 'isRelative' in line && line.isRelative;
   const typedMass = isRelative ? (massG < 0 ? '' : '+') + format.toField('mass', massG) : massG;
+  const [listed] = line.kind === 'added' ? massesOf({ ...before, history: [line] }).components : [];
+  const positionMm = typeof line.cgPositionMm === 'number' ? line.cgPositionMm : listed?.cgPositionMm;
   const editOf = (values: CorrectionValues): BuildEdit => {
     // A gain is shown rounded, and one that is left as shown keeps its figure.
     const isUntouched =
@@ -40,6 +42,7 @@ export function correctionOf(line: PartLine, build: Build, format: Format): Corr
     const corrected = {
       ...measurementOf(values, weighed),
       ...(isUntouched && { massG }),
+      ...(values.cgPositionMm === positionMm && { cgPositionMm: line.cgPositionMm }),
       includedIn: (values.wasOnScale && whole?.line.id) || null,
     };
     return correctLine(
@@ -54,7 +57,7 @@ export function correctionOf(line: PartLine, build: Build, format: Format): Corr
     typed: {
       massG: typedMass,
       isRelative,
-      cgPositionMm: typeof line.cgPositionMm === 'number' ? line.cgPositionMm : '',
+      cgPositionMm: positionMm ?? '',
       stillBalances: line.cgPositionMm === 'same',
       wasOnScale: line.kind === 'added' && line.includedIn === whole?.line.id,
     },

@@ -24,6 +24,8 @@ const ROUNDING_MM = 0.02;
 // And they can make roots that only touch overlap by this much of a fin.
 const ROUNDING_FINS = 0.01;
 
+const SHORT_LAST_TUBE = 'The last straight tube is shorter than the root. Type where the root starts.';
+
 const exceeds = (aMm: number, bMm: number): boolean => aMm > bMm + TOLERANCE_MM;
 
 const mismatches = (diameter: number, other: number): boolean =>
@@ -83,6 +85,12 @@ function cornersFault({ finOutline }: FinSet, root: Span, airframe: Airframe, fo
   return fault && cornerFaultText(cornerFault(finOutline, format) ?? fault);
 }
 
+/** Part of the root is on a taper, and part is not. */
+const straddlesATaper = ({ fromMm, toMm }: Span, airframe: Airframe): boolean =>
+  transitionsOf(airframe)
+    .flatMap(({ foreD, aftD, position, length }) => (foreD === aftD ? [] : [position, position + length]))
+    .some((endMm) => exceeds(endMm, fromMm + ROUNDING_MM) && exceeds(toMm, endMm + ROUNDING_MM));
+
 function finConflicts(airframe: Airframe, format: Format): Conflict[] {
   const sets = finSetsOf(airframe);
   const roots = sets.map((set) => ({ ...rootOf(airframe, set), count: set.finCount }));
@@ -105,7 +113,12 @@ function finConflicts(airframe: Airframe, format: Format): Conflict[] {
             [Array.isArray(set.finOutline) ? 'corners' : 'finRoot']:
               'The root chord cannot be longer than the body.',
           }
-        : { finPosition: misplaced && (mayBeEmptied ? `${misplaced} Or leave it empty.` : misplaced) }),
+        : {
+            finPosition:
+              set.finPosition === null && straddlesATaper(root, airframe)
+                ? SHORT_LAST_TUBE
+                : misplaced && (mayBeEmptied ? `${misplaced} Or leave it empty.` : misplaced),
+          }),
     };
     return Object.entries(faults).flatMap(([field, message]): Conflict[] =>
       message ? [[`finSets.${at}.${field}`, message]] : [],

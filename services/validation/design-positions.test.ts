@@ -90,6 +90,12 @@ test.each([
   expect(finsAt(saved(aRocket({ finPosition: null }), { transitions }))).toBe(expectedMm);
 });
 
+test('an empty position is not guessed where the last tube holds most of the root, but not all', () => {
+  expect(() => saved(aRocket({ finPosition: null }), { transitions: [cone(524.9)] })).toThrow(
+    /Type where the root starts/,
+  );
+});
+
 test('the empty field shows no figure until the lengths that give it are typed', () => {
   const form = typedInto(designForm(), { noseLength: '100', bodyLength: '500' });
   expect(unplacedRootOf(form, 0, metric)).toBeNull();

@@ -1,7 +1,8 @@
 import { after, built, cause, dry, metric, near, point, redesigned, typedInto } from '../fixtures/builds';
 import { errorsOf } from '../fixtures/form-errors';
 import { massesOf } from '../masses/build';
-import { weighWhole } from '../masses/edits';
+import { forgetReshaping, weighWhole } from '../masses/edits';
+import { correctionOf } from './corrections';
 import { partsEdit, partsForm, partsSchema } from './parts-form';
 
 const empty = built([], { finPosition: null });
@@ -35,8 +36,32 @@ test('saved untouched, it changes nothing', () => {
 test('after a change of shape it shows the estimates, and saving them clears the doubt', () => {
   const longer = after(listed, redesigned({ bodyLength: '715' }));
   const checked = saved(longer, { 'parts.1.massG': '43' });
-  // (20 × 75 + 43 × 475 + 10 × 773 + 10 × 789) / 83
-  expect([cause(longer), cause(checked), dry(checked)]).toEqual(['reshaped', null, near(83, 452.35)]);
+  // (20 × 75 + 43 × 458 + 10 × 773 + 10 × 789) / 83
+  expect([cause(longer), cause(checked), dry(checked)]).toEqual(['reshaped', null, near(83, 443.54)]);
+});
+
+test('positions that were left as given follow a mistyped length when that is corrected', () => {
+  const masses = {
+    'parts.0.massG': '20',
+    'parts.2.massG': '30',
+    'parts.3.massG': '10',
+    'parts.4.massG': '10',
+  };
+  const slipped = saved(after(empty, redesigned({ bodyLength: '400' })), masses);
+  const corrected = after(slipped, redesigned({ bodyLength: '500' }), forgetReshaping);
+  expect([dry(corrected), cause(corrected)]).toEqual([near(70, 333.14), null]);
+});
+
+test('and the correction of such a line keeps them so, unless the position is typed over', () => {
+  const fins = listed.history.at(-1);
+  const { schema, typed, editOf } = correctionOf(fins, listed, metric);
+  const placeAfter = (changes) =>
+    after(listed, editOf(schema.validateSync({ ...typed, ...changes }))).history.at(-1).cgPositionMm;
+  expect([typed.cgPositionMm, placeAfter({ massG: '12' }), placeAfter({ cgPositionMm: '570' })]).toEqual([
+    574,
+    'Fins',
+    570,
+  ]);
 });
 
 test('it does not clear that doubt for a rocket that was weighed whole', () => {
@@ -50,8 +75,8 @@ test('it clears the doubt about lost masses', () => {
 });
 
 test('it names the field at fault', () => {
-  expect(errors(empty, {})).toEqual({ 'parts[0].massG': 'Enter a mass.' });
-  expect(errors(empty, { 'parts.1.massG': '9', 'parts.1.cgPositionMm': '' })).toEqual({
+  expect(errors(empty, { 'parts.0.massG': '20' })).toEqual({ 'parts[4].massG': 'Enter a mass.' });
+  expect(errors(empty, { 'parts.4.massG': '9', 'parts.1.massG': '9', 'parts.1.cgPositionMm': '' })).toEqual({
     'parts[1].cgPositionMm': 'Enter a position.',
   });
   expect(errors(listed, { 'parts.1.massG': '' })).toEqual({ 'parts[1].massG': 'Enter a mass.' });

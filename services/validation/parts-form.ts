@@ -4,7 +4,8 @@ import { MAX_MASS_G } from '../limits';
 import { massesOf, type Build, type BuildEdit } from '../masses/build';
 import { addComponent, editComponent, forgetLoss, inTurn } from '../masses/edits';
 import type { Component } from '../masses/replay';
-import { USUAL_PARTS, usualPositions } from '../masses/usual-parts';
+import { usualPosition } from '../masses/usual-parts';
+import { USUAL_PARTS } from '../records';
 import type { Format } from '../units';
 import { noConflicts, optionalMeasure, type Conflict, type FormOf, type Typed } from './fields';
 import { isSigned, partPosition } from './masses';
@@ -23,8 +24,9 @@ export function partsForm(build: Build): FormOf<PartsValues> {
   const { components } = massesOf(build);
   if (components.length > 0)
     return { parts: components.map(({ massG, cgPositionMm }) => ({ massG, cgPositionMm })) };
-  const positions = usualPositions(build.rocket);
-  return { parts: USUAL_PARTS.map((name) => ({ massG: '', cgPositionMm: Math.round(positions[name]) })) };
+  return {
+    parts: USUAL_PARTS.map((name) => ({ massG: '', cgPositionMm: usualPosition(name, build.rocket) })),
+  };
 }
 
 export function partsSchema(format: Format, build: Build): ObjectSchema<PartsValues> {
@@ -37,13 +39,13 @@ export function partsSchema(format: Format, build: Build): ObjectSchema<PartsVal
     ),
     cgPositionMm: partPosition(format, build.rocket),
   });
-  const blanksIn = ({ parts }: PartsValues): Conflict[] => {
-    if (parts.every(({ massG }) => massG === null)) return [['parts[0].massG', 'Enter a mass.']];
-    return parts.flatMap(({ massG, cgPositionMm }, at): Conflict[] => {
-      if (massG === null) return areListed ? [[`parts[${at}].massG`, 'Enter a mass.']] : [];
+  // Every rocket has fins, and it would look more stable without their mass.
+  const needsMass = (at: number): boolean => areListed || USUAL_PARTS[at] === 'Fins';
+  const blanksIn = ({ parts }: PartsValues): Conflict[] =>
+    parts.flatMap(({ massG, cgPositionMm }, at): Conflict[] => {
+      if (massG === null) return needsMass(at) ? [[`parts[${at}].massG`, 'Enter a mass.']] : [];
       return cgPositionMm === null ? [[`parts[${at}].cgPositionMm`, 'Enter a position.']] : [];
     });
-  };
   return object({ parts: array(part).required() }).test(noConflicts(blanksIn));
 }
 
@@ -58,9 +60,10 @@ export function partsEdit(build: Build, { parts }: PartsValues): BuildEdit {
   const { components } = massesOf(build);
   const edits = parts.flatMap(({ massG, cgPositionMm }, at) => {
     if (massG === null || cgPositionMm === null) return [];
-    return components[at]
-      ? restating(components[at], massG, cgPositionMm)
-      : addComponent({ name: USUAL_PARTS[at], partId: null, massG, cgPositionMm });
+    if (components[at]) return restating(components[at], massG, cgPositionMm);
+    const name = USUAL_PARTS[at];
+    const isAsGiven = cgPositionMm === usualPosition(name, build.rocket);
+    return addComponent({ name, partId: null, massG, cgPositionMm: isAsGiven ? name : cgPositionMm });
   });
   return inTurn(forgetLoss, ...edits);
 }

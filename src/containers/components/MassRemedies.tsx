@@ -5,7 +5,7 @@ import { Spread } from '@/components/layout';
 import type { BuildEdit } from '@/services/masses/build';
 import { doubtOf } from '@/services/masses/doubt';
 import { confirmComplete, forgetReshaping, weighAtLiftoff } from '@/services/masses/edits';
-import { editBuild } from '@/stores/rockets/thunks';
+import { changeRocket, editBuild } from '@/stores/rockets/thunks';
 import { useAppDispatch, useLoadout } from '../hooks';
 import type { MassRoutes } from './mass-routes';
 
@@ -52,6 +52,12 @@ export function MassRemedies({
       )}
       {doubt?.cause === 'unbalanced' && (
         <Button label="Give its balance point" onPress={() => onWeigh(doubt.part.id)} />
+      )}
+      {cause === 'recessed' && (
+        <Button
+          label="The motor is flush"
+          onPress={() => dispatch(changeRocket(rocketId, { motorPosition: null }))}
+        />
       )}
       {cause === 'override' && <ClearOverride rocketId={rocketId} />}
     </Spread>

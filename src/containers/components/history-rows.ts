@@ -26,7 +26,10 @@ export function lineWords(
   if (line.kind === 'removed') return { title: `${nameOf(build, line.componentId)} taken off`, detail: date };
   const at = typeof line.cgPositionMm === 'number' && format.show('length', line.cgPositionMm);
   if (line.kind === 'added')
-    return { title: `First entered as ${format.show('mass', line.massG)}`, detail: `At ${at}` };
+    return {
+      title: `First entered as ${format.show('mass', line.massG)}`,
+      detail: `At ${at || 'its usual place'}`,
+    };
   if (line.kind === 'moved') return { title: `Placed at ${at}`, detail: date };
 
   const { massG = line.massG, previousMassG = null } =

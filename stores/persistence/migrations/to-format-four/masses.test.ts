@@ -1,7 +1,7 @@
 import { after, cause, dry, near, verdict } from '@/services/fixtures/builds';
 import { anAirframe, aRocket } from '@/services/fixtures/samples';
 import { massesOf } from '@/services/masses/build';
-import { deleteLine, forgetReshaping } from '@/services/masses/edits';
+import { correctLine, deleteLine, forgetReshaping } from '@/services/masses/edits';
 import histories from '../fixtures/format-3-histories.json';
 import { migrateMasses } from './masses';
 
@@ -21,7 +21,8 @@ test.each(histories.map((each, at) => [at, each] as const))(
     expect([dry(build)!, ...components].map(({ massG, cgPositionMm }) => [massG, cgPositionMm])).toEqual(
       [old.dry, ...old.parts].map((figures) => figures.map(close)),
     );
-    expect(weighIns.map(({ massG, previousMassG }) => [massG, previousMassG])).toEqual(
+    const inOrder = [...weighIns].sort((a, b) => a.line.at.localeCompare(b.line.at));
+    expect(inOrder.map(({ massG, previousMassG }) => [massG, previousMassG])).toEqual(
       old.weighIns.map((figures) => figures.map(close)),
     );
     expect(liftoffExtraG).toEqual(close(old.liftoffExtraG));
@@ -60,7 +61,7 @@ const longerTube = {
   nozzleMm: null,
 };
 
-test('a better measurement leaves the rocket as it was weighed', () => {
+test('a better measurement leaves the rocket as it was weighed, also once it is corrected or deleted', () => {
   const better = {
     kind: 'weighed',
     id: 'better',
@@ -75,6 +76,8 @@ test('a better measurement leaves the rocket as it was weighed', () => {
   };
   const build = migrated([nose, whole('whole', 440), better]);
   expect([dry(build), massesOf(build).components]).toMatchObject([near(150, 440), [{ massG: 28 }]]);
+  for (const edit of [deleteLine('better'), correctLine('better', { massG: 35 })])
+    expect(dry(after(build, edit))).toEqual(near(150, 440));
 });
 
 test('a change of shape stays in doubt, with its masses where they had been moved to', () => {

@@ -27,6 +27,7 @@ class Translation {
       const read = (): void => this.old.read({ ...line, after, isChange });
       this.at = line.at ?? this.at;
       if (line.kind === 'whole') this.weighWhole(line, read);
+      else if (!isChange && this.canGoBeforeWhole(line)) this.putBeforeWhole(line, read);
       else {
         read();
         this.copy(line);
@@ -51,17 +52,48 @@ class Translation {
     const { old } = this;
     this.catchUp(line.id);
     // A first weigh-in of format 2 can show a difference from a mass that the listed parts no longer add up to.
-    const massG = old.wholeId ? 0 : old.ledger.unlisted.massG;
-    const filler = this.filler(`${line.id}-before`, { massG, cgPositionMm: line.cgPositionMm }, null);
-    const needsFiller = Math.abs(massG) > NEGLIGIBLE;
-    if (needsFiller) this.lines.push(filler.added);
+    const unlistedG = old.wholeId ? 0 : old.ledger.unlisted.massG;
     read();
     this.lines.push({ ...line, massG: isRelative ? old.ledger.sum.massG : line.massG, motor: null });
     this.unlisted = old.ledger.unlisted;
-    if (needsFiller) {
-      this.lines.push(filler.removed);
-      this.takeFromUnlisted(filler.added);
-    }
+    this.addToMassBeforeWhole(`${line.id}-before`, unlistedG);
+  }
+
+  private get wholeAt(): number {
+    return this.lines.findIndex(({ id }) => id === this.old.wholeId);
+  }
+
+  /** It describes a part as it was on the scale, and nothing else has been said of that part since. */
+  private canGoBeforeWhole({ componentId, isRelative }: Old): boolean {
+    const part = this.old.ledger.parts.get(componentId);
+    if (!part?.onScale || isRelative || this.positions.get(componentId) !== part.cgPositionMm) return false;
+    return this.lines.slice(this.wholeAt).every((line) => (line.componentId ?? line.id) !== componentId);
+  }
+
+  /** Ahead of the whole weigh-in it changes nothing, and so it can be corrected or deleted without a trace. */
+  private putBeforeWhole(line: Old, read: () => void): void {
+    const { parts } = this.old.ledger;
+    const before = { ...parts.get(line.componentId) };
+    read();
+    const after = parts.get(line.componentId) ?? { ...before, massG: 0 };
+    this.lines.splice(this.wholeAt, 0, line);
+    this.positions.set(line.componentId, after.cgPositionMm);
+    this.takeFromUnlisted({ ...before, massG: -before.massG });
+    this.takeFromUnlisted(after);
+    this.addToMassBeforeWhole(`${line.id}-before`, before.massG - after.massG);
+  }
+
+  /** So that the whole weigh-in shows the gain that it showed in release 1.2. */
+  private addToMassBeforeWhole(id: string, massG: number): void {
+    if (Math.abs(massG) <= NEGLIGIBLE) return;
+    const { added, removed } = this.filler(
+      id,
+      { massG, cgPositionMm: this.lines[this.wholeAt].cgPositionMm },
+      null,
+    );
+    this.lines.splice(this.wholeAt, 0, added);
+    this.lines.push(removed);
+    this.takeFromUnlisted(added);
   }
 
   private takeFromUnlisted({ massG, cgPositionMm }: Old): void {
