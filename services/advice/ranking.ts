@@ -86,7 +86,8 @@ export const candidatesFor = (loadout: Loadout, motors: readonly Motor[]): [Moto
 
 const apogeeIn = ({ flight }: MotorTrial): number => (flight?.outcome === 'flies' ? flight.apogeeM : 0);
 
-export function rankForMount(
+/** Remembered, so that going back and forth between a rocket and its picker flies nothing again. */
+export const rankForMount = weakMapMemoize(function rank(
   loadout: Loadout,
   motors: readonly Motor[],
   order: 'lowest' | 'highest' = 'lowest',
@@ -108,4 +109,4 @@ export function rankForMount(
       part.sort((a, b) => direction * (a.motor.totalImpulseNs - b.motor.totalImpulseNs)),
     ),
   };
-}
+});

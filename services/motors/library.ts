@@ -29,7 +29,9 @@ const isSameCurve = (a: readonly ThrustPoint[], b: readonly ThrustPoint[]): bool
 // A copy that was made before a curve was scaled has the published one.
 const bundledWithCurve = weakMapMemoize((curve: readonly ThrustPoint[]): Motor[] =>
   bundledMotors().filter(
-    (motor) => isSameCurve(motor.curve, curve) || isSameCurve(publishedCurveOf(motor), curve),
+    (motor) =>
+      motor.curve.length === curve.length &&
+      (isSameCurve(motor.curve, curve) || isSameCurve(publishedCurveOf(motor), curve)),
   ),
 );
 

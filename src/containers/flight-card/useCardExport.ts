@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import type { FlightCard } from '@/services/flight-card/card';
 import { prepareFlightCard, type SendCard } from '@/stores/flight-card';
 import { useAppDispatch } from '../hooks';
@@ -15,7 +15,8 @@ interface CardExport {
 /** Keeps a PDF of the card ready while it shows. One of an earlier card is never shared. */
 export function useCardExport(card: FlightCard): CardExport {
   const dispatch = useAppDispatch();
-  const isShown = useIsFocused();
+  // A frame late, so that the card is on screen before its page is laid out.
+  const isShown = useDeferredValue(useIsFocused(), false);
   const [attempt, setAttempt] = useState(0);
   const [made, setMade] = useState<{ card: FlightCard; send: SendCard | null } | null>(null);
   const [sharing, setSharing] = useState<'idle' | 'open' | 'failed'>('idle');
