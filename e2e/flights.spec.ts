@@ -129,8 +129,15 @@ test('an unfinished flight keeps its reading through a change of delay and of un
   await app.openRocket('Check rocket');
   await app.tab('Simulation');
   await app.press('Log this flight');
+  await app.confirm('Finish that one');
   await app.press('Save');
   await expect(app.byId('logged-flight')).toContainText(/^500 ft on Estes C6-5.*4 oz · /);
+  await app.button(/^500 ft/).click();
+  await app.fill({ 'Measured apogee': '510' });
+  await app.press('Back');
+  await expect(app.byId('logged-flight')).toContainText('An edit is not saved yet.');
+  await app.button(/^500 ft/).click();
+  await app.press('Save');
   await app.tab('Build log');
   await expect(app.byId('log-summary')).toContainText('1 flight');
   await expect(app.button(/^Unfinished/)).toBeHidden();

@@ -47,7 +47,9 @@ function ballastText(ballastG: number, fromG: number, whose: string, format: For
   const amount = format.show('mass', Math.abs(ballastG));
   // So small a share of the mass does not show in the apogee.
   if (Math.abs(ballastG) < fromG / 500) return `That is ${from}.`;
-  return ballastG > 0 ? `Add ${amount} of ballast to ${from}.` : `Take ${amount} off ${from}.`;
+  return ballastG > 0
+    ? `Add ${amount} of ballast to ${from}. Put it at or ahead of the CG.`
+    : `Take ${amount} off ${from}.`;
 }
 
 export interface TargetAnswer {

@@ -1,13 +1,13 @@
 // Whether to believe an altimeter's reading.
 import { weakMapMemoize } from 'reselect';
 import { widestDiameter } from '../airframe';
-import { apogeeOf, dragOf, type FlightInput } from '../flight';
+import { apogeeOf, dragOf, meanDrag, simulateFlight, totalCd, type Drag, type FlightInput } from '../flight';
 import type { LoggedFlight } from '../records';
 import type { Format } from '../units';
 import { QUANTITIES } from '../units/quantities';
 
 /** To fly a logged flight again, with the drag of the shape that it had. */
-export const inputOf = weakMapMemoize((flight: LoggedFlight): FlightInput => ({
+export const inputOf = weakMapMemoize((flight: LoggedFlight): FlightInput & { cd: Drag } => ({
   curve: flight.motor.curve,
   propMassG: flight.motor.propMassG,
   liftoffMassG: flight.liftoffMassG,
@@ -22,11 +22,24 @@ const { metric: METRES, imperial: FEET } = QUANTITIES.altitude;
 /** Further than this from the shape's own apogee, a reading would be nearer to it in the other unit. */
 const BELIEVABLE_FACTOR = Math.sqrt(METRES.size / FEET.size);
 
-const shapeApogeeOf = weakMapMemoize((flight: LoggedFlight) => apogeeOf(inputOf(flight)));
+/** How far a motor and an altimeter may be out between them. */
+const SCATTER = 1.15;
+
+/** A real rocket has from half to twice the drag of its shape. A Cd beyond that would hide a wrong delay. */
+const believableRangeOf = weakMapMemoize((flight: LoggedFlight): [lowM: number, highM: number] => {
+  const input = inputOf(flight);
+  const flown = simulateFlight(input);
+  if (flown.outcome !== 'flies') return [0, 0];
+  const cd = totalCd(meanDrag(input.cd, flown.series, flight.site));
+  return [
+    Math.max(flown.apogeeM / BELIEVABLE_FACTOR, apogeeOf({ ...input, cd: 2 * cd }) / SCATTER),
+    Math.min(flown.apogeeM * BELIEVABLE_FACTOR, apogeeOf({ ...input, cd: cd / 2 }) * SCATTER),
+  ];
+});
 
 export function isBelievable(flight: LoggedFlight, apogeeM: number): boolean {
-  const share = apogeeM / shapeApogeeOf(flight);
-  return Math.max(share, 1 / share) <= BELIEVABLE_FACTOR;
+  const [lowM, highM] = believableRangeOf(flight);
+  return apogeeM >= lowM && apogeeM <= highM;
 }
 
 /** The same figure in the unit that is not in use, "470 ft", if only that is believable. */

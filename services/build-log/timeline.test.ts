@@ -191,6 +191,9 @@ test('a caption finds its photo, in a note that does not itself match', () => {
     [jig],
     [],
   ]);
+  expect(
+    timelineRows([note, crack, jig], { ...NO_FILTER, kind: 'note' }).flatMap(timeline.matchesIn),
+  ).toEqual([note]);
 });
 
 describe('an excerpt', () => {

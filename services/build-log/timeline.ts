@@ -15,9 +15,9 @@ export interface LogFilter {
 }
 
 export type ItemRow = { key: string } &
-  /** A note that `isOnlyHolder` is shown for the sake of photos that match, and does not match itself. */
+  /** Of a note and its photos, `matches` are those that the filter asks for. The rest are shown for their sake. */
   (
-    | { type: 'note'; entry: NoteEntry; photos: readonly PhotoEntry[]; isOnlyHolder: boolean }
+    | { type: 'note'; entry: NoteEntry; photos: readonly PhotoEntry[]; matches: readonly LogEntry[] }
     | { type: 'photos'; entries: PhotoEntry[]; startsSitting: boolean }
     | { type: 'grid'; entries: PhotoEntry[] }
     | { type: 'weigh-in'; weighIn: LoggedWeighIn }
@@ -106,9 +106,13 @@ export function timelineRows(all: readonly LogItem[], filter: LogFilter, format:
     }
     const above = rows[rows.length - 1];
     if (item.kind === 'weigh-in') rows.push({ key: item.id, type: 'weigh-in', weighIn: item });
-    else if (item.kind === 'note')
-      rows.push({ key: item.id, type: 'note', entry: item, photos, isOnlyHolder });
-    else if (above.type !== 'photos' || !isOneSitting(above.entries[above.entries.length - 1], item)) {
+    else if (item.kind === 'note') {
+      const matches = [
+        ...(isOnlyHolder ? [] : [item]),
+        ...(filter.kind === 'note' && !isOnlyHolder ? [] : photos),
+      ];
+      rows.push({ key: item.id, type: 'note', entry: item, photos, matches });
+    } else if (above.type !== 'photos' || !isOneSitting(above.entries[above.entries.length - 1], item)) {
       rows.push({ key: item.id, type: 'photos', entries: [item], startsSitting: true });
     } else if (above.entries.length < GRID_COLUMNS) above.entries.push(item);
     else rows.push({ key: item.id, type: 'photos', entries: [item], startsSitting: false });
@@ -131,7 +135,7 @@ export function entriesIn(row: LogRow): readonly LogEntry[] {
 
 /** What All, or a day's tick, takes of a row. */
 export const matchesIn = (row: LogRow): readonly LogEntry[] =>
-  row.type === 'note' && row.isOnlyHolder ? row.photos : entriesIn(row);
+  row.type === 'note' ? row.matches : entriesIn(row);
 
 /** The entries that match under each day's heading, by the heading's key. */
 export const entriesByDay = weakMapMemoize((rows: readonly LogRow[]) => {

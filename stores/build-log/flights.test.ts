@@ -86,10 +86,10 @@ describe('a logged flight', () => {
     const id = begin();
     log.type(id, { measuredApogeeM: 135 });
     change({ delay: '3' });
-    expect(begin()).toBe(id);
+    // A second flight never takes the first one's place.
+    expect(begin()).not.toBe(id);
     log.save(id);
     expect(log.entry(id).flight.measuredApogeeM).toBe(135);
-    expect(begin()).not.toBe(id);
     expect([log.entries().length, log.unfinished().length]).toEqual([1, 0]);
     store.dispatch(chooseMotor(rocket.id, null));
     expect(begin()).toBeNull();
@@ -207,6 +207,14 @@ describe('a matched Cd', () => {
     expect([cd(), flawOf(log.entry(id).flight, loadout().rocket)]).toEqual([null, 'reshaped']);
   });
 
+  test('takes no mistyped reading, whose Cd no rocket of this shape could have', () => {
+    // The shape gives about 165 m. These would need a Cd of 0.14 and of 1.9.
+    const flaws = [265, 95, 140, 190].map((measuredApogeeM) =>
+      flawOf(log.entry(logged({ measuredApogeeM })).flight, rocket),
+    );
+    expect(flaws).toEqual(['unbelievable', 'unbelievable', null, null]);
+  });
+
   test('takes no reading in the wrong unit, and the other unit is suggested', () => {
     flown(100);
     const { flight } = log.entry(logged({ measuredApogeeM: 470 }));
@@ -219,7 +227,7 @@ describe('a matched Cd', () => {
   });
 
   test('is not made up for readings that no drag could give', () => {
-    logged({ liftoffMassG: 200, measuredApogeeM: 1.1 * realApogee(200, 0.01) });
+    logged({ liftoffMassG: 200, measuredApogeeM: 1.02 * realApogee(200, 0.01) });
     expect(conditionsText(loadout(), metric)).toMatch(
       /drag from the shape, since no Cd gives the logged readings$/,
     );

@@ -1,30 +1,20 @@
 import { blankNote } from '@/services/build-log/drafts';
 import { isFlight } from '@/services/build-log/flights';
 import { withRows } from '@/services/build-log/log';
-import { dayOf, toWallTime } from '@/services/dates';
+import { toWallTime } from '@/services/dates';
 import { newId } from '@/services/device/system';
 import { logSaved } from '../events';
 import type { SyncThunk } from '../types';
 import { changeDraft } from './drafts';
-import { selectEntry, selectFlightToLog, selectLog, selectUnfinished } from './selectors';
+import { selectEntry, selectFlightToLog, selectLog } from './selectors';
 
-/**
- * Begins a note of the flight that Simulation shows, or goes back to today's unfinished one on that motor and mass.
- * It gives the note's id, or null if there is no flight.
- */
+/** Begins a note of the flight that Simulation shows. It gives the note's id, or null if there is no flight. */
 export const beginFlightNote =
   (rocketId: string): SyncThunk<string | null> =>
   (dispatch, getState) => {
     const flight = selectFlightToLog(getState(), rocketId);
     if (!flight) return null;
     const at = toWallTime(new Date());
-    const begun = selectUnfinished(getState(), rocketId).find(
-      ({ newNote }) =>
-        newNote?.flight?.motor.id === flight.motor.id &&
-        newNote.flight.liftoffMassG === flight.liftoffMassG &&
-        dayOf(newNote.at) === dayOf(at),
-    );
-    if (begun) return begun.id;
     const note = { ...blankNote({ id: newId(), rocketId, stage: 'flight', at }), flight };
     dispatch(changeDraft(rocketId, note.id, { newNote: note }));
     return note.id;

@@ -5,7 +5,6 @@ import { recordsReplaced } from '../events';
 import { housekeepingChanged } from '../housekeeping';
 import type { ReadProblem } from '../session';
 import type { AppThunk } from '../types';
-import { mainAndBackup, prefixOf, removeKeys } from './keys';
 import { isSame } from './merge';
 import { lossesIn, readSetAside, takenWith, withContents, type SetAside } from './set-aside';
 import { saveNow } from './thunks';
@@ -41,15 +40,13 @@ export const bringBack =
 /** False, with nothing deleted, while it is the only stored copy of something that is in use. */
 export const deleteSetAside =
   ({ generation }: SetAside): AppThunk<boolean> =>
-  async (dispatch, getState, { stores, writer }) => {
+  async (dispatch, getState, { writer }) => {
     await dispatch(saveNow());
     // The note of what was taken is saved along with it, so if the note is stored, so are those records.
     const { [generation]: noted, ...others } = getState().records.housekeeping.taken;
     if (!isSame(noted, writer?.stored?.records.housekeeping.taken[generation])) return false;
 
-    await writer?.updateBackup();
-    for (const store of mainAndBackup(stores))
-      await removeKeys(store, (key) => key.startsWith(prefixOf(generation)));
+    await writer?.erase(generation);
     dispatch(housekeepingChanged({ taken: others }));
     await dispatch(saveNow());
     await dispatch(removeDiscardedPhotos());

@@ -10,6 +10,7 @@ import {
   everythingStored,
   failureOf,
   fillStore,
+  headKey,
   keyOf,
   loseBackup,
   namesIn,
@@ -24,6 +25,7 @@ import { createExample, deleteRocket } from '../rockets/thunks';
 import { deleteAllData } from '../settings/delete-all';
 import { bringBack, deleteSetAside } from './bring-back';
 import { POINTER, withChecksum } from './keys';
+import formatTwo from './migrations/fixtures/format-2.json';
 import formatThree from './migrations/fixtures/format-3.json';
 import { RESERVE } from './reserve';
 import { startEmpty } from './thunks';
@@ -198,4 +200,15 @@ describe('an upgrade from format 3', () => {
     expect([failureOf(store), Object.values(recordsOf(store).log).flat().length]).toEqual(['full', 10]);
     expect([...phone.database]).toEqual(stored);
   });
+});
+
+test('a damaged format 2 head in a full store has a way on: start empty, and delete what was set aside', async () => {
+  phone.database = new Map(Object.entries(formatTwo));
+  damage(headKey());
+  // As in Chromium, which frees the room of deleted text only later.
+  phone.databaseLimitBytes = 1;
+  const store = await launch();
+  await store.dispatch(startEmpty());
+  expect(await deleteFirstSetAside(store)).toBe(true);
+  expect(statusOf(await launch()).status).toBe('ready');
 });

@@ -2,7 +2,7 @@ import type { Entry, KeyValueStore, RecordStores } from '@/services/device/contr
 import type { Records } from '@/services/records';
 import { FRESH_RECORDS } from '../records-reducer';
 import { inTurns } from '../turns';
-import { generationAfter, mainAndBackup, POINTER, prefixOf, removeKeys } from './keys';
+import { generationAfter, mainAndBackup, parseKeys, POINTER, prefixOf, removeKeys } from './keys';
 import { readOpening, type Opening } from './opening';
 import { entriesOf, nextSave, pointerTo, type Save } from './pieces';
 import { skippingFailures } from './read-save';
@@ -69,6 +69,19 @@ export class Writer {
   /** Sets aside what has been saved so far. */
   startGeneration(): number {
     return (this.generation = generationAfter(this.generation));
+  }
+
+  /** Removes one set-aside generation. A pointer that is left with nothing to name would look like damage. */
+  async erase(generation: number): Promise<void> {
+    const { main } = this.stores;
+    await this.updateBackup();
+    for (const store of mainAndBackup(this.stores))
+      await removeKeys(store, (key) => key.startsWith(prefixOf(generation)));
+    await this.mainTurn(async () => {
+      if (parseKeys(await main.keys()).length > 0) return;
+      await main.remove([POINTER]);
+      this.hasPointer = false;
+    });
   }
 
   /** Removes earlier generations of every format. One store's refusal does not stop another. */

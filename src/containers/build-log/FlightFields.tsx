@@ -62,7 +62,14 @@ export function FlightFields({ flight }: { flight: LoggedFlight }): ReactElement
     const motor = chosen.id === flight.motor.id ? flight.motor : flownMotorOf(chosen);
     if (typeof fields.liftoffMassG === 'number') setValue('liftoffMassG', massWith(motor, edited, flight));
     setValue('motor', motor);
-    setValue('delay', askedDelay ?? chosen.delays.find((delay) => delay === edited.delay) ?? null);
+    // A delay can be drilled shorter than it is sold, but not longer.
+    const isPossible = chosen.delays.some(
+      (sold) => sold === askedDelay || Number(sold) >= Number(askedDelay),
+    );
+    setValue(
+      'delay',
+      (isPossible ? askedDelay : null) ?? chosen.delays.find((delay) => delay === edited.delay) ?? null,
+    );
     setFinding(false);
   };
   return (

@@ -9,14 +9,14 @@ import { errorText, motorNameOf, type FlightEntry } from '@/services/build-log/f
 import { countedFlights, dragText, flawOf } from '@/services/build-log/matching';
 import { capitalize, countOf } from '@/services/text';
 import { leaveFlightOut } from '@/stores/build-log/flights';
-import { selectLoggedFlights } from '@/stores/build-log/selectors';
+import { selectLoggedFlights, selectUnfinished } from '@/stores/build-log/selectors';
 import { useAppDispatch, useAppSelector, useFormat, useLateResults, useRocketField } from '../hooks';
 
 const PAGE_FLIGHTS = 6;
 
 const FLAWS = {
   unmeasured: null,
-  unbelievable: 'Too far out to match. Check its unit, motor and mass.',
+  unbelievable: 'Too far out to match. Check its reading, unit, motor and mass.',
   reshaped: 'Not matched: the shape has changed since.',
 };
 
@@ -40,7 +40,10 @@ function FlightRow({
   const title = measuredApogeeM === null ? name : `${format.show('altitude', measuredApogeeM)} on ${name}`;
   const prediction = `predicted ${format.show('altitude', predictedApogeeM)}, ${errorText(flight, format) ?? 'not measured'}`;
   const when = format.when('moment', at);
-  const problem = flaw && FLAWS[flaw];
+  const isEdited = useAppSelector((state) =>
+    selectUnfinished(state, rocketId).some((draft) => draft.id === id),
+  );
+  const problem = isEdited ? 'An edit is not saved yet.' : flaw && FLAWS[flaw];
   return (
     <ListRow
       testID="logged-flight"

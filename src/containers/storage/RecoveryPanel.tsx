@@ -24,7 +24,7 @@ const CAUSES = {
 const START_EMPTY = {
   title: 'Start empty?',
   message:
-    'The app will open with no rockets. The unreadable data and all photos stay on this device, set aside. You can try it again from Settings.',
+    'The app will open with no rockets. The unreadable data and all photos stay on this device, set aside. Settings lists it, and offers whatever can be read later.',
   confirmLabel: 'Start empty',
 };
 
