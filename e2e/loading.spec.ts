@@ -92,6 +92,8 @@ test.describe('under a finger', () => {
       await touch('touchStart', { x: 250, y: 400 });
       for (let step = 1; step <= 10; step++)
         await touch('touchMove', { x: 250 + (dx * step) / 10, y: 400 + (dy * step) / 10 });
+      // A finger that is lifted while it moves starts a fling, which swallows the next tap.
+      await page.waitForTimeout(200);
       await touch('touchEnd');
     };
     const place = async () => (await app.button(/^Rocket 1:/).boundingBox())!;
