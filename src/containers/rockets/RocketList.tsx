@@ -86,7 +86,7 @@ export function RocketList({ onOpen, onNew }: Props): ReactElement {
         subject={rocketIds[0]}
         keyOf={(rocketId) => rocketId}
         renderItem={(item) => <Card rocketId={item} onOpen={onOpen} />}
-        firstRows={4}
+        firstRows={3}
         header={rocketIds.length > 0 && keeping}
         empty={
           <EmptyState
