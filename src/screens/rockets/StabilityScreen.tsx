@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Page } from '@/components/Screen';
 import { Findings } from '@/src/containers/rockets/Findings';
 import { Breakdown } from '@/src/containers/stability/Breakdown';
@@ -12,15 +12,21 @@ import { useMassRoutes } from './useMassRoutes';
 export function StabilityScreen({ navigation }: ScreenProps<'Stability'>): ReactElement {
   const rocketId = useOpenRocketId();
   const massRoutes = useMassRoutes(rocketId);
+  // The margin is drawn first, and the lower half a frame later.
+  const showsAll = useDeferredValue(true, false);
   return (
     <Page>
       <MarginPanel rocketId={rocketId} {...massRoutes} />
       <Findings rocketId={rocketId} place="stability" {...massRoutes} />
       <NoseWeightPanel rocketId={rocketId} />
       <MarginFigures rocketId={rocketId} />
-      <MotorPanel rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })} />
-      <Breakdown rocketId={rocketId} />
-      <MoreFigures rocketId={rocketId} />
+      {showsAll && (
+        <>
+          <MotorPanel rocketId={rocketId} onChoose={() => navigation.navigate('MotorPicker', { rocketId })} />
+          <Breakdown rocketId={rocketId} />
+          <MoreFigures rocketId={rocketId} />
+        </>
+      )}
     </Page>
   );
 }
