@@ -21,6 +21,8 @@ const kestrel = aRocket({
   selectedMotorId: ESTES_D12,
   mountDiameterMm: 24,
   finCount: 4,
+  finPosition: null,
+  largestClass: 'D',
   railLength: 1200,
   delay: '5',
   createdAt: '2026-11-03T10:00:00.000Z',

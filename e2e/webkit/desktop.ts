@@ -64,11 +64,13 @@ export async function openDesktop(url: string, isPrivate: boolean, logPath: stri
 
   const xdotool = async (...args) =>
     (await promisify(execFile)('xdotool', args.map(String), { env })).stdout.trim();
-  const windowNamed = (title) => xdotool('search', '--onlyvisible', '--name', title).catch(() => '');
+  const windowNamed = (title, by = '--name') => xdotool('search', '--onlyvisible', by, title).catch(() => '');
 
-  const windowOnceOpen = async (title) => {
-    await expect.poll(() => windowNamed(title), { message: `${title} opens`, intervals: [100] }).not.toBe('');
-    return windowNamed(title);
+  const windowOnceOpen = async (title, by?) => {
+    await expect
+      .poll(() => windowNamed(title, by), { message: `${title} opens`, intervals: [100] })
+      .not.toBe('');
+    return windowNamed(title, by);
   };
 
   /** A dialog drops input until it is ready, and does not say when that is. So it is answered until it closes. */
@@ -105,7 +107,9 @@ export async function openDesktop(url: string, isPrivate: boolean, logPath: stri
 
   return {
     xdotool,
-    shrinkToPhone: async () => xdotool('windowsize', await windowOnceOpen('MiniBrowser$'), 390, 880),
+    // By its class, since its title becomes the page's as soon as that has loaded.
+    shrinkToPhone: async () =>
+      xdotool('windowsize', await windowOnceOpen('MiniBrowser', '--class'), 390, 880),
     /** Has the chooser find this file and no other. */
     offerFile: (path) => copyFileSync(path, `${files}/photo.jpg`),
     chooseFile: () => chooseFirstRow('^Select Files?$', 80, 'alt+o'),

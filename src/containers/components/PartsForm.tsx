@@ -39,7 +39,7 @@ function LiveDrawing({ form, build, focusedAt }: DrawingProps): ReactElement {
     <Preview
       airframe={build.rocket}
       loadout={loadout}
-      waiting={parts.every(({ massG }) => massG === '') ? 'Type what each part weighs.' : undefined}
+      waiting={parts.some(({ massG }) => massG === '') ? 'Type what each part weighs.' : undefined}
       masses={loadout?.masses.components}
       highlightMm={focusedMm >= 0 ? focusedMm : null}
     />
