@@ -127,8 +127,11 @@ test('a new entry is in view: from the grid, a search, scrolled down, or dated f
   await write('A little back', { Date: '2026-11-29' });
   await write('Far back', { Date: '2026-09-01' });
   await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, -1_000_000);
-  await expect(app.text('From below')).toBeInViewport();
+  // For a moment the list still follows the row that was just added.
+  await expect(async () => {
+    await page.mouse.wheel(0, -1_000_000);
+    await expect(app.text('From below')).toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 15_000 });
   await app.addPhotos(DATED[0]);
   await expect(app.button('Photo: Nov 14, 2026')).toBeInViewport();
 });

@@ -22,13 +22,16 @@ import {
 import { expect, test } from './support/test';
 import { WORKSHOP } from './support/workshop';
 
-/** Changes one character in the first piece of a slice, and gives the intact entry. */
+/** Changes one character in each piece of a slice, wherever its ids have cut it, and gives the intact entries. */
 async function damage(page, slice) {
   await visitOrigin(page);
   const stored = await mainStore(page);
-  const [, key] = piecesIn(stored).find(([each]) => each === slice)!;
-  await putRecords(page, [[key, stored[key].replace(/\d|}$/, (found) => (found === '7' ? '8' : '7'))]]);
-  return [key, stored[key]];
+  const intact = piecesIn(stored).flatMap(([each, key]) => (each === slice ? [[key, stored[key]]] : []));
+  await putRecords(
+    page,
+    intact.map(([key, value]) => [key, value.replace(/\d|}$/, (found) => (found === '7' ? '8' : '7'))]),
+  );
+  return intact;
 }
 
 async function limitQuota(page, baseURL, quotaSize?) {
@@ -68,7 +71,7 @@ test('a changed digit in the settings costs only them, is named, and erases noth
   expect(await mainStore(page)).toMatchObject(damaged);
   expect(await photoNames(page)).toHaveLength(32);
 
-  await putRecords(page, [intact]);
+  await putRecords(page, intact);
   await app.open();
   await app.tab('Settings');
   await app.press('Bring back');
@@ -92,7 +95,7 @@ test('what was deleted or chosen after damage stands, and only what was lost com
   await expect(app.button('Bring back')).toBeHidden();
   const chosen = await storedRecords(page);
 
-  await putRecords(page, [intact]);
+  await putRecords(page, intact);
   await app.open();
   await app.tab('Settings');
   await app.press('Bring back');
