@@ -33,8 +33,6 @@ interface Props extends Pick<Marks, 'masses' | 'highlightMm'> {
   /** What saving would give. Null while the form would be refused, so that no figure is ever of half an entry. */
   loadout: Loadout | null;
   focus?: Focus | null;
-  /** A few words before the margin. */
-  lead?: string;
   /** What stands in the margin's place while there is no loadout. */
   waiting?: string;
 }
@@ -54,7 +52,6 @@ export function Preview({
   airframe,
   loadout,
   focus = null,
-  lead,
   waiting = 'No margin until the fields are right.',
   masses,
   highlightMm,
@@ -66,8 +63,6 @@ export function Preview({
   const cpMm = loadout?.pressure.cpMm;
   const verdict = loadout?.stability && verdictOf(loadout, flightOf(loadout), format);
   const alarm = verdict?.alarm && <Alarm text={verdict.alarm} lines={1} />;
-  // Beside a lead and the chip there is no room for it, so it takes the place of the CG and CP.
-  const isAlarmAbove = Boolean(alarm && lead) && !isTyping;
   return (
     <Bar edge="top">
       {height > 0 && (
@@ -81,32 +76,22 @@ export function Preview({
       )}
       <View testID="preview">
         <View style={[styles.line, isTyping && styles.hidden]}>
-          {isAlarmAbove ? (
-            alarm
-          ) : (
-            <>
-              <Text
-                variant="label"
-                color="cg"
-                style={styles.whole}
-              >{`CG ${cgMm === undefined ? '–' : format.show('length', cgMm)}`}</Text>
-              <Text
-                variant="label"
-                color="cp"
-                style={styles.whole}
-              >{`CP ${cpMm === undefined ? '–' : format.show('length', cpMm)}`}</Text>
-            </>
-          )}
+          <Text
+            variant="label"
+            color="cg"
+            style={styles.whole}
+          >{`CG ${cgMm === undefined ? '–' : format.show('length', cgMm)}`}</Text>
+          <Text
+            variant="label"
+            color="cp"
+            style={styles.whole}
+          >{`CP ${cpMm === undefined ? '–' : format.show('length', cpMm)}`}</Text>
+
           <Text variant="note" numberOfLines={1}>
             {verdict?.basis}
           </Text>
         </View>
         <View style={styles.line}>
-          {verdict && lead && (
-            <Text variant="note" style={styles.whole}>
-              {lead}
-            </Text>
-          )}
           {verdict ? (
             <Badge tone={verdict.tone} text={verdict.label} testID="preview-margin" />
           ) : (
@@ -114,7 +99,7 @@ export function Preview({
               {loadout ? 'No margin until it is weighed.' : waiting}
             </Text>
           )}
-          {!isAlarmAbove && alarm}
+          {alarm}
         </View>
       </View>
     </Bar>
